@@ -1,0 +1,69 @@
+import BlobUtil from 'react-native-blob-util';
+import Share from 'react-native-share';
+import {safeFileName} from './fileNames';
+import {newId} from './id';
+import type {Download, DownloadResult} from './types';
+import {within} from './within';
+
+const {fs} = BlobUtil;
+
+/**
+ * In the cache, a download and a picked file each lie in a folder named by a
+ * UUID, and Android's photo picker leaves copies under its own prefix.
+ */
+const USERS_FILE = /^([0-9a-f-]{36}$|rn_image_picker_lib_temp_)/i;
+
+const fileUrl = (path: string) =>
+  `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+
+/** The library writes whatever the server answers to `path`, a refusal too. */
+async function save(
+  {url, headers, timeoutMs}: Download,
+  path: string,
+): Promise<DownloadResult> {
+  const task = BlobUtil.config({path}).fetch('GET', url, headers);
+  try {
+    // On Android, the library's own timeout does not cover a stalled reply.
+    const response = await within(timeoutMs, task);
+    const {status} = response.info();
+    if (status === 200) {
+      return {outcome: 'delivered'};
+    }
+    const body: unknown = await response.json().catch(() => null);
+    return {outcome: 'refused', status, body};
+  } catch {
+    void task.cancel();
+    return {outcome: 'unreachable'};
+  }
+}
+
+/** Fetches a file and opens the share or save sheet with it. */
+export async function downloadAndShare(
+  download: Download,
+): Promise<DownloadResult> {
+  const folder = `${fs.dirs.CacheDir}/${newId()}`;
+  const path = `${folder}/${safeFileName(download.fileName)}`;
+  await fs.mkdir(folder);
+  const result = await save(download, path);
+  if (result.outcome === 'delivered') {
+    // The file stays, as the chosen app may read it after the sheet has closed.
+    await Share.open({
+      url: fileUrl(path),
+      type: download.mime,
+      failOnCancel: false,
+    });
+  } else {
+    await fs.unlink(folder);
+  }
+  return result;
+}
+
+/** Rule A7: nothing downloaded or picked outlasts a sign-out. It never rejects. */
+export async function wipeDownloads(): Promise<void> {
+  const names = await fs.ls(fs.dirs.CacheDir).catch(() => []);
+  await Promise.allSettled(
+    names
+      .filter((name) => USERS_FILE.test(name))
+      .map((name) => fs.unlink(`${fs.dirs.CacheDir}/${name}`)),
+  );
+}

@@ -1,0 +1,4 @@
+export {downloadAndShare, wipeDownloads} from './downloads';
+export {PickError} from './PickError';
+export {appendFile, pickPdf, pickPhoto, pickSpreadsheet} from './pickers';
+export type {Download, DownloadResult, PickedFile} from './types';

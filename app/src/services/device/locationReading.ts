@@ -1,0 +1,33 @@
+import type {LocationReading, NoFixReason} from './types';
+import {within} from './within';
+
+/** Rule P8: a punch waits this long for a fix, questions to the user included. */
+export const FIX_TIMEOUT_MS = 8000;
+
+/** An older fix may be from the way to work. */
+export const MAX_FIX_AGE_MS = 10_000;
+
+type Position = {
+  coords: {latitude: number; longitude: number; accuracy: number};
+  mocked?: boolean;
+};
+
+export const noFix = (reason: NoFixReason): LocationReading => ({
+  fix: null,
+  reason,
+});
+
+export function toReading({coords, mocked = false}: Position): LocationReading {
+  const {latitude: lat, longitude: lng, accuracy: accuracyM} = coords;
+  // iOS marks coordinates as invalid with a negative accuracy.
+  return accuracyM >= 0
+    ? {fix: {lat, lng, accuracyM, mocked}, reason: null}
+    : noFix('timeout');
+}
+
+/** The platforms' own timeouts stand still while a dialog is open; this does not. */
+export function readInTime(
+  read: () => Promise<LocationReading>,
+): Promise<LocationReading> {
+  return within(FIX_TIMEOUT_MS, read()).catch(() => noFix('timeout'));
+}
