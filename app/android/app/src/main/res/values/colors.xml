@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#f88400</color>
+</resources>
