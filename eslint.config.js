@@ -35,6 +35,22 @@ export default defineConfig(
     },
   },
   {
+    // What the types allow, but a phone's JavaScript engine (Hermes) lacks.
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    ignores: ['**/*.web.*'],
+    rules: {
+      'no-restricted-globals': ['error', 'crypto', 'structuredClone'],
+      'no-restricted-properties': [
+        'error',
+        {property: 'toSorted', message: 'Use [...list].sort().'},
+        {
+          object: 'Intl',
+          allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+        },
+      ],
+    },
+  },
+  {
     files: ['app/*.js', 'app/__tests__/**', 'app/__mocks__/**'],
     languageOptions: {globals: globals.jest},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
