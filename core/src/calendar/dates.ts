@@ -1,0 +1,47 @@
+/** Calendar dates are `YYYY-MM-DD` strings, which compare and sort as text. */
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
+
+/** The date that a UTC clock shows at an instant. */
+export function utcDate(instant: number): string {
+  const moment = new Date(instant);
+  return `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
+}
+
+/** The instant at which a UTC clock starts the date. */
+export const utcMidnight = (date: string) =>
+  Date.UTC(+date.slice(0, 4), +date.slice(5, 7) - 1, +date.slice(8, 10));
+
+export const addDays = (date: string, days: number) =>
+  utcDate(utcMidnight(date) + days * DAY_MS);
+
+export const daysBetween = (from: string, to: string) =>
+  (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: string) =>
+  new Date(utcMidnight(date)).getUTCDay();
+
+/** Every date of a range, both ends included. */
+export function datesBetween(from: string, to: string): string[] {
+  const dates = [];
+  const last = utcMidnight(to);
+  for (let day = utcMidnight(from); day <= last; day += DAY_MS) {
+    dates.push(utcDate(day));
+  }
+  return dates;
+}
+
+/** The first and last date of a `YYYY-MM` month. */
+export const monthRange = (month: string) => ({
+  from: `${month}-01`,
+  to: utcDate(Date.UTC(+month.slice(0, 4), +month.slice(5, 7), 0)),
+});
+
+export const yearOf = (date: string) => +date.slice(0, 4);
+
+export const isoInstant = (instant: number) => new Date(instant).toISOString();

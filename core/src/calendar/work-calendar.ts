@@ -1,0 +1,103 @@
+import type {Schedule} from '../contract/fields';
+import {addDays, utcDate, weekdayOf} from './dates';
+import {instantAt} from './zones';
+
+/** A setting changed at the instant `at`, which holds from the date `from`. */
+export interface Change<Value> {
+  at: number;
+  from: string;
+  value: Value;
+}
+
+export interface WorkingHours extends Schedule {
+  timeZone: string;
+}
+
+/** What an organisation started with, and each change since, oldest first. */
+export interface HoursHistory {
+  initial: WorkingHours;
+  changes: Change<WorkingHours>[];
+}
+
+export interface Period {
+  from: string;
+  to: string;
+}
+
+/** The part of an employee record that decides what each date means for them. */
+export interface Employment {
+  joinDate: string;
+  lastDay: string | null;
+  /** Periods of employment before a rehire. */
+  pastPeriods: Period[];
+  /** When they first accepted an invite. */
+  acceptedAt: number | null;
+  /** Their own schedules, oldest first; null returns to the organisation's. */
+  schedules: Change<Schedule | null>[];
+}
+
+export interface WorkCalendar {
+  hours: HoursHistory;
+  person: Employment;
+}
+
+/** P13: a change holds from its date, or at once for someone not yet tracked. */
+function inForce<Value>(
+  changes: Change<Value>[],
+  date: string,
+  acceptedAt: number | null,
+) {
+  let value: Value | undefined;
+  for (const change of changes) {
+    if (change.from <= date || acceptedAt === null || acceptedAt > change.at) {
+      value = change.value;
+    }
+  }
+  return value;
+}
+
+/** The time zone, work days and shift that apply to a person on a date. */
+export function hoursOn(
+  {hours, person}: WorkCalendar,
+  date: string,
+): WorkingHours {
+  const shared =
+    inForce(hours.changes, date, person.acceptedAt) ?? hours.initial;
+  const own = inForce(person.schedules, date, person.acceptedAt);
+  return own ? {...own, timeZone: shared.timeZone} : shared;
+}
+
+export const isOvernight = ({shiftStart, shiftEnd}: Schedule) =>
+  shiftEnd < shiftStart;
+
+export const isWorkDay = (calendar: WorkCalendar, date: string) =>
+  hoursOn(calendar, date).workDays.includes(weekdayOf(date));
+
+/** A work date ends at local midnight, or when its overnight shift does. */
+export function endOfWorkDate(calendar: WorkCalendar, date: string): number {
+  const hours = hoursOn(calendar, date);
+  const time = isOvernight(hours) ? hours.shiftEnd : '00:00';
+  return instantAt(addDays(date, 1), time, hours.timeZone);
+}
+
+/** The work date that is running at an instant. */
+export function workDateAt(calendar: WorkCalendar, instant: number): string {
+  let date = utcDate(instant);
+  while (endOfWorkDate(calendar, addDays(date, -1)) > instant) {
+    date = addDays(date, -1);
+  }
+  while (endOfWorkDate(calendar, date) <= instant) date = addDays(date, 1);
+  return date;
+}
+
+export const isEmployedOn = (person: Employment, date: string) =>
+  (date >= person.joinDate &&
+    (person.lastDay === null || date <= person.lastDay)) ||
+  person.pastPeriods.some(({from, to}) => date >= from && date <= to);
+
+/** Adds a change that holds from the day after `today`. */
+export const withChange = <Value>(
+  changes: Change<Value>[],
+  value: Value,
+  {now, today}: {now: number; today: string},
+): Change<Value>[] => [...changes, {at: now, from: addDays(today, 1), value}];

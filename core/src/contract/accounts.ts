@@ -1,0 +1,123 @@
+import * as z from 'zod';
+import {contactFields, employee, personName} from './employee-record';
+import {
+  email,
+  filled,
+  id,
+  language,
+  newPassword,
+  shiftHasLength,
+} from './fields';
+import {organisationFields} from './organisation';
+import type {RouteTable} from './route';
+
+const signIn = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  employee,
+});
+export type SignIn = z.infer<typeof signIn>;
+
+const password = filled(z.string()).max(256);
+const code = filled(z.string()).max(100);
+const byRefreshToken = z.object({refreshToken: z.string().max(200)});
+
+export const accountRoutes = {
+  getServer: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 when the server and its database are ready',
+    access: 'public',
+    reply: z.object({
+      product: z.literal('hrms'),
+      signupOpen: z.boolean(),
+      mailEnabled: z.boolean(),
+    }),
+  },
+  createOrganisation: {
+    method: 'POST',
+    path: '/auth/organisations',
+    summary: "Create an organisation and its founder's account",
+    access: 'public',
+    body: z
+      .object({
+        ...organisationFields,
+        admin: z.object({name: personName, email, password: newPassword}),
+      })
+      .check(shiftHasLength),
+    reply: signIn,
+    status: 201,
+  },
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    summary: 'Sign in; 409 lists the `organisations` where several fit',
+    access: 'public',
+    body: z.object({email, password, orgId: id.optional()}),
+    reply: signIn,
+  },
+  acceptInvite: {
+    method: 'POST',
+    path: '/auth/invite/accept',
+    summary: 'Use an invite code, choose a password and sign in',
+    access: 'public',
+    body: z.object({
+      code,
+      password: newPassword,
+      language: language.optional(),
+    }),
+    reply: signIn,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Trade a refresh token for new tokens',
+    access: 'public',
+    body: byRefreshToken,
+    reply: signIn,
+  },
+  logout: {
+    method: 'POST',
+    path: '/auth/logout',
+    summary: 'End a sign-in, with its push token',
+    access: 'public',
+    body: byRefreshToken,
+  },
+  forgotPassword: {
+    method: 'POST',
+    path: '/auth/password/forgot',
+    summary: 'Mail a reset code, if the email has an account',
+    access: 'public',
+    body: z.object({email}),
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/password/reset',
+    summary: 'Use a reset code, choose a password and sign in',
+    access: 'public',
+    body: z.object({code, password: newPassword}),
+    reply: signIn,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password/change',
+    summary: 'Change the password, and end the other sign-ins',
+    access: 'signed_in',
+    body: z.object({current: password, password: newPassword}),
+  },
+  getMe: {
+    method: 'GET',
+    path: '/me',
+    summary: "The caller's own record",
+    access: 'signed_in',
+    reply: employee,
+  },
+  updateMe: {
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change the caller's phone, address or language",
+    access: 'signed_in',
+    body: z.object({...contactFields, language: language.optional()}),
+    reply: employee,
+  },
+} as const satisfies RouteTable;
