@@ -39,10 +39,9 @@ export default defineConfig(
     files: ['{app,core}/src/**/*.{ts,tsx}'],
     ignores: ['**/*.web.*'],
     rules: {
-      'no-restricted-globals': ['error', 'crypto', 'structuredClone'],
+      'no-restricted-globals': ['error', 'crypto'],
       'no-restricted-properties': [
         'error',
-        {property: 'toSorted', message: 'Use [...list].sort().'},
         {
           object: 'Intl',
           allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
