@@ -50,7 +50,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/*.js', 'app/__tests__/**', 'app/__mocks__/**'],
+    files: ['**/*.cjs', 'app/*.js', 'app/__tests__/**', 'app/__mocks__/**'],
     languageOptions: {globals: globals.jest},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
   },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {countedListOf, date, filled, id, instant, line, paging} from './fields';
+import {listOf, date, filled, id, instant, line, paging} from './fields';
 import type {RouteTable} from './route';
 
 const notificationKind = z.enum([
@@ -57,7 +57,7 @@ export const notificationRoutes = {
     summary: "The caller's inbox, newest first",
     access: 'signed_in',
     query: z.object(paging),
-    reply: countedListOf(notification).extend({unread: z.int()}),
+    reply: listOf(notification).extend({unread: z.int()}),
   },
   readNotifications: {
     method: 'POST',

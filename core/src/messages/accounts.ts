@@ -31,6 +31,7 @@ export const accountMessages = {
     en: 'This reset code is wrong, used or expired. Ask for a new one.',
     es: 'Este código es incorrecto, ya se usó o ha caducado. Pide uno nuevo.',
   },
+  first_office: {en: 'Main office', es: 'Oficina principal'},
   signup_closed: {
     en: 'This server already has its organisation. Ask its admin for an invite.',
     es: 'Este servidor ya tiene su organización. Pide una invitación a su administrador.',

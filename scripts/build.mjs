@@ -1,0 +1,37 @@
+// Builds the server and the browser app into dist/, or into the folder given.
+import {readdirSync, rmSync} from 'node:fs';
+import {basename, join, resolve} from 'node:path';
+import {parseArgs} from 'node:util';
+import {build} from 'esbuild';
+import {root, run} from './run.mjs';
+
+const {values} = parseArgs({
+  options: {out: {type: 'string'}, 'server-only': {type: 'boolean'}},
+});
+const outdir = resolve(values.out ?? join(root, 'dist'));
+const server = join(root, 'server/src');
+const workers = readdirSync(server, {recursive: true}).filter((file) =>
+  file.endsWith('.worker.ts'),
+);
+
+if (!values.out) rmSync(outdir, {recursive: true, force: true});
+await build({
+  entryPoints: [
+    {in: join(server, 'cli/main.ts'), out: 'hrms'},
+    ...workers.map((file) => ({
+      in: join(server, file),
+      out: basename(file, '.ts'),
+    })),
+  ],
+  outdir,
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  packages: 'external',
+  alias: {'@hrms/core': join(root, 'core/src/index.ts')},
+  logLevel: 'warning',
+});
+if (!values['server-only']) {
+  run(`npm run --silent build:web -w app -- --outDir "${join(outdir, 'web')}"`);
+}

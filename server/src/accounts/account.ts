@@ -1,0 +1,53 @@
+import {settleDue} from '../employees/due';
+import type {Visit} from '../platform/context';
+import {Db, Tx} from '../platform/database/scope';
+
+export interface Account {
+  orgId: string;
+  employeeId: string;
+}
+
+/** A write on one account, for a caller who has proved it but is not signed in. */
+export async function writeAs<Value>(
+  {services, now}: Pick<Visit, 'services' | 'now'>,
+  {orgId, employeeId}: Account,
+  job: (db: Tx) => Promise<Value>,
+) {
+  const due = await new Db(services.database.reader, orgId)
+    .from('organisations')
+    .select('dueAt')
+    .where('dueAt', '<=', now)
+    .executeTakeFirst();
+  if (due) await settleDue(services, orgId);
+
+  return services.database.write(async (transaction) => {
+    const db = new Tx(transaction, orgId);
+    await db.lockEmployee(employeeId);
+    return job(db);
+  });
+}
+
+// Bounds the hashing that one sign-in can ask for.
+const MAX_ACCOUNTS_PER_EMAIL = 20;
+
+/** A2: the records, in any organisation, that have this email and a password. */
+export function accountsOf({services}: Visit, email: string, orgId?: string) {
+  return services.database.reader.kysely
+    .selectFrom('employees')
+    .innerJoin('organisations', 'organisations.orgId', 'employees.orgId')
+    .select([
+      'employees.orgId',
+      'employees.id as employeeId',
+      'organisations.name as organisation',
+      'passwordHash',
+      'status',
+    ])
+    .where('email', '=', email)
+    .where('passwordHash', 'is not', null)
+    .$if(orgId !== undefined, (query) =>
+      query.where('employees.orgId', '=', orgId ?? ''),
+    )
+    .orderBy('acceptedAt')
+    .limit(MAX_ACCOUNTS_PER_EMAIL)
+    .execute();
+}

@@ -1,0 +1,42 @@
+import {randomInt} from 'node:crypto';
+import {chunk} from 'es-toolkit';
+import {digest} from '../platform/authenticate';
+import type {Tx} from '../platform/database/scope';
+import type {CodeRow} from '../platform/database/tables/people';
+
+// Without 0, 1, I, L, O and U, which are misread. 16 of them hold 78 bits.
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
+const IDS_PER_STATEMENT = 500;
+
+const randomGroup = () =>
+  Array.from({length: 4}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+
+/** A4: case, spaces and dashes of any kind do not matter. */
+export const codeHash = (code: string) =>
+  digest(code.toUpperCase().replace(/[\s\p{Pd}]/gu, ''));
+
+export const linkTo = (origin: string, kind: CodeRow['kind'], code: string) =>
+  `${origin}/app/${kind}#code=${code}`;
+
+/** Makes a code, and stores only its hash. */
+export async function mintCode(
+  db: Tx,
+  row: Pick<CodeRow, 'kind' | 'employeeId' | 'expiresAt'>,
+) {
+  const code = Array.from({length: 4}, randomGroup).join('-');
+  await db.insert('codes', [{...row, hash: codeHash(code)}]);
+  return code;
+}
+
+/** Voids people's invite and reset codes, and the mail that would bring new ones. */
+export async function voidCodes(db: Tx, employeeIds: string[]) {
+  for (const ids of chunk(employeeIds, IDS_PER_STATEMENT)) {
+    // Mail first: the mailer mints a code only while it holds the mail's row.
+    await db
+      .delete('mails')
+      .where('employeeId', 'in', ids)
+      .where('kind', '!=', 'email_changed')
+      .execute();
+    await db.delete('codes').where('employeeId', 'in', ids).execute();
+  }
+}

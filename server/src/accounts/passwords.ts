@@ -1,0 +1,51 @@
+import {hash, verify} from '@node-rs/argon2';
+import {Semaphore, once} from 'es-toolkit';
+import {Refusal} from '../platform/refusal';
+
+// Argon2id is the library's default; these are OWASP's minimum costs for it.
+const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
+
+// Leaves cores and threads for punches during a burst of sign-ins.
+const hashers = new Semaphore(2);
+
+async function inTurn<Value>(work: () => Promise<Value>) {
+  await hashers.acquire();
+  try {
+    return await work();
+  } finally {
+    hashers.release();
+  }
+}
+
+const commonPasswords = once(async () => {
+  const {dictionary} = await import('@zxcvbn-ts/language-common');
+  return new Set(dictionary['passwords-common']);
+});
+
+/** Keyboards differ in how they compose accents, so one form is hashed. */
+const canonical = (password: string) => password.normalize('NFKC');
+
+const hashPassword = (password: string) =>
+  inTurn(() => hash(canonical(password), COST));
+
+/** A3: refuses a common password, and hashes any other. */
+export async function hashNewPassword(password: string, field = 'password') {
+  if ((await commonPasswords()).has(password.toLowerCase())) {
+    throw new Refusal(422, 'common_password', {field});
+  }
+  return hashPassword(password);
+}
+
+const decoy = once(() => hashPassword('no account has this password'));
+
+/** Takes as long without a hash as with one, so timing shows no account. */
+export async function isPassword(
+  password: string,
+  stored: string | null | undefined,
+) {
+  const against = stored ?? (await decoy());
+  return (
+    (await inTurn(() => verify(against, canonical(password)))) &&
+    Boolean(stored)
+  );
+}

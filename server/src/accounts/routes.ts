@@ -1,0 +1,29 @@
+import type {accountRoutes} from '@hrms/core';
+import {editOwnRecord} from '../employees/edit-own';
+import {readEmployee} from '../employees/record';
+import {createOrganisation, isSignupOpen} from '../organisation/create';
+import {write} from '../platform/context';
+import type {Handlers} from '../platform/http/handlers';
+import {changePassword, forgotPassword} from './change-password';
+import {login} from './login';
+import {acceptInvite, resetPassword} from './redeem';
+import {logout, refresh} from './refresh';
+
+export const accountHandlers: Handlers<typeof accountRoutes> = {
+  getServer: async ({services}) => ({
+    product: 'hrms',
+    signupOpen: await isSignupOpen(services.database.reader, services.signup),
+    mailEnabled: services.mailEnabled,
+  }),
+  createOrganisation: (visit, {body}) => createOrganisation(visit, body),
+  login: (visit, {body}) => login(visit, body),
+  acceptInvite: (visit, {body}) => acceptInvite(visit, body),
+  refresh: (visit, {body}) => refresh(visit, body.refreshToken),
+  logout: (visit, {body}) => logout(visit, body.refreshToken),
+  forgotPassword: (visit, {body}) => forgotPassword(visit, body.email),
+  resetPassword: (visit, {body}) => resetPassword(visit, body),
+  changePassword: (call, {body}) => changePassword(call, body),
+  getMe: (call) => readEmployee(call, call.me.id),
+  updateMe: (call, {body}) =>
+    write(call, (context) => editOwnRecord(context, body)),
+};

@@ -1,0 +1,91 @@
+import {createHmac, randomBytes} from 'node:crypto';
+import {DAY_MS, MINUTE_MS, type SignIn} from '@hrms/core';
+import {readEmployee} from '../employees/record';
+import {digest} from '../platform/authenticate';
+import type {Tx} from '../platform/database/scope';
+import {newId} from '../platform/ids';
+
+const ACCESS_MS = 15 * MINUTE_MS;
+const REFRESH_MS = 60 * DAY_MS;
+
+interface Moment {
+  db: Tx;
+  now: number;
+}
+
+interface Holder {
+  employeeId: string;
+  signInId: string;
+}
+
+const randomToken = () => randomBytes(32).toString('base64url');
+
+/** The same for each repeat of a refresh, and known only to the token's holder. */
+export const tokenAfter = (refreshToken: string, salt: string) =>
+  createHmac('sha256', refreshToken).update(salt).digest('base64url');
+
+function storeToken(
+  {db, now}: Moment,
+  {employeeId, signInId}: Holder,
+  kind: 'access' | 'refresh',
+  token: string,
+) {
+  return db.insert('tokens', [
+    {
+      hash: digest(token),
+      kind,
+      employeeId,
+      signInId,
+      salt: kind === 'refresh' ? randomToken() : null,
+      usedAt: null,
+      expiresAt: now + (kind === 'refresh' ? REFRESH_MS : ACCESS_MS),
+    },
+  ]);
+}
+
+export const storeRefreshToken = (
+  moment: Moment,
+  holder: Holder,
+  token: string,
+) => storeToken(moment, holder, 'refresh', token);
+
+export async function withAccessToken(
+  moment: Moment,
+  holder: Holder,
+  refreshToken: string,
+): Promise<SignIn> {
+  const accessToken = randomToken();
+  await storeToken(moment, holder, 'access', accessToken);
+  return {
+    accessToken,
+    refreshToken,
+    employee: await readEmployee(moment, holder.employeeId),
+  };
+}
+
+export async function startSignIn(moment: Moment, employeeId: string) {
+  const holder = {employeeId, signInId: newId()};
+  const refreshToken = randomToken();
+  await storeRefreshToken(moment, holder, refreshToken);
+  return withAccessToken(moment, holder, refreshToken);
+}
+
+/**
+ * Ends a person's sign-ins, with their push tokens and live connections. A leaver's
+ * are not ended here: they stay, useless, so that the app is told "deactivated".
+ */
+export async function endSignIns(
+  db: Tx,
+  employeeId: string,
+  which: {only?: string; except?: string} = {},
+) {
+  for (const table of ['tokens', 'devices'] as const) {
+    let rows = db
+      .delete(table as 'devices')
+      .where('employeeId', '=', employeeId);
+    if (which.only) rows = rows.where('signInId', '=', which.only);
+    if (which.except) rows = rows.where('signInId', '!=', which.except);
+    await rows.execute();
+  }
+  db.publish(employeeId, 'employee_changed', employeeId);
+}

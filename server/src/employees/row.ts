@@ -1,0 +1,70 @@
+import {type Language, type Role, codeKeyOf, foldText} from '@hrms/core';
+import {toJson} from '../platform/database/tables/columns';
+import type {EmployeeRow} from '../platform/database/tables/people';
+
+type Searchable = Pick<
+  EmployeeRow,
+  'name' | 'email' | 'code' | 'phone' | 'department' | 'jobTitle'
+>;
+
+/** The stored forms that search, sorting and uniqueness work on. */
+export function keysOf({
+  name,
+  email,
+  code,
+  phone,
+  department,
+  jobTitle,
+}: Searchable) {
+  const searched = [
+    name,
+    email,
+    code,
+    phone,
+    phone?.replace(/\D/g, ''),
+    department,
+    jobTitle,
+  ];
+  return {
+    codeKey: codeKeyOf(code),
+    sortKey: foldText(name),
+    searchText: foldText(searched.filter(Boolean).join(' ')),
+  };
+}
+
+type Required = {
+  id: string;
+  name: string;
+  email: string;
+  code: string;
+  role: Role;
+  joinDate: string;
+  language: Language;
+};
+
+/** A complete new record, not yet invited unless `given` says otherwise. */
+export function newEmployeeRow(
+  given: Required & Partial<EmployeeRow>,
+  now: number,
+): Omit<EmployeeRow, 'orgId'> {
+  const row = {
+    status: 'invited',
+    managerId: null,
+    department: null,
+    jobTitle: null,
+    phone: null,
+    address: null,
+    lastDay: null,
+    pastPeriods: toJson([]),
+    schedules: toJson([]),
+    acceptedAt: null,
+    passwordHash: null,
+    inviteState: 'not_sent',
+    inviteError: null,
+    inviteExpiresAt: null,
+    version: 1,
+    createdAt: now,
+    ...given,
+  } as const;
+  return {...row, ...keysOf(row)};
+}

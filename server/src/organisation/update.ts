@@ -1,0 +1,49 @@
+import {type RouteRequest, withChange} from '@hrms/core';
+import {isEqual} from 'es-toolkit';
+import type {WriteContext} from '../platform/context';
+import {toJson} from '../platform/database/tables/columns';
+import {organisationClock, readOrganisation} from '../platform/organisations';
+import {Refusal} from '../platform/refusal';
+import {describeOrganisation, latestHours} from './describe';
+import {withGeofence} from './offices';
+
+export async function updateOrganisation(
+  context: WriteContext,
+  {
+    name,
+    geofence,
+    offices,
+    ...changedHours
+  }: RouteRequest<'updateOrganisation'>['body'],
+) {
+  const {db, now, language} = context;
+  await db.lockOrganisation();
+  const before = await readOrganisation(db);
+
+  const hours = {...latestHours(before), ...changedHours};
+  if (hours.shiftStart === hours.shiftEnd)
+    throw new Refusal(422, 'empty_shift', {field: 'shiftEnd'});
+  const {today} = organisationClock(before, now);
+  const changes = isEqual(hours, latestHours(before))
+    ? before.hours.changes
+    : withChange(before.hours.changes, hours, {now, today});
+
+  const org = {
+    ...before,
+    name: name ?? before.name,
+    hours: {...before.hours, changes},
+    offices: offices ?? withGeofence(before.offices, geofence, language),
+    version: before.version + 1,
+  };
+  await db
+    .update('organisations')
+    .set({
+      name: org.name,
+      hours: toJson(org.hours),
+      offices: toJson(org.offices),
+      version: org.version,
+    })
+    .execute();
+  db.publish('everyone', 'organisation_changed', org.id);
+  return describeOrganisation({...context, org});
+}

@@ -1,0 +1,68 @@
+import {hash} from 'node:crypto';
+import type {Call, Services, Visit} from './context';
+import {prepareUnscoped} from './database/prepare';
+import {Db} from './database/scope';
+import {organisationAt} from './organisations';
+import {PERSON_COLUMNS, toPerson} from './people';
+import {Refusal} from './refusal';
+
+/** Tokens and codes are long and random, so a fast hash keeps them safe. */
+export const digest = (secret: string) => hash('sha256', secret, 'base64url');
+
+const selectCaller = prepareUnscoped(({kysely}, params: {hash: string}) =>
+  kysely
+    .selectFrom('tokens')
+    .innerJoin('employees', (join) =>
+      join
+        .onRef('employees.orgId', '=', 'tokens.orgId')
+        .onRef('employees.id', '=', 'tokens.employeeId'),
+    )
+    .innerJoin('organisations', 'organisations.orgId', 'tokens.orgId')
+    .select(PERSON_COLUMNS)
+    .select([
+      'tokens.orgId',
+      'signInId',
+      'expiresAt',
+      'organisations.version',
+      'dueAt',
+    ])
+    .where('hash', '=', params.hash)
+    .where('kind', '=', 'access'),
+);
+
+/** Carries out what an organisation has scheduled, if that is due. */
+export type SettleDue = (services: Services, orgId: string) => Promise<void>;
+
+/** A6: reads the caller's role and state anew on every call. */
+export const createAuthenticator = (settleDue: SettleDue) =>
+  async function authenticate(
+    visit: Visit,
+    accessToken: string,
+  ): Promise<Call> {
+    const {services, now, address} = visit;
+    const {reader} = services.database;
+    const token = {hash: digest(accessToken)};
+    let [row] = await selectCaller(reader, token);
+    if (row && row.dueAt !== null && row.dueAt <= now) {
+      await settleDue(services, row.orgId);
+      [row] = await selectCaller(reader, token);
+    }
+    if (row?.status === 'inactive') throw new Refusal(403, 'deactivated');
+    if (!row || row.expiresAt <= now) throw new Refusal(401, 'not_signed_in');
+
+    const db = new Db(reader, row.orgId);
+    const org = await organisationAt(db, row.version);
+    const {language, signInId} = row;
+    return {
+      services,
+      now,
+      address,
+      language,
+      db,
+      org,
+      me: toPerson(row),
+      signInId,
+    };
+  };
+
+export type Authenticate = ReturnType<typeof createAuthenticator>;

@@ -1,0 +1,49 @@
+import {LRUCache} from 'lru-cache';
+import type {Schema} from './schema';
+import type {Dialect, Store} from './store';
+
+const statements = new LRUCache<string, string>({max: 200});
+
+function insertSql(
+  dialect: Dialect,
+  table: string,
+  columns: string[],
+  rowCount: number,
+) {
+  let position = 0;
+  const mark = () => (dialect === 'sqlite' ? '?' : `$${++position}`);
+  const tuples = Array.from(
+    {length: rowCount},
+    () => `(${columns.map(mark).join()})`,
+  );
+  return `insert into "${table}" ("${columns.join('","')}") values ${tuples.join()}`;
+}
+
+/**
+ * Inserts rows that have the same columns, each with the `shared` values added.
+ * The text is cached, since a query builder takes longer than the insert itself.
+ */
+export function insertRows(
+  store: Store,
+  table: keyof Schema,
+  rows: object[],
+  shared: object = {},
+) {
+  const own = Object.keys(rows[0] ?? {}).filter(
+    (column) => !(column in shared),
+  );
+  const columns = [...Object.keys(shared), ...own];
+  const key = `${store.dialect} ${table} ${rows.length} ${columns.join()}`;
+  let sql = statements.get(key);
+  if (!sql) {
+    sql = insertSql(store.dialect, table, columns, rows.length);
+    statements.set(key, sql);
+  }
+  const sharedValues = Object.values(shared);
+  const values: unknown[] = [];
+  for (const row of rows as Record<string, unknown>[]) {
+    values.push(...sharedValues);
+    for (const column of own) values.push(row[column] ?? null);
+  }
+  return store.execute({sql}, values);
+}

@@ -1,0 +1,43 @@
+import {chmodSync, closeSync, mkdirSync, openSync} from 'node:fs';
+import {join} from 'node:path';
+import {OperatorError} from '../refusal';
+import type {Settings} from '../settings';
+import {migrate} from './migrate';
+import {openPostgres} from './postgres';
+import {openSqlite} from './sqlite';
+import type {Database} from './store';
+
+function openEmbedded(dataDir: string) {
+  const file = join(dataDir, 'hrms.sqlite');
+  mkdirSync(dataDir, {recursive: true, mode: 0o700});
+  chmodSync(dataDir, 0o700);
+  // SQLite gives its journal files the mode of this one.
+  closeSync(openSync(file, 'a', 0o600));
+  return openSqlite(file);
+}
+
+function reasonOf(error: unknown): string {
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? reasonOf(error.cause) : error.message;
+}
+
+export async function openDatabase({
+  databaseUrl,
+  dataDir,
+}: Pick<Settings, 'databaseUrl' | 'dataDir'>) {
+  let database: Database | undefined;
+  try {
+    database = databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
+    await migrate(database);
+    return database;
+  } catch (error) {
+    await database?.close();
+    if (error instanceof OperatorError) throw error;
+    throw new OperatorError(
+      databaseUrl
+        ? `Cannot use PostgreSQL (${reasonOf(error)}): check DATABASE_URL, and that the server is running.`
+        : `Cannot use the data folder ${dataDir} (${reasonOf(error)}): set DATA_DIR to a folder that this user owns.`,
+    );
+  }
+}

@@ -1,0 +1,157 @@
+import {setImmediate, setTimeout} from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import {LRUCache} from 'lru-cache';
+import {
+  type BroadcastListener,
+  type Database,
+  DatabaseUnavailable,
+  type Result,
+  Store,
+  type Transaction,
+} from './store';
+
+const MAX_BATCH = 256;
+const LOCK_RETRY_MS = 20;
+const LOCK_RETRIES = 500;
+
+const codeOf = (error: unknown) =>
+  error instanceof Sqlite.SqliteError ? error.code : '';
+
+function connect(file: string) {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('journal_size_limit = 67108864');
+  // Another process's lock is waited for in `begin`, with the event loop free.
+  connection.pragma('busy_timeout = 0');
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+
+  function execute(
+    {sql}: {sql: string},
+    values: readonly unknown[] = [],
+  ): Result {
+    try {
+      const statement = statements.memo(sql);
+      if (!statement.reader) {
+        return {rows: [], changes: statement.run(values).changes};
+      }
+      const rows = statement.all(values);
+      return {rows, changes: rows.length};
+    } catch (error) {
+      const outage = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|READONLY)/;
+      throw outage.test(codeOf(error)) ? new DatabaseUnavailable(error) : error;
+    }
+  }
+
+  return {connection, execute, store: new Store('sqlite', execute)};
+}
+
+interface Write {
+  /** Does the work, and gives what to do once it is committed. */
+  run(transaction: Transaction): Promise<() => void>;
+  fail(error: unknown): void;
+}
+
+/**
+ * The embedded database. Writes that arrive together share one commit, each in
+ * its own savepoint; reads use a second connection, so they never see them early.
+ */
+export function openSqlite(file: string): Database {
+  const writer = connect(file);
+  const reader = file === ':memory:' ? writer : connect(file);
+  const waiting: Write[] = [];
+  const listeners: BroadcastListener[] = [];
+  let draining: Promise<void> | undefined;
+
+  async function begin() {
+    for (let tries = 1; ; tries++) {
+      try {
+        return writer.execute({sql: 'begin immediate'});
+      } catch (error) {
+        const busy =
+          error instanceof Error &&
+          codeOf(error.cause).startsWith('SQLITE_BUSY');
+        if (!busy || tries === LOCK_RETRIES) throw error;
+        await setTimeout(LOCK_RETRY_MS);
+      }
+    }
+  }
+
+  async function runInSavepoint(write: Write) {
+    const transaction: Transaction = {
+      store: writer.store,
+      lock: () => undefined,
+      broadcasts: [],
+      afterCommit: [],
+    };
+    writer.execute({sql: 'savepoint job'});
+    let settle;
+    try {
+      settle = await write.run(transaction);
+    } catch (error) {
+      // A full disk can roll back the whole transaction, and so the batch.
+      if (!writer.connection.inTransaction) throw error;
+      writer.execute({sql: 'rollback to job'});
+      // A refusal can rest on an earlier write of the batch, so it waits too.
+      settle = () => write.fail(error);
+    }
+    writer.execute({sql: 'release job'});
+    return settle;
+  }
+
+  async function commitTogether(batch: Write[]) {
+    const outcomes = [];
+    try {
+      await begin();
+      for (const write of batch) outcomes.push(await runInSavepoint(write));
+      writer.execute({sql: 'commit'});
+    } catch (error) {
+      for (const write of batch) write.fail(error);
+      if (writer.connection.inTransaction) writer.execute({sql: 'rollback'});
+      return;
+    }
+    for (const settle of outcomes) settle();
+  }
+
+  async function drain() {
+    do {
+      await setImmediate();
+      await commitTogether(waiting.splice(0, MAX_BATCH));
+    } while (waiting.length > 0);
+    draining = undefined;
+  }
+
+  function announce({broadcasts, afterCommit}: Transaction) {
+    for (const broadcast of broadcasts) {
+      for (const listener of listeners) listener.deliver(broadcast);
+    }
+    for (const effect of afterCommit) effect();
+  }
+
+  return {
+    reader: reader.store,
+    write: (job) =>
+      new Promise((resolve, reject) => {
+        waiting.push({
+          fail: reject,
+          async run(transaction) {
+            const value = await job(transaction);
+            return () => {
+              resolve(value);
+              announce(transaction);
+            };
+          },
+        });
+        draining ??= drain();
+      }),
+    listen: (listener) => void listeners.push(listener),
+    async close() {
+      await draining;
+      reader.connection.close();
+      writer.connection.close();
+    },
+  };
+}

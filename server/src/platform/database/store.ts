@@ -1,0 +1,125 @@
+import type {LiveMessage} from '@hrms/core';
+import {
+  type DatabaseConnection,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  PostgresIntrospector,
+  PostgresQueryCompiler,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+} from 'kysely';
+import type {Schema} from './schema';
+
+export type Dialect = 'sqlite' | 'postgres';
+
+export interface Result<Row = unknown> {
+  rows: Row[];
+  changes: number;
+}
+
+/** Runs one statement. A `name` marks one that is run often. */
+export type Execute = (
+  statement: {sql: string; name?: string},
+  values: readonly unknown[],
+) => Result | Promise<Result>;
+
+/** The database cannot be reached or written; nothing was acknowledged. */
+export class DatabaseUnavailable extends Error {
+  constructor(cause: unknown) {
+    super('The database is unavailable', {cause});
+  }
+}
+
+const SQL_OF = {
+  sqlite: {
+    createAdapter: () => new SqliteAdapter(),
+    createIntrospector: (db: Kysely<unknown>) => new SqliteIntrospector(db),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+  },
+  postgres: {
+    createAdapter: () => new PostgresAdapter(),
+    createIntrospector: (db: Kysely<unknown>) => new PostgresIntrospector(db),
+    createQueryCompiler: () => new PostgresQueryCompiler(),
+  },
+};
+
+/** Lets Kysely write the SQL, while connections and transactions stay ours. */
+class ExecutingDriver extends DummyDriver {
+  constructor(private readonly execute: Execute) {
+    super();
+  }
+
+  override async acquireConnection(): Promise<DatabaseConnection> {
+    return {
+      executeQuery: async <Row>(query: {
+        sql: string;
+        parameters: readonly unknown[];
+      }) => {
+        const {rows, changes} = await this.execute(query, query.parameters);
+        return {rows: rows as Row[], numAffectedRows: BigInt(changes)};
+      },
+      streamQuery: () => {
+        throw new Error('Read long results page by page');
+      },
+    };
+  }
+}
+
+/** Queries across organisations. Features use `Db`, which is scoped to one. */
+export class Store {
+  private builder?: Kysely<Schema>;
+
+  constructor(
+    readonly dialect: Dialect,
+    readonly execute: Execute,
+  ) {}
+
+  get kysely() {
+    return (this.builder ??= new Kysely<Schema>({
+      dialect: {
+        ...SQL_OF[this.dialect],
+        createDriver: () => new ExecutingDriver(this.execute),
+      },
+    }));
+  }
+}
+
+export interface Broadcast extends LiveMessage {
+  orgId: string;
+  /** An employee's id, or a group. */
+  to: 'admins' | 'everyone' | (string & {});
+}
+
+export interface Transaction {
+  store: Store;
+  /**
+   * Holds a named lock until the end of the transaction. Take it before a check
+   * that a later write relies on. SQLite has one writer, so there it is free.
+   */
+  lock(name: string, mode?: 'shared'): Promise<unknown> | undefined;
+  /** Sent to every node's live connections, after the commit. */
+  broadcasts: Broadcast[];
+  afterCommit: (() => void)[];
+}
+
+export interface BroadcastListener {
+  deliver(broadcast: Broadcast): void;
+  /** Broadcasts may have been missed. */
+  interrupted(): void;
+}
+
+export interface Database {
+  /** Sees only what has been committed. */
+  reader: Store;
+  /**
+   * Runs a job all or nothing, and resolves once it is on disk. The job may be
+   * run again after a deadlock, and must wait for nothing but its transaction.
+   */
+  write<Value>(
+    job: (transaction: Transaction) => Promise<Value>,
+  ): Promise<Value>;
+  listen(listener: BroadcastListener): void;
+  close(): Promise<void>;
+}

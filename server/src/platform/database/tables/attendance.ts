@@ -1,0 +1,1 @@
+export type AttendanceTables = object;

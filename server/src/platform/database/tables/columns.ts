@@ -1,0 +1,16 @@
+/** SQLite binds no booleans, so both databases store 0 or 1. */
+export type Flag = 0 | 1;
+export const flag = (value: boolean): Flag => (value ? 1 : 0);
+
+/** Milliseconds since 1970. */
+export type Instant = number;
+
+/** JSON text that remembers what it holds. */
+export type Json<Value> = string & {readonly holds: Value};
+export const toJson = <Value>(value: Value) =>
+  JSON.stringify(value) as Json<Value>;
+export const fromJson = <Value>(text: Json<Value>) => JSON.parse(text) as Value;
+
+export interface Owned {
+  orgId: string;
+}

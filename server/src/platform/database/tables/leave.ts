@@ -1,0 +1,58 @@
+import type {RequestStatus} from '@hrms/core';
+import type {Flag, Instant, Owned} from './columns';
+
+/** The columns that correction and leave requests share. */
+export interface RequestRow extends Owned {
+  id: string;
+  employeeId: string;
+  requestedBy: string;
+  reason: string;
+  status: RequestStatus;
+  decidedBy: string | null;
+  decidedAt: Instant | null;
+  comment: string | null;
+  createdAt: Instant;
+}
+
+export interface HolidayRow extends Owned {
+  id: string;
+  date: string;
+  name: string;
+  optional: Flag;
+}
+
+export interface LeaveTypeRow extends Owned {
+  id: string;
+  name: string;
+  yearlyQuota: number;
+  allowHalfDay: Flag;
+  requiresAttachment: Flag;
+  archived: Flag;
+}
+
+export interface LeaveRequestRow extends RequestRow {
+  leaveTypeId: string;
+  startDate: string;
+  endDate: string;
+  halfDay: Flag;
+  days: number;
+  attachmentFileId: string | null;
+}
+
+/** A work day that a pending or approved request covers. */
+export interface LeaveDayRow extends Owned {
+  employeeId: string;
+  date: string;
+  requestId: string;
+  leaveTypeId: string;
+  /** 1, or 0.5 for a half day. */
+  amount: number;
+  approved: Flag;
+}
+
+export interface LeaveTables {
+  holidays: HolidayRow;
+  leaveTypes: LeaveTypeRow;
+  leaveRequests: LeaveRequestRow;
+  leaveDays: LeaveDayRow;
+}

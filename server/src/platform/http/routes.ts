@@ -1,0 +1,118 @@
+import {
+  MEGABYTE,
+  type RouteName,
+  type RouteSpec,
+  type Routes,
+  fields,
+  routes,
+} from '@hrms/core';
+import {create as attachment} from 'content-disposition';
+import type {
+  FastifyInstance,
+  FastifyReply,
+  FastifyRequest,
+  FastifySchema,
+} from 'fastify';
+import * as z from 'zod';
+import {requireRole} from '../access';
+import type {Authenticate} from '../authenticate';
+import type {Visit} from '../context';
+import {Refusal} from '../refusal';
+import {Created, type Download, type Handlers, type Upload} from './handlers';
+
+type AnyHandler = (caller: Visit, request: object) => unknown;
+
+function schemaOf(name: string, route: RouteSpec): FastifySchema {
+  const {params, query, body, reply, upload} = route;
+  const success = reply === 'file' ? z.file() : (reply ?? z.null());
+  return {
+    operationId: name,
+    summary: route.summary,
+    description: `Access: ${route.access}.${upload ? ` Takes a multipart \`file\` of up to ${upload / MEGABYTE} MB.` : ''}`,
+    security: route.access === 'public' ? [] : [{bearer: []}],
+    ...(params && {params}),
+    ...(query && {querystring: query}),
+    ...(body && {body}),
+    response: {
+      [route.status ?? (reply ? 200 : 204)]: success,
+      '4xx': fields.refusal,
+    },
+  };
+}
+
+async function readUpload(
+  request: FastifyRequest,
+  fileSize: number,
+): Promise<Upload> {
+  if (!request.isMultipart())
+    throw new Refusal(415, 'file_missing', {field: 'file'});
+  let upload;
+  try {
+    const part = await request.file({
+      limits: {fileSize, files: 1, parts: 10, fieldSize: 1024},
+    });
+    upload = part && {name: part.filename ?? '', data: await part.toBuffer()};
+  } catch (error) {
+    if (
+      error instanceof request.server.multipartErrors.RequestFileTooLargeError
+    ) {
+      throw new Refusal(413, 'file_too_large', {
+        field: 'file',
+        params: {megabytes: fileSize / MEGABYTE},
+      });
+    }
+    throw new Refusal(400, 'unreadable');
+  }
+  if (!upload) throw new Refusal(422, 'file_missing', {field: 'file'});
+  return upload;
+}
+
+function send(reply: FastifyReply, route: RouteSpec, result: unknown) {
+  if (!route.reply) return reply.code(204).send();
+  if (route.reply === 'file') {
+    const {name, mime, content} = result as Download;
+    return reply
+      .type(mime)
+      .header('content-disposition', attachment(name))
+      .send(content);
+  }
+  if (result instanceof Created) return reply.code(201).send(result.reply);
+  return reply.code(route.status ?? 200).send(result);
+}
+
+/** Serves the contract: access first, then the input's shape, then the handler. */
+export function registerRoutes(
+  server: FastifyInstance,
+  handlers: Handlers<Routes>,
+  authenticate: Authenticate,
+) {
+  for (const name of Object.keys(handlers) as RouteName[]) {
+    const route: RouteSpec = routes[name];
+    const handle = handlers[name] as AnyHandler;
+
+    async function checkAccess(request: FastifyRequest) {
+      const token = request.headers.authorization?.replace(/^bearer +/i, '');
+      const call = await authenticate(request.caller, token ?? '');
+      request.caller = call;
+      requireRole(call.me.role, route.access);
+    }
+
+    server.route({
+      method: route.method,
+      url: route.path,
+      schema: schemaOf(name, route),
+      onRequest: route.access === 'public' ? [] : [checkAccess],
+      async handler(request, reply) {
+        const {caller, params, query, body} = request;
+        const file = route.upload
+          ? await readUpload(request, route.upload)
+          : undefined;
+        return send(
+          reply,
+          route,
+          await handle(caller, {params, query, body, file}),
+        );
+      },
+    });
+  }
+}

@@ -1,0 +1,105 @@
+import {readFileSync} from 'node:fs';
+import {createSecureContext} from 'node:tls';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, {type FastifyInstance, LogController} from 'fastify';
+import {jsonSchemaTransform} from 'fastify-type-provider-zod';
+import type {z} from 'zod';
+import manifest from '../../../../package.json';
+import {now} from '../clock';
+import type {Services, Visit} from '../context';
+import {OperatorError, Refusal} from '../refusal';
+import type {Settings} from '../settings';
+import {InvalidInput, languageOf, sendFailure} from './errors';
+import {refuseUnsafeTransport, securityHeaders} from './transport';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Visit;
+  }
+}
+
+const MAX_JSON_BYTES = 256 * 1024;
+const REQUEST_TIMEOUT_MS = 120_000;
+
+function readCertificate({cert, key}: {cert: string; key: string}) {
+  try {
+    const pem = {cert: readFileSync(cert), key: readFileSync(key)};
+    createSecureContext(pem);
+    return pem;
+  } catch (error) {
+    throw new OperatorError(
+      `Cannot use the certificate (${(error as Error).message}): point TLS_CERT and TLS_KEY at a matching pair of PEM files.`,
+    );
+  }
+}
+
+function useContract(server: FastifyInstance) {
+  server.setValidatorCompiler<z.ZodType>(({schema, httpPart}) => (input) => {
+    const parsed = schema.safeParse(input ?? {});
+    if (parsed.success) return {value: parsed.data};
+    return {
+      error:
+        httpPart === 'params'
+          ? new Refusal(404, 'not_found')
+          : new InvalidInput(parsed.error),
+    };
+  });
+  // Replies are typed by the contract, and the tests check each one against it.
+  server.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.removeAllContentTypeParsers();
+  server.addContentTypeParser<string>(
+    'application/json',
+    {parseAs: 'string'},
+    (request, text, done) => void parseJson(request, text || '{}', done),
+  );
+}
+
+/** The HTTP server, with everything but the product's own routes. */
+export async function createHttpServer(
+  settings: Settings,
+  services: Services,
+  logLevel: string,
+) {
+  const server = Fastify({
+    https: settings.tls ? readCertificate(settings.tls) : null,
+    trustProxy: settings.trustProxy ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    logger: {level: logLevel},
+    logController: new LogController({disableRequestLogging: true}),
+    frameworkErrors: sendFailure,
+  }) as unknown as FastifyInstance;
+
+  const headers = securityHeaders(settings);
+  server.decorateRequest('caller');
+  server.addHook('onRequest', (request, reply, done) => {
+    request.caller = {
+      services,
+      now: now(),
+      language: languageOf(request),
+      address: request.ip,
+    };
+    reply.headers(headers);
+    done(refuseUnsafeTransport(request, settings));
+  });
+  server.setErrorHandler(sendFailure);
+  server.setNotFoundHandler((request, reply) =>
+    sendFailure(new Refusal(404, 'not_found'), request, reply),
+  );
+
+  useContract(server);
+  await server.register(multipart);
+  await server.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: {title: 'Hrms', version: manifest.version},
+      components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
+    },
+  });
+  server.get('/openapi.json', {schema: {hide: true}}, () => server.swagger());
+  return server;
+}

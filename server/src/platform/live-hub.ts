@@ -1,0 +1,99 @@
+import {LIVE_SIGNED_OUT, type LiveMessage} from '@hrms/core';
+import {throttle} from 'es-toolkit';
+import type {WebSocket} from 'ws';
+import type {Call} from './context';
+import type {Db} from './database/scope';
+import type {Broadcast, BroadcastListener} from './database/store';
+
+export const TRY_AGAIN = 1013;
+const MAX_PER_PERSON = 20;
+const PUNCH_INTERVAL_MS = 1000;
+
+interface Member {
+  socket: WebSocket;
+  db: Db;
+  employeeId: string;
+  signInId: string;
+  admin: boolean;
+  send(message: LiveMessage): void;
+}
+
+function senderFor(socket: WebSocket): Member['send'] {
+  const send = ({kind, refId}: LiveMessage) =>
+    socket.send(JSON.stringify({kind, refId}));
+  // In a morning rush, one message a second says as much as thousands.
+  const sendPunch = throttle(send, PUNCH_INTERVAL_MS);
+  return (message) => (message.kind === 'punch' ? sendPunch : send)(message);
+}
+
+/** Ends the connection of a sign-in that has ended, or whose role has changed. */
+async function recheck({socket, db, employeeId, signInId, admin}: Member) {
+  const person = await db
+    .from('employees')
+    .select('role')
+    .where('id', '=', employeeId)
+    .where('status', '=', 'active')
+    .where(({exists}) =>
+      exists(
+        db
+          .from('tokens')
+          .select('hash')
+          .where('employeeId', '=', employeeId)
+          .where('signInId', '=', signInId),
+      ),
+    )
+    .executeTakeFirst();
+  if (!person) socket.close(LIVE_SIGNED_OUT);
+  else if (admin !== (person.role === 'admin')) socket.close(TRY_AGAIN);
+}
+
+/** This node's live connections, by the audiences that they belong to. */
+export class LiveHub implements BroadcastListener {
+  private readonly audiences = new Map<string, Set<Member>>();
+
+  join(socket: WebSocket, {db, me, signInId}: Call) {
+    if (socket.readyState !== socket.OPEN) return;
+    const admin = me.role === 'admin';
+    const member = {
+      socket,
+      db,
+      employeeId: me.id,
+      signInId,
+      admin,
+      send: senderFor(socket),
+    };
+    const own = this.audiences.get(`${db.orgId}/${me.id}`);
+    if (own && own.size >= MAX_PER_PERSON) [...own][0]?.socket.terminate();
+
+    for (const to of [me.id, 'everyone', ...(admin ? ['admins'] : [])]) {
+      const name = `${db.orgId}/${to}`;
+      const members = this.audiences.get(name) ?? new Set();
+      this.audiences.set(name, members.add(member));
+      socket.once('close', () => {
+        members.delete(member);
+        if (members.size === 0) this.audiences.delete(name);
+      });
+    }
+    member.send({kind: 'ready', refId: me.id});
+  }
+
+  deliver(broadcast: Broadcast) {
+    const members = this.audiences.get(`${broadcast.orgId}/${broadcast.to}`);
+    for (const member of members ?? []) {
+      member.send(broadcast);
+      if (
+        broadcast.kind === 'employee_changed' &&
+        broadcast.to === member.employeeId
+      ) {
+        recheck(member).catch(() => member.socket.close(TRY_AGAIN));
+      }
+    }
+  }
+
+  /** Apps reconnect, and then refresh what they show. */
+  interrupted() {
+    for (const members of this.audiences.values()) {
+      for (const {socket} of members) socket.close(TRY_AGAIN);
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import type {Employment, WorkCalendar} from '@hrms/core';
+import {prepare} from './database/prepare';
+import type {Db} from './database/scope';
+import {fromJson} from './database/tables/columns';
+import type {EmployeeRow} from './database/tables/people';
+import type {Org} from './organisations';
+
+export const PERSON_COLUMNS = [
+  'employees.id',
+  'employees.name',
+  'employees.code',
+  'employees.role',
+  'employees.status',
+  'employees.managerId',
+  'employees.language',
+  'employees.joinDate',
+  'employees.lastDay',
+  'employees.pastPeriods',
+  'employees.schedules',
+  'employees.acceptedAt',
+] as const;
+
+type Identity = Pick<
+  EmployeeRow,
+  'id' | 'name' | 'code' | 'role' | 'status' | 'managerId' | 'language'
+>;
+
+/** The part of an employee record that access, days and leave depend on. */
+export type Person = Identity & Employment;
+
+export const toPerson = (
+  row: Identity & Pick<EmployeeRow, keyof Employment>,
+): Person => ({
+  id: row.id,
+  name: row.name,
+  code: row.code,
+  role: row.role,
+  status: row.status,
+  managerId: row.managerId,
+  language: row.language,
+  joinDate: row.joinDate,
+  lastDay: row.lastDay,
+  pastPeriods: fromJson(row.pastPeriods),
+  schedules: fromJson(row.schedules),
+  acceptedAt: row.acceptedAt,
+});
+
+const selectPerson = prepare((db, {id}: {id: string}) =>
+  db.from('employees').select(PERSON_COLUMNS).where('id', '=', id),
+);
+
+export async function findPerson(db: Db, id: string) {
+  const [row] = await selectPerson(db, {id});
+  return row && toPerson(row);
+}
+
+export const calendarOf = (org: Org, person: Employment): WorkCalendar => ({
+  hours: org.hours,
+  person,
+});

@@ -1,0 +1,151 @@
+import {
+  type Decision,
+  type NotificationKind,
+  type RequestStatus,
+  workDateAt,
+} from '@hrms/core';
+import {notify} from '../notifications/notify';
+import {oversees, selfOrAnyAsAdmin} from '../platform/access';
+import type {Context, WriteContext} from '../platform/context';
+import {type Person, calendarOf, findPerson} from '../platform/people';
+import {Refusal, found} from '../platform/refusal';
+
+const TABLE = {correction: 'corrections', leave: 'leaveRequests'} as const;
+type Kind = keyof typeof TABLE;
+
+// Both tables have the columns that this file uses.
+const tableOf = (kind: Kind) => TABLE[kind] as 'leaveRequests';
+
+/** R1: the owner's current manager or any admin decides, never the owner. */
+export function requireDecider(
+  me: Person,
+  owner: Pick<Person, 'id' | 'managerId'>,
+) {
+  if (owner.id === me.id) throw new Refusal(403, 'own_request');
+  if (!oversees(me, owner)) throw new Refusal(403, 'forbidden');
+}
+
+/** Makes the approvals of everyone who may decide the owner's items refresh. */
+export function announceToDeciders(
+  {db}: WriteContext,
+  owner: Pick<Person, 'managerId'>,
+  refId: string,
+) {
+  db.publish('admins', 'approvals_changed', refId);
+  if (owner.managerId) db.publish(owner.managerId, 'approvals_changed', refId);
+}
+
+/** The manager, unless there is none who is at work and can sign in. */
+async function availableManager({db, org, now}: Context, {managerId}: Person) {
+  const manager = managerId && (await findPerson(db, managerId));
+  if (!manager || manager.status !== 'active') return undefined;
+  const away = await db
+    .from('leaveDays')
+    .select('date')
+    .where('employeeId', '=', manager.id)
+    .where('date', '=', workDateAt(calendarOf(org, manager), now))
+    .where('approved', '=', 1)
+    .executeTakeFirst();
+  return away ? undefined : manager;
+}
+
+/** R1: tells the manager of a new request, and the admins if the manager is away. */
+export async function notifyDeciders(
+  context: WriteContext,
+  kind: Kind,
+  owner: Person,
+  request: {id: string; date: string},
+) {
+  const recipients = new Set(owner.managerId ? [owner.managerId] : []);
+  if (!(await availableManager(context, owner))) {
+    const admins = await context.db
+      .from('employees')
+      .select('id')
+      .where('role', '=', 'admin')
+      .where('status', '=', 'active')
+      .execute();
+    for (const {id} of admins) recipients.add(id);
+  }
+  recipients.delete(owner.id);
+  const notice = {
+    kind: `${kind}_requested` as const,
+    refId: request.id,
+    date: request.date,
+  };
+  await notify(
+    context,
+    [...recipients].map((employeeId) => ({...notice, employeeId})),
+    owner.name,
+  );
+  announceToDeciders(context, owner, request.id);
+}
+
+async function lockOwner({db}: WriteContext, kind: Kind, id: string) {
+  const {employeeId} = found(
+    await db
+      .from(tableOf(kind))
+      .select('employeeId')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  await db.lockOrganisation('shared');
+  await db.lockEmployee(employeeId);
+  return found(await findPerson(db, employeeId));
+}
+
+/** R2: only a pending request changes, so of two racing calls the second is refused. */
+async function close(
+  context: WriteContext,
+  kind: Kind,
+  id: string,
+  status: RequestStatus,
+  comment?: string | null,
+) {
+  const {db, me, now} = context;
+  const {numUpdatedRows} = await db
+    .update(tableOf(kind))
+    .set({status, comment: comment ?? null, decidedBy: me.id, decidedAt: now})
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal(409, 'not_pending');
+}
+
+/** Decides a request and tells its owner, whose lock is held from here on. */
+export async function decideRequest(
+  context: WriteContext,
+  kind: Kind,
+  request: {id: string; date: string},
+  {status, comment}: Decision,
+) {
+  const owner = await lockOwner(context, kind, request.id);
+  requireDecider(context.me, owner);
+  await close(context, kind, request.id, status, comment);
+  const told: NotificationKind = `${kind}_${status}`;
+  await notify(context, [
+    {employeeId: owner.id, kind: told, refId: request.id, date: request.date},
+  ]);
+  announceToDeciders(context, owner, request.id);
+  return owner;
+}
+
+/** The owner withdraws a request, or an admin one that they made for someone. */
+export async function cancelRequest(
+  context: WriteContext,
+  kind: Kind,
+  id: string,
+) {
+  const {db, me} = context;
+  const owner = await lockOwner(context, kind, id);
+  await selfOrAnyAsAdmin(context, owner.id);
+  const {requestedBy} = await db
+    .from(tableOf(kind))
+    .select('requestedBy')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  if (me.id !== owner.id && me.id !== requestedBy)
+    throw new Refusal(403, 'forbidden');
+  await close(context, kind, id, 'cancelled');
+  announceToDeciders(context, owner, id);
+  return owner;
+}

@@ -1,0 +1,82 @@
+import type {AddressInfo} from 'node:net';
+import type {FastifyInstance} from 'fastify';
+import {startBackgroundWork} from './background';
+import {settleDue} from './employees/due';
+import {handlers} from './handlers';
+import {createAuthenticator} from './platform/authenticate';
+import type {Services} from './platform/context';
+import type {Database} from './platform/database/store';
+import {serveLive} from './platform/http/live';
+import {registerRoutes} from './platform/http/routes';
+import {createHttpServer} from './platform/http/server';
+import {serveWebApp} from './platform/http/web-app';
+import {LiveHub} from './platform/live-hub';
+import {OperatorError} from './platform/refusal';
+import type {Settings} from './platform/settings';
+
+interface Parts {
+  settings: Settings;
+  database: Database;
+  /** The folder that holds the browser build. */
+  webRoot: string;
+  logLevel?: string;
+}
+
+async function listen(server: FastifyInstance, {host, port, tls}: Settings) {
+  await server.ready();
+  try {
+    await server.listen({host, port});
+  } catch (error) {
+    const {code} = error as NodeJS.ErrnoException;
+    throw new OperatorError(
+      code === 'EADDRINUSE'
+        ? `Port ${port} is in use: stop what runs there, or set PORT to another number.`
+        : `Cannot listen on ${host}, port ${port} (${code}): check HOST and PORT.`,
+    );
+  }
+  const bound = (server.server.address() as AddressInfo).port;
+  return `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${bound}`;
+}
+
+/** Puts a node together. `start` makes it listen, and gives its own address. */
+export async function assemble({
+  settings,
+  database,
+  webRoot,
+  logLevel = 'info',
+}: Parts) {
+  const services: Services = {
+    database,
+    origin: settings.publicUrl ?? '',
+    trial: !settings.publicUrl,
+    mailEnabled: Boolean(settings.smtpUrl),
+    signup: settings.signup,
+  };
+  const authenticate = createAuthenticator(settleDue);
+  const hub = new LiveHub();
+  const server = await createHttpServer(settings, services, logLevel);
+  await serveLive(server, hub, authenticate);
+  void server.register(serveWebApp, {root: webRoot});
+  let stopBackgroundWork: (() => Promise<void>) | undefined;
+
+  return {
+    server,
+    services,
+    async start() {
+      registerRoutes(server, handlers, authenticate);
+      database.listen(hub);
+      const address = await listen(server, settings);
+      services.origin ||= address;
+      stopBackgroundWork = startBackgroundWork(services, settings, (err) =>
+        server.log.error({err}, 'background work failed'),
+      );
+      return address;
+    },
+    /** Finishes the running requests first. */
+    async stop() {
+      await server.close();
+      await stopBackgroundWork?.();
+      await database.close();
+    },
+  };
+}
