@@ -1,0 +1,44 @@
+import {parentPort} from 'node:worker_threads';
+import writeXlsx, {type Row} from 'write-excel-file/node';
+import type {Cell} from './sheet-cells';
+
+/** Batches of rows, and last the header, which asks for the workbook. */
+export type SheetMessage = {rows: Cell[][]} | {header: string[]};
+
+const ROWS_MEASURED = 200;
+const WIDTH = {least: 12, most: 45};
+
+function toXlsx(cell: Cell): Row[number] {
+  // In a workbook `_x0041_` means "A", unless its first mark is escaped too.
+  if (typeof cell === 'string')
+    return cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  return typeof cell === 'object' && cell ? new Date(cell.date) : cell;
+}
+
+function widthOf(rows: Row[], title: string, column: number) {
+  const lengths = rows
+    .slice(0, ROWS_MEASURED)
+    .map((row) => row[column])
+    .map((cell) => (typeof cell === 'string' ? cell.length : 0));
+  const longest = Math.max(title.length, ...lengths) + 2;
+  return {width: Math.min(Math.max(longest, WIDTH.least), WIDTH.most)};
+}
+
+const workbookOf = (header: string[], rows: Row[]) =>
+  writeXlsx(
+    [header.map((value) => ({value, fontWeight: 'bold' as const})), ...rows],
+    {
+      dateFormat: 'yyyy-mm-dd',
+      stickyRowsCount: 1,
+      columns: header.map((title, column) => widthOf(rows, title, column)),
+    },
+  ).toBuffer();
+
+const rows: Row[] = [];
+parentPort?.on('message', async (message: SheetMessage) => {
+  if ('rows' in message) {
+    for (const row of message.rows) rows.push(row.map(toXlsx));
+  } else {
+    parentPort?.postMessage(await workbookOf(message.header, rows));
+  }
+});
