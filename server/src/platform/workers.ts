@@ -20,7 +20,7 @@ function start(source: URL) {
     return new Worker(new URL(built, import.meta.url), {resourceLimits});
   }
   return new Worker(
-    `require('tsx/esm/api').register(); import(${JSON.stringify(source)})`,
+    `import('tsx/esm/api').then((tsx) => tsx.register() && import(${JSON.stringify(source)}))`,
     {eval: true, execArgv: [], resourceLimits},
   );
 }
