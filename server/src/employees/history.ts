@@ -2,6 +2,7 @@ import type {HistoryEntry} from '@hrms/core';
 import type {WriteScope} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
+import {type RecordRow, scheduleOf} from './record';
 
 export interface Happening {
   employeeId: string;
@@ -23,14 +24,29 @@ const LOGGED = [
   'language',
 ] as const;
 
-type Logged = Partial<Record<(typeof LOGGED)[number], string | null>>;
+type Value = string | null;
+type Logged = Partial<RecordRow>;
 
-export const changesBetween = (before: Logged, after: Logged) =>
-  LOGGED.map((field) => ({
-    field,
-    from: before[field] ?? null,
-    to: after[field] ?? null,
-  })).filter(({from, to}) => from !== to);
+function scheduleText(row: Logged) {
+  const schedule = row.schedules && scheduleOf({schedules: row.schedules});
+  return schedule ? JSON.stringify(schedule) : null;
+}
+
+export function changesBetween(before: Logged, after: Logged) {
+  const changes: HistoryEntry['changes'] = [];
+  const note = (field: string, from: Value = null, to: Value = null) =>
+    changes.push({field, from, to});
+  for (const field of LOGGED) {
+    if ((before[field] ?? null) !== (after[field] ?? null))
+      note(field, before[field], after[field]);
+  }
+  // By id, since two managers can have the same name.
+  if ((before.managerId ?? null) !== (after.managerId ?? null))
+    note('managerId', before.managerName, after.managerName);
+  if (scheduleText(before) !== scheduleText(after))
+    note('schedule', scheduleText(before), scheduleText(after));
+  return changes;
+}
 
 /** E11: adds to the log, which nothing edits. */
 export const logHistory = (

@@ -40,6 +40,10 @@ function inviteOf(
   };
 }
 
+/** The person's own schedule as last set, which may hold only from tomorrow. */
+export const scheduleOf = ({schedules}: Pick<EmployeeRow, 'schedules'>) =>
+  fromJson(schedules).at(-1)?.value ?? null;
+
 export const toEmployee = (row: RecordRow, now: number): Employee => ({
   id: row.id,
   orgId: row.orgId,
@@ -57,7 +61,7 @@ export const toEmployee = (row: RecordRow, now: number): Employee => ({
   phone: row.phone,
   address: row.address,
   language: row.language,
-  schedule: fromJson(row.schedules).at(-1)?.value ?? null,
+  schedule: scheduleOf(row),
   active: row.status !== 'inactive',
   status: row.status,
   invite: row.status === 'invited' ? inviteOf(row, now) : null,

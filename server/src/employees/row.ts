@@ -1,4 +1,10 @@
-import {type Language, type Role, codeKeyOf, foldText} from '@hrms/core';
+import {
+  type Language,
+  type Role,
+  codeKeyOf,
+  foldText,
+  patternOf,
+} from '@hrms/core';
 import {toJson} from '../platform/database/tables/columns';
 import type {EmployeeRow} from '../platform/database/tables/people';
 
@@ -27,6 +33,7 @@ export function keysOf({
   ];
   return {
     codeKey: codeKeyOf(code),
+    ...patternOf(code),
     sortKey: foldText(name),
     searchText: foldText(searched.filter(Boolean).join(' ')),
   };
@@ -55,6 +62,7 @@ export function newEmployeeRow(
     phone: null,
     address: null,
     lastDay: null,
+    handover: null,
     pastPeriods: toJson([]),
     schedules: toJson([]),
     acceptedAt: null,

@@ -16,6 +16,10 @@ const LOCKS = {
     name: 'lock',
     sql: 'select pg_advisory_xact_lock(hashtextextended($1, 0))',
   },
+  try: {
+    name: 'try',
+    sql: 'select where not pg_try_advisory_xact_lock(hashtextextended($1, 0))',
+  },
   shared: {
     name: 'share',
     sql: 'select pg_advisory_xact_lock_shared(hashtextextended($1, 0))',
@@ -52,6 +56,21 @@ function createPool(config: pg.ClientConfig) {
   return pool
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
+}
+
+async function* readByCursor(
+  client: pg.PoolClient,
+  table: string,
+  batch: number,
+) {
+  await client.query(
+    `declare "${table}" no scroll cursor for select * from "${table}"`,
+  );
+  for (;;) {
+    const {rows} = await client.query<object>(`fetch ${batch} from "${table}"`);
+    if (rows.length === 0) return;
+    yield* rows;
+  }
 }
 
 export function openPostgres(connectionString: string): Database {
@@ -108,6 +127,15 @@ export function openPostgres(connectionString: string): Database {
             error instanceof pg.DatabaseError && error.code === DEADLOCK;
           if (!deadlock || tries > DEADLOCK_RETRIES) throw error;
         }
+      }
+    },
+    async snapshot(job) {
+      const client = await readers.connect();
+      try {
+        await client.query('begin isolation level repeatable read read only');
+        await job((table, batch) => readByCursor(client, table, batch));
+      } finally {
+        client.release(true);
       }
     },
     listen: fanOut.listen,

@@ -86,6 +86,17 @@ export class Tx extends Db {
     return this.transaction.lock(`${this.orgId}/${employeeId}`);
   }
 
+  /** For a value that must be unique, until the row that holds it is committed. */
+  lockValue(value: string) {
+    return this.transaction.lock(`${this.orgId}=${value}`);
+  }
+
+  /** As `lockValue`, but says no in place of waiting. */
+  async tryLockValue(value: string) {
+    const busy = await this.transaction.lock(`${this.orgId}=${value}`, 'try');
+    return !busy?.changes;
+  }
+
   /** Tells open apps, after the commit, that something has changed. */
   publish(to: Broadcast['to'], kind: LiveMessage['kind'], refId: string) {
     this.transaction.broadcasts.push({orgId: this.orgId, to, kind, refId});

@@ -97,8 +97,9 @@ export interface Transaction {
   /**
    * Holds a named lock until the end of the transaction. Take it before a check
    * that a later write relies on. SQLite has one writer, so there it is free.
+   * `try` does not wait, and gives a row if someone else holds the lock.
    */
-  lock(name: string, mode?: 'shared'): Promise<unknown> | undefined;
+  lock(name: string, mode?: 'shared' | 'try'): Promise<Result> | undefined;
   /** Sent to every node's live connections, after the commit. */
   broadcasts: Broadcast[];
   afterCommit: (() => void)[];
@@ -110,6 +111,12 @@ export interface BroadcastListener {
   interrupted(): void;
 }
 
+/** Streams a whole table, holding about `batch` rows at a time. */
+export type ReadTable = (
+  table: string,
+  batch: number,
+) => AsyncIterable<object> | Iterable<object>;
+
 export interface Database {
   /** Sees only what has been committed. */
   reader: Store;
@@ -120,6 +127,8 @@ export interface Database {
   write<Value>(
     job: (transaction: Transaction) => Promise<Value>,
   ): Promise<Value>;
+  /** Reads tables as they were at one moment, while writes go on. */
+  snapshot(job: (read: ReadTable) => Promise<void>): Promise<void>;
   listen(listener: BroadcastListener): void;
   close(): Promise<void>;
 }

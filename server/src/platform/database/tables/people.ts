@@ -17,7 +17,7 @@ export interface OrganisationRow extends Owned {
   offices: Json<Office[]>;
   /** Rises with every change to what nodes cache about the organisation. */
   version: number;
-  /** When the next scheduled deactivation is due. */
+  /** The earliest instant at which a scheduled deactivation may be due. */
   dueAt: Instant | null;
   createdAt: Instant;
 }
@@ -28,6 +28,8 @@ export interface EmployeeRow extends Owned {
   email: string;
   code: string;
   codeKey: string;
+  codePattern: string | null;
+  codeNumber: number | null;
   sortKey: string;
   searchText: string;
   role: Role;
@@ -40,6 +42,8 @@ export interface EmployeeRow extends Owned {
   language: Language;
   joinDate: string;
   lastDay: string | null;
+  /** Set while a deactivation is scheduled: the successor that was chosen. */
+  handover: Json<{reassignTo?: string | null | undefined}> | null;
   pastPeriods: Json<Employment['pastPeriods']>;
   schedules: Json<Employment['schedules']>;
   acceptedAt: Instant | null;

@@ -1,0 +1,126 @@
+import {
+  MAX_MANAGERS_ABOVE,
+  type Member,
+  type Objection,
+  type Workforce,
+  isLastingAdmin,
+  managersAbove,
+} from './workforce';
+
+/** E4: why someone can't have reports at all. */
+export function objectToManaging(
+  manager: Member | undefined,
+  field: string,
+): Objection | undefined {
+  if (!manager) return {code: 'manager_unknown', field};
+  const params = {name: manager.name};
+  if (manager.status === 'inactive')
+    return {code: 'manager_deactivated', field, params};
+  if (manager.role === 'employee')
+    return {code: 'manager_lacks_role', field, params};
+  return undefined;
+}
+
+/** E4: why a person can't report to their `managerId`. */
+export function objectToManager(
+  workforce: Pick<Workforce, 'find'>,
+  person: Pick<Member, 'id' | 'name' | 'managerId'>,
+): Objection | undefined {
+  const field = 'managerId';
+  if (person.managerId === null) return undefined;
+  if (person.managerId === person.id) return {code: 'own_manager', field};
+  const chain = managersAbove(workforce, person);
+  if (chain.some(({managerId}) => managerId === person.id)) {
+    const params = {name: person.name, manager: chain[0]?.name ?? ''};
+    return {code: 'manager_loop', field, params};
+  }
+  if (chain.length > MAX_MANAGERS_ABOVE) {
+    return {code: 'chain_too_long', field, params: {limit: MAX_MANAGERS_ABOVE}};
+  }
+  return objectToManaging(chain[0], field);
+}
+
+/** E5: why a change would leave the organisation without a lasting admin. */
+export function objectToLosingAdmin(
+  workforce: Workforce,
+  before: Member,
+  after: Member,
+): Objection | undefined {
+  const lost = isLastingAdmin(before) && !isLastingAdmin(after);
+  if (!lost || workforce.hasLastingAdminBesides(before.id)) return undefined;
+  return {
+    code: 'last_admin',
+    params: {name: before.name},
+    ...(after.role !== 'admin' && {field: 'role'}),
+  };
+}
+
+/** E7: either act would let one admin take over another's account. */
+export const isOtherActiveAdmin = (person: Member, actorId: string) =>
+  person.role === 'admin' &&
+  person.status === 'active' &&
+  person.id !== actorId;
+
+/** E7: whom a change of email is mailed to, besides voiding the open codes. */
+export function mailOnEmailChange(before: Member, after: Member) {
+  if (before.email === after.email || after.status === 'inactive')
+    return undefined;
+  return after.status === 'active' ? 'old_address' : 'new_invite';
+}
+
+/** E7: why someone can't be sent an invite. */
+export function objectToInvite({name, status}: Member): Objection | undefined {
+  if (status === 'invited') return undefined;
+  const code = status === 'active' ? 'already_active' : 'record_deactivated';
+  return {code, params: {name}};
+}
+
+/** E7: why someone's access can't be reset. */
+export function objectToAccessReset(
+  workforce: Workforce,
+  person: Member,
+  actorId: string,
+): Objection | undefined {
+  const params = {name: person.name};
+  if (person.status === 'inactive') return {code: 'record_deactivated', params};
+  if (person.status === 'invited') return {code: 'not_yet_active', params};
+  if (isOtherActiveAdmin(person, actorId))
+    return {code: 'admin_access_protected', params};
+  return objectToLosingAdmin(workforce, person, {...person, status: 'invited'});
+}
+
+export function objectToDates(
+  {joinDate, lastDay}: Pick<Member, 'joinDate' | 'lastDay'>,
+  field: 'joinDate' | 'lastDay',
+): Objection | undefined {
+  if (lastDay === null || lastDay >= joinDate) return undefined;
+  return {code: 'leaves_before_joining', field, params: {joinDate, lastDay}};
+}
+
+/**
+ * E4, E5 and E7 for one edit, in the form or by import. The workforce may show
+ * the others as they are, or as they will be once a whole file is applied.
+ */
+export function objectToEdit(
+  workforce: Workforce,
+  {before, after, actorId}: {before: Member; after: Member; actorId: string},
+): Objection | undefined {
+  const params = {name: before.name};
+  if (before.email !== after.email && isOtherActiveAdmin(before, actorId))
+    return {code: 'admin_email_protected', field: 'email', params};
+  const demoted = after.role === 'employee' && before.role !== 'employee';
+  // A leaver's reports are handed over as they go.
+  const stays = after.status !== 'inactive';
+  return (
+    objectToLosingAdmin(workforce, before, after) ??
+    (demoted && stays && workforce.hasReports(after.id)
+      ? {code: 'has_reports', field: 'role', params}
+      : undefined) ??
+    (before.managerId === after.managerId
+      ? undefined
+      : objectToManager(workforce, after)) ??
+    (before.joinDate === after.joinDate
+      ? undefined
+      : objectToDates(after, 'joinDate'))
+  );
+}
