@@ -12,7 +12,7 @@ import {createHttpServer} from './platform/http/server';
 import {serveWebApp} from './platform/http/web-app';
 import {LiveHub} from './platform/live-hub';
 import {OperatorError} from './platform/refusal';
-import type {Settings} from './platform/settings';
+import {type Settings, localAddress} from './platform/settings';
 
 interface Parts {
   settings: Settings;
@@ -22,7 +22,8 @@ interface Parts {
   logLevel?: string;
 }
 
-async function listen(server: FastifyInstance, {host, port, tls}: Settings) {
+async function listen(server: FastifyInstance, settings: Settings) {
+  const {host, port} = settings;
   await server.ready();
   try {
     await server.listen({host, port});
@@ -35,7 +36,7 @@ async function listen(server: FastifyInstance, {host, port, tls}: Settings) {
     );
   }
   const bound = (server.server.address() as AddressInfo).port;
-  return `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${bound}`;
+  return localAddress({...settings, port: bound});
 }
 
 /** Puts a node together. `start` makes it listen, and gives its own address. */
@@ -74,7 +75,13 @@ export async function assemble({
     },
     /** Finishes the running requests first. */
     async stop() {
+      // A kept-alive connection would otherwise outlast its last request.
+      const reaper = setInterval(
+        () => server.server.closeIdleConnections(),
+        100,
+      );
       await server.close();
+      clearInterval(reaper);
       await stopBackgroundWork?.();
       await database.close();
     },

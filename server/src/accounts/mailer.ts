@@ -5,6 +5,7 @@ import type {Services} from '../platform/context';
 import {Tx} from '../platform/database/scope';
 import type {MailRow} from '../platform/database/tables/people';
 import {organisationClock, readOrganisation} from '../platform/organisations';
+import {reasonOf} from '../platform/refusal';
 import {SMTP_CONNECTIONS, type Smtp} from '../platform/smtp';
 import {mintCode} from './codes';
 import {CODE_KIND, composeLetter} from './letters';
@@ -73,10 +74,9 @@ async function recordOutcome(db: Tx, mail: MailRow, failure: string | null) {
     .execute();
 }
 
-function reasonOf(error: unknown) {
-  const said = error instanceof Error ? error.message : '';
-  return fields.line(300).catch('').parse(said.slice(0, 300)) || 'No reply';
-}
+/** What the mail server said, fit to store and to show to an admin. */
+const describeFailure = (error: unknown) =>
+  fields.line(300).catch('').parse(reasonOf(error).slice(0, 300)) || 'No reply';
 
 async function deliver(
   {database, origin}: Services,
@@ -87,7 +87,7 @@ async function deliver(
     claim(new Tx(transaction, mail.orgId), mail, origin),
   );
   if (!letter) return;
-  const failure = await smtp.send(letter).then(() => null, reasonOf);
+  const failure = await smtp.send(letter).then(() => null, describeFailure);
   if (failure === null) knownCodes.delete(mail.id);
   await database.write((transaction) =>
     recordOutcome(new Tx(transaction, mail.orgId), mail, failure),

@@ -8,8 +8,16 @@ const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 // Leaves cores and threads for punches during a burst of sign-ins.
 const hashers = new Semaphore(2);
 
+// More than this could not be answered before the app stops waiting.
+const MAX_WAITING = 1000;
+let waiting = 0;
+
 async function inTurn<Value>(work: () => Promise<Value>) {
+  if (waiting >= MAX_WAITING)
+    throw new Refusal(429, 'too_often', {params: {minutes: 1}});
+  waiting++;
   await hashers.acquire();
+  waiting--;
   try {
     return await work();
   } finally {
@@ -36,7 +44,7 @@ export async function hashNewPassword(password: string, field = 'password') {
   return hashPassword(password);
 }
 
-const decoy = once(() => hashPassword('no account has this password'));
+const decoy = once(() => hash('no account has this password', COST));
 
 /** Takes as long without a hash as with one, so timing shows no account. */
 export async function isPassword(

@@ -2,12 +2,27 @@
 import {existsSync} from 'node:fs';
 import {Command} from 'commander';
 import manifest from '../../../package.json';
+import {backUp} from '../backup/back-up';
+import {restore} from '../backup/restore';
+import {openDatabase} from '../platform/database/open';
+import type {Database} from '../platform/database/store';
 import {OperatorError} from '../platform/refusal';
 import {readSettings} from '../platform/settings';
+import {resetLinks} from './reset-password';
 import {serve} from './serve';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 const settings = () => readSettings(process.env);
+
+/** Runs a command on the database as it is, and prints what it says. */
+async function report(command: (database: Database) => Promise<string>) {
+  const database = await openDatabase(settings(), {asItIs: true});
+  try {
+    console.log(await command(database));
+  } finally {
+    await database.close();
+  }
+}
 
 const program = new Command('hrms')
   .description(
@@ -19,6 +34,38 @@ program
   .command('serve')
   .description('serve the API and the app')
   .action(() => serve(settings()));
+
+program
+  .command('backup')
+  .description('write everything to one new file, while the server runs')
+  .argument('<file>')
+  .action((file: string) =>
+    report(
+      async (database) =>
+        `Backed up ${await backUp(database, file)} rows to ${file}.`,
+    ),
+  );
+
+program
+  .command('restore')
+  .description('fill an empty SQLite or PostgreSQL database from a backup')
+  .argument('<file>')
+  .action((file: string) =>
+    report(
+      async (database) =>
+        `Restored ${await restore(database, file)} rows from ${file}.`,
+    ),
+  );
+
+program
+  .command('reset-password')
+  .description(
+    'print a one-time link with which that person chooses a new password',
+  )
+  .argument('<email>')
+  .action((email: string) =>
+    report((database) => resetLinks(database, settings(), email)),
+  );
 
 try {
   await program.parseAsync();

@@ -45,5 +45,12 @@ export function found<Row>(row: Row | undefined | null): Row {
   return row;
 }
 
+/** What lies at the bottom of an error, in the words of whatever failed. */
+export function reasonOf(error: unknown): string {
+  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? reasonOf(error.cause) : error.message;
+}
+
 /** Ends a command with one sentence that tells the operator what to do. */
 export class OperatorError extends Error {}

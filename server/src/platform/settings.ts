@@ -115,3 +115,7 @@ export function readSettings(environment: NodeJS.ProcessEnv) {
 }
 
 export type Settings = ReturnType<typeof readSettings>;
+
+/** Where the server itself listens, which a proxy may stand in front of. */
+export const localAddress = ({tls, host, port}: Settings) =>
+  `${tls ? 'https' : 'http'}://${host.includes(':') ? `[${host}]` : host}:${port}`;

@@ -30,8 +30,9 @@ async function send(url, method, payload, headers) {
     body: isJson ? JSON.stringify(payload) : payload,
   });
   const json = response.headers.get('content-type')?.includes('json');
+  // Not `response.json()`: under Jest its objects come from another realm, and equal nothing.
   const body = json
-    ? await response.json()
+    ? JSON.parse(await response.text())
     : Buffer.from(await response.arrayBuffer());
   const reply = {status: response.status, headers: response.headers, body};
   checkContract(method, url, reply);

@@ -4,7 +4,7 @@ import {createAccounts} from './migrations/002-accounts';
 import {createSearchIndex} from './migrations/003-search';
 import {createAttendance} from './migrations/004-attendance';
 import {createLeave} from './migrations/005-leave';
-import type {Database} from './store';
+import type {Database, Store, Transaction} from './store';
 
 /** In order. One that has been released is never changed: add another. */
 const MIGRATIONS = {
@@ -15,26 +15,51 @@ const MIGRATIONS = {
   '005-leave': createLeave,
 };
 
-/** Brings the database up to date in one transaction, on one node at a time. */
-export const migrate = (database: Database) =>
-  database.write(async ({store, lock}) => {
-    await lock('migrations');
-    const {kysely} = store;
-    await kysely.schema
-      .createTable('migrations')
-      .ifNotExists()
-      .addColumn('name', 'text', (column) => column.primaryKey())
-      .execute();
-    const rows = await kysely.selectFrom('migrations').select('name').execute();
-    const applied = rows.map(({name}) => name);
-    if (applied.some((name) => !(name in MIGRATIONS))) {
-      throw new OperatorError(
-        'This database was written by a newer version of hrms: install that version, or restore a backup made by this one.',
-      );
-    }
-    for (const [name, apply] of Object.entries(MIGRATIONS)) {
-      if (applied.includes(name)) continue;
-      await apply(store);
-      await kysely.insertInto('migrations').values({name}).execute();
-    }
-  });
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
+
+export async function tableNames({dialect, execute}: Store) {
+  const sql = {
+    sqlite: "select name from sqlite_schema where type = 'table'",
+    postgres:
+      'select tablename as name from pg_tables where schemaname = current_schema()',
+  }[dialect];
+  const {rows} = await execute({sql}, []);
+  return (rows as {name: string}[]).map(({name}) => name);
+}
+
+/** Refuses a database that has had a migration which this version lacks. */
+export async function appliedMigrations(store: Store) {
+  if (!(await tableNames(store)).includes('migrations')) return [];
+  const rows = await store.kysely
+    .selectFrom('migrations')
+    .select('name')
+    .orderBy('name')
+    .execute();
+  if (rows.some(({name}) => !MIGRATION_NAMES.includes(name))) {
+    throw new OperatorError(
+      'This database was written by a newer version of hrms: install that version, or restore a backup made by this one.',
+    );
+  }
+  return rows.map(({name}) => name);
+}
+
+/** Applies those of the named migrations that are missing, on one node at a time. */
+export async function applyMigrations(
+  {store, lock}: Transaction,
+  names = MIGRATION_NAMES,
+) {
+  await lock('migrations');
+  const applied = await appliedMigrations(store);
+  await store.execute(
+    {sql: 'create table if not exists migrations (name text primary key)'},
+    [],
+  );
+  for (const [name, apply] of Object.entries(MIGRATIONS)) {
+    if (applied.includes(name) || !names.includes(name)) continue;
+    await apply(store);
+    await store.kysely.insertInto('migrations').values({name}).execute();
+  }
+}
+
+/** Brings the database up to date, all or nothing. */
+export const migrate = (database: Database) => database.write(applyMigrations);

@@ -1,8 +1,8 @@
 import {chmodSync, closeSync, mkdirSync, openSync} from 'node:fs';
 import {join} from 'node:path';
-import {OperatorError} from '../refusal';
+import {OperatorError, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
-import {migrate} from './migrate';
+import {MIGRATION_NAMES, appliedMigrations, migrate} from './migrate';
 import {openPostgres} from './postgres';
 import {openSqlite} from './sqlite';
 import type {Database} from './store';
@@ -16,20 +16,19 @@ function openEmbedded(dataDir: string) {
   return openSqlite(file);
 }
 
-function reasonOf(error: unknown): string {
-  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
-  if (!(error instanceof Error)) return String(error);
-  return error.cause ? reasonOf(error.cause) : error.message;
-}
+type Place = Pick<Settings, 'databaseUrl' | 'dataDir'>;
 
-export async function openDatabase({
-  databaseUrl,
-  dataDir,
-}: Pick<Settings, 'databaseUrl' | 'dataDir'>) {
+/** Opens the database and migrates it, or with `asItIs` only checks its version. */
+export async function openDatabase(
+  {databaseUrl, dataDir}: Place,
+  {asItIs = false} = {},
+) {
   let database: Database | undefined;
   try {
     database = databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
-    await migrate(database);
+    const applied = await appliedMigrations(database.reader);
+    if (!asItIs && applied.length < MIGRATION_NAMES.length)
+      await migrate(database);
     return database;
   } catch (error) {
     await database?.close();

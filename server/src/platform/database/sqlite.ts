@@ -21,6 +21,8 @@ function connect(file: string) {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
+  // On macOS, only this kind of fsync reaches the disk.
+  connection.pragma('fullfsync = on');
   connection.pragma('journal_size_limit = 67108864');
   // Another process's lock is waited for in `begin`, with the event loop free.
   connection.pragma('busy_timeout = 0');
@@ -147,6 +149,17 @@ export function openSqlite(file: string): Database {
         });
         draining ??= drain();
       }),
+    async snapshot(job) {
+      const connection = new Sqlite(file, {readonly: true});
+      try {
+        connection.exec('begin');
+        await job((table) =>
+          connection.prepare<[], object>(`select * from "${table}"`).iterate(),
+        );
+      } finally {
+        connection.close();
+      }
+    },
     listen: (listener) => void listeners.push(listener),
     async close() {
       await draining;

@@ -22,6 +22,13 @@ const MISREAD: Record<number, [Refusal['status'], MessageKey]> = {
   415: [415, 'wrong_content_type'],
 };
 
+const GUESSES: MessageKey[] = [
+  'wrong_sign_in',
+  'wrong_password',
+  'bad_invite_code',
+  'bad_reset_code',
+];
+
 export const languageOf = ({headers}: FastifyRequest): Language =>
   /^es\b/i.test(headers['accept-language'] ?? '') ? 'es' : 'en';
 
@@ -31,6 +38,29 @@ function describeInvalid({issues}: InvalidInput, language: Language) {
   const sentence =
     only && others.length === 0 ? only : message(language, 'invalid');
   return {code: 'invalid', message: sentence, fields};
+}
+
+/** For the log. A driver's other properties can hold people's details. */
+export function describeError({
+  name,
+  message,
+  stack = '',
+  cause,
+  code,
+}: NodeJS.ErrnoException): {
+  type: string;
+  message: string;
+  stack: string;
+  code?: string;
+  cause?: object;
+} {
+  return {
+    type: name,
+    message,
+    stack,
+    code,
+    cause: cause instanceof Error ? describeError(cause) : undefined,
+  };
 }
 
 /** Every failure leaves as `{code, message, fields?}`, in the caller's language. */
@@ -47,7 +77,17 @@ export function sendFailure(
     .removeHeader('content-disposition')
     .type('application/json; charset=utf-8');
 
-  if (error instanceof Refusal) return refuse(error);
+  const route = request.routeOptions.url;
+  if (error instanceof Refusal) {
+    if (
+      error.status === 403 ||
+      error.status === 429 ||
+      GUESSES.includes(error.code)
+    ) {
+      request.log.warn({route, code: error.code}, 'request refused');
+    }
+    return refuse(error);
+  }
   if (error instanceof InvalidInput) {
     return reply.code(422).send(describeInvalid(error, language));
   }
@@ -56,10 +96,7 @@ export function sendFailure(
       new Refusal(...(MISREAD[error.statusCode] ?? [400, 'unreadable'])),
     );
   }
-  request.log.error(
-    {err: error, route: request.routeOptions.url},
-    'request failed',
-  );
+  request.log.error({err: error, route}, 'request failed');
   if (error instanceof DatabaseUnavailable)
     return refuse(new Refusal(503, 'unavailable'));
   return reply

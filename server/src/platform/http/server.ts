@@ -8,9 +8,9 @@ import type {z} from 'zod';
 import manifest from '../../../../package.json';
 import {now} from '../clock';
 import type {Services, Visit} from '../context';
-import {OperatorError, Refusal} from '../refusal';
+import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
-import {InvalidInput, languageOf, sendFailure} from './errors';
+import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
 import {refuseUnsafeTransport, securityHeaders} from './transport';
 
 declare module 'fastify' {
@@ -29,7 +29,7 @@ function readCertificate({cert, key}: {cert: string; key: string}) {
     return pem;
   } catch (error) {
     throw new OperatorError(
-      `Cannot use the certificate (${(error as Error).message}): point TLS_CERT and TLS_KEY at a matching pair of PEM files.`,
+      `Cannot use the certificate (${reasonOf(error)}): point TLS_CERT and TLS_KEY at a matching pair of PEM files.`,
     );
   }
 }
@@ -68,7 +68,8 @@ export async function createHttpServer(
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    logger: {level: logLevel},
+    logger: {level: logLevel, serializers: {err: describeError}},
+    return503OnClosing: false,
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: sendFailure,
   }) as unknown as FastifyInstance;

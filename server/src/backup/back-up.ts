@@ -1,0 +1,96 @@
+import {createWriteStream, existsSync} from 'node:fs';
+import {rename, rm} from 'node:fs/promises';
+import {pipeline} from 'node:stream/promises';
+import {createGzip} from 'node:zlib';
+import type {z} from 'zod';
+import {appliedMigrations, tableNames} from '../platform/database/migrate';
+import type {Schema} from '../platform/database/schema';
+import type {Database, ReadTable} from '../platform/database/store';
+import {OperatorError, reasonOf} from '../platform/refusal';
+import {type batch, type header, toCell} from './format';
+
+const SMALL = 500;
+
+/** Every table, in an order that can be restored, with its rows to a batch. */
+const TABLES: Record<Exclude<keyof Schema, 'migrations'>, number> = {
+  organisations: SMALL,
+  employees: SMALL,
+  history: SMALL,
+  tokens: SMALL,
+  codes: SMALL,
+  mails: SMALL,
+  notifications: SMALL,
+  devices: SMALL,
+  attempts: SMALL,
+  punches: SMALL,
+  days: SMALL,
+  corrections: SMALL,
+  holidays: SMALL,
+  leaveTypes: SMALL,
+  files: 1,
+  leaveRequests: SMALL,
+  leaveDays: SMALL,
+  payslips: SMALL,
+};
+
+const line = (value: z.infer<typeof header | typeof batch>) =>
+  `${JSON.stringify(value)}\n`;
+
+async function* batchesOf(read: ReadTable, table: string, size: number) {
+  let rows: object[] = [];
+  for await (const row of read(table, size)) {
+    if (rows.push(row) < size) continue;
+    yield rows;
+    rows = [];
+  }
+  if (rows.length > 0) yield rows;
+}
+
+/** Writes one consistent file while the server runs, and counts its rows. */
+export async function backUp(database: Database, file: string) {
+  if (existsSync(file))
+    throw new OperatorError(`${file} exists already: choose a new name.`);
+  const migrations = await appliedMigrations(database.reader);
+  if (migrations.length === 0) {
+    throw new OperatorError(
+      'There is no database here to back up: set DATA_DIR or DATABASE_URL as the server has them.',
+    );
+  }
+  const present = await tableNames(database.reader);
+  let count = 0;
+
+  async function* lines(read: ReadTable) {
+    yield line({hrmsBackup: 1, migrations});
+    for (const [table, size] of Object.entries(TABLES)) {
+      if (!present.includes(table)) continue;
+      for await (const rows of batchesOf(read, table, size)) {
+        count += rows.length;
+        const columns = Object.keys(rows[0] ?? {});
+        yield line({
+          table,
+          columns,
+          rows: rows.map((row) => Object.values(row).map(toCell)),
+        });
+      }
+    }
+  }
+
+  // Under its real name, the file is always whole.
+  const partial = `${file}.${process.pid}.partial`;
+  try {
+    await database.snapshot((read) =>
+      pipeline(
+        lines(read),
+        createGzip({level: 3}),
+        createWriteStream(partial, {mode: 0o600, flush: true}),
+      ),
+    );
+    await rename(partial, file);
+  } catch (error) {
+    await rm(partial, {force: true});
+    throw new OperatorError(
+      `No backup was written (${reasonOf(error)}): check the folder and its free space.`,
+    );
+  }
+  return count;
+}
