@@ -7,11 +7,15 @@ module.exports = {
     // zod 4 uses `export * as`, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
   ],
+  // Jest runs CommonJS, so there a lazy screen is loaded with `require`.
+  env: {test: {plugins: ['@babel/plugin-transform-dynamic-import']}},
   overrides: [
     {
       // Only our own files: a library may import a package called `lib` or `store`.
       test: (file) => file?.startsWith(__dirname + path.sep) ?? false,
-      plugins: [['module-resolver', {alias: sourceAliases}]],
+      plugins: [
+        ['module-resolver', {alias: sourceAliases, loglevel: 'silent'}],
+      ],
     },
   ],
 };

@@ -1,0 +1,27 @@
+import {screen} from '@testing-library/react-native';
+import {foundCompany, PASSWORD} from '../../../../server/test/support/company';
+import {fill, openApp, press, see, useServer} from '../../support/app';
+import {device} from '../../support/device';
+
+const server = useServer();
+
+test('a fresh install asks for the server, then signs in to it', async () => {
+  const {email} = (await foundCompany(server)).employee;
+  await openApp();
+  await fill({'Invite link or server address': ` ${server.url}/app/ `});
+  await press('Continue');
+  await fill({'Work email': email, Password: PASSWORD});
+  await press('Sign in');
+  expect(await screen.findByRole('link', {name: 'Home'})).toBeOnTheScreen();
+});
+
+test('an unreachable server is said beside the button, and the form keeps its input', async () => {
+  await openApp({server});
+  device.online = false;
+  await fill({'Work email': 'ada@example.com', Password: PASSWORD});
+  await press('Sign in');
+  await see(/The server cannot be reached/);
+  expect(screen.getByLabelText('Work email')).toHaveDisplayValue(
+    'ada@example.com',
+  );
+});

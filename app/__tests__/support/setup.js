@@ -1,0 +1,12 @@
+// Stand-ins for the native parts of the libraries that draw the screens.
+require('react-native-gesture-handler/jestSetup');
+require('@shopify/flash-list/jestSetup');
+require('./device');
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,27 @@
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {color, radius} from 'theme/tokens';
+import {Column} from './Flex';
+
+interface Props {
+  children: ReactNode;
+  /** No padding and no gaps, for rows that bring their own. */
+  flush?: boolean;
+  gap?: number;
+  grow?: boolean;
+}
+
+export function Card({children, flush, gap = 4, grow}: Props) {
+  return (
+    <Surface grow={grow} gap={flush ? 0 : gap} padding={flush ? 0 : 4}>
+      {children}
+    </Surface>
+  );
+}
+
+const Surface = styled(Column)`
+  overflow: hidden;
+  border: 1px solid ${color('divider')};
+  border-radius: ${radius('card')};
+  background-color: ${color('surface')};
+`;

@@ -1,0 +1,83 @@
+import {mdiChevronRight} from '@mdi/js';
+import type {ReactNode} from 'react';
+import styled from 'styled-components/native';
+import {color, size} from 'theme/tokens';
+import {Column, Row} from './Flex';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string | null;
+  /** A line in orange, for dates. */
+  date?: string;
+  /** An avatar or an icon. */
+  leading?: ReactNode;
+  /** A chip or a figure. Never a control: use `before` or `after` for that. */
+  trailing?: ReactNode;
+  /** Controls beside the pressable part, such as a checkbox or an icon button. */
+  before?: ReactNode;
+  after?: ReactNode;
+  /** More lines under the subtitle. */
+  children?: ReactNode;
+  chevron?: boolean;
+  selected?: boolean;
+  onPress?: () => unknown;
+  onLongPress?: () => unknown;
+}
+
+export function ListRow(props: Props) {
+  const {title, subtitle, date, selected = false, onPress} = props;
+  const content = (
+    <Content gap={3} paddingX={4} paddingY={3}>
+      {props.leading}
+      <Column grow gap={0.5}>
+        <Text bold variant="large" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {date ? <Text color="accent">{date}</Text> : null}
+        {props.children}
+      </Column>
+      {props.trailing ? <Trailing>{props.trailing}</Trailing> : null}
+      {props.chevron && <Icon path={mdiChevronRight} />}
+    </Content>
+  );
+  return (
+    <Frame $selected={selected}>
+      {props.before}
+      <Column grow>
+        {onPress ? (
+          <Touchable
+            {...(selected && {'aria-current': true})}
+            onPress={() => onPress()}
+            onLongPress={props.onLongPress}>
+            {content}
+          </Touchable>
+        ) : (
+          content
+        )}
+      </Column>
+      {props.after}
+    </Frame>
+  );
+}
+
+const Frame = styled(Row)<{$selected: boolean}>`
+  background-color: ${({$selected}) =>
+    color($selected ? 'selected' : 'surface')};
+`;
+
+const Content = styled(Row)`
+  min-height: ${size('header')};
+`;
+
+const Trailing = styled(Column)`
+  max-width: 42%;
+  align-items: flex-end;
+`;

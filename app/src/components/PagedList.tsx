@@ -1,0 +1,58 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
+import type {PagedQuery} from 'store/api/query';
+import {useTheme} from 'styled-components/native';
+import {Divider} from './Divider';
+import {Column} from './Flex';
+import {EmptyState, ErrorState, Loading, type EmptyStateProps} from './States';
+import {usePullToRefresh} from './usePullToRefresh';
+
+export interface PagedListProps<Item> {
+  list: PagedQuery<Item>;
+  /** Rows are recycled, so they keep no state of their own. */
+  renderItem: (item: Item) => ReactElement;
+  /** The item's `id` unless given. */
+  keyOf?: (item: Item) => string;
+  empty: EmptyStateProps;
+  /** Scrolls away with the rows. */
+  header?: ReactNode;
+}
+
+const idOf = (item: unknown) => (item as {id: string}).id;
+
+/** Mounts only the rows near the screen, and loads the next page as its end comes near. */
+export function PagedList<Item>(
+  props: PagedListProps<Item> & {clearance?: boolean},
+) {
+  const {list, renderItem, keyOf = idOf, empty, header} = props;
+  const {space} = useTheme();
+  const refreshControl = usePullToRefresh(list.refetch);
+  const placeholder = () => {
+    if (list.data !== undefined) return <EmptyState {...empty} />;
+    if (!list.error || list.fetching) return <Loading />;
+    return <ErrorState error={list.error} onRetry={list.refetch} />;
+  };
+  return (
+    <FlashList
+      tabIndex={0}
+      data={list.items}
+      keyExtractor={(item) => keyOf(item)}
+      renderItem={({item}) => (
+        <>
+          {renderItem(item)}
+          <Divider />
+        </>
+      )}
+      // A new first row or a new search must show from the top.
+      maintainVisibleContentPosition={{disabled: true}}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={list.loadMore}
+      onEndReachedThreshold={1.5}
+      contentContainerStyle={{paddingBottom: space(props.clearance ? 22 : 0)}}
+      ListHeaderComponent={<Column>{header}</Column>}
+      ListEmptyComponent={placeholder()}
+      ListFooterComponent={list.loadingMore ? <Loading /> : null}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import styled from 'styled-components/native';
+import type {Tone} from 'theme/theme';
+import {radius} from 'theme/tokens';
+import {Row} from './Flex';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: string;
+}
+
+export function StatusChip({label, tone = 'neutral', icon}: Props) {
+  // The outer row keeps the chip at its own width inside a column.
+  return (
+    <Row>
+      <Pill $tone={tone} gap={1} paddingX={2.5} paddingY={1}>
+        {icon ? <Icon path={icon} size="small" tone={tone} /> : null}
+        <Text bold variant="caption" tone={tone}>
+          {label}
+        </Text>
+      </Pill>
+    </Row>
+  );
+}
+
+const Pill = styled(Row)<{$tone: Tone}>`
+  flex-shrink: 1;
+  border-radius: ${radius('chip')};
+  background-color: ${({theme, $tone}) => theme.tone[$tone].fill};
+`;

@@ -1,0 +1,68 @@
+import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
+import {useFormat} from 'lib/useFormat';
+import moment from 'moment';
+import {useTranslation} from 'react-i18next';
+import {Row} from './Flex';
+import {IconButton} from './IconButton';
+import {Text} from './Text';
+
+interface Props<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  min?: Value;
+  max?: Value;
+}
+
+interface StepperProps<Value> extends Props<Value> {
+  unit: 'month' | 'year';
+  label: string;
+  step: (by: number) => Value;
+}
+
+function Stepper<Value extends string | number>(props: StepperProps<Value>) {
+  const {t} = useTranslation();
+  const {value, min, max, unit, step, onChange} = props;
+  return (
+    <Row>
+      <IconButton
+        icon={mdiChevronLeft}
+        label={t(`common.previous.${unit}`)}
+        disabled={min !== undefined && value <= min}
+        onPress={() => onChange(step(-1))}
+      />
+      <Text grow variant="heading" align="center" aria-live="polite">
+        {props.label}
+      </Text>
+      <IconButton
+        icon={mdiChevronRight}
+        label={t(`common.next.${unit}`)}
+        disabled={max !== undefined && value >= max}
+        onPress={() => onChange(step(1))}
+      />
+    </Row>
+  );
+}
+
+/** Its value is `YYYY-MM`. */
+export function MonthStepper(props: Props<string>) {
+  const format = useFormat();
+  return (
+    <Stepper
+      {...props}
+      unit="month"
+      label={format.month(props.value)}
+      step={(by) => moment.utc(props.value).add(by, 'month').format('YYYY-MM')}
+    />
+  );
+}
+
+export function YearStepper(props: Props<number>) {
+  return (
+    <Stepper
+      {...props}
+      unit="year"
+      label={String(props.value)}
+      step={(by) => props.value + by}
+    />
+  );
+}

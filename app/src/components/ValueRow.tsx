@@ -1,0 +1,43 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Column, Row} from './Flex';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+
+interface Props {
+  label: string;
+  /** Shown as "Not set" when empty. */
+  value?: string | null;
+  /** In place of a text value. */
+  children?: ReactNode;
+  icon?: string;
+  /** Makes the value a link. */
+  onPress?: () => unknown;
+}
+
+/** A label over its value, for a flush card. */
+export function ValueRow({label, value, children, icon, onPress}: Props) {
+  const {t} = useTranslation();
+  const linked = Boolean(onPress && value);
+  const content = (
+    <Row gap={4} paddingX={4} paddingY={2.5}>
+      {icon ? <Icon path={icon} size="small" /> : null}
+      <Column grow>
+        <Text variant="caption" color="muted">
+          {label}
+        </Text>
+        {children ?? (
+          <Text
+            variant="large"
+            selectable={!linked}
+            color={linked ? 'accent' : value ? 'text' : 'muted'}>
+            {value || t('common.notSet')}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+  if (!linked) return content;
+  return <Touchable onPress={() => onPress?.()}>{content}</Touchable>;
+}

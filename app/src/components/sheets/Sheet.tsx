@@ -1,0 +1,134 @@
+import {mdiClose} from '@mdi/js';
+import {useKeyboardOpen} from 'lib/useKeyboardOpen';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {color, radius, size, space} from 'theme/tokens';
+import {useWidth} from 'theme/useWidth';
+import {Column, Row} from '../Flex';
+import {IconButton, IconButtonColor} from '../IconButton';
+import {Text} from '../Text';
+
+interface Props {
+  /** Leave it out where the sheet is only rendered while it is open. */
+  visible?: boolean;
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Buttons, which stay in view while the content scrolls. */
+  footer?: ReactNode;
+  /** No padding, for rows that bring their own. */
+  flush?: boolean;
+  /** Takes the full height, for content that scrolls by itself. */
+  tall?: boolean;
+}
+
+/** Rises from the bottom of a phone, and is a centred dialog at desk width. */
+export function Sheet({visible = true, ...props}: Props) {
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={props.title}
+      onRequestClose={props.onClose}>
+      <SafeAreaProvider>
+        <IconButtonColor value="muted">
+          <SheetPanel {...props} />
+        </IconButtonColor>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function SheetPanel({title, onClose, children, footer, flush, tall}: Props) {
+  const {t} = useTranslation();
+  const {desk} = useWidth();
+  const insets = useSafeAreaInsets();
+  const keyboardOpen = useKeyboardOpen();
+  return (
+    <Scrim behavior="padding">
+      <Stage $desk={desk} $top={insets.top}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onClose}
+        />
+        <Panel
+          $desk={desk}
+          $tall={tall}
+          $bottom={desk || keyboardOpen ? 0 : insets.bottom}>
+          <Head gap={2}>
+            <Text grow variant="heading" level={2}>
+              {title}
+            </Text>
+            <IconButton
+              icon={mdiClose}
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Head>
+          {tall ? (
+            <Column grow>{children}</Column>
+          ) : (
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+              <Column gap={flush ? 0 : 4} paddingX={flush ? 0 : 4} paddingY={2}>
+                {children}
+              </Column>
+            </ScrollView>
+          )}
+          <Column gap={2} paddingX={4} paddingY={footer ? 4 : 1}>
+            {footer}
+          </Column>
+        </Panel>
+      </Stage>
+    </Scrim>
+  );
+}
+
+const Scrim = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${color('scrim')};
+`;
+
+const Stage = styled(View)<{$desk: boolean; $top: number}>`
+  flex: 1;
+  align-items: center;
+  justify-content: ${({$desk}) => ($desk ? 'center' : 'flex-end')};
+  padding-top: ${({theme, $top}) => $top + theme.space(8)}px;
+  padding-bottom: ${({$desk}) => space($desk ? 8 : 0)};
+`;
+
+const Panel = styled(View)<{$desk: boolean; $tall?: boolean; $bottom: number}>`
+  width: 100%;
+  max-width: ${({$desk}) => size($desk ? 'dialog' : 'page')};
+  flex-shrink: 1;
+  flex-grow: ${({$tall}) => ($tall ? 1 : 0)};
+  overflow: hidden;
+  padding-bottom: ${({$bottom}) => $bottom}px;
+  border-top-left-radius: ${radius('chip')};
+  border-top-right-radius: ${radius('chip')};
+  border-bottom-left-radius: ${({$desk}) => ($desk ? radius('chip') : 0)};
+  border-bottom-right-radius: ${({$desk}) => ($desk ? radius('chip') : 0)};
+  background-color: ${color('surface')};
+`;
+
+const Head = styled(Row)`
+  margin: ${space(2)} ${space(1)} 0 ${space(4)};
+`;

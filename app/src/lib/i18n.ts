@@ -1,0 +1,33 @@
+import {LANGUAGES, type Language} from '@hrms/core';
+import {createInstance} from 'i18next';
+import * as en from 'locales/en/index';
+import * as es from 'locales/es/index';
+import {initReactI18next} from 'react-i18next';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+const texts: Record<Language, typeof en> = {en, es};
+
+const languageOf = (locale: string) =>
+  LANGUAGES.find((language) => locale.startsWith(language)) ?? 'en';
+
+export const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: languageOf(Intl.DateTimeFormat().resolvedOptions().locale),
+  resources: {en: {translation: texts.en}, es: {translation: texts.es}},
+  initAsync: false,
+  interpolation: {escapeValue: false},
+});
+
+export const currentLanguage = () => languageOf(i18n.language);
+
+/** Each in its own words, so that anyone can find theirs. */
+export const languageNames: Record<Language, string> = {
+  en: 'English',
+  es: 'Español',
+};

@@ -1,0 +1,3 @@
+export {account} from './account';
+export {common} from './common';
+export {workplace} from './workplace';

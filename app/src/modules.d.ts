@@ -1,0 +1,3 @@
+// Imported only for their effect.
+declare module '*.css';
+declare module 'moment/locale/es';

@@ -1,0 +1,46 @@
+import {mdiDotsHorizontal} from '@mdi/js';
+import {Column, Row} from 'components/Flex';
+import {useTranslation} from 'react-i18next';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {color} from 'theme/tokens';
+import type {Destination, Menu, MenuItem} from './menu';
+import {MenuTile} from './MenuButton';
+
+interface Props {
+  menu: Menu;
+  current: string | undefined;
+  open: (name: Destination) => void;
+}
+
+export function BottomBar({menu, current, open}: Props) {
+  const {t} = useTranslation();
+  const {bottom} = useSafeAreaInsets();
+  const more: MenuItem = {
+    name: 'More',
+    label: t('common.menu.More'),
+    icon: mdiDotsHorizontal,
+    count: menu.more.reduce((sum, {count = 0}) => sum + count, 0),
+  };
+  const active = menu.bar.find(({name}) => name === current) ?? more;
+  return (
+    <Bar role="navigation" aria-label={t('common.menu.label')} $bottom={bottom}>
+      {[...menu.bar, more].map((item) => (
+        <Column grow key={item.name}>
+          <MenuTile
+            item={item}
+            current={item === active}
+            onPress={() => open(item.name)}
+          />
+        </Column>
+      ))}
+    </Bar>
+  );
+}
+
+const Bar = styled(Row)<{$bottom: number}>`
+  padding-bottom: ${({$bottom}) => $bottom}px;
+  border-top-width: 1px;
+  border-color: ${color('divider')};
+  background-color: ${color('surface')};
+`;

@@ -1,0 +1,95 @@
+import {CountBadge} from 'components/CountBadge';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
+import {radius, size, space} from 'theme/tokens';
+import type {MenuItem} from './menu';
+
+interface Props {
+  item: Omit<MenuItem, 'name'>;
+  current?: boolean;
+  onPress: () => unknown;
+}
+
+function linkProps({item, current, onPress}: Props) {
+  return {
+    role: 'link' as const,
+    'aria-label': item.count ? `${item.label}, ${item.count}` : item.label,
+    ...(current && {'aria-current': 'page'}),
+    onPress: () => onPress(),
+  };
+}
+
+/** An icon over its label, in the bottom bar and the rail. */
+export function MenuTile(props: Props) {
+  const {item, current = false} = props;
+  const ink = current ? 'accent' : 'muted';
+  return (
+    <Tile {...linkProps(props)}>
+      <Pill $current={current}>
+        <Icon path={item.icon} color={ink} />
+        <Corner>
+          <CountBadge count={item.count} />
+        </Corner>
+      </Pill>
+      <Text
+        variant="caption"
+        color={ink}
+        bold={current}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}>
+        {item.label}
+      </Text>
+    </Tile>
+  );
+}
+
+/** An icon beside its label, in the side pane. */
+export function MenuLine(props: Props) {
+  const {item, current = false} = props;
+  return (
+    <Line {...linkProps(props)} $current={current}>
+      <Icon
+        path={item.icon}
+        size="small"
+        color={current ? 'accent' : 'muted'}
+      />
+      <Text grow bold={current} color={current ? 'accent' : 'text'}>
+        {item.label}
+      </Text>
+      <CountBadge count={item.count} />
+    </Line>
+  );
+}
+
+const Tile = styled(Touchable)`
+  align-items: center;
+  gap: ${space(0.5)};
+  padding: ${space(1.5)} 0;
+`;
+
+const Pill = styled(View)<{$current: boolean}>`
+  padding: ${space(1)} ${space(4)};
+  border-radius: ${radius('chip')};
+  background-color: ${({theme, $current}) =>
+    $current ? theme.tone.accent.fill : 'transparent'};
+`;
+
+const Corner = styled(View)`
+  position: absolute;
+  top: ${space(-1)};
+  right: ${space(0)};
+`;
+
+const Line = styled(Touchable)<{$current: boolean}>`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space(3)};
+  min-height: ${size('target')};
+  padding: 0 ${space(3)};
+  border-radius: ${radius('card')};
+  background-color: ${({theme, $current}) =>
+    $current ? theme.color.selected : 'transparent'};
+`;

@@ -1,0 +1,97 @@
+import {mdiLogout} from '@mdi/js';
+import {Avatar} from 'components/Avatar';
+import {Divider} from 'components/Divider';
+import {Column, Row} from 'components/Flex';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAccount, useMe, useSignOut} from 'store/session/hooks';
+import styled from 'styled-components/native';
+import {color, size} from 'theme/tokens';
+import {useWidth} from 'theme/useWidth';
+import {inGroups, type Destination, type Menu} from './menu';
+import {MenuLine, MenuTile} from './MenuButton';
+
+interface Props {
+  menu: Menu;
+  current: string | undefined;
+  open: (name: Destination) => void;
+}
+
+/** The menu at desk width: a rail of icons, and from `wide` a pane with the profile on top. */
+export function SidePane({menu, current, open}: Props) {
+  const {t} = useTranslation();
+  const {wide} = useWidth();
+  const {top, bottom} = useSafeAreaInsets();
+  const me = useMe();
+  const organisationName = useAccount()?.organisationName;
+  const signOut = useSignOut();
+  const Entry = wide ? MenuLine : MenuTile;
+  return (
+    <Pane
+      role="navigation"
+      aria-label={t('common.menu.label')}
+      $wide={wide}
+      $top={top}
+      $bottom={bottom}>
+      <Touchable
+        role="link"
+        aria-label={t('common.menu.Profile')}
+        onPress={() => open('Profile')}>
+        <Row gap={3} paddingX={3} paddingY={2} justify="center">
+          <Avatar name={me.name} />
+          {wide && (
+            <Column grow>
+              <Text bold numberOfLines={1}>
+                {me.name}
+              </Text>
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                {organisationName}
+              </Text>
+            </Column>
+          )}
+        </Row>
+      </Touchable>
+      <Divider />
+      <ScrollView>
+        {inGroups(menu.items).map((group) => (
+          <Column key={group.name} paddingX={wide ? 2 : 0} paddingY={1}>
+            {wide && (
+              <Column paddingX={3} paddingY={1}>
+                <Text bold variant="caption" color="muted">
+                  {t(`common.menu.group.${group.name}`)}
+                </Text>
+              </Column>
+            )}
+            {group.items.map((item) => (
+              <Entry
+                key={item.name}
+                item={item}
+                current={item.name === current}
+                onPress={() => open(item.name)}
+              />
+            ))}
+          </Column>
+        ))}
+      </ScrollView>
+      <Divider />
+      <Column paddingX={wide ? 2 : 0}>
+        <Entry
+          item={{label: t('common.menu.signOut'), icon: mdiLogout}}
+          onPress={signOut}
+        />
+      </Column>
+    </Pane>
+  );
+}
+
+const Pane = styled(Column)<{$wide: boolean; $top: number; $bottom: number}>`
+  width: ${({$wide}) => size($wide ? 'pane' : 'rail')};
+  padding-top: ${({$top}) => $top}px;
+  padding-bottom: ${({$bottom}) => $bottom}px;
+  border-right-width: 1px;
+  border-color: ${color('divider')};
+  background-color: ${color('surface')};
+`;

@@ -1,0 +1,129 @@
+import {message, routes, type SignIn} from '@hrms/core';
+import {Button} from 'components/Button';
+import {Divider} from 'components/Divider';
+import {SubmitButton} from 'components/fields/SubmitButton';
+import {PasswordField, TextField} from 'components/fields/TextField';
+import {Column} from 'components/Flex';
+import {Notice} from 'components/Notice';
+import {OptionSheet} from 'components/sheets/OptionSheet';
+import {Text} from 'components/Text';
+import {useForm} from 'lib/forms/useForm';
+import {hostOf} from 'lib/links';
+import type {ScreenProps} from 'navigation/routes';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {request} from 'services/api/client';
+import {ApiError} from 'services/api/errors';
+import {canChooseServer, serverAddress} from 'services/api/server';
+import {useEnter, useServerInfo} from 'store/account';
+import {useAppSelector} from 'store/hooks';
+import {useLanguage} from 'store/session/hooks';
+import * as z from 'zod';
+import {AccountCard} from './components/AccountCard';
+
+const organisations = z.array(z.object({id: z.string(), name: z.string()}));
+
+function WhySignedOut() {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const reason = useAppSelector(({session}) => session.endedBecause);
+  if (!reason) return null;
+  const text =
+    reason === 'deactivated'
+      ? message(language, 'deactivated')
+      : t('account.signIn.expired');
+  return <Notice tone="warning" message={text} />;
+}
+
+export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
+  const {t} = useTranslation();
+  const enter = useEnter();
+  const signupOpen = useServerInfo().data?.signupOpen !== false;
+  const [choices, setChoices] = useState<z.infer<typeof organisations>>();
+  const chosen = useRef<string>(undefined);
+
+  /** A2: where the email and password fit several organisations, the person says which. */
+  function askWhich(error: unknown) {
+    if (!(error instanceof ApiError) || error.status !== 409) throw error;
+    setChoices(organisations.parse(error.body.organisations));
+    return undefined;
+  }
+
+  const form = useForm({
+    schema: routes.login.body,
+    defaults: {email: '', password: ''},
+    guard: false,
+    submit: (body): Promise<SignIn | undefined> =>
+      request('login', {body: {...body, orgId: chosen.current}})
+        .catch(askWhich)
+        .finally(() => (chosen.current = undefined)),
+    onSaved: (signIn) => signIn && enter(signIn),
+  });
+
+  return (
+    <AccountCard
+      title={t('account.signIn.title')}
+      links={
+        canChooseServer && (
+          <>
+            <Text color="muted" align="center">
+              {t('account.server.current', {
+                host: hostOf(serverAddress() ?? ''),
+              })}
+            </Text>
+            <Button
+              variant="link"
+              label={t('account.server.change')}
+              onPress={() => navigation.navigate('Server')}
+            />
+          </>
+        )
+      }>
+      <WhySignedOut />
+      <TextField
+        {...form.field('email')}
+        kind="email"
+        autoComplete="username"
+        label={t('account.email')}
+      />
+      <PasswordField
+        {...form.field('password')}
+        label={t('account.password')}
+      />
+      <Column gap={1}>
+        <SubmitButton form={form} label={t('account.signIn.submit')} />
+        <Button
+          variant="link"
+          label={t('account.signIn.forgot')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
+      </Column>
+      <Divider />
+      <Column gap={2}>
+        <Button
+          variant="secondary"
+          label={t('account.signIn.invite')}
+          onPress={() => navigation.navigate('AcceptInvite')}
+        />
+        {signupOpen && (
+          <Button
+            variant="secondary"
+            label={t('account.signIn.create')}
+            onPress={() => navigation.navigate('CreateOrganisation')}
+          />
+        )}
+      </Column>
+      {choices && (
+        <OptionSheet
+          title={t('account.signIn.which')}
+          options={choices.map(({id, name}) => ({value: id, label: name}))}
+          onClose={() => setChoices(undefined)}
+          onChange={(id) => {
+            chosen.current = id;
+            void form.submit();
+          }}
+        />
+      )}
+    </AccountCard>
+  );
+}

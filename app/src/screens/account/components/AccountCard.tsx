@@ -1,0 +1,45 @@
+import {LANGUAGES} from '@hrms/core';
+import {mdiTranslate} from '@mdi/js';
+import {useRoute} from '@react-navigation/native';
+import {Button} from 'components/Button';
+import {Column} from 'components/Flex';
+import {CardScreen} from 'layouts/CardScreen';
+import {i18n, languageNames} from 'lib/i18n';
+import {useAppNavigation} from 'navigation/routes';
+import type {ReactNode} from 'react';
+import {useLanguage} from 'store/session/hooks';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  links?: ReactNode;
+}
+
+/** The card of an account screen, with the way back and the switch of language. */
+export function AccountCard({title, children, links}: Props) {
+  const navigation = useAppNavigation();
+  const {key} = useRoute();
+  const language = useLanguage();
+  const first = navigation.getState().routes[0]?.key === key;
+  return (
+    <CardScreen
+      title={title}
+      onBack={first ? undefined : navigation.goBack}
+      below={
+        <Column align="center">
+          {links}
+          {LANGUAGES.filter((other) => other !== language).map((other) => (
+            <Button
+              key={other}
+              variant="link"
+              icon={mdiTranslate}
+              label={languageNames[other]}
+              onPress={() => i18n.changeLanguage(other)}
+            />
+          ))}
+        </Column>
+      }>
+      {children}
+    </CardScreen>
+  );
+}

@@ -1,0 +1,7 @@
+export const canChooseServer = false;
+
+export const serverAddress = () => window.location.origin;
+
+export async function loadServerAddress() {}
+
+export async function chooseServer() {}

@@ -1,0 +1,17 @@
+/** Has the browser ask before the tab is closed or reloaded, until the result is called. */
+export function guardPageExit(): () => void {
+  const ask = (event: BeforeUnloadEvent) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
+
+export function setPageLanguage(language: string): void {
+  document.documentElement.lang = language;
+}
+
+export const reloadPage = (): void => window.location.reload();
+
+// Read at once, because navigation rewrites the address.
+const opened = window.location.href;
+
+export const openingLink = (): string | null => opened;

@@ -1,0 +1,120 @@
+import type {RouteInput, RouteName, RouteReply} from '@hrms/core';
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useCallback, useMemo} from 'react';
+import {request, type Input} from 'services/api/client';
+import type {Call, CallOptions} from 'services/api/http';
+import {useAppDispatch} from '../hooks';
+import {refreshSlice} from '../refresh/slice';
+import type {Tag} from '../refresh/tags';
+import {api} from './api';
+import type {PagedQuery} from './query';
+import {useQueryState} from './useQueryState';
+
+/** Null skips the read. A route that takes nothing needs no argument. */
+type ReadArgs<Name extends RouteName> =
+  object extends RouteInput<Name>
+    ? [input?: RouteInput<Name> | null]
+    : [input: RouteInput<Name> | null];
+
+type ItemOf<Name extends RouteName> =
+  RouteReply<Name> extends {items: (infer Item)[]} ? Item : never;
+
+interface ReadOptions {
+  /** False for a preview, which is of no use offline. */
+  keep?: boolean;
+}
+
+function readingOf(
+  name: RouteName,
+  input: unknown,
+  {keep = true}: ReadOptions,
+) {
+  const reading = input === null ? null : {name, input: (input ?? {}) as Call};
+  const {q}: {q?: string} = {...reading?.input.query};
+  // Each keystroke of a search would push a useful list out of the cache.
+  return {reading, keep: keep && !q};
+}
+
+/** A hook that reads a route, and reads it again when one of its tags goes stale. */
+export function defineRead<Name extends RouteName>(
+  name: Name,
+  tags: Tag[],
+  options: ReadOptions = {},
+) {
+  return function useRead(...[input]: ReadArgs<Name>) {
+    const dispatch = useAppDispatch();
+    const {reading, keep} = readingOf(name, input, options);
+    const result = api.useReadQuery(reading ?? skipToken);
+    const reply = result.currentData;
+    return {
+      ...useQueryState<RouteReply<Name>>({reading, keep, tags, reply, result}),
+      /** Shows what a write has answered, without waiting for another read. */
+      replace(data: RouteReply<Name>) {
+        if (!reading) return;
+        dispatch(api.util.updateQueryData('read', reading, () => data));
+      },
+    };
+  };
+}
+
+/** The same for a route that gives `{items, nextCursor?}`, page by page. */
+export function defineList<Name extends RouteName>(
+  name: Name,
+  tags: Tag[],
+  options: ReadOptions = {},
+) {
+  return function useList(
+    ...[input]: ReadArgs<Name>
+  ): PagedQuery<ItemOf<Name>, RouteReply<Name>> {
+    const {reading, keep} = readingOf(name, input, options);
+    const result = api.useListInfiniteQuery(reading ?? skipToken);
+    const pages = result.currentData?.pages;
+    const reply = pages?.[0];
+    const query = useQueryState<RouteReply<Name> & {items: unknown[]}>({
+      reading,
+      keep,
+      tags,
+      reply,
+      result,
+    });
+    // While a search is on its way, the last one's rows stay in place.
+    const searching = !keep && result.isFetching && !query.data;
+    const earlier = searching ? result.data?.pages : undefined;
+    const data = query.data ?? (earlier?.[0] as typeof query.data);
+    const items = useMemo(
+      () => (data ? (pages ?? [data]).flatMap((page) => page.items) : []),
+      [data, pages],
+    );
+    return {
+      ...query,
+      data,
+      items: items as ItemOf<Name>[],
+      loadingMore: result.isFetchingNextPage,
+      loadMore() {
+        if (result.hasNextPage && !result.isFetching) {
+          void result.fetchNextPage();
+        }
+      },
+    };
+  };
+}
+
+/** A hook that gives a function to call the route with. It throws an `ApiError`. */
+export function defineWrite<Name extends RouteName>(
+  name: Name,
+  tags: Tag[],
+  defaults: CallOptions = {},
+) {
+  return function useWrite() {
+    const dispatch = useAppDispatch();
+    return useCallback(
+      (input: Input<Name>, options?: CallOptions) =>
+        // Also after a failure: a conflict means that the screen is behind, and
+        // a write that timed out may have arrived.
+        request(name, input, {...defaults, ...options}).finally(() =>
+          dispatch(refreshSlice.actions.wentStale(tags)),
+        ),
+      [dispatch],
+    );
+  };
+}

@@ -1,0 +1,4 @@
+import {defineList} from './api/define';
+
+/** Everyone for an admin, and the direct reports for a manager. */
+export const useEmployeeList = defineList('listEmployees', ['Employees']);

@@ -1,0 +1,109 @@
+import type {LiveMessage} from '@hrms/core';
+import type {Action} from '@reduxjs/toolkit';
+import {AppState} from 'react-native';
+import {buffers, type SagaIterator} from 'redux-saga';
+import {
+  actionChannel,
+  all,
+  call,
+  delay,
+  flush,
+  put,
+  select,
+  take,
+  takeEvery,
+} from 'redux-saga/effects';
+import {request} from 'services/api/client';
+import {watchConnection} from 'services/device/network';
+import type {PushChannel} from 'services/push/PushChannel';
+import {listen} from '../listen';
+import type {RootState} from '../reducer';
+import {pushArrived, refreshSlice, screenRevisited} from './slice';
+import {TAGS, tagsByPush} from './tags';
+
+const {connectionChanged, wentStale} = refreshSlice.actions;
+
+/** The least time between two refreshes. A morning rush brings punches by the hundred. */
+const PAUSE_MS = {punches: 5000, others: 500};
+
+type Push = ReturnType<typeof pushArrived>;
+
+function* refreshAll(): SagaIterator {
+  yield put(wentStale(TAGS));
+}
+
+/** Refreshes at once for the first message, then once per pause for all that follow. */
+function* refreshOnPush(kinds: keyof typeof PAUSE_MS): SagaIterator {
+  const queue = yield actionChannel(
+    (action: Action) =>
+      pushArrived.match(action) &&
+      (action.payload.kind === 'punch') === (kinds === 'punches'),
+    buffers.expanding(),
+  );
+  while (true) {
+    const pushes: Push[] = [yield take(queue), ...(yield flush(queue))];
+    // A newer server may send a kind that this app has never heard of.
+    const tags = pushes.flatMap(
+      ({payload}) => tagsByPush[payload.kind] ?? TAGS,
+    );
+    yield put(wentStale([...new Set(tags)]));
+    yield delay(PAUSE_MS[kinds]);
+  }
+}
+
+function* followConnection(online: boolean): SagaIterator {
+  const before: boolean = yield select(
+    ({refresh}: RootState) => refresh.online,
+  );
+  yield put(connectionChanged(online));
+  if (online && !before) yield call(refreshAll);
+}
+
+function watchForeground(emit: (active: true) => void) {
+  const watch = AppState.addEventListener('change', (state) => {
+    if (state === 'active') emit(true);
+  });
+  return () => watch.remove();
+}
+
+export function* refreshSaga(): SagaIterator {
+  yield all([
+    takeEvery(screenRevisited.match, refreshAll),
+    call(refreshOnPush, 'punches'),
+    call(refreshOnPush, 'others'),
+    call(listen<boolean>, watchConnection, followConnection),
+    call(listen<true>, watchForeground, refreshAll),
+  ]);
+}
+
+/** Tries again at each refresh. Meanwhile, lists still refresh on focus. */
+function* untilDone<Result>(work: () => Promise<Result>): SagaIterator<Result> {
+  while (true) {
+    try {
+      return yield call(work);
+    } catch {
+      yield take(wentStale.match);
+    }
+  }
+}
+
+function* registerDevice(push: PushChannel): SagaIterator {
+  const token: string = yield call(untilDone, () => push.register());
+  yield call(untilDone, () => request('addDevice', {body: {token}}));
+}
+
+function* announce(message: LiveMessage): SagaIterator {
+  yield put(pushArrived(message));
+}
+
+/** Runs for as long as someone is signed in. */
+export function* pushSaga(push: PushChannel): SagaIterator {
+  try {
+    yield all([
+      call(listen<LiveMessage>, (emit) => push.onMessage(emit), announce),
+      call(registerDevice, push),
+    ]);
+  } finally {
+    push.unregister();
+  }
+}

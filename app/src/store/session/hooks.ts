@@ -1,0 +1,53 @@
+import type {Access, Role, RouteInput} from '@hrms/core';
+import {currentLanguage} from 'lib/i18n';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {defineRead, defineWrite} from '../api/define';
+import {useAppDispatch, useAppSelector} from '../hooks';
+import {sessionSlice, signOutAsked} from './slice';
+
+export const useHome = defineRead('getHome', ['Home']);
+export const useOrganisation = defineRead('getOrganisation', ['Organisation']);
+
+/** Reads the person's own record anew, which also brings `useMe` up to date. */
+export const useMyRecord = defineRead('getMe', ['Me']);
+
+export const useAccount = () => useAppSelector(({session}) => session.account);
+
+/** The signed-in person, with no request. Only for screens behind the sign-in. */
+export function useMe() {
+  // A screen draws once more on its way out after a sign-out.
+  const current = useAccount()?.me;
+  const last = useRef(current);
+  last.current = current ?? last.current;
+  if (!last.current) throw new Error('useMe needs a signed-in person');
+  return last.current;
+}
+
+export const hasAccess = (role: Role, access: Access) =>
+  role === 'admin' ||
+  (access !== 'admin' && (access !== 'manager' || role === 'manager'));
+
+export const useTimeZone = () =>
+  useAppSelector(({session}) => session.account?.timeZone ?? 'UTC');
+
+export function useLanguage() {
+  useTranslation();
+  return currentLanguage();
+}
+
+const useWriteMe = defineWrite('updateMe', ['Me', 'Employees']);
+
+/** Changes phone, address or language. The app follows a new language by itself. */
+export function useUpdateMe() {
+  const dispatch = useAppDispatch();
+  const write = useWriteMe();
+  return async (body: RouteInput<'updateMe'>['body']) => {
+    dispatch(sessionSlice.actions.meChanged(await write({body})));
+  };
+}
+
+export function useSignOut() {
+  const dispatch = useAppDispatch();
+  return () => dispatch(signOutAsked());
+}
