@@ -1,21 +1,11 @@
-import {execFileSync} from 'node:child_process';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {createServer} from 'node:http';
 import {build} from 'esbuild';
 import {chromium} from 'playwright-core';
-import {
-  afterAll,
-  afterEach,
-  beforeAll,
-  beforeEach,
-  expect,
-  test,
-  vi,
-} from 'vitest';
+import {afterAll, afterEach, beforeAll, beforeEach, expect, test} from 'vitest';
+import {findChromium} from '../support/site.js';
 import {inApp} from './support/project.js';
-
-vi.setConfig({testTimeout: 60_000, hookTimeout: 60_000});
 
 const payslip = Buffer.from('%PDF-1.7 March');
 const expired = {code: 'unauthenticated', message: 'Sign in again.'};
@@ -55,7 +45,7 @@ beforeAll(async () => {
   await once(server.listen(0, '127.0.0.1'), 'listening');
   origin = `http://127.0.0.1:${server.address().port}`;
   browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium']).toString().trim(),
+    executablePath: findChromium(),
   });
 });
 
@@ -209,7 +199,7 @@ test('losing and finding the network is told', async () => {
   });
   const heard = () => page.evaluate(() => window.heard);
   await context.setOffline(true);
-  await expect.poll(heard, {timeout: 30_000}).toEqual([true, false]);
+  await expect.poll(heard).toEqual([true, false]);
   await context.setOffline(false);
-  await expect.poll(heard, {timeout: 30_000}).toEqual([true, false, true]);
+  await expect.poll(heard).toEqual([true, false, true]);
 });

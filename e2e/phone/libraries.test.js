@@ -1,6 +1,6 @@
 import {existsSync, readdirSync, readFileSync, rmSync} from 'node:fs';
 import path from 'node:path';
-import {beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {beforeAll, expect, onTestFinished, test} from 'vitest';
 import {
   APP,
   inPackage,
@@ -8,8 +8,6 @@ import {
   requireFromApp,
   runReactNative,
 } from './support/project.js';
-
-vi.setConfig({testTimeout: 120_000, hookTimeout: 120_000});
 
 const nativeLibraries = Object.keys(
   requireFromApp('./package.json').dependencies,

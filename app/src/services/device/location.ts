@@ -1,12 +1,6 @@
 import {PermissionsAndroid, Platform} from 'react-native';
 import Geolocation, {PositionError} from 'react-native-geolocation-service';
-import {
-  FIX_TIMEOUT_MS,
-  MAX_FIX_AGE_MS,
-  noFix,
-  readInTime,
-  toReading,
-} from './locationReading';
+import {FIX_LIMITS, noFix, readInTime, toReading} from './locationReading';
 import type {LocationReading, NoFixReason} from './types';
 
 type Permission = 'granted' | NoFixReason;
@@ -61,8 +55,7 @@ const locate = () =>
         // iOS holds its one answer back until it meets the accuracy asked for,
         // which indoors can outlast the wait. Android sends its first fix.
         accuracy: {android: 'high', ios: 'hundredMeters'},
-        timeout: FIX_TIMEOUT_MS,
-        maximumAge: MAX_FIX_AGE_MS,
+        ...FIX_LIMITS,
         // Carry on with GPS alone if Google's "location accuracy" is declined.
         forceRequestLocation: true,
       },

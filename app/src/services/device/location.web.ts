@@ -1,10 +1,4 @@
-import {
-  FIX_TIMEOUT_MS,
-  MAX_FIX_AGE_MS,
-  noFix,
-  readInTime,
-  toReading,
-} from './locationReading';
+import {FIX_LIMITS, noFix, readInTime, toReading} from './locationReading';
 import type {LocationReading, NoFixReason} from './types';
 
 async function reasonFor(
@@ -27,8 +21,7 @@ export const readLocation = (): Promise<LocationReading> =>
           (error) => resolve(reasonFor(error).then(noFix)),
           {
             enableHighAccuracy: true,
-            timeout: FIX_TIMEOUT_MS,
-            maximumAge: MAX_FIX_AGE_MS,
+            ...FIX_LIMITS,
           },
         );
       }),

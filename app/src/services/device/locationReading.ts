@@ -2,10 +2,10 @@ import type {LocationReading, NoFixReason} from './types';
 import {within} from './within';
 
 /** Rule P8: a punch waits this long for a fix, questions to the user included. */
-export const FIX_TIMEOUT_MS = 8000;
+const FIX_TIMEOUT_MS = 8000;
 
-/** An older fix may be from the way to work. */
-export const MAX_FIX_AGE_MS = 10_000;
+/** A fix that is older than this may be from the way to work. */
+export const FIX_LIMITS = {timeout: FIX_TIMEOUT_MS, maximumAge: 10_000};
 
 type Position = {
   coords: {latitude: number; longitude: number; accuracy: number};
