@@ -27,6 +27,9 @@ beforeEach(async () => {
   await i18n.changeLanguage('en');
 });
 
+// A frame that is still due when the file ends would find Jest gone.
+afterAll(() => new Promise(requestAnimationFrame));
+
 /** The in-memory fake for the tests of one file: `{url, setClock, setDelay}`. */
 export function useServer(env) {
   const server = {};
