@@ -1,0 +1,94 @@
+import {execFileSync, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {existsSync, readFileSync, writeFileSync} from 'node:fs';
+import {join} from 'node:path';
+import {expect, onTestFinished, test} from 'vitest';
+import WebSocket from 'ws';
+import {organisationForm} from '../../server/test/support/company.js';
+import {freePort} from '../../server/test/support/ports.js';
+import {postJson, rawRequest} from '../../server/test/support/raw.js';
+import {ROOT, operator, scratchFolder} from './support/command.js';
+
+/** What the app does, over TLS that only `ca` vouches for. */
+async function expectWorkingOverTls(url, ca) {
+  const trust = {ca, family: 4};
+  const page = await rawRequest(`${url}/app/`, trust);
+  expect(page.status).toBe(200);
+  expect(page.headers['strict-transport-security']).toBe('max-age=31536000');
+  expect(page.headers['content-security-policy']).toContain(
+    "default-src 'self'",
+  );
+
+  const created = await rawRequest(`${url}/auth/organisations`, {
+    ...postJson(organisationForm()),
+    ...trust,
+  });
+  expect(created.status).toBe(201);
+  const socket = new WebSocket(`${url.replace('https', 'wss')}/live`, trust);
+  await once(socket, 'open');
+  socket.send(
+    JSON.stringify({accessToken: JSON.parse(created.text).accessToken}),
+  );
+  expect(
+    JSON.parse(await once(socket, 'message').then(([text]) => text)).kind,
+  ).toBe('ready');
+  socket.close();
+}
+
+test('with its own certificate the server speaks TLS, and nothing else', async () => {
+  const hrms = operator();
+  const selfSigned =
+    'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -addext subjectAltName=DNS:localhost -keyout key.pem -out cert.pem';
+  execFileSync('openssl', selfSigned.split(' '), {
+    cwd: hrms.cwd,
+    stdio: 'ignore',
+  });
+  const PORT = await freePort();
+  const {url} = await hrms.serve({
+    PORT,
+    PUBLIC_URL: `https://localhost:${PORT}`,
+    TLS_CERT: 'cert.pem',
+    TLS_KEY: 'key.pem',
+  });
+
+  await expectWorkingOverTls(url, readFileSync(join(hrms.cwd, 'cert.pem')));
+  await expect(rawRequest(`http://127.0.0.1:${PORT}/health`)).rejects.toThrow();
+});
+
+test('the Caddyfile puts the app and its live connection behind TLS', async () => {
+  const [port, PORT] = [await freePort(), await freePort()];
+  const url = `https://localhost:${port}`;
+  await operator().serve({PORT, PUBLIC_URL: url, TRUST_PROXY: '127.0.0.1'});
+
+  const home = scratchFolder();
+  const onLoopbackOnly = [
+    'admin off',
+    'local_certs',
+    'skip_install_trust',
+    'default_bind 127.0.0.1',
+    'auto_https disable_redirects',
+  ];
+  writeFileSync(
+    join(home, 'Caddyfile'),
+    `{\n${onLoopbackOnly.join('\n')}\n}\nimport ${join(ROOT, 'deploy/Caddyfile')}\n`,
+  );
+  const caddy = spawn('caddy', ['run'], {
+    cwd: home,
+    stdio: 'ignore',
+    env: {
+      PATH: process.env.PATH,
+      HOME: home,
+      XDG_DATA_HOME: home,
+      HRMS_ADDRESS: `localhost:${port}`,
+      HRMS_NODES: `127.0.0.1:${PORT}`,
+    },
+  });
+  onTestFinished(() => caddy.kill() && once(caddy, 'exit'));
+
+  const authority = join(home, 'caddy/pki/authorities/local/root.crt');
+  await expect.poll(() => existsSync(authority)).toBe(true);
+  const health = () =>
+    rawRequest(`${url}/health`, {ca: readFileSync(authority), family: 4});
+  await expect.poll(async () => (await health()).status).toBe(200);
+  await expectWorkingOverTls(url, readFileSync(authority));
+});
