@@ -2,6 +2,7 @@ import {HOUR_MS} from '@hrms/core';
 import {sendDueMail} from './accounts/mailer';
 import {sweepExpired} from './accounts/sweep';
 import {settleDue} from './employees/due';
+import {sweepUploads} from './files/store';
 import {now} from './platform/clock';
 import type {Services} from './platform/context';
 import {repeat} from './platform/repeat';
@@ -31,6 +32,7 @@ export function startBackgroundWork(
   const stops = [
     repeat(DUE_PAUSE_MS, () => settleEveryDue(services), onError),
     repeat(HOUR_MS, () => sweepExpired(services.database), onError),
+    repeat(HOUR_MS, () => sweepUploads(services.database), onError),
     ...(smtp
       ? [repeat(MAIL_PAUSE_MS, () => sendDueMail(services, smtp), onError)]
       : []),

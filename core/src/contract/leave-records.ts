@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {date, filled, id, line} from './fields';
+import {fileMime} from './files';
 import {requestFields} from './requests';
 
 export const leaveTypeFields = z.object({
@@ -44,5 +45,6 @@ export const leaveRequest = z.object({
   halfDay: z.boolean(),
   days: z.number(),
   attachmentFileId: id.nullable(),
+  attachmentMime: fileMime.nullable(),
 });
 export type LeaveRequest = z.infer<typeof leaveRequest>;

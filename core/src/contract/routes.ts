@@ -2,11 +2,13 @@ import type {z} from 'zod';
 import {accountRoutes} from './accounts';
 import {attendanceRoutes, correctionRoutes} from './attendance';
 import {employeeRoutes} from './employees';
+import {fileRoutes} from './files';
 import {homeRoutes} from './home';
 import {importRoutes} from './import';
 import {leaveRoutes} from './leave';
 import {notificationRoutes} from './notifications';
 import {organisationRoutes} from './organisation';
+import {payslipRoutes} from './payslips';
 
 /** The one description of the API: validation, types and OpenAPI come from it. */
 export const routes = {
@@ -18,6 +20,8 @@ export const routes = {
   ...attendanceRoutes,
   ...correctionRoutes,
   ...leaveRoutes,
+  ...fileRoutes,
+  ...payslipRoutes,
   ...notificationRoutes,
 };
 

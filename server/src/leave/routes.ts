@@ -1,4 +1,57 @@
 import type {leaveRoutes} from '@hrms/core';
+import {visiblePerson} from '../platform/access';
+import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
+import {previewLeave, requestLeave} from './apply';
+import {balancesOf} from './balances';
+import {cancelLeave, decideLeave} from './decide';
+import {addHoliday, removeHoliday, updateHoliday} from './edit-holidays';
+import {currentYear, listHolidays} from './holidays';
+import {
+  downloadAttachment,
+  getLeaveRequest,
+  listLeaveRequests,
+  listPendingLeave,
+} from './read';
+import {
+  addLeaveType,
+  listLeaveTypes,
+  removeLeaveType,
+  updateLeaveType,
+} from './types';
 
-export const leaveHandlers: Handlers<typeof leaveRoutes> = {};
+export const leaveHandlers: Handlers<typeof leaveRoutes> = {
+  listLeaveRequests: (call, {query}) => listLeaveRequests(call, query),
+  previewLeave: (call, {body}) => previewLeave(call, body),
+  requestLeave: (call, {body}) =>
+    write(call, (context) => requestLeave(context, body)),
+  getLeaveRequest: (call, {params}) => getLeaveRequest(call, params.id),
+  getLeaveAttachment: (call, {params}) => downloadAttachment(call, params.id),
+  decideLeave: (call, {params, body}) =>
+    write(call, (context) => decideLeave(context, params.id, body)),
+  cancelLeave: (call, {params}) =>
+    write(call, (context) => cancelLeave(context, params.id)),
+  listPendingLeave: (call, {query}) => listPendingLeave(call, query),
+  async listLeaveBalances(call, {query}) {
+    const person = await visiblePerson(call, query.employeeId);
+    return {
+      items: await balancesOf(call, person, query.year ?? currentYear(call)),
+    };
+  },
+
+  listLeaveTypes: (call, {query}) => listLeaveTypes(call, query.archived),
+  addLeaveType: (call, {body}) =>
+    write(call, (context) => addLeaveType(context, body)),
+  updateLeaveType: (call, {params, body}) =>
+    write(call, (context) => updateLeaveType(context, params.id, body)),
+  removeLeaveType: (call, {params}) =>
+    write(call, (context) => removeLeaveType(context, params.id)),
+
+  listHolidays: (call, {query}) => listHolidays(call, query.year),
+  addHoliday: (call, {body}) =>
+    write(call, (context) => addHoliday(context, body)),
+  updateHoliday: (call, {params, body}) =>
+    write(call, (context) => updateHoliday(context, params.id, body)),
+  removeHoliday: (call, {params}) =>
+    write(call, (context) => removeHoliday(context, params.id)),
+};

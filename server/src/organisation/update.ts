@@ -1,5 +1,6 @@
 import {type RouteRequest, withChange} from '@hrms/core';
 import {isEqual} from 'es-toolkit';
+import {recountLeave} from '../leave/recount';
 import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {organisationClock, readOrganisation} from '../platform/organisations';
@@ -44,6 +45,9 @@ export async function updateOrganisation(
       version: org.version,
     })
     .execute();
+  if (!isEqual(hours.workDays, latestHours(before).workDays)) {
+    await recountLeave(context, {from: today});
+  }
   db.publish('everyone', 'organisation_changed', org.id);
   return describeOrganisation({...context, org});
 }

@@ -19,6 +19,7 @@ export async function createLeave(store: Store) {
       id: 'text',
       name: 'text',
       yearlyQuota: 'real',
+      pastQuotas: 'text?',
       allowHalfDay: 'int',
       requiresAttachment: 'int',
       archived: 'int',
@@ -38,7 +39,10 @@ export async function createLeave(store: Store) {
     key: ['orgId', 'id'],
     indexes: {
       person: {on: ['orgId', 'employeeId', 'id']},
+      personStatus: {on: ['orgId', 'employeeId', 'status', 'id']},
       status: {on: ['orgId', 'status', 'id']},
+      dates: {on: ['orgId', 'endDate', 'startDate']},
+      type: {on: ['orgId', 'leaveTypeId']},
     },
   });
   await createTable(store, 'leaveDays', {
@@ -54,5 +58,32 @@ export async function createLeave(store: Store) {
     key: ['orgId', 'employeeId', 'date'],
     clustered: true,
     indexes: {date: {on: ['orgId', 'date']}},
+  });
+  await createTable(store, 'files', {
+    columns: {
+      orgId: 'text',
+      id: 'text',
+      ownerId: 'text',
+      mime: 'text',
+      sizeBytes: 'int',
+      uses: 'int',
+      createdAt: 'int',
+      // Last, so that SQLite reads the other columns without passing over it.
+      data: 'blob',
+    },
+    key: ['orgId', 'id'],
+    indexes: {unused: {on: ['orgId', 'ownerId'], where: 'uses = 0'}},
+  });
+  await createTable(store, 'payslips', {
+    columns: {
+      orgId: 'text',
+      id: 'text',
+      employeeId: 'text',
+      period: 'text',
+      fileId: 'text',
+      uploadedAt: 'int',
+    },
+    key: ['orgId', 'id'],
+    indexes: {month: {on: ['orgId', 'employeeId', 'period'], unique: true}},
   });
 }

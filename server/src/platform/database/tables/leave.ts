@@ -1,5 +1,5 @@
-import type {RequestStatus} from '@hrms/core';
-import type {Flag, Instant, Owned} from './columns';
+import type {FileMime, Quotas, RequestStatus} from '@hrms/core';
+import type {Flag, Instant, Json, Owned} from './columns';
 
 /** The columns that correction and leave requests share. */
 export interface RequestRow extends Owned {
@@ -25,6 +25,8 @@ export interface LeaveTypeRow extends Owned {
   id: string;
   name: string;
   yearlyQuota: number;
+  /** Null until the quota is first changed. */
+  pastQuotas: Json<Quotas['pastQuotas']> | null;
   allowHalfDay: Flag;
   requiresAttachment: Flag;
   archived: Flag;
@@ -50,7 +52,29 @@ export interface LeaveDayRow extends Owned {
   approved: Flag;
 }
 
+export interface FileRow extends Owned {
+  id: string;
+  ownerId: string;
+  mime: FileMime;
+  sizeBytes: number;
+  /** How many requests and payslips it is attached to. */
+  uses: number;
+  createdAt: Instant;
+  data: Buffer;
+}
+
+export interface PayslipRow extends Owned {
+  id: string;
+  employeeId: string;
+  /** `YYYY-MM` */
+  period: string;
+  fileId: string;
+  uploadedAt: Instant;
+}
+
 export interface LeaveTables {
+  files: FileRow;
+  payslips: PayslipRow;
   holidays: HolidayRow;
   leaveTypes: LeaveTypeRow;
   leaveRequests: LeaveRequestRow;

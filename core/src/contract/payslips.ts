@@ -1,0 +1,42 @@
+import * as z from 'zod';
+import {byId, id, instant, listOf, paging, year} from './fields';
+import type {RouteTable} from './route';
+
+const payslipFields = z.object({
+  employeeId: id,
+  year,
+  month: z.int().min(1).max(12),
+  fileId: id,
+});
+
+const payslip = payslipFields.extend({id, uploadedAt: instant});
+export type Payslip = z.infer<typeof payslip>;
+
+export const payslipRoutes = {
+  listPayslips: {
+    method: 'GET',
+    path: '/payslips',
+    summary: "The caller's payslips, or anyone's for an admin, latest first",
+    access: 'signed_in',
+    query: z.object({...paging, employeeId: id.optional()}),
+    reply: listOf(payslip),
+  },
+  addPayslip: {
+    method: 'POST',
+    path: '/payslips',
+    summary:
+      'Give someone a payslip; 409 if the month has one, unless `replace`',
+    access: 'admin',
+    body: payslipFields.extend({replace: z.boolean().default(false)}),
+    reply: payslip,
+    status: 201,
+  },
+  getPayslipFile: {
+    method: 'GET',
+    path: '/payslips/:id/file',
+    summary: 'The PDF, for its employee and the admins',
+    access: 'signed_in',
+    params: byId,
+    reply: 'file',
+  },
+} as const satisfies RouteTable;

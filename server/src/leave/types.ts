@@ -1,0 +1,121 @@
+import {
+  type LeaveType,
+  type Quotas,
+  type RouteRequest,
+  withQuota,
+} from '@hrms/core';
+import type {Context, WriteContext} from '../platform/context';
+import {flag, toJson} from '../platform/database/tables/columns';
+import {newId} from '../platform/ids';
+import {touchOrganisation} from '../platform/organisations';
+import {Refusal, found} from '../platform/refusal';
+import {leaveTypesOf} from './balances';
+import {currentYear} from './holidays';
+
+const MAX_LEAVE_TYPES = 100;
+
+type StoredType = LeaveType & Quotas;
+
+const describeType = ({pastQuotas, ...type}: StoredType): LeaveType => type;
+
+const toRow = ({orgId, ...type}: StoredType) => ({
+  ...type,
+  pastQuotas: toJson(type.pastQuotas),
+  allowHalfDay: flag(type.allowHalfDay),
+  requiresAttachment: flag(type.requiresAttachment),
+  archived: flag(type.archived),
+});
+
+export async function listLeaveTypes(context: Context, withArchived: boolean) {
+  const types = await leaveTypesOf(context);
+  return {
+    items: types
+      .filter((type) => withArchived || !type.archived)
+      .map(describeType),
+    nextCursor: null,
+  };
+}
+
+async function lockTypes(context: WriteContext) {
+  await context.db.lockOrganisation();
+  return leaveTypesOf(context);
+}
+
+function refuseTakenName(types: LeaveType[], {id, name}: LeaveType) {
+  const key = name.toLowerCase();
+  if (types.some((type) => type.id !== id && type.name.toLowerCase() === key)) {
+    throw new Refusal(409, 'leave_type_name_taken', {field: 'name'});
+  }
+}
+
+async function announce({db}: WriteContext, id: string) {
+  await touchOrganisation(db);
+  db.publish('everyone', 'leave_changed', id);
+}
+
+export async function addLeaveType(
+  context: WriteContext,
+  fields: RouteRequest<'addLeaveType'>['body'],
+) {
+  const types = await lockTypes(context);
+  const type = {
+    ...fields,
+    id: newId(),
+    orgId: context.org.id,
+    archived: false,
+    pastQuotas: [],
+  };
+  refuseTakenName(types, type);
+  if (types.length >= MAX_LEAVE_TYPES) {
+    throw new Refusal(422, 'too_many_leave_types', {
+      params: {limit: MAX_LEAVE_TYPES},
+    });
+  }
+  await context.db.insert('leaveTypes', [toRow(type)]);
+  await announce(context, type.id);
+  return describeType(type);
+}
+
+export async function updateLeaveType(
+  context: WriteContext,
+  id: string,
+  fields: RouteRequest<'updateLeaveType'>['body'],
+) {
+  const types = await lockTypes(context);
+  const before = found(types.find((type) => type.id === id));
+  const type = {
+    ...before,
+    ...fields,
+    ...withQuota(before, fields.yearlyQuota, currentYear(context)),
+  };
+  refuseTakenName(types, type);
+  await context.db
+    .update('leaveTypes')
+    .set(toRow(type))
+    .where('id', '=', id)
+    .execute();
+  await announce(context, id);
+  return describeType(type);
+}
+
+/** L3: a type that has requests is archived, so that they keep their name. */
+export async function removeLeaveType(context: WriteContext, id: string) {
+  const {db} = context;
+  found((await lockTypes(context)).find((type) => type.id === id));
+  const used = await db
+    .from('leaveRequests')
+    .select('id')
+    .where('leaveTypeId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  if (used) {
+    await db
+      .update('leaveTypes')
+      .set({archived: 1})
+      .where('id', '=', id)
+      .execute();
+  } else {
+    await db.delete('leaveTypes').where('id', '=', id).execute();
+  }
+  await announce(context, id);
+}

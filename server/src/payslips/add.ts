@@ -1,0 +1,50 @@
+import {type RouteRequest, periodOf} from '@hrms/core';
+import {attachFile, detachFile} from '../files/store';
+import {notify} from '../notifications/notify';
+import type {WriteContext} from '../platform/context';
+import {newId} from '../platform/ids';
+import {findPerson} from '../platform/people';
+import {Refusal, found} from '../platform/refusal';
+import {describePayslip} from './read';
+
+/** One payslip a month. A replacement keeps the id, and the old file goes. */
+export async function addPayslip(
+  context: WriteContext,
+  {employeeId, fileId, replace, ...month}: RouteRequest<'addPayslip'>['body'],
+) {
+  const {db, now} = context;
+  const period = periodOf(month);
+  await db.lockOrganisation('shared');
+  await db.lockEmployee(employeeId);
+  const {name} = found(await findPerson(db, employeeId));
+  if ((await attachFile(context, fileId, 'fileId')) !== 'application/pdf') {
+    throw new Refusal(415, 'payslip_not_pdf', {field: 'fileId'});
+  }
+  const old = await db
+    .delete('payslips')
+    .where('employeeId', '=', employeeId)
+    .where('period', '=', period)
+    .returning(['id', 'fileId'])
+    .executeTakeFirst();
+  if (old && !replace)
+    throw new Refusal(409, 'payslip_exists', {params: {name}});
+  if (old) await detachFile(db, old.fileId);
+
+  const payslip = {
+    id: old?.id ?? newId(),
+    employeeId,
+    period,
+    fileId,
+    uploadedAt: now,
+  };
+  await db.insert('payslips', [payslip]);
+  await notify(context, [
+    {
+      employeeId,
+      kind: 'payslip_uploaded',
+      refId: payslip.id,
+      date: `${period}-01`,
+    },
+  ]);
+  return describePayslip(payslip);
+}

@@ -1,0 +1,52 @@
+import {
+  type Payslip,
+  type RouteRequest,
+  isoInstant,
+  payslipFileName,
+  yearOf,
+} from '@hrms/core';
+import {readFile} from '../files/store';
+import {selfOrAnyAsAdmin} from '../platform/access';
+import type {Context} from '../platform/context';
+import type {PayslipRow} from '../platform/database/tables/leave';
+import {readPage} from '../platform/paging';
+import {found} from '../platform/refusal';
+
+export const describePayslip = (row: Omit<PayslipRow, 'orgId'>): Payslip => ({
+  id: row.id,
+  employeeId: row.employeeId,
+  year: yearOf(row.period),
+  month: Number(row.period.slice(5)),
+  fileId: row.fileId,
+  uploadedAt: isoInstant(row.uploadedAt),
+});
+
+export async function listPayslips(
+  context: Context,
+  {employeeId, ...page}: RouteRequest<'listPayslips'>['query'],
+) {
+  const {id} = await selfOrAnyAsAdmin(context, employeeId);
+  const {rows, nextCursor} = await readPage(
+    context.db.from('payslips').selectAll().where('employeeId', '=', id),
+    page,
+    {by: ['period'], keyOf: ({period}) => [period], direction: 'desc'},
+  );
+  return {items: rows.map(describePayslip), nextCursor};
+}
+
+/** F2: a payslip is read by its employee and the admins, and not by a manager. */
+export async function downloadPayslip(context: Context, id: string) {
+  const {db, language} = context;
+  const {employeeId, period, fileId} = found(
+    await db
+      .from('payslips')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
+  await selfOrAnyAsAdmin(context, employeeId);
+  return {
+    ...(await readFile(db, fileId)),
+    name: payslipFileName(language, period),
+  };
+}
