@@ -2,7 +2,7 @@ export const leaveMessages = {
   not_enough_balance: {en: 'Not enough balance', es: 'Saldo insuficiente'},
   leave_overlap: {
     en: 'These dates overlap the leave from {{from}} to {{to}}. Choose other dates.',
-    es: 'Estas fechas se solapan con la ausencia del {{from}} al {{to}}. Elige otras fechas.',
+    es: 'Estas fechas se solapan con el permiso del {{from}} al {{to}}. Elige otras fechas.',
   },
   leave_ends_first: {
     en: 'The last day cannot be before the first day.',
@@ -34,20 +34,20 @@ export const leaveMessages = {
   },
   too_much_pending_leave: {
     en: '{{limit}} leave requests are already pending. Wait for a decision, or cancel one.',
-    es: 'Ya hay {{limit}} solicitudes de ausencia pendientes. Espera una decisión o cancela alguna.',
+    es: 'Ya hay {{limit}} solicitudes de permiso pendientes. Espera una decisión o cancela alguna.',
   },
 
   leave_type_unknown: {
     en: 'This leave type is not offered. Choose another.',
-    es: 'Este tipo de ausencia no está disponible. Elige otro.',
+    es: 'Este tipo de permiso no está disponible. Elige otro.',
   },
   leave_type_name_taken: {
     en: 'A leave type with this name exists already. Edit or restore that one.',
-    es: 'Ya existe un tipo de ausencia con este nombre. Edítalo o restáuralo.',
+    es: 'Ya existe un tipo de permiso con este nombre. Edítalo o restáuralo.',
   },
   too_many_leave_types: {
     en: 'There can be at most {{limit}} leave types, archived ones included.',
-    es: 'Puede haber como máximo {{limit}} tipos de ausencia, incluidos los archivados.',
+    es: 'Puede haber como máximo {{limit}} tipos de permiso, incluidos los archivados.',
   },
   holiday_date_taken: {
     en: 'This date is already a holiday: {{name}}.',
@@ -79,5 +79,5 @@ export const leaveMessages = {
     es: '{{name}} ya tiene una nómina de este mes. Confirma para sustituirla.',
   },
   payslip_file: {en: 'payslip', es: 'nomina'},
-  attachment_file: {en: 'leave', es: 'ausencia'},
+  attachment_file: {en: 'leave', es: 'permiso'},
 };

@@ -1,0 +1,17 @@
+export const payslips = {
+  upload: 'Upload payslip',
+  uploaded: 'Uploaded {{date}}',
+  none: 'No payslips yet',
+  noneHint: 'Each month’s payslip shows here once an admin uploads it.',
+  employee: 'Employee',
+  chooseEmployee: 'Choose an employee.',
+  month: 'Month',
+  file: 'Payslip PDF',
+  done: '{{month}}: payslip uploaded for {{name}}',
+  replace: {
+    title: 'Replace this payslip?',
+    message:
+      '{{month}}: {{name}} already has a payslip. The old file will be deleted.',
+    action: 'Replace',
+  },
+};

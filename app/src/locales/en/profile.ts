@@ -1,0 +1,17 @@
+export const profile = {
+  work: 'Work',
+  workHint: 'An admin can change these details.',
+  code: 'Employee code',
+  role: 'Role',
+  department: 'Department',
+  manager: 'Manager',
+  joinDate: 'Join date',
+  contact: 'Contact',
+  editContact: 'Edit contact details',
+  phone: 'Phone',
+  address: 'Address',
+  language: 'Language',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  passwordChanged: 'Password changed',
+};
