@@ -14,6 +14,7 @@ module.exports = {
       // Only our own files: a library may import a package called `lib` or `store`.
       test: (file) => file?.startsWith(__dirname + path.sep) ?? false,
       plugins: [
+        require.resolve('./inlineIcons'),
         ['module-resolver', {alias: sourceAliases, loglevel: 'silent'}],
       ],
     },

@@ -10,7 +10,13 @@ const byRole = (role) => (page, name) =>
 
 export const button = byRole('button');
 export const heading = byRole('heading');
-export const link = byRole('link');
+
+/** A menu entry, whose name may end in its badge's count. */
+export const link = (page, name) =>
+  byRole('link')(
+    page,
+    typeof name === 'string' ? new RegExp(`^${name}( ?\\d+\\+?)?$`) : name,
+  );
 
 /** A text, date or time input. A picker is a `button` named "Label: value". */
 export const field = (page, label) =>

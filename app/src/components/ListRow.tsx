@@ -37,7 +37,8 @@ export function ListRow(props: Props) {
           {title}
         </Text>
         {subtitle ? (
-          <Text color="muted" numberOfLines={2}>
+          // An email is cut short, not broken in the middle.
+          <Text color="muted" numberOfLines={subtitle.includes(' ') ? 2 : 1}>
             {subtitle}
           </Text>
         ) : null}

@@ -13,10 +13,9 @@ interface Props {
   onPress: () => unknown;
 }
 
-function linkProps({item, current, onPress}: Props) {
+function linkProps({current, onPress}: Props) {
   return {
     role: 'link' as const,
-    'aria-label': item.count ? `${item.label}, ${item.count}` : item.label,
     ...(current && {'aria-current': 'page'}),
     onPress: () => onPress(),
   };
@@ -30,9 +29,6 @@ export function MenuTile(props: Props) {
     <Tile {...linkProps(props)}>
       <Pill $current={current}>
         <Icon path={item.icon} color={ink} />
-        <Corner>
-          <CountBadge count={item.count} />
-        </Corner>
       </Pill>
       <Text
         variant="caption"
@@ -42,6 +38,9 @@ export function MenuTile(props: Props) {
         maxFontSizeMultiplier={1.2}>
         {item.label}
       </Text>
+      <Corner>
+        <CountBadge count={item.count} />
+      </Corner>
     </Tile>
   );
 }
@@ -56,9 +55,9 @@ export function MenuLine(props: Props) {
         size="small"
         color={current ? 'accent' : 'muted'}
       />
-      <Text grow bold={current} color={current ? 'accent' : 'text'}>
+      <Label bold={current} color={current ? 'accent' : 'text'}>
         {item.label}
-      </Text>
+      </Label>
       <CountBadge count={item.count} />
     </Line>
   );
@@ -79,8 +78,8 @@ const Pill = styled(View)<{$current: boolean}>`
 
 const Corner = styled(View)`
   position: absolute;
-  top: ${space(-1)};
-  right: ${space(0)};
+  top: ${space(0.5)};
+  left: 54%;
 `;
 
 const Line = styled(Touchable)<{$current: boolean}>`
@@ -92,4 +91,8 @@ const Line = styled(Touchable)<{$current: boolean}>`
   border-radius: ${radius('card')};
   background-color: ${({theme, $current}) =>
     $current ? theme.color.selected : 'transparent'};
+`;
+
+const Label = styled(Text)`
+  flex-grow: 1;
 `;

@@ -111,6 +111,8 @@ export function Navigation() {
           [options?.title, t('common.appName')].filter(Boolean).join(' · '),
       }}>
       <Stack.Navigator
+        // A browser would take hidden screens out of the layout, and their scroll position with them.
+        detachInactiveScreens={!onWeb}
         screenListeners={screenListeners}
         // Without `flex`, a card grows with its content in a browser, and lists mount every row.
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}

@@ -1,9 +1,8 @@
-import {mdiLogout} from '@mdi/js';
+import {mdiAccountCircleOutline, mdiLogout} from '@mdi/js';
 import {Avatar} from 'components/Avatar';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
-import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -29,6 +28,7 @@ export function SidePane({menu, current, open}: Props) {
   const organisationName = useAccount()?.organisationName;
   const signOut = useSignOut();
   const Entry = wide ? MenuLine : MenuTile;
+  const Foot = wide ? Row : Column;
   return (
     <Pane
       role="navigation"
@@ -36,26 +36,21 @@ export function SidePane({menu, current, open}: Props) {
       $wide={wide}
       $top={top}
       $bottom={bottom}>
-      <Touchable
-        role="link"
-        aria-label={t('common.menu.Profile')}
-        onPress={() => open('Profile')}>
-        <Row gap={3} paddingX={3} paddingY={2} justify="center">
-          <Avatar name={me.name} />
-          {wide && (
-            <Column grow>
-              <Text bold numberOfLines={1}>
-                {me.name}
-              </Text>
-              <Text variant="caption" color="muted" numberOfLines={1}>
-                {organisationName}
-              </Text>
-            </Column>
-          )}
-        </Row>
-      </Touchable>
+      <Row gap={3} paddingX={3} paddingY={2} justify="center">
+        <Avatar name={me.name} />
+        {wide && (
+          <Column grow>
+            <Text bold numberOfLines={1}>
+              {me.name}
+            </Text>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {organisationName}
+            </Text>
+          </Column>
+        )}
+      </Row>
       <Divider />
-      <ScrollView>
+      <ScrollView contentContainerStyle={{flexGrow: 1}}>
         {inGroups(menu.items).map((group) => (
           <Column key={group.name} paddingX={wide ? 2 : 0} paddingY={1}>
             {wide && (
@@ -75,17 +70,30 @@ export function SidePane({menu, current, open}: Props) {
             ))}
           </Column>
         ))}
+        <Spacer />
+        <Divider />
+        <Foot wrap={wide} paddingX={wide ? 2 : 0} justify="space-between">
+          <Entry
+            item={{
+              label: t('common.menu.Profile'),
+              icon: mdiAccountCircleOutline,
+            }}
+            current={current === 'Profile'}
+            onPress={() => open('Profile')}
+          />
+          <Entry
+            item={{label: t('common.menu.signOut'), icon: mdiLogout}}
+            onPress={signOut}
+          />
+        </Foot>
       </ScrollView>
-      <Divider />
-      <Column paddingX={wide ? 2 : 0}>
-        <Entry
-          item={{label: t('common.menu.signOut'), icon: mdiLogout}}
-          onPress={signOut}
-        />
-      </Column>
     </Pane>
   );
 }
+
+const Spacer = styled(Column)`
+  flex-grow: 1;
+`;
 
 const Pane = styled(Column)<{$wide: boolean; $top: number; $bottom: number}>`
   width: ${({$wide}) => size($wide ? 'pane' : 'rail')};

@@ -58,7 +58,8 @@ function countsOf(home: Home | undefined): Partial<Record<EntryName, number>> {
 
 export function useMenu(role: Role | undefined, screens: {name: string}[]) {
   const {t} = useTranslation();
-  const counts = countsOf(useHome(role ? {} : null).data);
+  const home = useHome(role ? {} : null);
+  const counts = countsOf(home.data);
   const allowed = new Set(screens.map(({name}) => name));
   const items = entries
     .filter(({name}) => allowed.has(name))
@@ -69,6 +70,8 @@ export function useMenu(role: Role | undefined, screens: {name: string}[]) {
     }));
   const favourites = role ? inBar[role] : [];
   return {
+    /** Until Home's first reply, the organisation's time zone is unknown. */
+    starting: Boolean(role) && !home.data && !home.error,
     items,
     bar: items.filter(({name}) => favourites.includes(name)),
     more: items.filter(({name}) => !favourites.includes(name)),
@@ -77,7 +80,12 @@ export function useMenu(role: Role | undefined, screens: {name: string}[]) {
 
 export type Menu = ReturnType<typeof useMenu>;
 
-export const MenuContext = createContext<Menu>({items: [], bar: [], more: []});
+export const MenuContext = createContext<Menu>({
+  starting: false,
+  items: [],
+  bar: [],
+  more: [],
+});
 
 export function inGroups(items: Menu['items']) {
   return (['mine', 'team', 'admin'] as const)

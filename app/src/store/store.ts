@@ -12,14 +12,14 @@ export function createStore(push: PushChannel) {
   const store = configureStore({
     reducer,
     devTools: __DEV__,
-    // By default updates wait for the next frame, which a background tab never draws.
-    enhancers: (defaults) => defaults({autoBatch: {type: 'tick'}}),
     middleware: (defaults) =>
       // Failed reads keep their ApiError, and lists are too long to check on each action.
       defaults({serializableCheck: false, immutableCheck: false}).concat(
         api.middleware,
         sagas,
       ),
+    // By default updates wait for the next frame, which a background tab never draws.
+    enhancers: (defaults) => defaults({autoBatch: {type: 'tick'}}),
   });
 
   /** Runs the sagas, until the result is called. */

@@ -1,4 +1,5 @@
 import {describeIssues, message} from '@hrms/core';
+import {mapValues} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {
   get,
@@ -37,6 +38,14 @@ const covers = (path: string) => (field: string) =>
 const faultAt = (faults: Messages, field: string) =>
   Object.entries(faults).find(([path]) => covers(path)(field))?.[1];
 
+/** An empty field is asked for, rather than told that its format is wrong. */
+function describe(error: z.ZodError, input: unknown) {
+  const language = currentLanguage();
+  return mapValues(describeIssues(error, language), (text, path) =>
+    get(input, path) === '' ? message(language, 'required') : text,
+  );
+}
+
 export function useForm<
   Values extends FieldValues,
   Schema extends z.ZodType,
@@ -49,10 +58,11 @@ export function useForm<
   const running = useRef(false);
 
   function faultsOf(values: Values): Messages {
-    const {error} = schema.safeParse(toInput(values));
+    const input = toInput(values);
+    const {error} = schema.safeParse(input);
     const own = Object.entries(options.check?.(values) ?? {});
     return {
-      ...(error && describeIssues(error, currentLanguage())),
+      ...(error && describe(error, input)),
       ...Object.fromEntries(own.filter(([, text]) => text)),
     };
   }

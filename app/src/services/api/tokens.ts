@@ -29,9 +29,14 @@ export async function keepTokens(signIn: SignIn) {
   return kept;
 }
 
+/** False where the storage was left alone, as someone else has signed in from another browser tab. */
 export async function dropTokens() {
+  const own = tokens?.employeeId;
   tokens = null;
+  const latest = await stored.read();
+  if (latest && latest.employeeId !== own) return false;
   await stored.remove();
+  return true;
 }
 
 /** Tells when the server no longer accepts this sign-in, until the result is called. */

@@ -22,6 +22,8 @@ type ItemOf<Name extends RouteName> =
 interface ReadOptions {
   /** False for a preview, which is of no use offline. */
   keep?: boolean;
+  /** A reply this young is not asked for again when a second reader appears. */
+  shareForSeconds?: number;
 }
 
 function readingOf(
@@ -44,7 +46,9 @@ export function defineRead<Name extends RouteName>(
   return function useRead(...[input]: ReadArgs<Name>) {
     const dispatch = useAppDispatch();
     const {reading, keep} = readingOf(name, input, options);
-    const result = api.useReadQuery(reading ?? skipToken);
+    const result = api.useReadQuery(reading ?? skipToken, {
+      refetchOnMountOrArgChange: options.shareForSeconds ?? true,
+    });
     const reply = result.currentData;
     return {
       ...useQueryState<RouteReply<Name>>({reading, keep, tags, reply, result}),

@@ -6,7 +6,8 @@ import {defineRead, defineWrite} from '../api/define';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {sessionSlice, signOutAsked} from './slice';
 
-export const useHome = defineRead('getHome', ['Home']);
+/** The menu's badges and Home share one request. */
+export const useHome = defineRead('getHome', ['Home'], {shareForSeconds: 3});
 export const useOrganisation = defineRead('getOrganisation', ['Organisation']);
 
 /** Reads the person's own record anew, which also brings `useMe` up to date. */

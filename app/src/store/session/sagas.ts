@@ -65,7 +65,8 @@ function* forget(): SagaIterator {
   if (refreshToken) request('logout', {body: {refreshToken}}).catch(() => {});
   yield put(api.util.resetApiState());
   yield put(cacheSlice.actions.loaded([]));
-  yield all([call(dropTokens), call(memory.remove), call(wipeDownloads)]);
+  if (yield call(dropTokens)) yield call(memory.remove);
+  yield call(wipeDownloads);
 }
 
 function* restore(): SagaIterator<Account | null> {
