@@ -20,6 +20,7 @@ export * from './contract/route';
 export * from './contract/routes';
 export * from './employees/codes';
 export * from './employees/decisions';
+export * from './employees/search';
 export * from './employees/succession';
 export * from './employees/text';
 export * from './employees/workforce';

@@ -100,7 +100,7 @@ export const today = z.object({
   /** P4: the open "in" is from a date that has ended, so an "in" works too. */
   canStartNewDay: z.boolean(),
   /** Why an "in" would be refused. */
-  blocked: z.enum(['approved', 'not_joined']).nullable(),
+  blocked: z.enum(['approved', 'not_joined', 'left']).nullable(),
 });
 export type Today = z.infer<typeof today>;
 

@@ -1,4 +1,5 @@
 import type {homeRoutes} from '@hrms/core';
 import type {Handlers} from '../platform/http/handlers';
+import {getHome} from './home';
 
-export const homeHandlers: Handlers<typeof homeRoutes> = {};
+export const homeHandlers: Handlers<typeof homeRoutes> = {getHome};

@@ -46,7 +46,7 @@ export const describeRequest = (row: RequestRow & Names) => ({
  * decide (R1), narrowed for an admin to one manager's reports.
  */
 export function decidableBy(
-  {me, org}: {me: Person; org: {id: string}},
+  {me, org}: {me: Pick<Person, 'id' | 'role'>; org: {id: string}},
   table: string,
   managerId?: string,
 ) {

@@ -1,3 +1,51 @@
 import type {Store} from '../store';
+import {createTable, requestColumns} from './define';
 
-export async function createAttendance(_store: Store) {}
+const UNDECIDED = 'decision is null';
+
+export async function createAttendance(store: Store) {
+  await createTable(store, 'days', {
+    columns: {
+      orgId: 'text',
+      employeeId: 'text',
+      date: 'text',
+      endsAt: 'int',
+      closesAt: 'int',
+      incompleteAt: 'int?',
+      decision: 'text?',
+      decidedBy: 'text?',
+      comment: 'text?',
+      punches: 'text',
+    },
+    key: ['orgId', 'employeeId', 'date'],
+    clustered: true,
+    // Both hold only what waits for a decision: one for admins, one for managers.
+    indexes: {
+      closing: {
+        on: ['orgId', 'closesAt', 'employeeId', 'date'],
+        where: UNDECIDED,
+      },
+      undecided: {on: ['orgId', 'employeeId'], where: UNDECIDED},
+    },
+  });
+  await createTable(store, 'corrections', {
+    columns: {
+      ...requestColumns,
+      date: 'text',
+      type: 'text',
+      time: 'text',
+      nextDay: 'int',
+      at: 'int',
+    },
+    key: ['orgId', 'id'],
+    indexes: {
+      person: {on: ['orgId', 'employeeId', 'id']},
+      status: {on: ['orgId', 'status', 'id']},
+      pending: {
+        on: ['orgId', 'employeeId', 'date', 'type'],
+        unique: true,
+        where: "status = 'pending'",
+      },
+    },
+  });
+}

@@ -1,1 +1,43 @@
-export type AttendanceTables = object;
+import type {DayVerdict, PunchType} from '@hrms/core';
+import type {Flag, Instant, Json, Owned} from './columns';
+import type {RequestRow} from './leave';
+
+export type PackedPunch = [
+  id: string,
+  at: Instant,
+  /** Its type, source and flags, a bit each. */
+  bits: number,
+  lat: number | null,
+  lng: number | null,
+  accuracyM: number | null,
+  officeName: string | null,
+  distanceM: number | null,
+  requestKey: string | null,
+];
+
+/**
+ * A work date with punches. They live in its row, and are only ever appended:
+ * a punch then writes one row, and a month reads a few neighbouring pages.
+ */
+export interface DayRow extends Owned, DayVerdict {
+  employeeId: string;
+  date: string;
+  endsAt: Instant;
+  closesAt: Instant;
+  /** From when it is incomplete; null while no punch is missing. */
+  incompleteAt: Instant | null;
+  punches: Json<PackedPunch[]>;
+}
+
+export interface CorrectionRow extends RequestRow {
+  date: string;
+  type: PunchType;
+  time: string;
+  nextDay: Flag;
+  at: Instant;
+}
+
+export interface AttendanceTables {
+  days: DayRow;
+  corrections: CorrectionRow;
+}

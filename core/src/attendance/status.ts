@@ -1,0 +1,108 @@
+import {utcDate} from '../calendar/dates';
+import {
+  type WorkCalendar,
+  hoursOn,
+  isEmployedOn,
+  isWorkDay,
+  workDateAt,
+} from '../calendar/work-calendar';
+import {localDate} from '../calendar/zones';
+import type {AttendanceDay, DayStatus} from '../contract/attendance-records';
+import {
+  FULL_DAY_MIN,
+  type WorkDay,
+  approvalOfDay,
+  flagsOfDay,
+  isIncomplete,
+} from './work-day';
+
+const HALF_DAY_MIN = 240;
+
+/** A person's calendar at an instant, worked out once for any number of dates. */
+export interface Standpoint {
+  calendar: WorkCalendar;
+  now: number;
+  /** The work date that is running. */
+  today: string;
+  /** E10: the day that they first accepted an invite. */
+  trackedFrom: string | null;
+}
+
+export function trackedFrom(calendar: WorkCalendar) {
+  const {acceptedAt} = calendar.person;
+  return acceptedAt === null
+    ? null
+    : localDate(acceptedAt, hoursOn(calendar, utcDate(acceptedAt)).timeZone);
+}
+
+export const standpointAt = (
+  calendar: WorkCalendar,
+  now: number,
+): Standpoint => ({
+  calendar,
+  now,
+  today: workDateAt(calendar, now),
+  trackedFrom: trackedFrom(calendar),
+});
+
+/** What is on record for one person and date. */
+export interface DateFacts {
+  date: string;
+  day: WorkDay | undefined;
+  holiday: {name: string} | undefined;
+  /** Approved leave: 1 day, or 0.5. */
+  leave: {leaveTypeId: string; name: string; amount: number} | undefined;
+}
+
+export type JudgedDate = Pick<
+  AttendanceDay,
+  | 'date'
+  | 'workedMin'
+  | 'status'
+  | 'employed'
+  | 'tracked'
+  | 'flags'
+  | 'note'
+  | 'leaveDays'
+  | 'approval'
+>;
+
+function statusFromHours(day: WorkDay, now: number): DayStatus | null {
+  if (isIncomplete(day, now)) return 'incomplete';
+  if (now < day.closesAt && now < day.endsAt) return null;
+  const {workedMin} = day.tally;
+  if (workedMin >= FULL_DAY_MIN) return 'present';
+  return workedMin >= HALF_DAY_MIN ? 'half_day' : 'absent';
+}
+
+/** P9: holiday, then weekend, then leave, then the hours. */
+function statusOf(
+  {calendar, now, today}: Standpoint,
+  {date, day, holiday, leave}: DateFacts,
+  tracked: boolean,
+): DayStatus | null {
+  if (holiday) return 'holiday';
+  if (!isWorkDay(calendar, date)) return 'weekend';
+  if (leave) return 'leave';
+  if (day) return statusFromHours(day, now);
+  return tracked && date < today ? 'absent' : null;
+}
+
+/** What a date means for a person: in their month, the timesheet and approvals. */
+export function judgeDate(view: Standpoint, facts: DateFacts): JudgedDate {
+  const {date, day, holiday, leave} = facts;
+  const employed = isEmployedOn(view.calendar.person, date);
+  const accepted = view.trackedFrom !== null && date >= view.trackedFrom;
+  const tracked = employed && (accepted || day !== undefined);
+  return {
+    date,
+    workedMin: day?.tally.workedMin ?? 0,
+    status: employed ? statusOf(view, facts, tracked) : null,
+    employed,
+    tracked,
+    flags: day ? flagsOfDay(day, view.now) : [],
+    note: (employed && (holiday ?? leave)?.name) || null,
+    leaveDays: employed && leave ? leave.amount : 0,
+    approval: day ? approvalOfDay(day, view.now) : null,
+  };
+}

@@ -1,0 +1,74 @@
+import type {Decision, RouteRequest} from '@hrms/core';
+import {selfOrAnyAsAdmin} from '../platform/access';
+import type {WriteContext} from '../platform/context';
+import {flag} from '../platform/database/tables/columns';
+import {cancelRequest, decideRequest, notifyDeciders} from '../requests/decide';
+import {describeCorrection, readCorrection} from './correction-lists';
+import {
+  readNeighbours,
+  refuseOverlap,
+  tryCorrection,
+  withCorrection,
+} from './correction-preview';
+import {saveDays} from './day-store';
+import {announcePunch} from './punch';
+
+const replyFor = async ({db}: WriteContext, id: string) =>
+  describeCorrection(await readCorrection(db, id));
+
+/** C1, C2, C5 */
+export async function requestCorrection(
+  context: WriteContext,
+  body: RouteRequest<'requestCorrection'>['body'],
+) {
+  const {db, me, now} = context;
+  await db.lockOrganisation('shared');
+  const owner = await selfOrAnyAsAdmin(context, body.employeeId);
+  await db.lockEmployee(owner.id);
+  const {id, date, type, at, nextDay} = await tryCorrection(
+    context,
+    owner,
+    body,
+  );
+  await db.insert('corrections', [
+    {
+      id,
+      employeeId: owner.id,
+      requestedBy: me.id,
+      reason: body.reason,
+      status: 'pending',
+      createdAt: now,
+      date,
+      type,
+      time: body.time,
+      nextDay: flag(nextDay),
+      at,
+    },
+  ]);
+  await notifyDeciders(context, 'correction', owner, {id, date});
+  return replyFor(context, id);
+}
+
+/** An approval adds the punch, and the day is worked out again (C3, P11). */
+export async function decideCorrection(
+  context: WriteContext,
+  id: string,
+  decision: Decision,
+) {
+  const request = await readCorrection(context.db, id);
+  const owner = await decideRequest(context, 'correction', request, decision);
+  if (decision.status === 'approved') {
+    const before = await readNeighbours(context, owner, request.date);
+    const after = withCorrection(context, owner, before, request);
+    // Punches made since the request can have taken its hours.
+    refuseOverlap(after, request.date, 409);
+    await saveDays(context.db, owner.id, before, after);
+    announcePunch(context, owner);
+  }
+  return replyFor(context, id);
+}
+
+export async function cancelCorrection(context: WriteContext, id: string) {
+  await cancelRequest(context, 'correction', id);
+  return replyFor(context, id);
+}

@@ -1,0 +1,73 @@
+import {
+  type AttendanceDay,
+  type DateFacts,
+  type KeptPunch,
+  type Punch,
+  type WorkDay,
+  isoInstant,
+  judgeDate,
+  standpointAt,
+} from '@hrms/core';
+import type {Scope} from '../platform/context';
+import {type Person, calendarOf} from '../platform/people';
+import {dayId, stemOf} from './day-id';
+
+export const describePunch = (
+  orgId: string,
+  employeeId: string,
+  day: WorkDay,
+  punch: KeptPunch,
+): Punch => ({
+  id: punch.id,
+  orgId,
+  employeeId,
+  type: punch.type,
+  at: isoInstant(punch.at),
+  date: day.date,
+  lat: punch.lat,
+  lng: punch.lng,
+  accuracyM: punch.accuracyM,
+  offSite: punch.offSite,
+  mocked: punch.mocked,
+  lowAccuracy: punch.lowAccuracy,
+  officeName: punch.officeName,
+  distanceM: punch.distanceM,
+  source: punch.source,
+  replaced: !day.tally.counted.includes(punch),
+});
+
+const optionalInstant = (at?: number | null) =>
+  at == null ? null : isoInstant(at);
+
+/** Gives the function that turns any of a person's dates into its reply. */
+export function dayDescriber({org, now}: Scope, person: Person) {
+  const view = standpointAt(calendarOf(org, person), now);
+  const stem = stemOf(person.id);
+  return (facts: DateFacts): AttendanceDay => {
+    const {date, day} = facts;
+    const judged = judgeDate(view, facts);
+    return {
+      id: dayId(stem, date),
+      employeeId: person.id,
+      date,
+      firstIn: optionalInstant(day?.tally.firstIn),
+      lastOut: optionalInstant(day?.tally.lastOut),
+      workedMin: judged.workedMin,
+      status: judged.status,
+      employed: judged.employed,
+      tracked: judged.tracked,
+      flags: judged.flags,
+      note: judged.note,
+      leaveDays: judged.leaveDays,
+      approval: judged.approval,
+      approvedBy: day?.verdict.decidedBy ?? null,
+      comment: day?.verdict.comment ?? null,
+      punches:
+        day?.tally.ordered.map((punch) =>
+          describePunch(org.id, person.id, day, punch),
+        ) ?? [],
+    };
+  };
+}
+
+export const personRefOf = ({id, name, code}: Person) => ({id, name, code});

@@ -1,0 +1,67 @@
+import {type Role} from '@hrms/core';
+import {type Expression, sql} from 'kysely';
+import {decidableCorrections, decidableDays} from '../attendance/pending';
+import type {Context} from '../platform/context';
+import {prepare} from '../platform/database/prepare';
+import type {Db} from '../platform/database/scope';
+import {decidableBy} from '../requests/describe';
+
+/** A badge stops here, so that Home costs the same in any workforce. */
+const BADGE_LIMIT = 100;
+
+const ANY_ROW = sql.lit(1).as('one');
+const NONE = sql.lit(0);
+
+const countUpTo = (
+  limit: number,
+  query: {select(any: typeof ANY_ROW): Expression<unknown>},
+) =>
+  sql<number>`(select count(*) from (select 1 from ${query.select(ANY_ROW)} as found limit ${sql.lit(limit)}) as few)`;
+
+const pendingLeave = (db: Db) =>
+  db.from('leaveRequests').where('status', '=', sql.lit('pending' as const));
+
+const countsFor = (role: Role) =>
+  prepare((db, {id, now}: {id: string; now: number}) => {
+    const me = {id, role};
+    const badge = (query: Parameters<typeof countUpTo>[1]) =>
+      role === 'employee' ? NONE : countUpTo(BADGE_LIMIT, query);
+    const exists = (query: Parameters<typeof countUpTo>[1]) =>
+      role === 'admin' ? countUpTo(1, query) : NONE;
+    const colleagues = db.from('employees').where('id', '!=', id);
+    const leaveToDecide = decidableBy(
+      {me, org: {id: db.orgId}},
+      'leaveRequests',
+    );
+    return db.from('organisations').select([
+      pendingLeave(db)
+        .select(sql<number>`count(*)`.as('count'))
+        .where('employeeId', '=', id)
+        .$asScalar()
+        .as('ownLeave'),
+      countUpTo(
+        BADGE_LIMIT,
+        db
+          .from('notifications')
+          .where('employeeId', '=', id)
+          .where('read', '=', sql.lit(0 as const)),
+      ).as('unread'),
+      badge(decidableDays(db, me, now)).as('attendance'),
+      badge(decidableCorrections(db, me)).as('corrections'),
+      badge(pendingLeave(db).where(leaveToDecide)).as('leave'),
+      exists(colleagues).as('colleagues'),
+      exists(
+        colleagues.where('role', '=', 'admin').where('status', '=', 'active'),
+      ).as('otherAdmins'),
+    ]);
+  });
+
+const SELECT_COUNTS = {
+  employee: countsFor('employee'),
+  manager: countsFor('manager'),
+  admin: countsFor('admin'),
+};
+
+/** All of Home's counts, in one statement. */
+export const readCounts = ({db, me, now}: Context) =>
+  SELECT_COUNTS[me.role](db, {id: me.id, now});
