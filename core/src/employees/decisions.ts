@@ -56,7 +56,7 @@ export function objectToLosingAdmin(
 }
 
 /** E7: either act would let one admin take over another's account. */
-export const isOtherActiveAdmin = (person: Member, actorId: string) =>
+const isOtherActiveAdmin = (person: Member, actorId: string) =>
   person.role === 'admin' &&
   person.status === 'active' &&
   person.id !== actorId;

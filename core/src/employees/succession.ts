@@ -1,4 +1,13 @@
-import {objectToManaging} from './decisions';
+import {
+  type Employment,
+  type WorkCalendar,
+  workDateAt,
+} from '../calendar/work-calendar';
+import {
+  objectToDates,
+  objectToLosingAdmin,
+  objectToManaging,
+} from './decisions';
 import {
   type Member,
   type Objection,
@@ -12,7 +21,7 @@ type Finder = Pick<Workforce, 'find'>;
 export type SuccessorChoice = string | null | undefined;
 
 /** E9: why someone can't take over a leaver's reports. */
-export function objectToSuccessor(
+function objectToSuccessor(
   workforce: Finder,
   leaver: Member,
   choice: SuccessorChoice,
@@ -42,4 +51,50 @@ export function planSuccession(
     successor,
     movesUp: line.some(({managerId}) => managerId === leaver.id),
   };
+}
+
+export interface Leaving {
+  lastDay?: string | undefined;
+  reassignTo?: SuccessorChoice;
+}
+
+/** E9: with no last day, or one that has ended, a deactivation holds at once. */
+export function timeLeaving(
+  calendar: WorkCalendar,
+  {lastDay}: Leaving,
+  now: number,
+) {
+  const today = workDateAt(calendar, now);
+  return {lastDay: lastDay ?? today, immediate: !lastDay || lastDay < today};
+}
+
+/** E5 and E9: why someone can't be deactivated in this way. */
+export function objectToLeaving(
+  workforce: Workforce,
+  leaver: Member,
+  {lastDay, reassignTo}: Leaving,
+): Objection | undefined {
+  if (leaver.status === 'inactive')
+    return {code: 'already_deactivated', params: {name: leaver.name}};
+  return (
+    objectToLosingAdmin(workforce, leaver, {...leaver, status: 'inactive'}) ??
+    objectToDates({...leaver, lastDay: lastDay ?? null}, 'lastDay') ??
+    objectToSuccessor(workforce, leaver, reassignTo)
+  );
+}
+
+/** E10: a leaver's periods of employment. One who left before starting adds none. */
+export const periodsWorked = ({pastPeriods, joinDate, lastDay}: Employment) =>
+  lastDay !== null && lastDay >= joinDate
+    ? [...pastPeriods, {from: joinDate, to: lastDay}]
+    : pastPeriods;
+
+/** E10: a rehire may start on the last day itself, which undoes a slip. */
+export function objectToRejoining(
+  leaver: Employment,
+  joinDate: string,
+): Objection | undefined {
+  const lastDay = periodsWorked(leaver).at(-1)?.to;
+  if (!lastDay || joinDate >= lastDay) return undefined;
+  return {code: 'rejoins_too_early', field: 'joinDate', params: {lastDay}};
 }

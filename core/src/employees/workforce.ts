@@ -36,11 +36,11 @@ export const isLastingAdmin = ({role, status, lastDay}: Member) =>
   role === 'admin' && status === 'active' && lastDay === null;
 
 /** The managers above someone, nearest first. It ends on a loop too. */
-export function managersAbove(
-  workforce: Pick<Workforce, 'find'>,
+export function managersAbove<Found extends Member>(
+  workforce: {find(id: string): Found | undefined},
   {managerId}: Pick<Member, 'managerId'>,
 ) {
-  const chain: Member[] = [];
+  const chain: Found[] = [];
   while (managerId !== null && chain.length <= MAX_MANAGERS_ABOVE) {
     const manager = workforce.find(managerId);
     if (!manager || chain.includes(manager)) break;

@@ -74,6 +74,15 @@ export const employeeMessages = {
     es: '{{name}} es un administrador activo, así que nadie más puede cambiar su correo.',
   },
 
+  no_mail_server: {
+    en: 'No mail server is set up. Hand the invites over by link, QR code or printed slip.',
+    es: 'No hay un servidor de correo configurado. Entrega las invitaciones por enlace, código QR o en papel.',
+  },
+  too_many_words: {
+    en: 'Search for at most {{limit}} words.',
+    es: 'Busca como máximo {{limit}} palabras.',
+  },
+
   own_successor: {
     en: 'Someone who leaves cannot take over their own reports. Choose someone else.',
     es: 'Quien causa baja no puede quedarse con su propio equipo. Elige a otra persona.',

@@ -2,7 +2,6 @@ import {
   type Language,
   type RouteRequest,
   type Schedule,
-  addDays,
   employeeFields,
   objectToManager,
   withChange,
@@ -14,6 +13,7 @@ import type {WriteContext, WriteScope} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {InvalidInput} from '../platform/http/errors';
 import {organisationClock} from '../platform/organisations';
+import {found} from '../platform/refusal';
 import {type Happening, changesBetween, logHistory} from './history';
 import {refuse} from './objection';
 import type {RecordRow} from './record';
@@ -43,12 +43,6 @@ const firstSchedules = ({org, now}: WriteScope, schedule?: Schedule | null) =>
     ? withChange([], schedule, {now, ...organisationClock(org, now)})
     : [];
 
-/** Someone entered as a leaver left today, or never started if that lies ahead. */
-function defaultLastDay({org, now}: WriteScope, joinDate: string) {
-  const {today} = organisationClock(org, now);
-  return joinDate > today ? addDays(joinDate, -1) : today;
-}
-
 function rowFor(scope: WriteScope, given: NewRecord, invite: boolean) {
   const left = given.active === false;
   return newEmployeeRow(
@@ -68,7 +62,7 @@ function rowFor(scope: WriteScope, given: NewRecord, invite: boolean) {
       schedules: toJson(firstSchedules(scope, given.schedule)),
       status: left ? 'inactive' : 'invited',
       lastDay: left
-        ? (given.lastDay ?? defaultLastDay(scope, given.joinDate))
+        ? (given.lastDay ?? organisationClock(scope.org, scope.now).today)
         : null,
       ...(invite &&
         !left &&
@@ -140,5 +134,5 @@ export async function createEmployee(
   };
   const [row] = await insertEmployees(context, [record], {invite: true});
   db.publish('admins', 'employee_changed', id);
-  return row;
+  return found(row);
 }

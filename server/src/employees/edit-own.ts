@@ -1,9 +1,8 @@
 import type {RouteRequest} from '@hrms/core';
 import type {WriteContext} from '../platform/context';
-import {found} from '../platform/refusal';
-import {changesBetween, logHistory} from './history';
-import {findRecord, readEmployee} from './record';
-import {keysOf} from './row';
+import {changesBetween} from './history';
+import {readEmployee} from './record';
+import {announce, lockRecord, storeChange} from './store';
 
 /** E13: what an employee may change on their own record. */
 export async function editOwnRecord(
@@ -11,19 +10,10 @@ export async function editOwnRecord(
   edit: RouteRequest<'updateMe'>['body'],
 ) {
   const {db, me} = context;
-  await db.lockEmployee(me.id);
-  const before = found(await findRecord(db, me.id));
-  const after = {...before, ...edit};
-  const changes = changesBetween(before, after);
-  if (changes.length > 0) {
-    await db
-      .update('employees')
-      .set({...edit, ...keysOf(after), version: before.version + 1})
-      .where('id', '=', me.id)
-      .execute();
-    await logHistory(context, [
-      {employeeId: me.id, action: 'updated', changes},
-    ]);
+  const before = await lockRecord(db, me.id, 'shared');
+  if (changesBetween(before, {...before, ...edit}).length > 0) {
+    await storeChange(context, before, 'updated', edit);
+    announce(db, me);
   }
   return readEmployee(context, me.id);
 }

@@ -1,15 +1,88 @@
-import {objectToInvite} from '@hrms/core';
-import {issueInvite} from '../accounts/invites';
-import type {WriteContext} from '../platform/context';
-import {found} from '../platform/refusal';
+import {objectToAccessReset, objectToInvite} from '@hrms/core';
+import {voidCodes} from '../accounts/codes';
+import {inviteColumns, issueInvite, mailInvites} from '../accounts/invites';
+import {endSignIns} from '../accounts/sign-ins';
+import type {WriteContext, WriteScope} from '../platform/context';
+import {Refusal} from '../platform/refusal';
 import {logHistory} from './history';
 import {refuse} from './objection';
-import {findRecord} from './record';
+import type {RecordRow} from './record';
+import {announce, lockRecord, storeChange} from './store';
+import {loadWorkforce} from './workforce';
+
+export async function inviteRecord(scope: WriteScope, record: RecordRow) {
+  refuse(objectToInvite(record));
+  await logHistory(scope, [{employeeId: record.id, action: 'invited'}]);
+  return issueInvite(scope, record);
+}
 
 export async function inviteEmployee(context: WriteContext, id: string) {
-  await context.db.lockEmployee(id);
-  const record = found(await findRecord(context.db, id));
+  const record = await lockRecord(context.db, id, 'shared');
+  announce(context.db, record);
+  return inviteRecord(context, record);
+}
+
+/** Voids someone's open codes, and the mail that would bring them. */
+export async function voidInvite(
+  {db}: WriteScope,
+  id: string,
+  inviteState: 'not_sent' | 'revoked' = 'not_sent',
+) {
+  await voidCodes(db, [id]);
+  await db
+    .update('employees')
+    .set({inviteState, inviteError: null, inviteExpiresAt: null})
+    .where('id', '=', id)
+    .execute();
+}
+
+export async function revokeInvite(context: WriteContext, id: string) {
+  const record = await lockRecord(context.db, id, 'shared');
   refuse(objectToInvite(record));
-  await logHistory(context, [{employeeId: id, action: 'invited'}]);
-  return issueInvite(context, record);
+  if (record.inviteState === 'revoked') return;
+  await voidInvite(context, id, 'revoked');
+  await logHistory(context, [{employeeId: id, action: 'invite_revoked'}]);
+  announce(context.db, record);
+}
+
+/** E7: makes an active person invited again. */
+export async function resetAccess(context: WriteContext, id: string) {
+  const {db, me} = context;
+  const record = await lockRecord(db, id);
+  refuse(objectToAccessReset(await loadWorkforce(db, record), record, me.id));
+  await storeChange(context, record, 'access_reset', {
+    status: 'invited',
+    passwordHash: null,
+  });
+  await endSignIns(db, id);
+  announce(db, record);
+  return issueInvite(context, record, 'access_reset');
+}
+
+/** Mails everyone whose invite was never sent or has expired; not a revoked one. */
+export async function inviteWaiting(context: WriteContext) {
+  const {db, now, org, services} = context;
+  if (!services.mailEnabled) throw new Refusal(409, 'no_mail_server');
+  await db.lockOrganisation();
+  const waiting = await db
+    .update('employees')
+    .set(inviteColumns(context))
+    .where('status', '=', 'invited')
+    .where(({or, eb}) =>
+      or([
+        eb('inviteState', '=', 'not_sent'),
+        eb('inviteExpiresAt', '<=', now),
+      ]),
+    )
+    .returning(['id', 'email'])
+    .execute();
+  const ids = waiting.map(({id}) => id);
+  await voidCodes(db, ids);
+  await mailInvites(context, waiting);
+  await logHistory(
+    context,
+    ids.map((employeeId) => ({employeeId, action: 'invited'})),
+  );
+  db.publish('admins', 'employee_changed', org.id);
+  return {invited: waiting.length};
 }

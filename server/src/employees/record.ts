@@ -1,4 +1,5 @@
 import {type Employee, type Invite, isoInstant} from '@hrms/core';
+import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
 import {fromJson} from '../platform/database/tables/columns';
@@ -72,3 +73,10 @@ export const readEmployee = async (
   {db, now}: {db: Db; now: number},
   id: string,
 ) => toEmployee(found(await findRecord(db, id)), now);
+
+/** E13: a manager reads a report's record without the address. */
+export function showEmployee({me, now}: Context, row: RecordRow) {
+  const employee = toEmployee(row, now);
+  if (me.role !== 'admin' && me.id !== row.id) employee.address = null;
+  return employee;
+}

@@ -1,17 +1,61 @@
 import type {employeeRoutes} from '@hrms/core';
-import {write} from '../platform/context';
-import {Created, type Handlers} from '../platform/http/handlers';
-import {found} from '../platform/refusal';
-import {createEmployee} from './create';
-import {inviteEmployee} from './invite';
-import {toEmployee} from './record';
+import {type Call, type WriteContext, write} from '../platform/context';
+import type {Handlers} from '../platform/http/handlers';
+import {changeEmployees} from './bulk';
+import {deactivate, previewDeactivation} from './deactivate';
+import {
+  inviteEmployee,
+  inviteWaiting,
+  resetAccess,
+  revokeInvite,
+} from './invite';
+import {reactivate} from './reactivate';
+import {getEmployee, getSuggestions, listHistory} from './read';
+import {type RecordRow, readEmployee} from './record';
+import {deleteEmployee} from './remove';
+import {saveEmployee} from './save';
+import {listEmployees} from './search';
+import {announce, lockRecord} from './store';
+
+/** Runs a job on a locked record, and gives the record as it is afterwards. */
+const changeRecord = (
+  call: Call,
+  id: string,
+  job: (context: WriteContext, record: RecordRow) => Promise<void>,
+) =>
+  write(call, async (context) => {
+    await job(context, await lockRecord(context.db, id));
+    announce(context.db, {id});
+    return readEmployee(context, id);
+  });
 
 export const employeeHandlers: Handlers<typeof employeeRoutes> = {
+  listEmployees: (call, {query}) => listEmployees(call, query),
+  getEmployeeSuggestions: getSuggestions,
+  getEmployee: (call, {params}) => getEmployee(call, params.id),
+  listEmployeeHistory: (call, {params, query}) =>
+    listHistory(call, params.id, query),
   saveEmployee: (call, {params, body}) =>
-    write(call, async (context) => {
-      const row = found(await createEmployee(context, params.id, body));
-      return new Created(toEmployee(row, context.now));
-    }),
+    write(call, (context) => saveEmployee(context, params.id, body)),
+  deleteEmployee: (call, {params}) =>
+    write(call, (context) => deleteEmployee(context, params.id)),
   inviteEmployee: (call, {params}) =>
     write(call, (context) => inviteEmployee(context, params.id)),
+  revokeInvite: (call, {params}) =>
+    write(call, (context) => revokeInvite(context, params.id)),
+  resetAccess: (call, {params}) =>
+    write(call, (context) => resetAccess(context, params.id)),
+  previewDeactivation: (call, {params, body}) =>
+    previewDeactivation(call, params.id, body),
+  deactivateEmployee: (call, {params, body}) =>
+    changeRecord(call, params.id, (context, record) =>
+      deactivate(context, record, body),
+    ),
+  reactivateEmployee: (call, {params, body}) =>
+    changeRecord(call, params.id, (context, record) =>
+      reactivate(context, record, body.joinDate),
+    ),
+  changeEmployees: (call, {body}) =>
+    write(call, (context) => changeEmployees(context, body)),
+  inviteWaiting: (call) => write(call, inviteWaiting),
 };

@@ -8,6 +8,9 @@ import {
 import {toJson} from '../platform/database/tables/columns';
 import type {EmployeeRow} from '../platform/database/tables/people';
 
+// Folding can make a name many times longer, and an index entry has a size limit.
+const MAX_SORT_KEY = 400;
+
 type Searchable = Pick<
   EmployeeRow,
   'name' | 'email' | 'code' | 'phone' | 'department' | 'jobTitle'
@@ -34,7 +37,7 @@ export function keysOf({
   return {
     codeKey: codeKeyOf(code),
     ...patternOf(code),
-    sortKey: foldText(name),
+    sortKey: [...foldText(name)].slice(0, MAX_SORT_KEY).join(''),
     searchText: foldText(searched.filter(Boolean).join(' ')),
   };
 }

@@ -1,5 +1,6 @@
 import {type RouteRequest, withChange} from '@hrms/core';
 import {isEqual} from 'es-toolkit';
+import {settleBy} from '../employees/alarm';
 import {recountLeave} from '../leave/recount';
 import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
@@ -48,6 +49,8 @@ export async function updateOrganisation(
   if (!isEqual(hours.workDays, latestHours(before).workDays)) {
     await recountLeave(context, {from: today});
   }
+  // E9: a leaver's last day may now end sooner.
+  if (changes !== before.hours.changes) await settleBy(db, now);
   db.publish('everyone', 'organisation_changed', org.id);
   return describeOrganisation({...context, org});
 }

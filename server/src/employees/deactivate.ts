@@ -1,0 +1,113 @@
+import {
+  type Leaving,
+  type LeavingPreview,
+  type SuccessorChoice,
+  endOfWorkDate,
+  objectToLeaving,
+  planSuccession,
+  timeLeaving,
+} from '@hrms/core';
+import {pick} from 'es-toolkit';
+import {findOpenIn} from '../attendance/open-punch';
+import {countPendingOf} from '../attendance/pending';
+import {endLeaveAfter, leaveAffectedBy} from '../leave/leaver';
+import type {Context, Scope, WriteScope} from '../platform/context';
+import type {Db} from '../platform/database/scope';
+import {toJson} from '../platform/database/tables/columns';
+import {countRows} from '../platform/paging';
+import {calendarOf, toPerson} from '../platform/people';
+import {found} from '../platform/refusal';
+import {settleBy} from './alarm';
+import {handOver} from './handover';
+import {voidInvite} from './invite';
+import {refuse} from './objection';
+import {type RecordRow, findRecord} from './record';
+import {storeChange} from './store';
+import {currentReports, loadChains, loadWorkforce} from './workforce';
+
+async function checkLeaving(scope: Scope, record: RecordRow, leaving: Leaving) {
+  const workforce = await loadWorkforce(scope.db, record, leaving.reassignTo);
+  refuse(objectToLeaving(workforce, record, leaving));
+  return timeLeaving(
+    calendarOf(scope.org, toPerson(record)),
+    leaving,
+    scope.now,
+  );
+}
+
+const countPendingLeaveOf = (db: Db, managerId: string) =>
+  countRows(
+    db
+      .from('leaveRequests')
+      .where('status', '=', 'pending')
+      .where(
+        'employeeId',
+        'in',
+        db.from('employees').select('id').where('managerId', '=', managerId),
+      ),
+  );
+
+/** E9: what the confirmation lists. It is refused where the real thing would be. */
+export async function previewDeactivation(
+  context: Context,
+  id: string,
+  leaving: Leaving,
+): Promise<LeavingPreview> {
+  const {db} = context;
+  const record = found(await findRecord(db, id));
+  const timing = await checkLeaving(context, record, leaving);
+  const above = await loadChains(db, record.managerId, leaving.reassignTo);
+  const plan = planSuccession(above, record, leaving.reassignTo);
+  const successor = plan.successor && above.find(plan.successor.id);
+  const leave = await leaveAffectedBy(db, id, timing.lastDay);
+  return {
+    ...timing,
+    reports: await countRows(currentReports(db, id)),
+    successor: successor ? pick(successor, ['id', 'name', 'code']) : null,
+    pendingItems:
+      (await countPendingOf(db, id)) + (await countPendingLeaveOf(db, id)),
+    leaveCancelled: leave.cancelled,
+    leaveShortened: leave.shortened,
+    openDate: (await findOpenIn(context, toPerson(record)))?.date ?? null,
+  };
+}
+
+/** E9: carries out a deactivation that has passed the checks. */
+export async function endEmployment(
+  scope: WriteScope,
+  record: RecordRow,
+  lastDay: string,
+  reassignTo?: SuccessorChoice,
+) {
+  const {db} = scope;
+  const leaver = await storeChange(scope, record, 'deactivated', {
+    status: 'inactive',
+    lastDay,
+    handover: null,
+  });
+  await handOver(scope, leaver, reassignTo);
+  await endLeaveAfter(scope, toPerson(leaver), lastDay);
+  await voidInvite(scope, leaver.id);
+  // The tokens stay, useless, so that the app's next call is told "deactivated".
+  await db.delete('devices').where('employeeId', '=', leaver.id).execute();
+  if (leaver.managerId)
+    db.publish(leaver.managerId, 'employee_changed', leaver.id);
+}
+
+/** Deactivates a locked record, now or when its last day ends. */
+export async function deactivate(
+  scope: WriteScope,
+  record: RecordRow,
+  leaving: Leaving,
+) {
+  const {reassignTo} = leaving;
+  const {lastDay, immediate} = await checkLeaving(scope, record, leaving);
+  if (immediate) return endEmployment(scope, record, lastDay, reassignTo);
+
+  await storeChange(scope, record, 'deactivation_scheduled', {
+    lastDay,
+    handover: toJson({reassignTo}),
+  });
+  const calendar = calendarOf(scope.org, toPerson(record));
+  await settleBy(scope.db, endOfWorkDate(calendar, lastDay));
+}

@@ -1,0 +1,188 @@
+import {
+  DAY_MS,
+  type Schedule,
+  addDays,
+  mailOnEmailChange,
+  objectToEdit,
+  withChange,
+  workDateAt,
+} from '@hrms/core';
+import {isEqual, isUndefined, omitBy, pick} from 'es-toolkit';
+import {queueMail} from '../accounts/mail-queue';
+import {recountLeave} from '../leave/recount';
+import type {Scope, WriteContext, WriteScope} from '../platform/context';
+import {fromJson, toJson} from '../platform/database/tables/columns';
+import {calendarOf, toPerson} from '../platform/people';
+import {settleBy} from './alarm';
+import type {Edit} from './create';
+import {endEmployment} from './deactivate';
+import {moveReports} from './handover';
+import {changesBetween} from './history';
+import {inviteRecord, voidInvite} from './invite';
+import {refuse} from './objection';
+import {rehire} from './reactivate';
+import {type RecordRow, scheduleOf} from './record';
+import {storeChange} from './store';
+import {claim} from './unique';
+import {loadChains, loadWorkforce} from './workforce';
+
+const NOTICE_MS = 7 * DAY_MS;
+
+const PLAIN_FIELDS = [
+  'name',
+  'email',
+  'role',
+  'managerId',
+  'joinDate',
+  'department',
+  'jobTitle',
+  'phone',
+  'address',
+  'language',
+] as const;
+
+const todayOf = ({org, now}: Scope, record: RecordRow) =>
+  workDateAt(calendarOf(org, toPerson(record)), now);
+
+function schedulesAfter(
+  scope: Scope,
+  record: RecordRow,
+  schedule: Schedule | null | undefined,
+) {
+  if (schedule === undefined || isEqual(schedule, scheduleOf(record)))
+    return record.schedules;
+  const moment = {now: scope.now, today: todayOf(scope, record)};
+  return toJson(withChange(fromJson(record.schedules), schedule, moment));
+}
+
+/** The record with an edit's fields, of which one left out keeps its value. */
+function withFields(scope: Scope, before: RecordRow, edit: Edit): RecordRow {
+  return {
+    ...before,
+    ...(omitBy(pick(edit, PLAIN_FIELDS), isUndefined) as Partial<RecordRow>),
+    // A record always has a code, so an empty one keeps it too.
+    code: edit.code ?? before.code,
+    schedules: schedulesAfter(scope, before, edit.schedule),
+  };
+}
+
+/** What an edit's `active` asks for. */
+function switchOf({status}: RecordRow, {active}: Edit) {
+  if (active === undefined || active === (status !== 'inactive')) return null;
+  return active ? 'rehire' : 'deactivate';
+}
+
+export const changesAnything = (scope: Scope, before: RecordRow, edit: Edit) =>
+  switchOf(before, edit) !== null ||
+  changesBetween(before, withFields(scope, before, edit)).length > 0;
+
+async function followEmailChange(
+  scope: WriteScope,
+  before: RecordRow,
+  after: RecordRow,
+  invite: boolean,
+) {
+  await voidInvite(scope, after.id);
+  const mail = mailOnEmailChange(before, after);
+  if (mail === 'new_invite' && invite && scope.services.mailEnabled)
+    await inviteRecord(scope, after);
+  if (mail !== 'old_address') return;
+  await queueMail(scope, [
+    {
+      employeeId: after.id,
+      kind: 'email_changed',
+      recipient: before.email,
+      expiresAt: scope.now + NOTICE_MS,
+    },
+  ]);
+}
+
+/** P13 and L2: the leave still to come is counted anew, and a last day may end sooner. */
+async function followScheduleChange(scope: WriteScope, record: RecordRow) {
+  const tracked = record.acceptedAt !== null;
+  const from = tracked ? addDays(todayOf(scope, record), 1) : record.joinDate;
+  await recountLeave(scope, {from, employeeIds: [record.id]});
+  if (record.handover) await settleBy(scope.db, scope.now);
+}
+
+async function storeFields(
+  scope: WriteScope,
+  before: RecordRow,
+  fields: RecordRow,
+  invite: boolean,
+) {
+  const {db} = scope;
+  if (changesBetween(before, fields).length === 0) return before;
+  const moved = fields.managerId !== before.managerId;
+  const above = await loadChains(db, moved ? fields.managerId : null);
+  const after = await storeChange(scope, before, 'updated', {
+    ...fields,
+    ...(moved && {
+      managerName: above.find(fields.managerId ?? '')?.name ?? null,
+    }),
+  });
+
+  if (after.email !== before.email)
+    await followEmailChange(scope, before, after, invite);
+  if (after.schedules !== before.schedules)
+    await followScheduleChange(scope, after);
+  // E4: not even a leaver's record keeps a manager who no longer is one.
+  if (after.role === 'employee' && before.role !== 'employee')
+    await moveReports(scope, after, after, 'inactive');
+  return after;
+}
+
+/**
+ * Applies an edit that has passed the checks, with all that follows from it: the
+ * history, mail, leave, and a deactivation or rehire with the defaults. The
+ * caller holds the organisation's lock, and announces the change.
+ */
+export async function applyEdit(
+  scope: WriteScope,
+  before: RecordRow,
+  edit: Edit & {lastDay?: string | undefined},
+  {invite}: {invite: boolean},
+) {
+  const asked = switchOf(before, edit);
+  const fields = withFields(scope, before, edit);
+  // A new join date starts the new period, and leaves the old one as it was.
+  const joinDate = asked === 'rehire' ? before.joinDate : fields.joinDate;
+  const after = await storeFields(
+    scope,
+    before,
+    {...fields, joinDate},
+    invite && asked === null,
+  );
+  if (asked === 'deactivate')
+    await endEmployment(scope, after, edit.lastDay ?? todayOf(scope, after));
+  if (asked === 'rehire') {
+    const given = fields.joinDate === joinDate ? undefined : fields.joinDate;
+    await rehire(scope, after, {joinDate: given, invite});
+  }
+}
+
+/** Checks an edit of a locked record against E1, E4, E5 and E7, and applies it. */
+export async function editRecord(
+  context: WriteContext,
+  before: RecordRow,
+  edit: Edit,
+) {
+  const {db, me} = context;
+  const asked = switchOf(before, edit);
+  const after = withFields(context, before, edit);
+  if (asked === 'deactivate') after.status = 'inactive';
+  if (asked === 'rehire') after.lastDay = null;
+
+  const workforce = await loadWorkforce(db, after);
+  refuse(objectToEdit(workforce, {before, after, actorId: me.id}));
+  for (const field of ['email', 'code'] as const) {
+    if (after[field] !== before[field])
+      await claim(db, before.id, field, after[field]);
+  }
+  await applyEdit(context, before, edit, {invite: true});
+
+  if (after.managerId === before.managerId) return;
+  for (const managerId of [before.managerId, after.managerId]) {
+    if (managerId) db.publish(managerId, 'approvals_changed', before.id);
+  }
+}

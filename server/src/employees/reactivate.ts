@@ -1,0 +1,57 @@
+import {
+  objectToManager,
+  objectToRejoining,
+  periodsWorked,
+  workDateAt,
+} from '@hrms/core';
+import {endSignIns} from '../accounts/sign-ins';
+import type {WriteScope} from '../platform/context';
+import {toJson} from '../platform/database/tables/columns';
+import {calendarOf, toPerson} from '../platform/people';
+import {inviteRecord} from './invite';
+import {refuse} from './objection';
+import type {RecordRow} from './record';
+import {storeChange} from './store';
+import {loadChains} from './workforce';
+
+/** E10: the same record, with a new join date (by default today) and no password. */
+export async function rehire(
+  scope: WriteScope,
+  record: RecordRow,
+  {joinDate, invite}: {joinDate?: string | undefined; invite: boolean},
+) {
+  const {db, org, now} = scope;
+  const leaver = toPerson(record);
+  const today = workDateAt(calendarOf(org, leaver), now);
+  const worked = periodsWorked(leaver);
+  const left = worked.at(-1)?.to ?? today;
+  if (joinDate) refuse(objectToRejoining(leaver, joinDate));
+
+  const unfit = objectToManager(await loadChains(db, record.managerId), record);
+  const rehired = await storeChange(scope, record, 'reactivated', {
+    status: 'invited',
+    passwordHash: null,
+    joinDate: joinDate ?? (left > today ? left : today),
+    lastDay: null,
+    pastPeriods: toJson(worked),
+    ...(unfit && {managerId: null, managerName: null}),
+  });
+  await endSignIns(db, record.id);
+  if (invite && scope.services.mailEnabled) await inviteRecord(scope, rehired);
+}
+
+/** Rehires a leaver, or calls off a deactivation that has not happened yet. */
+export async function reactivate(
+  scope: WriteScope,
+  record: RecordRow,
+  joinDate: string | undefined,
+) {
+  if (record.status === 'inactive')
+    return rehire(scope, record, {joinDate, invite: true});
+  if (record.lastDay === null)
+    refuse({code: 'not_leaving', params: {name: record.name}});
+  await storeChange(scope, record, 'deactivation_called_off', {
+    lastDay: null,
+    handover: null,
+  });
+}

@@ -1,0 +1,157 @@
+import {type EmployeeFilters, halvesOf} from '@hrms/core';
+import {type Compilable, type SqlBool, sql} from 'kysely';
+import {prepare} from '../platform/database/prepare';
+import type {Db} from '../platform/database/scope';
+import {candidatesFor, contains} from '../platform/database/search';
+import {selectRecords} from './record';
+
+type Maybe<Values> = {[Key in keyof Values]?: Values[Key] | undefined};
+
+/** Whom to find. Text only, and undefined where it does not apply. */
+export type Criteria = Maybe<
+  Omit<EmployeeFilters, 'q' | 'current'> & {
+    notStatus: 'inactive';
+    /** A direct report of the caller, who is no admin. */
+    overseer: string;
+    /** For the trigram index. Without it, the records are read in name order. */
+    hint: string;
+    /** Text to find in the name as it is written. */
+    literal: string;
+    afterKey: string;
+    afterId: string;
+    email: string;
+    codeKey: string;
+    limit: number;
+  }
+> &
+  Record<`${'word' | 'start' | 'end'}${number}`, string>;
+
+export const wordCriteria = (words: string[]): Criteria =>
+  Object.fromEntries(words.map((word, index) => [`word${index}`, word]));
+
+export const slipCriteria = (words: string[]): Criteria =>
+  Object.fromEntries(
+    words.map(halvesOf).flatMap(({start, end}, index) => [
+      [`start${index}`, start],
+      [`end${index}`, end],
+    ]),
+  );
+
+/** As `prepare`, once for each set of criteria that are given. */
+function prepareSearch<Row>(
+  build: (db: Db, criteria: Criteria) => Compilable<Row>,
+) {
+  const statements = new Map<string, ReturnType<typeof prepareFor>>();
+  const prepareFor = (given: (keyof Criteria)[]) =>
+    prepare((db, slots: Criteria) =>
+      build(
+        db,
+        Object.fromEntries(given.map((key) => [key, slots[key]])) as Criteria,
+      ),
+    );
+  return (db: Db, criteria: Criteria) => {
+    const keys = Object.keys(criteria) as (keyof Criteria)[];
+    const given = keys.filter((key) => criteria[key] !== undefined);
+    const statement = statements.get(given.join()) ?? prepareFor(given);
+    statements.set(given.join(), statement);
+    return statement(db, criteria);
+  };
+}
+
+const column = (name: string) => sql.ref(`employees.${name}`);
+
+/** E4: someone, and the managers anywhere below them. */
+const selfAndBelow = ({orgId}: Db, id: string) => sql`(
+  with recursive below (id) as (
+    select id from employees where "orgId" = ${orgId} and id = ${id}
+    union
+    select report.id from below cross join employees as report
+    where report."orgId" = ${orgId} and report."managerId" = below.id
+      and report.role != 'employee'
+  ) select id from below)`;
+
+function wordConditions(db: Db, criteria: Criteria) {
+  const conditions = [];
+  for (let index = 0; ; index++) {
+    const word = criteria[`word${index}`];
+    const start = criteria[`start${index}`];
+    const end = criteria[`end${index}`];
+    if (word) conditions.push(contains(db, column('searchText'), word));
+    else if (start && end) {
+      const name = column('sortKey');
+      conditions.push(
+        sql`(${contains(db, name, start)} or ${contains(db, name, end)})`,
+      );
+    } else return conditions;
+  }
+}
+
+function conditionsOf(db: Db, criteria: Criteria) {
+  const {managerFor, successorFor, afterKey, afterId, literal} = criteria;
+  const equal = (name: string, value: string | undefined) =>
+    value && sql`${column(name)} = ${value}`;
+  const conditions = [
+    equal('status', criteria.status),
+    equal('role', criteria.role),
+    equal('managerId', criteria.managerId),
+    equal('managerId', criteria.overseer),
+    equal('department', criteria.department),
+    criteria.notStatus && sql`status != ${criteria.notStatus}`,
+    (managerFor ?? successorFor) && sql`role != 'employee'`,
+    managerFor && sql`employees.id not in ${selfAndBelow(db, managerFor)}`,
+    successorFor && sql`employees.id != ${successorFor}`,
+    afterId && sql`("sortKey", employees.id) > (${afterKey}, ${afterId})`,
+    literal && contains(db, column('name'), literal),
+    ...wordConditions(db, criteria),
+  ];
+  return sql<SqlBool>`${sql.join([sql`true`, ...conditions.filter(Boolean)], sql` and `)}`;
+}
+
+const matching = (db: Db, criteria: Criteria) =>
+  (criteria.hint
+    ? candidatesFor(db, criteria.hint)
+    : db.from('employees')
+  ).where(conditionsOf(db, criteria));
+
+function inNameOrder(db: Db, criteria: Criteria) {
+  // With a hint, the sum keeps PostgreSQL from walking the whole name index.
+  const name = criteria.hint ? sql`"sortKey" || ''` : sql`"sortKey"`;
+  return matching(db, criteria).orderBy(name).orderBy('employees.id');
+}
+
+export const selectPage = prepareSearch((db, criteria) =>
+  selectRecords(db)
+    .where(
+      'employees.id',
+      'in',
+      inNameOrder(db, criteria)
+        .select('employees.id')
+        .limit(criteria.limit ?? 0),
+    )
+    .orderBy(sql`"sortKey" || ''`)
+    .orderBy('employees.id'),
+);
+
+export const selectNames = prepareSearch((db, criteria) =>
+  inNameOrder(db, criteria).select(['id', 'sortKey']),
+);
+
+export const selectCount = prepareSearch((db, criteria) =>
+  matching(db, criteria).select(({fn}) => fn.countAll<number>().as('total')),
+);
+
+/** The record with this code, then the one with this email. */
+export const selectExact = prepareSearch(
+  (db, {email, codeKey, ...criteria}) => {
+    const holder = (name: 'email' | 'codeKey', value = '') =>
+      db.from('employees').select('id').where(name, '=', value);
+    return selectRecords(db)
+      .where(
+        'id',
+        'in',
+        holder('codeKey', codeKey).unionAll(holder('email', email)),
+      )
+      .where(conditionsOf(db, criteria))
+      .orderBy(sql`"codeKey" != ${codeKey}`);
+  },
+);
