@@ -1,6 +1,7 @@
 export * from './corrections';
 export * from './geofence';
 export * from './placement';
+export * from './reading';
 export * from './status';
 export * from './tally';
 export * from './team';

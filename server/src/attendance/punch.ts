@@ -12,6 +12,7 @@ import {
   workDateAt,
 } from '@hrms/core';
 import {sql} from 'kysely';
+import {settleBy} from '../employees/alarm';
 import type {WriteContext} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import {newId} from '../platform/ids';
@@ -118,5 +119,7 @@ export async function recordPunch(
   const after = withPunch(calendar, days, place.date, punch);
   await saveDays(db, me.id, days, after);
   announcePunch(context, me);
+  // E9: a deactivation may have been waiting for this punch.
+  if (me.lastDay !== null && me.lastDay < today) await settleBy(db, now);
   return replyWith(context, {...situation, days: after}, punch.id);
 }

@@ -69,8 +69,29 @@ export async function openWorkplace(server, settings = {}) {
     return manager.post(`/attendance-days/${id}/decision`, {status, comment});
   }
 
+  let leaveType;
+  async function grantLeave(startDate, endDate, options = {}) {
+    const {halfDay = false, pending = false, who = employee} = options;
+    leaveType ??= await team.admin.ok.post('/leave-types', {
+      name: 'Annual',
+      yearlyQuota: 20,
+      allowHalfDay: true,
+    });
+    const {id} = await who.ok.post('/leave-requests', {
+      leaveTypeId: leaveType.id,
+      startDate,
+      endDate,
+      halfDay,
+      reason: 'Rest',
+    });
+    if (!pending) await approve('leave-requests', id, team.admin);
+  }
+
   return {
     ...team,
+    grantLeave,
+    addHoliday: (date) =>
+      team.admin.ok.post('/holidays', {date, name: 'Spring day'}),
     at,
     punch,
     work,
