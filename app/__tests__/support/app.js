@@ -1,4 +1,3 @@
-import './network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   act,

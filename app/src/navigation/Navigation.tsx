@@ -14,8 +14,6 @@ import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {serverAddress} from 'services/api/server';
 import {openingLink, setPageLanguage} from 'services/page';
-import {useAppDispatch} from 'store/hooks';
-import {screenRevisited} from 'store/refresh/slice';
 import {useAccount} from 'store/session/hooks';
 import {useTheme} from 'styled-components/native';
 import {allScreens, screensFor} from './registry';
@@ -51,18 +49,6 @@ function usePreload(role: Role | undefined) {
   }, [role]);
 }
 
-/** A new screen reads for itself; one that comes back into view asks for a refresh. */
-function useRefreshOnReturn() {
-  const dispatch = useAppDispatch();
-  const visited = useRef(new Set<string>());
-  return ({route}: {route: {key: string}}) => ({
-    blur: () => void visited.current.add(route.key),
-    focus() {
-      if (visited.current.delete(route.key)) dispatch(screenRevisited());
-    },
-  });
-}
-
 /** In a browser, an address that needed a sign-in opens after it. */
 function useAddressAfterSignIn(role: Role | undefined) {
   const navigation = useNavigationContainerRef<ScreenParams>();
@@ -95,7 +81,6 @@ export function Navigation() {
   const linking = useMemo(() => linkingFrom(first), [first]);
   // After a sign-in or sign-out, the stack starts again from the first in this list.
   const screens = sortBy(screensFor(me?.role), [({name}) => name !== first]);
-  const screenListeners = useRefreshOnReturn();
   const navigation = useAddressAfterSignIn(me?.role);
   const base = dark ? DarkTheme : DefaultTheme;
   usePreload(me?.role);
@@ -113,7 +98,6 @@ export function Navigation() {
       <Stack.Navigator
         // A browser would take hidden screens out of the layout, and their scroll position with them.
         detachInactiveScreens={!onWeb}
-        screenListeners={screenListeners}
         // Without `flex`, a card grows with its content in a browser, and lists mount every row.
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
         screenLayout={({children}) => (

@@ -2,12 +2,14 @@ import type {NavigationState, Route} from '@react-navigation/native';
 import {Column, Row} from 'components/Flex';
 import {IsMenuScreen} from 'layouts/Header';
 import {useKeyboardOpen} from 'lib/useKeyboardOpen';
-import type {ReactNode} from 'react';
+import {useEffect, useRef, type ReactNode} from 'react';
 import {KeyboardAvoidingView, StatusBar} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import {useAppDispatch} from 'store/hooks';
+import {screenRevisited} from 'store/refresh/slice';
 import {useAccount} from 'store/session/hooks';
 import styled, {useTheme} from 'styled-components/native';
 import {color} from 'theme/tokens';
@@ -27,6 +29,17 @@ interface Props {
 const isOwn = ({params}: Pick<Route<string>, 'params'>) =>
   !(params && 'employeeId' in params && params.employeeId);
 
+/** A new screen reads for itself; one that comes back into view asks for a refresh. */
+function useRefreshOnReturn({routes}: NavigationState) {
+  const dispatch = useAppDispatch();
+  const covered = useRef<string[]>([]);
+  useEffect(() => {
+    const keys = routes.map(({key}) => key);
+    if (covered.current.includes(keys.pop() ?? '')) dispatch(screenRevisited());
+    covered.current = keys;
+  }, [dispatch, routes]);
+}
+
 /** The menu around the stack: a side pane at desk width, and a bottom bar on a phone. */
 export function Shell({state, navigate, children}: Props) {
   const theme = useTheme();
@@ -35,6 +48,7 @@ export function Shell({state, navigate, children}: Props) {
   const keyboardOpen = useKeyboardOpen();
   const role = useAccount()?.me.role;
   const menu = useMenu(role, screensFor(role));
+  useRefreshOnReturn(state);
 
   const among = (items: {name: string}[], extra: Destination) => {
     const names = [...items.map(({name}) => name), extra];

@@ -12,7 +12,7 @@ interface Tokens {
 const stored = storedValue<Tokens>('tokens');
 let tokens: Tokens | null = null;
 let refreshing: Promise<Tokens> | undefined;
-let onEnded: ((reason: ApiError) => void) | undefined;
+let onEnded: ((code: string) => void) | undefined;
 
 export const currentTokens = () => tokens;
 
@@ -40,7 +40,7 @@ export async function dropTokens() {
 }
 
 /** Tells when the server no longer accepts this sign-in, until the result is called. */
-export function watchSignInEnd(listener: (reason: ApiError) => void) {
+export function watchSignInEnd(listener: (code: string) => void) {
   onEnded = listener;
   return () => {
     if (onEnded === listener) onEnded = undefined;
@@ -89,7 +89,7 @@ export async function withAccess<Result>(
     });
   } catch (error) {
     if (endsSignIn(error) && tokens?.employeeId === used.employeeId) {
-      onEnded?.(error);
+      onEnded?.(error.code);
     }
     throw error;
   }

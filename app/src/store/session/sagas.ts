@@ -2,7 +2,6 @@ import {i18n} from 'lib/i18n';
 import type {SagaIterator} from 'redux-saga';
 import {all, call, delay, put, race, select, take} from 'redux-saga/effects';
 import {request} from 'services/api/client';
-import type {ApiError} from 'services/api/errors';
 import {chooseServer, loadServerAddress} from 'services/api/server';
 import {
   currentTokens,
@@ -55,7 +54,7 @@ function* remember(): SagaIterator {
   }
 }
 
-function* endOnRefusal({code}: ApiError): SagaIterator {
+function* endOnRefusal(code: string): SagaIterator {
   yield put(ended(code === 'deactivated' ? 'deactivated' : 'expired'));
 }
 
@@ -100,7 +99,7 @@ function* staySignedIn(
     running: all([
       call(remember),
       call(pushSaga, push),
-      call(listen<ApiError>, watchSignInEnd, endOnRefusal),
+      call(listen<string>, watchSignInEnd, endOnRefusal),
     ]),
   });
   if (asked || next) yield put(ended(null));
