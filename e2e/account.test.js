@@ -25,7 +25,10 @@ async function signIn(page, email, password = PASSWORD) {
   await page.keyboard.press('Enter');
 }
 
-const atHome = (page) => link(page, 'Home').waitFor();
+const atHome = (page) =>
+  link(page, 'Home')
+    .waitFor()
+    .then(() => page.locator('h1:visible').waitFor());
 
 describe.each([
   {width: PHONE, scheme: 'light'},

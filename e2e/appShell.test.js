@@ -1,0 +1,79 @@
+import {gzipSync} from 'node:zlib';
+import {expect, test} from 'vitest';
+import {
+  addEmployee,
+  foundCompany,
+  PASSWORD,
+} from '../server/test/support/company.js';
+import {button, fill, heading, inspect, link, see} from './support/page.js';
+import {DESK, useSite} from './support/site.js';
+
+const site = useSite();
+
+test('the first screen loads at most 450 kB, compressed', async () => {
+  const page = await site.open();
+  await heading(page, 'Sign in').waitFor();
+  const addresses = await page.evaluate(() =>
+    performance
+      .getEntries()
+      .filter((entry) => 'transferSize' in entry)
+      .map(({name}) => name),
+  );
+  const sizes = await Promise.all(
+    addresses.map(
+      async (address) =>
+        gzipSync(await (await fetch(address)).arrayBuffer()).length,
+    ),
+  );
+  const total = sizes.reduce((sum, size) => sum + size);
+  console.info(
+    `The first screen is ${Math.round(total / 1000)} kB in ${sizes.length} files`,
+  );
+  expect(total).toBeLessThan(450_000);
+});
+
+test('a change on the server reaches an open page, also after its token has expired', async () => {
+  const admin = await foundCompany(site);
+  const page = await site.open('', {as: admin, width: DESK});
+  await see(page, 'Alder Works');
+  await site.server.setClock(Date.now() + 20 * 60_000);
+  await admin.ok.patch('/organisation', {name: 'Alder & Ash'});
+  await see(page, 'Alder & Ash');
+  await inspect(page, 'shell-1280');
+});
+
+test('a page that loses its network says when it was last updated, until the network is back', async () => {
+  const page = await site.open('', {as: await foundCompany(site), width: DESK});
+  await see(page, 'Alder Works');
+  await page.context().setOffline(true);
+  await see(page, 'Last updated');
+  await page.context().setOffline(false);
+  await page.getByText('Last updated').waitFor({state: 'detached'});
+});
+
+test("the menu works by keyboard, and the browser's Back returns", async () => {
+  const page = await site.open('', {as: await foundCompany(site)});
+  await link(page, 'More').press('Enter');
+  await heading(page, 'More').waitFor();
+  expect(page.url()).toBe(`${site.url}/app/more`);
+  expect(await page.title()).toBe('More · Hrms');
+  await page.goBack();
+  await heading(page, 'More').waitFor({state: 'hidden'});
+});
+
+test('A7 an invite accepted in a second tab signs the first tab out, and stays signed in itself', async () => {
+  const admin = await foundCompany(site);
+  const {email} = await addEmployee(admin, {name: 'Bo Berg'});
+  const first = await site.open('', {as: admin, width: DESK});
+  const second = await first.context().newPage();
+  await second.goto((await site.mailbox.next(email)).link);
+  await fill(second, {'New password': PASSWORD});
+  await button(second, 'Accept invite').click();
+  await heading(first, 'Sign in').waitFor();
+  await see(second, 'Alder Works');
+  await expect
+    .poll(() => second.evaluate(() => localStorage.getItem('hrms.memory')))
+    .toContain('Bo Berg');
+  await second.reload();
+  await see(second, 'Bo Berg');
+});
