@@ -12,6 +12,8 @@ type Whose = {employeeId?: string};
 /** The item whose detail stands beside the list at desk width. */
 type Selection = {selected?: string};
 
+export type ApprovalTab = 'attendance' | 'leave' | 'corrections';
+
 type FromLink = {server?: string; code?: string};
 
 /** Every screen and its parameters. They are all text, since they live in the address. */
@@ -30,8 +32,9 @@ export type ScreenParams = {
   Day: Whose & {date: string};
   Corrections: (Whose & Selection) | undefined;
   NewCorrection: (Whose & {date?: string; type?: 'in' | 'out'}) | undefined;
-  Approvals:
-    (Selection & {tab?: 'attendance' | 'leave' | 'corrections'}) | undefined;
+  Correction: {id: string};
+  Approvals: (Selection & {tab?: ApprovalTab}) | undefined;
+  Approval: {tab: ApprovalTab; id: string};
   TeamToday: Selection | undefined;
   Inbox: undefined;
   Timesheet: undefined;

@@ -6,3 +6,5 @@ export {holidays} from './holidays';
 export {leave} from './leave';
 export {payslips} from './payslips';
 export {profile} from './profile';
+export {attendance} from './attendance';
+export {home} from './home';

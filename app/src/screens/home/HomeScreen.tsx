@@ -1,20 +1,59 @@
-import {Card} from 'components/Card';
-import {Text} from 'components/Text';
+import {BalanceTiles} from 'components/BalanceTiles';
+import {Section} from 'components/Section';
 import {Screen} from 'layouts/Screen';
 import {useFormat} from 'lib/useFormat';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {usePunch} from 'store/punch';
 import {useHome} from 'store/session/hooks';
+import {FirstSteps} from './components/FirstSteps';
+import {IncompleteDays} from './components/IncompleteDays';
+import {InboxBell} from './components/InboxBell';
+import {Overview} from './components/Overview';
+import {PunchBar} from './components/PunchBar';
+import {TodayCard} from './components/TodayCard';
+import {useNow} from './useNow';
+
+/** A screen left open overnight must not greet the morning with yesterday. */
+function useRefetchOnNewDate(date: string, refetch: () => unknown) {
+  const seen = useRef(date);
+  useEffect(() => {
+    if (seen.current === date) return;
+    // The first reply may move the date too, by bringing the zone and the clock.
+    const passed = seen.current !== '' && seen.current < date;
+    seen.current = date;
+    if (passed) refetch();
+  }, [date, refetch]);
+}
 
 export default function HomeScreen() {
   const {t} = useTranslation();
   const format = useFormat();
+  const now = useNow();
+  const query = useHome();
+  const punching = usePunch(query);
+  const {today} = punching;
+  useRefetchOnNewDate(query.fresh ? format.dateOf(now) : '', query.refetch);
+
   return (
-    <Screen title={t('common.menu.Home')} query={useHome()}>
+    <Screen
+      title={t('common.menu.Home')}
+      subtitle={query.data?.organisationName}
+      actions={<InboxBell unread={query.data?.unread ?? 0} />}
+      footer={today && <PunchBar {...punching} today={today} />}
+      query={query}>
       {(home) => (
-        <Card gap={1}>
-          <Text color="accent">{format.longDate(home.today.date)}</Text>
-          <Text variant="clock">{format.time(home.now)}</Text>
-        </Card>
+        <>
+          <TodayCard today={today ?? home.today} now={now} />
+          <IncompleteDays days={home.incompleteDays} />
+          {home.setup && <FirstSteps done={home.setup} />}
+          {home.balances.length > 0 && (
+            <Section title={t('home.balances')}>
+              <BalanceTiles balances={home.balances} />
+            </Section>
+          )}
+          <Overview home={home} />
+        </>
       )}
     </Screen>
   );

@@ -26,6 +26,8 @@ const {connectionChanged, wentStale} = refreshSlice.actions;
 /** The least time between two refreshes. A morning rush brings punches by the hundred. */
 const PAUSE_MS = {punches: 5000, others: 500};
 
+const ECHO_MS = 3000;
+
 type Push = ReturnType<typeof pushArrived>;
 
 function* refreshAll(): SagaIterator {
@@ -92,7 +94,14 @@ function* registerDevice(push: PushChannel): SagaIterator {
   yield call(untilDone, () => request('addDevice', {body: {token}}));
 }
 
+/** The server tells each of a person's devices of a punch, the one that sent it too. */
+const isEcho = ({session, refresh}: RootState, {kind, refId}: LiveMessage) =>
+  kind === 'punch' &&
+  refId === session.account?.me.id &&
+  Math.abs(Date.now() - (refresh.punchSentAt ?? 0)) < ECHO_MS;
+
 function* announce(message: LiveMessage): SagaIterator {
+  if (yield select(isEcho, message)) return;
   yield put(pushArrived(message));
 }
 

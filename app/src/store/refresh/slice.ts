@@ -6,6 +6,8 @@ interface RefreshState {
   online: boolean;
   /** How often each tag has gone stale. */
   changes: Partial<Record<Tag, number>>;
+  /** When this device last sent a punch, on its own clock. */
+  punchSentAt?: number;
 }
 
 const initialState: RefreshState = {online: true, changes: {}};
@@ -16,6 +18,9 @@ export const refreshSlice = createSlice({
   reducers: {
     connectionChanged(state, {payload}: PayloadAction<boolean>) {
       state.online = payload;
+    },
+    punchSent(state, {payload}: PayloadAction<number>) {
+      state.punchSentAt = payload;
     },
     wentStale({changes}, {payload}: PayloadAction<readonly Tag[]>) {
       for (const tag of payload) changes[tag] = (changes[tag] ?? 0) + 1;

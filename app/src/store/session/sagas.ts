@@ -13,7 +13,7 @@ import {
 import {wipeDownloads} from 'services/device/files';
 import type {PushChannel} from 'services/push/PushChannel';
 import {api} from '../api/api';
-import {cacheSlice} from '../cache/slice';
+import {cacheSlice, type CacheEntry} from '../cache/slice';
 import {listen} from '../listen';
 import type {RootState} from '../reducer';
 import {pushSaga} from '../refresh/sagas';
@@ -26,7 +26,7 @@ import {
   type Arrival,
 } from './slice';
 
-const {began, ended} = sessionSlice.actions;
+const {began, ended, homeRecalled} = sessionSlice.actions;
 
 const REMEMBER_EVERY_MS = 200;
 
@@ -92,6 +92,10 @@ function* staySignedIn(
 ): SagaIterator<Arrival | undefined> {
   void i18n.changeLanguage(account.me.language);
   yield put(began(account));
+  const home: CacheEntry | undefined = yield select(({cache}: RootState) =>
+    cache.find(({name}) => name === 'getHome'),
+  );
+  if (home) yield put(homeRecalled(home));
   const {asked, next} = yield race({
     asked: take(signOutAsked.match),
     refused: take(ended.match),

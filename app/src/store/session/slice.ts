@@ -1,6 +1,7 @@
 import type {Employee, Home, SignIn} from '@hrms/core';
 import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {api} from '../api/api';
+import type {CacheEntry} from '../cache/slice';
 
 export interface Account {
   me: Employee;
@@ -60,6 +61,11 @@ export const sessionSlice = createSlice({
       restored: true,
       endedBecause: payload,
     }),
+    /** Until the server answers, its clock is taken to be as far off as it last was. */
+    homeRecalled(state, {payload}: PayloadAction<CacheEntry>) {
+      state.clockOffsetMs =
+        Date.parse((payload.reply as Home).now) - payload.at;
+    },
     meChanged: (state, {payload}: PayloadAction<Employee>) =>
       learnMe(state, payload),
   },
