@@ -118,6 +118,8 @@ export const employeeRoutes = {
     reply: employee.extend({
       managers: z.array(personRef),
       reportCount: z.int(),
+      /** Never signed into, and nothing refers to it (E11). */
+      deletable: z.boolean(),
     }),
   },
   saveEmployee: {

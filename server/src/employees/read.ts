@@ -7,6 +7,7 @@ import {fromJson} from '../platform/database/tables/columns';
 import {type PageQuery, countRows, readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
 import {findRecord, showEmployee} from './record';
+import {isReferredTo} from './remove';
 import {nextFreeCode} from './unique';
 import {currentReports, loadChains} from './workforce';
 
@@ -23,6 +24,7 @@ export async function getEmployee(context: Context, id: string) {
       pick(manager, ['id', 'name', 'code']),
     ),
     reportCount: await countRows(currentReports(db, id)),
+    deletable: record.acceptedAt === null && !(await isReferredTo(db, id)),
   };
 }
 

@@ -1,5 +1,5 @@
 import type {WriteContext} from '../platform/context';
-import type {Tx} from '../platform/database/scope';
+import type {Db} from '../platform/database/scope';
 import {Refusal} from '../platform/refusal';
 import {announce, lockRecord} from './store';
 
@@ -11,7 +11,7 @@ const OWN = ['mails', 'codes', 'notifications', 'history'] as const;
 const withEmployeeId = (table: (typeof REFERRING | typeof OWN)[number]) =>
   table as 'history';
 
-async function isReferredTo(db: Tx, id: string) {
+export async function isReferredTo(db: Db, id: string) {
   const referrers = [
     db.from('employees').select('id').where('managerId', '=', id).limit(1),
     ...REFERRING.map((table) =>
