@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
 import type {PagedQuery} from 'store/api/query';
 import {useTheme} from 'styled-components/native';
 import {Divider} from './Divider';
@@ -27,6 +27,10 @@ export function PagedList<Item>(
   const {list, renderItem, keyOf = idOf, empty, header} = props;
   const {space} = useTheme();
   const refreshControl = usePullToRefresh(list.refetch);
+  const rows = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    rows.current?.scrollToOffset({offset: 0, animated: false});
+  }, [list.key]);
   const placeholder = () => {
     if (list.data !== undefined) return <EmptyState {...empty} />;
     if (!list.error || list.fetching) return <Loading />;
@@ -34,6 +38,7 @@ export function PagedList<Item>(
   };
   return (
     <FlashList
+      ref={rows}
       tabIndex={0}
       data={list.items}
       keyExtractor={(item) => keyOf(item)}

@@ -1,6 +1,6 @@
 import type {RouteInput, RouteName, RouteReply} from '@hrms/core';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useCallback, useMemo} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {request, type Input} from 'services/api/client';
 import type {Call, CallOptions} from 'services/api/http';
 import {useAppDispatch} from '../hooks';
@@ -61,6 +61,23 @@ export function defineRead<Name extends RouteName>(
   };
 }
 
+/** The end of a list may be reached during a refresh; its next page then follows that. */
+function useLoadMore(list: {
+  hasNextPage: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  fetchNextPage(): unknown;
+}) {
+  const [wanted, setWanted] = useState(false);
+  const {hasNextPage, isFetching, fetchNextPage} = list;
+  useEffect(() => {
+    if (!wanted || isFetching) return;
+    setWanted(false);
+    if (hasNextPage) fetchNextPage();
+  }, [wanted, isFetching, hasNextPage, fetchNextPage]);
+  return () => setWanted(hasNextPage && !list.isFetchingNextPage);
+}
+
 /** The same for a route that gives `{items, nextCursor?}`, page by page. */
 export function defineList<Name extends RouteName>(
   name: Name,
@@ -81,6 +98,7 @@ export function defineList<Name extends RouteName>(
       reply,
       result,
     });
+    const loadMore = useLoadMore(result);
     // While a search is on its way, the last one's rows stay in place.
     const searching = !keep && result.isFetching && !query.data;
     const earlier = searching ? result.data?.pages : undefined;
@@ -93,12 +111,9 @@ export function defineList<Name extends RouteName>(
       ...query,
       data,
       items: items as ItemOf<Name>[],
+      key: JSON.stringify(reading),
       loadingMore: result.isFetchingNextPage,
-      loadMore() {
-        if (result.hasNextPage && !result.isFetching) {
-          void result.fetchNextPage();
-        }
-      },
+      loadMore,
     };
   };
 }

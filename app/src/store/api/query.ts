@@ -19,6 +19,8 @@ export interface PagedQuery<
   FirstPage = unknown,
 > extends Query<FirstPage> {
   items: Item[];
+  /** Differs for each search or filter. */
+  key: string;
   loadingMore: boolean;
   loadMore: () => void;
 }
