@@ -14,6 +14,11 @@ type Selection = {selected?: string};
 
 export type ApprovalTab = 'attendance' | 'leave' | 'corrections';
 
+/** The search and filters of the employee list. */
+type EmployeeView = Partial<
+  Record<'q' | 'status' | 'role' | 'managerId' | 'department', string>
+>;
+
 type FromLink = {server?: string; code?: string};
 
 /** Every screen and its parameters. They are all text, since they live in the address. */
@@ -41,6 +46,7 @@ export type ScreenParams = {
   Settings: undefined;
 
   Leave: (Whose & Selection) | undefined;
+  LeaveRequest: {id: string};
   ApplyLeave: Whose | undefined;
   LeaveTypes: undefined;
   Holidays: undefined;
@@ -48,7 +54,7 @@ export type ScreenParams = {
   PayslipUpload: Whose | undefined;
   Profile: undefined;
 
-  Employees: Selection | undefined;
+  Employees: (Selection & EmployeeView) | undefined;
   Employee: {id: string};
   EmployeeForm: {id?: string} | undefined;
 

@@ -8,3 +8,6 @@ export {payslips} from './payslips';
 export {profile} from './profile';
 export {attendance} from './attendance';
 export {home} from './home';
+export {approvals} from './approvals';
+export {corrections} from './corrections';
+export {employees} from './employees';

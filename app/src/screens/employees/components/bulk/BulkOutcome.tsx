@@ -1,0 +1,82 @@
+import type {BulkResult} from '@hrms/core';
+import {mdiCheck, mdiShareVariantOutline} from '@mdi/js';
+import {Card} from 'components/Card';
+import {Column} from 'components/Flex';
+import {IconButton} from 'components/IconButton';
+import {ListRow} from 'components/ListRow';
+import {Notice} from 'components/Notice';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useTranslation} from 'react-i18next';
+import {PrintSlips} from '../invite/PrintSlips';
+import type {Slip} from '../invite/PrintSlips.types';
+import {useMailEnabled, useSharing} from '../invite/useInviting';
+
+function InviteRow({invite}: {invite: Slip}) {
+  const {t} = useTranslation();
+  const {share, copied} = useSharing(invite, invite);
+  return (
+    <ListRow
+      title={invite.name}
+      subtitle={invite.code}
+      trailing={
+        copied && <Text color="muted">{t('employees.invite.copied')}</Text>
+      }
+      after={
+        <IconButton
+          icon={copied ? mdiCheck : mdiShareVariantOutline}
+          label={t('employees.invite.shareWith', {name: invite.name})}
+          onPress={share}
+        />
+      }
+    />
+  );
+}
+
+/** How many were changed, who was skipped and why, and the invites to hand over. */
+export function BulkOutcome({
+  result: {done, skipped, invites},
+}: {
+  result: BulkResult;
+}) {
+  const {t} = useTranslation();
+  const mailEnabled = useMailEnabled();
+  return (
+    <>
+      {done.length > 0 && (
+        <Notice
+          tone="success"
+          message={t('employees.bulk.done', {count: done.length})}
+        />
+      )}
+      {skipped.length > 0 && (
+        <Section title={t('employees.bulk.skipped', {count: skipped.length})}>
+          <Card gap={3}>
+            {skipped.map(({id, name, message}) => (
+              <Column key={id}>
+                <Text bold>{name ?? t('employees.bulk.unknown')}</Text>
+                <Text color="muted">{message}</Text>
+              </Column>
+            ))}
+          </Card>
+        </Section>
+      )}
+      {invites.length > 0 && (
+        <Section
+          title={t('employees.bulk.invites')}
+          hint={t(
+            mailEnabled
+              ? 'employees.bulk.invitesMailed'
+              : 'employees.bulk.invitesHint',
+          )}>
+          <PrintSlips slips={invites} />
+          <Card flush>
+            {invites.map((invite) => (
+              <InviteRow key={invite.id} invite={invite} />
+            ))}
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

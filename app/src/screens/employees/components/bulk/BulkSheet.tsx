@@ -1,0 +1,153 @@
+import {
+  routes,
+  type BulkChange,
+  type BulkResult,
+  type Schedule,
+} from '@hrms/core';
+import {Button} from 'components/Button';
+import {PersonField, type Person} from 'components/fields/PersonField';
+import {SubmitButton} from 'components/fields/SubmitButton';
+import {Sheet} from 'components/sheets/Sheet';
+import {useSnackbar} from 'components/Snackbar';
+import {Text} from 'components/Text';
+import {useForm} from 'lib/forms/useForm';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {LONG_TIMEOUT_MS} from 'services/api/http';
+import {useChangeEmployees, useSuggestions} from 'store/employees';
+import {
+  LastDayField,
+  LEAVING_NOW,
+  leavingInput,
+  SuccessorField,
+} from '../leaving/LeavingFields';
+import {ANY_MANAGER} from '../managers';
+import {OwnScheduleField} from '../OwnScheduleField';
+import {SuggestField} from '../SuggestField';
+import {BulkOutcome} from './BulkOutcome';
+
+const NAMES_SHOWN = 3;
+
+const defaults = {
+  ...LEAVING_NOW,
+  manager: null as Person | null,
+  department: '',
+  schedule: null as Schedule | null,
+};
+
+interface Props {
+  action: BulkChange['action'];
+  people: Person[];
+  onClose: () => void;
+  onDone: () => void;
+}
+
+/** An empty field empties everyone's, and the button says so. */
+function submitKind(action: Props['action'], values: typeof defaults) {
+  if (action === 'manager' && !values.manager) return 'noManager';
+  if (action === 'department' && !values.department.trim())
+    return 'noDepartment';
+  return action === 'schedule' && !values.schedule ? 'noSchedule' : action;
+}
+
+/** Asks what to set for several people, and then says how it went. */
+export function BulkSheet({action, people, onClose, onDone}: Props) {
+  const {t} = useTranslation();
+  const tell = useSnackbar();
+  const change = useChangeEmployees();
+  const departments = useSuggestions().data?.departments;
+  const [result, setResult] = useState<BulkResult>();
+  const form = useForm({
+    schema: routes.changeEmployees.body,
+    defaults,
+    guard: false,
+    // The schema keeps only what the action takes.
+    toInput: (values) => ({
+      ...values,
+      ...leavingInput(values),
+      action,
+      ids: people.map(({id}) => id),
+      managerId: values.manager?.id ?? null,
+    }),
+    submit: (body) => change({body}, {timeoutMs: LONG_TIMEOUT_MS}),
+    onSaved(reply) {
+      if (reply.skipped.length + reply.invites.length > 0)
+        return setResult(reply);
+      tell(t('employees.bulk.done', {count: reply.done.length}));
+      onDone();
+    },
+  });
+
+  const title = t(`employees.bulk.title.${action}`, {count: people.length});
+  if (result) {
+    return (
+      <Sheet
+        title={title}
+        onClose={onDone}
+        footer={<Button label={t('common.done')} onPress={onDone} />}>
+        <BulkOutcome result={result} />
+      </Sheet>
+    );
+  }
+
+  const names = people
+    .slice(0, NAMES_SHOWN)
+    .map(({name}) => name)
+    .join(', ');
+  const count = people.length - NAMES_SHOWN;
+  const kind = submitKind(action, form.values);
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <SubmitButton
+          form={form}
+          variant={
+            action === 'deactivate'
+              ? 'danger'
+              : kind === action
+                ? 'main'
+                : 'secondary'
+          }
+          label={t(`employees.bulk.submit.${kind}`)}
+        />
+      }>
+      <Text color="muted">
+        {count > 0 ? t('employees.bulk.others', {names, count}) : names}
+      </Text>
+      {action === 'invite' && (
+        <Text variant="large">{t('employees.bulk.inviteHint')}</Text>
+      )}
+      {action === 'manager' && (
+        <PersonField
+          {...form.field('manager', 'managerId')}
+          optional
+          label={t('employees.field.managerId')}
+          filter={ANY_MANAGER}
+        />
+      )}
+      {action === 'department' && (
+        <SuggestField
+          {...form.field('department')}
+          autoFocus
+          label={t('employees.field.department')}
+          inUse={departments}
+        />
+      )}
+      {action === 'schedule' && (
+        <OwnScheduleField {...form.field('schedule')} />
+      )}
+      {action === 'deactivate' && (
+        <>
+          <Text>{t('employees.bulk.deactivateHint')}</Text>
+          <LastDayField {...form.field('lastDay')} onSubmit={undefined} />
+          <SuccessorField
+            {...form.field('successor', 'reassignTo')}
+            filter={ANY_MANAGER}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  addDays,
+  type Employee,
+  type Language,
+  type Role,
+  type Schedule,
+} from '@hrms/core';
+import type {Person} from 'components/fields/PersonField';
+import {isEqual, pick} from 'es-toolkit';
+
+/** What the form holds, under the contract's names. */
+export interface Draft {
+  name: string;
+  email: string;
+  code: string;
+  role: Role;
+  managerId: Person | null;
+  joinDate: string;
+  department: string;
+  jobTitle: string;
+  phone: string;
+  address: string;
+  language: Language;
+  schedule: Schedule | null;
+  active: boolean;
+}
+
+export type DraftField = keyof Draft;
+
+export const blankDraft = (joinDate: string, language: Language): Draft => ({
+  name: '',
+  email: '',
+  code: '',
+  role: 'employee',
+  managerId: null,
+  joinDate,
+  department: '',
+  jobTitle: '',
+  phone: '',
+  address: '',
+  language,
+  schedule: null,
+  active: true,
+});
+
+export const draftOf = (record: Employee): Draft => ({
+  ...pick(record, [
+    'name',
+    'email',
+    'code',
+    'role',
+    'joinDate',
+    'language',
+    'schedule',
+    'active',
+  ]),
+  managerId: record.managerId
+    ? {id: record.managerId, name: record.managerName ?? ''}
+    : null,
+  department: record.department ?? '',
+  jobTitle: record.jobTitle ?? '',
+  phone: record.phone ?? '',
+  address: record.address ?? '',
+});
+
+/** People who are added in a row tend to join one team. A role is never carried over. */
+export const nextDraft = (blank: Draft, added: Employee): Draft => ({
+  ...blank,
+  ...pick(draftOf(added), [
+    'managerId',
+    'department',
+    'joinDate',
+    'language',
+    'schedule',
+  ]),
+});
+
+export const inputOf = (draft: Draft) => ({
+  ...draft,
+  managerId: draft.managerId?.id ?? null,
+});
+
+export function differences(one: Draft, other: Draft) {
+  const [first, second] = [inputOf(one), inputOf(other)];
+  return (Object.keys(one) as DraftField[]).filter(
+    (field) => !isEqual(first[field], second[field]),
+  );
+}
+
+/** A value as the history would hold it. */
+export function textOf(draft: Draft, field: DraftField) {
+  if (field === 'managerId') return draft.managerId?.name ?? null;
+  if (field === 'schedule')
+    return draft.schedule && JSON.stringify(draft.schedule);
+  return String(draft[field]) || null;
+}
+
+/** E6: an edit that someone else's save overtook. */
+export interface Conflict {
+  base: Draft;
+  mine: Draft;
+  theirs: Draft;
+  /** Changed only by them. */
+  taken: DraftField[];
+  /** Changed by both, to different values. */
+  contested: DraftField[];
+}
+
+export function conflictOf(base: Draft, mine: Draft, theirs: Draft): Conflict {
+  const edited = differences(base, mine);
+  const apart = differences(mine, theirs);
+  const changed = differences(base, theirs).filter((field) =>
+    apart.includes(field),
+  );
+  return {
+    base,
+    mine,
+    theirs,
+    taken: changed.filter((field) => !edited.includes(field)),
+    contested: changed.filter((field) => edited.includes(field)),
+  };
+}
+
+/** E10: today, unless the earlier employment reaches that far. */
+export const rejoinDate = (
+  {lastDay}: Pick<Employee, 'lastDay'>,
+  today: string,
+) => (lastDay && lastDay >= today ? addDays(lastDay, 1) : today);

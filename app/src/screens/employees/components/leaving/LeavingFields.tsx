@@ -1,0 +1,117 @@
+import type {EmployeeFilters} from '@hrms/core';
+import {RadioGroup} from 'components/fields/Choice';
+import {DateField} from 'components/fields/DateField';
+import type {FieldProps} from 'components/fields/Field';
+import {PersonSheet, type Person} from 'components/fields/PersonField';
+import {useFormat} from 'lib/useFormat';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+type Successor = 'ownManager' | 'nobody' | Person;
+
+export interface Leaving {
+  /** Null for now. */
+  lastDay: string | null;
+  successor: Successor;
+}
+
+export const LEAVING_NOW: Leaving = {lastDay: null, successor: 'ownManager'};
+
+function reassignTo(successor: Successor) {
+  if (successor === 'ownManager') return undefined;
+  return successor === 'nobody' ? null : successor.id;
+}
+
+export const leavingInput = ({lastDay, successor}: Leaving) => ({
+  lastDay: lastDay ?? undefined,
+  reassignTo: reassignTo(successor),
+});
+
+export function LastDayField(field: Omit<FieldProps<string | null>, 'label'>) {
+  const {t} = useTranslation();
+  const today = useFormat().today();
+  const onDay = typeof field.value === 'string';
+  return (
+    <>
+      <RadioGroup
+        label={t('employees.leaving.when')}
+        options={[
+          {value: false, label: t('employees.leaving.now')},
+          {
+            value: true,
+            label: t('employees.leaving.onDay'),
+            hint: t('employees.leaving.onDayHint'),
+          },
+        ]}
+        value={onDay}
+        error={onDay ? undefined : field.error}
+        onChange={(chosen) =>
+          field.onChange(chosen ? field.value || today : null)
+        }
+      />
+      {onDay && <DateField {...field} label={t('employees.field.lastDay')} />}
+    </>
+  );
+}
+
+interface SuccessorProps extends Omit<FieldProps<Successor>, 'label'> {
+  /** The leaver's manager: null where there is none, and left out for several leavers. */
+  managerName?: string | null;
+  filter: Partial<EmployeeFilters>;
+}
+
+export function SuccessorField({
+  value,
+  onChange,
+  error,
+  managerName,
+  filter,
+}: SuccessorProps) {
+  const {t} = useTranslation();
+  const [picking, setPicking] = useState(false);
+  const label = t('employees.leaving.successor');
+  const picked = typeof value === 'object' ? value : null;
+  const nobody = {
+    label: t('employees.leaving.nobody'),
+    hint: t('employees.leaving.nobodyHint'),
+  };
+  const usual =
+    managerName === null
+      ? ([{...nobody, value: 'ownManager'}] as const)
+      : ([
+          {
+            value: 'ownManager',
+            label: t('employees.leaving.ownManager'),
+            hint: managerName,
+          },
+          {...nobody, value: 'nobody'},
+        ] as const);
+  return (
+    <>
+      <RadioGroup<'ownManager' | 'nobody' | 'other'>
+        label={label}
+        error={error}
+        options={[
+          ...usual,
+          {
+            value: 'other',
+            label: t('employees.leaving.other'),
+            hint: picked?.name,
+          },
+        ]}
+        value={typeof value === 'string' ? value : 'other'}
+        onChange={(choice) =>
+          choice === 'other' ? setPicking(true) : onChange(choice)
+        }
+      />
+      {picking && (
+        <PersonSheet
+          title={label}
+          filter={filter}
+          onPick={({id, name}) => onChange({id, name})}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </>
+  );
+}

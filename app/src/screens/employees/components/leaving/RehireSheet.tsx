@@ -1,0 +1,58 @@
+import {routes, type Employee, type IssuedInvite} from '@hrms/core';
+import {DateField} from 'components/fields/DateField';
+import {SubmitButton} from 'components/fields/SubmitButton';
+import {Sheet} from 'components/sheets/Sheet';
+import {useSnackbar} from 'components/Snackbar';
+import {Text} from 'components/Text';
+import {useForm} from 'lib/forms/useForm';
+import {useFormat} from 'lib/useFormat';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useReactivate} from 'store/employees';
+import {rejoinDate} from '../form/draft';
+import {handOverContent} from '../invite/HandOver';
+import {useUnmailedInvite} from '../invite/useInviting';
+
+interface Props {
+  person: Employee;
+  onClose: () => void;
+  onDone: () => void;
+}
+
+/** E10: the same record, from a new join date. */
+export function RehireSheet({person, onClose, onDone}: Props) {
+  const {t} = useTranslation();
+  const tell = useSnackbar();
+  const reactivate = useReactivate();
+  const unmailedInvite = useUnmailedInvite();
+  const [invite, setInvite] = useState<IssuedInvite>();
+  const {id, name} = person;
+  const form = useForm({
+    schema: routes.reactivateEmployee.body,
+    defaults: {joinDate: rejoinDate(person, useFormat().today())},
+    guard: false,
+    submit: async (body) =>
+      unmailedInvite(await reactivate({params: {id}, body})),
+    onSaved(issued) {
+      if (issued) return setInvite(issued);
+      tell(t('employees.rehire.done', {name}));
+      onDone();
+    },
+  });
+  if (invite)
+    return <Sheet {...handOverContent({person, invite})} onClose={onDone} />;
+  return (
+    <Sheet
+      title={t('employees.rehire.title', {name})}
+      onClose={onClose}
+      footer={
+        <SubmitButton form={form} label={t('employees.rehire.action')} />
+      }>
+      <Text variant="large">{t('employees.rehire.message')}</Text>
+      <DateField
+        {...form.field('joinDate')}
+        label={t('employees.rehire.joinDate')}
+      />
+    </Sheet>
+  );
+}

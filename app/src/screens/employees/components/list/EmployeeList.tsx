@@ -1,0 +1,152 @@
+import type {Employee} from '@hrms/core';
+import {
+  mdiAccountGroupOutline,
+  mdiAccountSearchOutline,
+  mdiClose,
+} from '@mdi/js';
+import {Checkbox} from 'components/fields/Choice';
+import {SearchField} from 'components/fields/SearchField';
+import {Column} from 'components/Flex';
+import {IconButton} from 'components/IconButton';
+import type {EmptyStateProps} from 'components/States';
+import {ListScreen} from 'layouts/ListScreen';
+import type {FrameProps} from 'layouts/ScreenFrame';
+import {useAppNavigation} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {useEmployeeList} from 'store/people';
+import {useMe} from 'store/session/hooks';
+import styled from 'styled-components/native';
+import {space} from 'theme/tokens';
+import {BulkBar} from '../bulk/BulkBar';
+import {PersonRow} from '../PersonRow';
+import {ListActions} from './ListActions';
+import {ListFilters} from './ListFilters';
+import {ListSummary} from './ListSummary';
+import type {ListView} from './useListView';
+import {useSelection} from './useSelection';
+
+interface Props {
+  view: ListView;
+  /** The record that stands beside the list. */
+  openId?: string;
+  onOpen: (id: string) => void;
+}
+
+export function EmployeeList({view, openId, onOpen}: Props) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const admin = useMe().role === 'admin';
+  const list = useEmployeeList({query: view.filter});
+  const selection = useSelection();
+
+  function frame(): FrameProps {
+    const title = t('common.menu.Employees');
+    if (!admin) return {title, subtitle: t('employees.list.reports')};
+    if (selection.active) {
+      return {
+        title: t('employees.bulk.selected', {count: selection.people.length}),
+        leading: (
+          <IconButton
+            icon={mdiClose}
+            label={t('employees.bulk.end')}
+            onPress={selection.end}
+          />
+        ),
+        footer: <BulkBar people={selection.people} onDone={selection.end} />,
+      };
+    }
+    return {
+      title,
+      actions: <ListActions view={view} onSelect={selection.begin} />,
+      floating: {
+        label: t('employees.list.add'),
+        onPress: () => navigation.navigate('EmployeeForm'),
+      },
+    };
+  }
+
+  function empty(): EmptyStateProps {
+    const nobody = {
+      icon: mdiAccountSearchOutline,
+      title: t('employees.list.none'),
+    };
+    if (view.filtered) {
+      const action = {label: t('employees.list.clear'), onPress: view.clear};
+      return {...nobody, message: t('employees.list.noneFiltered'), action};
+    }
+    if (view.filter.q)
+      return {...nobody, message: t('employees.list.noneHint')};
+    return {
+      icon: mdiAccountGroupOutline,
+      title: t('employees.list.noReports'),
+      message: t('employees.list.noReportsHint'),
+    };
+  }
+
+  function row(person: Employee) {
+    const toggle = () => selection.toggle(person);
+    if (!selection.active) {
+      return (
+        <PersonRow
+          person={person}
+          selected={person.id === openId}
+          onPress={() => onOpen(person.id)}
+          onLongPress={admin ? toggle : undefined}
+        />
+      );
+    }
+    const ticked = selection.has(person.id);
+    return (
+      <PersonRow
+        person={person}
+        selected={ticked}
+        onPress={toggle}
+        leading={null}
+        before={
+          <Tick>
+            <Checkbox
+              bare
+              label={person.name}
+              value={ticked}
+              onChange={toggle}
+            />
+          </Tick>
+        }
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      {...frame()}
+      list={list}
+      renderItem={row}
+      empty={empty()}
+      header={
+        <ListSummary page={list.data} view={view} selection={selection} />
+      }
+      top={
+        <>
+          <Search $last={!admin}>
+            <SearchField
+              label={t('employees.list.search')}
+              value={view.search}
+              onChange={view.setSearch}
+            />
+          </Search>
+          {admin && <ListFilters view={view} />}
+        </>
+      }
+    />
+  );
+}
+
+const Search = styled(Column)<{$last: boolean}>`
+  margin: ${space(3)} ${space(4)} ${({$last}) => space($last ? 3 : 0)};
+`;
+
+// In the avatar's place, so that the names stay where they were.
+const Tick = styled(Column)`
+  margin: 0 ${space(-2)} 0 ${space(3)};
+  z-index: 1;
+`;

@@ -1,0 +1,77 @@
+import type {HistoryEntry} from '@hrms/core';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Column} from 'components/Flex';
+import {Section} from 'components/Section';
+import {ErrorState, Loading} from 'components/States';
+import {Text} from 'components/Text';
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+import {useEmployeeHistory} from 'store/employees';
+import styled from 'styled-components/native';
+import {color, space} from 'theme/tokens';
+import {useWording} from '../useWording';
+
+function Entry({entry}: {entry: HistoryEntry}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const wording = useWording();
+  const {action, actorName: name} = entry;
+  // A new record's values are those above, or the "from" of a later change.
+  const changes = action === 'created' ? [] : entry.changes;
+  return (
+    <Step gap={0.5}>
+      <Text>
+        <Text bold>{t(`employees.history.action.${action}`)}</Text>{' '}
+        {name
+          ? t('employees.history.by', {name})
+          : t('employees.history.automatic')}
+      </Text>
+      {changes.map((change) => (
+        <Text key={change.field}>{wording.change(change)}</Text>
+      ))}
+      <Text variant="caption" color="muted">
+        {format.dateTime(entry.at)}
+      </Text>
+    </Step>
+  );
+}
+
+/** E11: who changed what and when, newest first. */
+export function ChangeHistory({id}: {id: string}) {
+  const {t} = useTranslation();
+  const history = useEmployeeHistory({params: {id}, query: {limit: 10}});
+  const {data, error, items} = history;
+  // The oldest entry is always the record's creation.
+  const more = data?.nextCursor && items.at(-1)?.action !== 'created';
+  return (
+    <Section title={t('employees.history.title')}>
+      <Card>
+        {!data &&
+          (error ? (
+            <ErrorState error={error} onRetry={history.refetch} />
+          ) : (
+            <Loading />
+          ))}
+        {items.map((entry) => (
+          <Entry key={entry.id} entry={entry} />
+        ))}
+        {more && (
+          <Button
+            variant="link"
+            label={t('employees.history.more')}
+            busy={history.loadingMore}
+            onPress={history.loadMore}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const Step = styled(Column)`
+  margin-left: ${space(0.5)};
+  padding-left: ${space(3)};
+  border-left-width: 2px;
+  border-color: ${color('divider')};
+`;

@@ -1,0 +1,75 @@
+import type {Employee} from '@hrms/core';
+import {
+  mdiBadgeAccountHorizontalOutline,
+  mdiCalendarEndOutline,
+  mdiCalendarStartOutline,
+  mdiClockOutline,
+  mdiEmailOutline,
+  mdiMapMarkerOutline,
+  mdiPhoneOutline,
+  mdiTranslate,
+} from '@mdi/js';
+import {Card} from 'components/Card';
+import {Column} from 'components/Flex';
+import {Section} from 'components/Section';
+import {useSnackbar} from 'components/Snackbar';
+import {ValueRow} from 'components/ValueRow';
+import {useTranslation} from 'react-i18next';
+import {callPhone, writeMail} from 'services/device/links';
+import {useWording} from '../useWording';
+
+const plain = [
+  {field: 'address', icon: mdiMapMarkerOutline},
+  {field: 'code', icon: mdiBadgeAccountHorizontalOutline},
+  {field: 'joinDate', icon: mdiCalendarStartOutline},
+  {field: 'lastDay', icon: mdiCalendarEndOutline},
+  {field: 'language', icon: mdiTranslate},
+] as const;
+
+export function Details({person}: {person: Employee}) {
+  const {t} = useTranslation();
+  const tell = useSnackbar();
+  const wording = useWording();
+  const {email, phone, schedule} = person;
+  const reach = async (opening: Promise<boolean>) =>
+    (await opening) || tell(t('employees.record.noApp'));
+  return (
+    <Section title={t('employees.record.details')}>
+      <Card flush>
+        <Column paddingY={1.5}>
+          <ValueRow
+            icon={mdiEmailOutline}
+            label={wording.label('email')}
+            value={email}
+            onPress={() => reach(writeMail(email))}
+          />
+          <ValueRow
+            icon={mdiPhoneOutline}
+            label={wording.label('phone')}
+            value={phone}
+            onPress={() => phone && reach(callPhone(phone))}
+          />
+          {plain
+            .filter(({field}) => person[field])
+            .map(({field, icon}) => (
+              <ValueRow
+                key={field}
+                icon={icon}
+                label={wording.label(field)}
+                value={wording.value(field, person[field])}
+              />
+            ))}
+          <ValueRow
+            icon={mdiClockOutline}
+            label={wording.label('schedule')}
+            value={
+              schedule
+                ? wording.schedule(schedule)
+                : t('employees.record.usualSchedule')
+            }
+          />
+        </Column>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,105 @@
+import type {RouteReply} from '@hrms/core';
+import {mdiPencilOutline} from '@mdi/js';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'layouts/Screen';
+import {useAppNavigation} from 'navigation/routes';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useEmployee} from 'store/employees';
+import {useMe} from 'store/session/hooks';
+import {InviteNotice} from '../invite/InviteNotice';
+import {ResetAccessSheet} from '../invite/ResetAccessSheet';
+import {DeactivateSheet} from '../leaving/DeactivateSheet';
+import {LeavingNotice} from '../leaving/LeavingNotice';
+import {RehireSheet} from '../leaving/RehireSheet';
+import {ChangeHistory} from './ChangeHistory';
+import {Details} from './Details';
+import {Identity} from './Identity';
+import {Manage} from './Manage';
+import {Managers, Reports} from './Relations';
+
+interface Props {
+  id: string;
+  /** Opens another person's record. */
+  onOpen: (id: string) => void;
+  onDeleted: () => void;
+}
+
+function AdminView({
+  person,
+  onOpen,
+  onDeleted,
+}: Props & {person: RouteReply<'getEmployee'>}) {
+  const [sheet, setSheet] = useState<'reset' | 'deactivate' | 'rehire'>();
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      {person.lastDay && (
+        <LeavingNotice
+          person={person}
+          lastDay={person.lastDay}
+          onChange={() => setSheet('deactivate')}
+          onRehire={() => setSheet('rehire')}
+        />
+      )}
+      {person.invite && <InviteNotice person={person} invite={person.invite} />}
+      <Details person={person} />
+      <Managers chain={person.managers} onOpen={onOpen} />
+      {person.reportCount > 0 && <Reports person={person} onOpen={onOpen} />}
+      <Manage
+        person={person}
+        onReset={() => setSheet('reset')}
+        onDeactivate={() => setSheet('deactivate')}
+        onDeleted={onDeleted}
+      />
+      <ChangeHistory id={person.id} />
+      {sheet === 'reset' && (
+        <ResetAccessSheet person={person} onClose={close} />
+      )}
+      {sheet === 'deactivate' && (
+        <DeactivateSheet person={person} onClose={close} />
+      )}
+      {sheet === 'rehire' && (
+        <RehireSheet person={person} onClose={close} onDone={close} />
+      )}
+    </>
+  );
+}
+
+/** One person's record: a screen of its own on a phone, and the right-hand pane at desk width. */
+export function EmployeeRecord(props: Props) {
+  const {id} = props;
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const admin = useMe().role === 'admin';
+  const record = useEmployee({params: {id}});
+  return (
+    <Screen
+      title={record.data?.name ?? t('employees.record.title')}
+      query={record}
+      actions={
+        admin &&
+        record.data && (
+          <IconButton
+            icon={mdiPencilOutline}
+            label={t('common.edit')}
+            onPress={() => navigation.push('EmployeeForm', {id})}
+          />
+        )
+      }>
+      {(person) => (
+        <>
+          <Identity person={person} />
+          {admin ? (
+            <AdminView {...props} person={person} />
+          ) : (
+            <>
+              <Details person={person} />
+              <Managers chain={person.managers} />
+            </>
+          )}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type {Employee} from '@hrms/core';
+import {
+  mdiBeach,
+  mdiCalendarMonthOutline,
+  mdiClockEditOutline,
+  mdiFileDocumentOutline,
+} from '@mdi/js';
+import {Avatar} from 'components/Avatar';
+import {Card} from 'components/Card';
+import {Divider} from 'components/Divider';
+import {Column, Row} from 'components/Flex';
+import {StatusChip} from 'components/StatusChip';
+import {Text} from 'components/Text';
+import {useAppNavigation} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {useMe} from 'store/session/hooks';
+import {ActionTiles} from '../ActionTiles';
+import {StandingChip} from '../StandingChip';
+import {jobOf} from '../useWording';
+
+const theirScreens = [
+  {name: 'History', icon: mdiCalendarMonthOutline},
+  {name: 'Corrections', icon: mdiClockEditOutline},
+  {name: 'Leave', icon: mdiBeach},
+  {name: 'Payslips', icon: mdiFileDocumentOutline},
+] as const;
+
+/** Who this is, and the way to their days, requests and payslips. */
+export function Identity({person}: {person: Employee}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const me = useMe();
+  const job = jobOf(person);
+  // E13: a manager does not see a report's payslips.
+  const screens = theirScreens.filter(
+    ({name}) => name !== 'Payslips' || me.role === 'admin',
+  );
+  return (
+    <Card flush>
+      <Row gap={4} padding={4}>
+        <Avatar large name={person.name} />
+        <Column grow gap={2}>
+          <Column>
+            <Text selectable variant="title">
+              {person.name}
+            </Text>
+            {job ? <Text color="muted">{job}</Text> : null}
+          </Column>
+          <Row wrap gap={1}>
+            <StandingChip person={person} />
+            <StatusChip
+              tone={person.role === 'employee' ? 'neutral' : 'special'}
+              label={t(`common.role.${person.role}`)}
+            />
+            {person.id === me.id && (
+              <StatusChip tone="accent" label={t('employees.record.you')} />
+            )}
+          </Row>
+        </Column>
+      </Row>
+      <Divider />
+      <Column padding={1}>
+        <ActionTiles
+          actions={screens.map(({name, icon}) => ({
+            icon,
+            label: t(`common.menu.${name}`),
+            onPress: () => navigation.push(name, {employeeId: person.id}),
+          }))}
+        />
+      </Column>
+    </Card>
+  );
+}

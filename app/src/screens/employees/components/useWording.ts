@@ -1,0 +1,64 @@
+import {
+  fields,
+  type Employee,
+  type HistoryEntry,
+  type Schedule,
+} from '@hrms/core';
+import {languageNames} from 'lib/i18n';
+import {useFormat} from 'lib/useFormat';
+import {employees} from 'locales/en/employees';
+import {useTranslation} from 'react-i18next';
+
+export type Change = HistoryEntry['changes'][number];
+
+export const jobOf = ({jobTitle, department}: Employee) =>
+  [jobTitle, department].filter(Boolean).join(' · ');
+
+const isKnown = (field: string): field is keyof typeof employees.field =>
+  field in employees.field;
+
+/** A record's fields, values and changes in plain words. Values come as the history holds them. */
+export function useWording() {
+  const {t} = useTranslation();
+  const format = useFormat();
+
+  const label = (field: string) =>
+    isKnown(field) ? t(`employees.field.${field}`) : field;
+
+  function schedule({workDays, shiftStart, shiftEnd}: Schedule) {
+    const mondayFirst = [1, 2, 3, 4, 5, 6, 0].filter((day) =>
+      workDays.includes(day),
+    );
+    return `${mondayFirst.map(format.shortWeekday).join(', ')} · ${shiftStart}–${shiftEnd}`;
+  }
+
+  function value(field: string, text: string | null) {
+    if (text === null) return t('common.notSet');
+    switch (field) {
+      case 'joinDate':
+      case 'lastDay':
+        return format.date(text);
+      case 'role':
+        return t(`common.role.${fields.role.parse(text)}`);
+      case 'language':
+        return languageNames[fields.language.parse(text)];
+      case 'schedule':
+        return schedule(fields.schedule.parse(JSON.parse(text)));
+      case 'active':
+        return t(`employees.status.${text === 'true' ? 'active' : 'inactive'}`);
+      default:
+        return text;
+    }
+  }
+
+  function change({field, from, to}: Change) {
+    const kind = from === null ? 'set' : to === null ? 'removed' : 'changed';
+    return t(`employees.history.${kind}`, {
+      field: label(field),
+      from: value(field, from),
+      to: value(field, to),
+    });
+  }
+
+  return {label, value, schedule, change};
+}

@@ -1,0 +1,27 @@
+import {defineList, defineRead, defineWrite} from './api/define';
+import {tagsByPush} from './refresh/tags';
+
+// A record decides who approves, who is expected at work, and whose leave stands.
+const people = [...tagsByPush.employee_changed, 'Leave' as const];
+
+export const useEmployee = defineRead('getEmployee', ['Employees']);
+export const useSuggestions = defineRead('getEmployeeSuggestions', [
+  'Employees',
+]);
+export const useEmployeeHistory = defineList('listEmployeeHistory', [
+  'Employees',
+]);
+export const useLeavingPreview = defineRead('previewDeactivation', people, {
+  keep: false,
+});
+
+export const useSaveEmployee = defineWrite('saveEmployee', people);
+export const useDeleteEmployee = defineWrite('deleteEmployee', people);
+export const useDeactivate = defineWrite('deactivateEmployee', people);
+export const useReactivate = defineWrite('reactivateEmployee', people);
+export const useChangeEmployees = defineWrite('changeEmployees', people);
+
+export const useInvite = defineWrite('inviteEmployee', ['Employees']);
+export const useRevokeInvite = defineWrite('revokeInvite', ['Employees']);
+export const useResetAccess = defineWrite('resetAccess', ['Employees']);
+export const useInviteWaiting = defineWrite('inviteWaiting', ['Employees']);
