@@ -1,0 +1,93 @@
+import {MAX_FILE_BYTES, MEGABYTE, message} from '@hrms/core';
+import {
+  mdiCameraOutline,
+  mdiClose,
+  mdiFilePdfBox,
+  mdiImageOutline,
+  mdiPaperclip,
+} from '@mdi/js';
+import {currentLanguage} from 'lib/i18n';
+import {useAction} from 'lib/useAction';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  PickError,
+  pickPdf,
+  pickPhoto,
+  type PickedFile,
+} from 'services/device/files';
+import {Button} from '../Button';
+import {Row} from '../Flex';
+import {Icon} from '../Icon';
+import {IconButton} from '../IconButton';
+import {Text} from '../Text';
+import {Field, FieldBox, type FieldProps} from './Field';
+
+const LIMIT = {megabytes: MAX_FILE_BYTES / MEGABYTE};
+
+const SOURCES = {
+  camera: {icon: mdiCameraOutline, pick: () => pickPhoto('camera')},
+  library: {icon: mdiImageOutline, pick: () => pickPhoto('library')},
+  pdf: {icon: mdiFilePdfBox, pick: pickPdf},
+};
+
+type Source = keyof typeof SOURCES;
+
+/** A PDF or a photo. The sources are buttons, as iOS opens no picker while a sheet closes. */
+export function FileField(
+  props: FieldProps<PickedFile | null> & {sources: Source[]},
+) {
+  const {t} = useTranslation();
+  const {label, value, onChange} = props;
+  const [problem, setProblem] = useState<string>();
+  const pick = useAction(async (source: Source) => {
+    setProblem(undefined);
+    try {
+      const file = await SOURCES[source].pick();
+      if ((file?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
+        setProblem(message(currentLanguage(), 'file_too_large', LIMIT));
+      } else if (file) {
+        onChange(file);
+      }
+    } catch (error) {
+      if (!(error instanceof PickError)) throw error;
+      setProblem(t(`files.${error.problem}`));
+    }
+  });
+
+  return (
+    <Field
+      {...props}
+      error={problem ?? props.error}
+      hint={t('files.limit', LIMIT)}>
+      {value ? (
+        <FieldBox $invalid={Boolean(props.error)}>
+          <Row grow gap={3} paddingX={3}>
+            <Icon path={mdiPaperclip} size="small" />
+            <Text grow variant="large" numberOfLines={1}>
+              {value.name}
+            </Text>
+          </Row>
+          <IconButton
+            icon={mdiClose}
+            label={t('common.clearField', {label})}
+            onPress={() => onChange(null)}
+          />
+        </FieldBox>
+      ) : (
+        <Row wrap gap={2}>
+          {props.sources.map((source) => (
+            <Button
+              grow
+              key={source}
+              variant="secondary"
+              icon={SOURCES[source].icon}
+              label={t(`files.${source}`)}
+              onPress={() => pick.run(source)}
+            />
+          ))}
+        </Row>
+      )}
+    </Field>
+  );
+}

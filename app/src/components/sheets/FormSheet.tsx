@@ -1,0 +1,83 @@
+import {useState, type ComponentProps, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {asApiError} from 'services/api/errors';
+import {Button} from '../Button';
+import {SubmitButton} from '../fields/SubmitButton';
+import {Notice} from '../Notice';
+import {ConfirmSheet} from './ConfirmSheet';
+import {Sheet} from './Sheet';
+
+interface Removal {
+  title: string;
+  message: string;
+  run: () => Promise<unknown>;
+}
+
+interface Props {
+  title: string;
+  form: ComponentProps<typeof SubmitButton>['form'];
+  /** "Save" unless given. */
+  submitLabel?: string;
+  /** Adds "Delete", which asks first. */
+  removal?: Removal;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form in a sheet. Render it only while it is open. */
+export function FormSheet(props: Props) {
+  const {t} = useTranslation();
+  const {form, submitLabel = t('common.save'), removal, onClose} = props;
+  return (
+    <Sheet
+      title={props.title}
+      onClose={onClose}
+      footer={
+        <SubmitButton form={form} label={submitLabel}>
+          {removal && <DeleteButton {...removal} onDeleted={onClose} />}
+        </SubmitButton>
+      }>
+      {props.children}
+    </Sheet>
+  );
+}
+
+/** A failure shows in the question itself, since a sheet covers the snackbar. */
+function DeleteButton({
+  run,
+  onDeleted,
+  ...question
+}: Removal & {onDeleted: () => void}) {
+  const {t} = useTranslation();
+  const [asking, setAsking] = useState<{busy?: boolean; failure?: string}>();
+
+  function confirm() {
+    setAsking({busy: true});
+    run().then(onDeleted, (error: unknown) =>
+      setAsking({failure: asApiError(error).message}),
+    );
+  }
+
+  return (
+    <>
+      <Button
+        variant="dangerOutline"
+        label={t('common.delete')}
+        onPress={() => setAsking({})}
+      />
+      {asking && (
+        <ConfirmSheet
+          {...question}
+          danger
+          busy={asking.busy}
+          confirmLabel={t('common.delete')}
+          onConfirm={confirm}
+          onClose={() => setAsking(undefined)}>
+          {asking.failure ? (
+            <Notice tone="danger" message={asking.failure} />
+          ) : null}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

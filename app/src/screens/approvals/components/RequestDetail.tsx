@@ -1,0 +1,83 @@
+import type {Correction, Decision, LeaveRequest} from '@hrms/core';
+import {Button} from 'components/Button';
+import {useConfirm} from 'components/sheets/ConfirmSheet';
+import {useSnackbar} from 'components/Snackbar';
+import {Screen} from 'layouts/Screen';
+import {useAction} from 'lib/useAction';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Query} from 'store/api/query';
+import {useMe} from 'store/session/hooks';
+import {DecisionBar} from './DecisionBar';
+
+interface Props<Request> {
+  /** For one's own request. Someone else's is headed by their name. */
+  title: string;
+  query: Query<Request>;
+  decide: (body: Decision) => Promise<unknown>;
+  cancel: () => Promise<unknown>;
+  onDecided?: () => void;
+  children: (request: Request) => ReactNode;
+}
+
+/** A request, which its owner can cancel and anyone else who sees it can decide. */
+export function RequestDetail<Request extends Correction | LeaveRequest>({
+  title,
+  query,
+  decide,
+  cancel,
+  onDecided,
+  children,
+}: Props<Request>) {
+  const me = useMe();
+  const other = query.data?.employeeId === me.id ? undefined : query.data;
+  const pending = query.data?.status === 'pending';
+  const cancelButton = <CancelButton cancel={cancel} />;
+  const footer = other ? (
+    <DecisionBar
+      name={other.employee.name}
+      decide={decide}
+      onDecided={onDecided}
+    />
+  ) : (
+    cancelButton
+  );
+  return (
+    <Screen
+      title={other?.employee.name ?? title}
+      query={query}
+      footer={pending && footer}>
+      {(request) => (
+        <>
+          {children(request)}
+          {pending && other?.requestedBy === me.id && cancelButton}
+        </>
+      )}
+    </Screen>
+  );
+}
+
+function CancelButton({cancel}: {cancel: () => Promise<unknown>}) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const tell = useSnackbar();
+  const {run, busy} = useAction(async () => {
+    const sure = await confirm({
+      title: t('corrections.cancel.question'),
+      confirmLabel: t('corrections.cancel.yes'),
+      cancelLabel: t('corrections.cancel.no'),
+      danger: true,
+    });
+    if (!sure) return;
+    await cancel();
+    tell(t('corrections.cancel.done'));
+  });
+  return (
+    <Button
+      variant="dangerOutline"
+      label={t('corrections.cancel.action')}
+      busy={busy}
+      onPress={run}
+    />
+  );
+}

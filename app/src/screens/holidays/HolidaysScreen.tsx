@@ -1,0 +1,65 @@
+import {yearOf, type Holiday} from '@hrms/core';
+import {mdiCalendarStarOutline} from '@mdi/js';
+import {ListRow} from 'components/ListRow';
+import {StatusChip} from 'components/StatusChip';
+import {YearStepper} from 'components/Stepper';
+import {ListScreen} from 'layouts/ListScreen';
+import {useFormat} from 'lib/useFormat';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useHolidays} from 'store/holidays';
+import {useMe} from 'store/session/hooks';
+import {HolidaySheet} from './components/HolidaySheet';
+
+export default function HolidaysScreen() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const admin = useMe().role === 'admin';
+  const [year, setYear] = useState(yearOf(format.today()));
+  const [editing, setEditing] = useState<{holiday?: Holiday}>();
+  const holidays = useHolidays({query: {year}});
+  return (
+    <>
+      <ListScreen
+        title={t('common.menu.Holidays')}
+        top={<YearStepper value={year} onChange={setYear} />}
+        list={holidays}
+        empty={{
+          icon: mdiCalendarStarOutline,
+          title: t('holidays.none', {year}),
+          message: t(
+            admin ? 'holidays.noneForAdmin' : 'holidays.noneForOthers',
+          ),
+        }}
+        floating={
+          admin
+            ? {label: t('holidays.add'), onPress: () => setEditing({})}
+            : undefined
+        }
+        renderItem={(holiday) => (
+          <ListRow
+            title={holiday.name}
+            date={format.day(holiday.date)}
+            trailing={
+              <StatusChip
+                label={t(
+                  holiday.optional ? 'holidays.optional' : 'holidays.mandatory',
+                )}
+                tone={holiday.optional ? 'neutral' : 'info'}
+              />
+            }
+            chevron={admin}
+            onPress={admin ? () => setEditing({holiday}) : undefined}
+          />
+        )}
+      />
+      {editing && (
+        <HolidaySheet
+          {...editing}
+          onSaved={({date}) => setYear(yearOf(date))}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </>
+  );
+}

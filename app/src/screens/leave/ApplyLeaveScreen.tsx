@@ -1,0 +1,165 @@
+import {routes, yearOf, type LeaveBalance, type Period} from '@hrms/core';
+import {mdiBeach} from '@mdi/js';
+import {BalanceTiles} from 'components/BalanceTiles';
+import {Card} from 'components/Card';
+import {SwitchField} from 'components/fields/Choice';
+import {Field} from 'components/fields/Field';
+import {FileField} from 'components/fields/FileField';
+import {SubmitButton} from 'components/fields/SubmitButton';
+import {TextField} from 'components/fields/TextField';
+import {useSnackbar} from 'components/Snackbar';
+import {EmptyState} from 'components/States';
+import {Screen} from 'layouts/Screen';
+import {useForm} from 'lib/forms/useForm';
+import {useFormat} from 'lib/useFormat';
+import {useAppNavigation, type ScreenProps} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import type {PickedFile} from 'services/device/files';
+import {useUpload} from 'store/files';
+import {useBalances, useLeaveTypes, useRequestLeave} from 'store/leave';
+import {usePerson} from 'store/person';
+import {useMe} from 'store/session/hooks';
+import {DateRangeField} from './components/DateRangeField';
+import {LeaveCost} from './components/LeaveCost';
+
+const BLANK = {
+  leaveTypeId: '',
+  dates: null as Period | null,
+  halfDay: false,
+  reason: '',
+  file: null as PickedFile | null,
+};
+
+function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const tell = useSnackbar();
+  const upload = useUpload();
+  const requestLeave = useRequestLeave();
+  // With one type on offer there is nothing to choose.
+  const only = offered.length === 1 ? offered[0]?.leaveTypeId : undefined;
+  const plan = ({leaveTypeId, dates, halfDay}: typeof BLANK) => ({
+    employeeId,
+    leaveTypeId: only ?? leaveTypeId,
+    startDate: dates?.from ?? '',
+    endDate: dates?.to ?? '',
+    halfDay,
+  });
+  const form = useForm({
+    schema: routes.requestLeave.body,
+    defaults: BLANK,
+    toInput: (values) => ({...plan(values), reason: values.reason}),
+    check: (values) => ({
+      leaveTypeId: plan(values).leaveTypeId ? undefined : t('leave.chooseType'),
+      startDate: values.dates ? undefined : t('leave.chooseDates'),
+    }),
+    submit: async (body, {file}) =>
+      requestLeave({
+        body: {...body, attachmentFileId: file && (await upload(file))},
+      }),
+    onSaved() {
+      tell(t('leave.sent'));
+      navigation.popTo('Leave', {employeeId});
+    },
+  });
+  return {form, leave: plan(form.values)};
+}
+
+export default function ApplyLeaveScreen({route}: ScreenProps<'ApplyLeave'>) {
+  const {t} = useTranslation();
+  const employeeId = route.params?.employeeId;
+  const person = usePerson(employeeId);
+  const year = yearOf(useFormat().today());
+  const balances = useBalances({query: {employeeId, year}});
+  const offered = balances.data?.items ?? [];
+  const {form, leave} = useLeaveForm(employeeId, offered);
+  const type = useLeaveTypes({query: {}}).items.find(
+    ({id}) => id === leave.leaveTypeId,
+  );
+
+  const typeField = form.field('leaveTypeId');
+  const dates = form.field('dates', 'startDate');
+  const endError = form.field('dates', 'endDate').error;
+  const file = form.field('file');
+  const attachError = form.field('file', 'attachmentFileId').error;
+
+  const fields = () => (
+    <>
+      <Field label={t('leave.type')} error={typeField.error}>
+        <BalanceTiles
+          balances={offered}
+          choice={{
+            label: t('leave.type'),
+            value: leave.leaveTypeId,
+            onChange: typeField.onChange,
+          }}
+        />
+      </Field>
+      <Card>
+        <DateRangeField
+          {...dates}
+          error={dates.error ?? endError}
+          label={t('leave.dates')}
+        />
+        {(type?.allowHalfDay !== false || leave.halfDay) && (
+          <SwitchField {...form.field('halfDay')} label={t('leave.halfDay')} />
+        )}
+      </Card>
+      {leave.leaveTypeId && leave.startDate ? (
+        <LeaveCost leave={leave} quiet={form.summary() !== undefined} />
+      ) : null}
+      <Card>
+        <TextField
+          {...form.field('reason')}
+          multiline
+          optional
+          label={t('leave.reason')}
+        />
+        <FileField
+          {...file}
+          error={file.error ?? attachError}
+          optional={!type?.requiresAttachment}
+          sources={['camera', 'library', 'pdf']}
+          label={t('leave.attachment')}
+        />
+      </Card>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('leave.apply')}
+      subtitle={person?.name}
+      query={balances}
+      footer={
+        offered.length > 0 && (
+          <SubmitButton form={form} label={t('leave.submit')} />
+        )
+      }>
+      {() => (offered.length > 0 ? fields() : <NoTypes />)}
+    </Screen>
+  );
+}
+
+function NoTypes() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const admin = useMe().role === 'admin';
+  return (
+    <EmptyState
+      icon={mdiBeach}
+      title={t('leave.types.none')}
+      message={t(
+        admin ? 'leave.types.noneForAdmin' : 'leave.types.noneForOthers',
+      )}
+      action={
+        admin
+          ? {
+              label: t('leave.types.setUp'),
+              onPress: () => navigation.navigate('LeaveTypes'),
+            }
+          : undefined
+      }
+    />
+  );
+}

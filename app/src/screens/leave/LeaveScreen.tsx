@@ -1,0 +1,87 @@
+import {yearOf} from '@hrms/core';
+import {mdiBeach} from '@mdi/js';
+import {BalanceTiles} from 'components/BalanceTiles';
+import {Column} from 'components/Flex';
+import {ListRow} from 'components/ListRow';
+import {Section} from 'components/Section';
+import {ListScreen} from 'layouts/ListScreen';
+import {SplitView} from 'layouts/SplitView';
+import {useFormat} from 'lib/useFormat';
+import type {ScreenProps} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {RequestChip} from 'screens/approvals/components/RequestChip';
+import {useBalances, useLeaveRequests} from 'store/leave';
+import {usePerson} from 'store/person';
+import {useMe} from 'store/session/hooks';
+import {useWidth} from 'theme/useWidth';
+import {LeaveDetail} from './components/LeaveDetail';
+import {useDaysText} from './useDaysText';
+
+export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const daysText = useDaysText();
+  const {desk} = useWidth();
+  const me = useMe();
+  const {employeeId, selected} = route.params ?? {};
+  const person = usePerson(employeeId);
+  const year = yearOf(format.today());
+  const requests = useLeaveRequests({query: {employeeId}});
+  const balances = useBalances({query: {employeeId, year}});
+  const tiles = balances.data?.items ?? [];
+  const mayApply = me.role === 'admin' || (employeeId ?? me.id) === me.id;
+  const open = (id: string) =>
+    desk
+      ? navigation.setParams({selected: id})
+      : navigation.navigate('LeaveRequest', {id});
+
+  const list = (
+    <ListScreen
+      title={t('common.menu.Leave')}
+      subtitle={person?.name}
+      list={{
+        ...requests,
+        refetch: () => Promise.all([requests.refetch(), balances.refetch()]),
+      }}
+      header={
+        tiles.length > 0 && (
+          <Column padding={4}>
+            <Section title={t('leave.balances', {year})}>
+              <BalanceTiles balances={tiles} />
+            </Section>
+          </Column>
+        )
+      }
+      empty={{
+        icon: mdiBeach,
+        title: t('leave.none'),
+        message: t('leave.noneHint'),
+      }}
+      floating={
+        mayApply
+          ? {
+              label: t('leave.apply'),
+              onPress: () => navigation.navigate('ApplyLeave', {employeeId}),
+            }
+          : undefined
+      }
+      renderItem={(request) => (
+        <ListRow
+          title={request.leaveTypeName}
+          subtitle={daysText(request.days)}
+          date={format.dateRange(request.startDate, request.endDate)}
+          trailing={<RequestChip status={request.status} />}
+          selected={desk && request.id === selected}
+          onPress={() => open(request.id)}
+        />
+      )}
+    />
+  );
+  return (
+    <SplitView
+      list={list}
+      detail={selected && <LeaveDetail key={selected} id={selected} />}
+      placeholder={{icon: mdiBeach, title: t('leave.choose')}}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type {LeaveType} from '@hrms/core';
+import {mdiBeach} from '@mdi/js';
+import {ListRow} from 'components/ListRow';
+import {StatusChip} from 'components/StatusChip';
+import {ListScreen} from 'layouts/ListScreen';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useLeaveTypes} from 'store/leave';
+import {LeaveTypeSheet} from './components/LeaveTypeSheet';
+import {useDaysText} from './useDaysText';
+
+const RULES = ['allowHalfDay', 'requiresAttachment'] as const;
+
+export default function LeaveTypesScreen() {
+  const {t} = useTranslation();
+  const daysText = useDaysText();
+  const types = useLeaveTypes({query: {archived: true}});
+  const [editing, setEditing] = useState<{type?: LeaveType}>();
+  return (
+    <>
+      <ListScreen
+        title={t('leave.types.title')}
+        list={types}
+        empty={{
+          icon: mdiBeach,
+          title: t('leave.types.none'),
+          message: t('leave.types.noneForAdmin'),
+        }}
+        floating={{label: t('leave.types.add'), onPress: () => setEditing({})}}
+        renderItem={(type) => (
+          <ListRow
+            chevron
+            title={type.name}
+            subtitle={RULES.filter((rule) => type[rule])
+              .map((rule) => t(`leave.types.${rule}`))
+              .join(' · ')}
+            date={t('leave.types.perYear', {days: daysText(type.yearlyQuota)})}
+            trailing={
+              type.archived && <StatusChip label={t('leave.types.archived')} />
+            }
+            onPress={() => setEditing({type})}
+          />
+        )}
+      />
+      {editing && (
+        <LeaveTypeSheet {...editing} onClose={() => setEditing(undefined)} />
+      )}
+    </>
+  );
+}

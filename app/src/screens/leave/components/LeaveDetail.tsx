@@ -1,0 +1,120 @@
+import {
+  attachmentFileName,
+  yearOf,
+  type FileMime,
+  type LeaveRequest,
+} from '@hrms/core';
+import {mdiPaperclip} from '@mdi/js';
+import {Button} from 'components/Button';
+import {Card} from 'components/Card';
+import {Row} from 'components/Flex';
+import {Text} from 'components/Text';
+import {ValueRow} from 'components/ValueRow';
+import {currentLanguage} from 'lib/i18n';
+import {useAction} from 'lib/useAction';
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+import type {DetailProps} from 'screens/approvals/components/Queue';
+import {RequestChip} from 'screens/approvals/components/RequestChip';
+import {RequestDetail} from 'screens/approvals/components/RequestDetail';
+import {RequestFacts} from 'screens/approvals/components/RequestFacts';
+import {download} from 'services/api/client';
+import {LONG_TIMEOUT_MS} from 'services/api/http';
+import {
+  useBalances,
+  useCancelLeave,
+  useDecideLeave,
+  useLeaveRequest,
+} from 'store/leave';
+import {useDaysText} from '../useDaysText';
+
+export function LeaveDetail({id, onDecided}: DetailProps) {
+  const {t} = useTranslation();
+  const decide = useDecideLeave();
+  const cancel = useCancelLeave();
+  const params = {id};
+  return (
+    <RequestDetail
+      title={t('leave.request')}
+      query={useLeaveRequest({params})}
+      decide={(body) => decide({params, body})}
+      cancel={() => cancel({params})}
+      onDecided={onDecided}>
+      {(request) => (
+        <>
+          <Card flush>
+            <Summary request={request} />
+            <RequestFacts request={request} />
+          </Card>
+          {request.attachmentMime && (
+            <AttachmentButton request={request} mime={request.attachmentMime} />
+          )}
+        </>
+      )}
+    </RequestDetail>
+  );
+}
+
+function Summary({request}: {request: LeaveRequest}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const daysText = useDaysText();
+  const {employeeId, startDate, endDate} = request;
+  const year = yearOf(startDate);
+  const left = useBalances({query: {employeeId, year}}).data?.items.find(
+    ({leaveTypeId}) => leaveTypeId === request.leaveTypeId,
+  );
+  return (
+    <>
+      <Row wrap gap={2} paddingX={4} paddingY={3} justify="space-between">
+        <Text variant="heading">{request.leaveTypeName}</Text>
+        <RequestChip status={request.status} />
+      </Row>
+      <ValueRow
+        label={t('leave.dates')}
+        value={format.dateRange(startDate, endDate)}
+      />
+      <ValueRow label={t('leave.cost')} value={daysText(request.days)} />
+      {left && (
+        <ValueRow
+          label={t('leave.remaining', {year})}
+          value={daysText(left.balance)}
+        />
+      )}
+    </>
+  );
+}
+
+function AttachmentButton({
+  request,
+  mime,
+}: {
+  request: LeaveRequest;
+  mime: FileMime;
+}) {
+  const {t} = useTranslation();
+  const open = useAction(() =>
+    download(
+      'getLeaveAttachment',
+      {params: {id: request.id}},
+      {
+        mime,
+        fileName: attachmentFileName(
+          currentLanguage(),
+          request.startDate,
+          mime,
+        ),
+        timeoutMs: LONG_TIMEOUT_MS,
+      },
+    ),
+  );
+  return (
+    <Button
+      variant="secondary"
+      icon={mdiPaperclip}
+      label={t('leave.openAttachment')}
+      busy={open.busy}
+      onPress={open.run}
+    />
+  );
+}

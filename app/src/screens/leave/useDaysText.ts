@@ -1,0 +1,10 @@
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+
+/** Writes "1 day" or "2.5 days". */
+export function useDaysText() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (count: number) =>
+    t('leave.days', {count, figure: format.number(count)});
+}

@@ -1,0 +1,88 @@
+import {payslipFileName, periodOf, type Payslip} from '@hrms/core';
+import {
+  mdiFileDocumentOutline,
+  mdiTrayArrowDown,
+  mdiTrayArrowUp,
+} from '@mdi/js';
+import {IconAvatar} from 'components/Avatar';
+import {Icon} from 'components/Icon';
+import {ListRow} from 'components/ListRow';
+import {ListScreen} from 'layouts/ListScreen';
+import {currentLanguage} from 'lib/i18n';
+import {useAction} from 'lib/useAction';
+import {useFormat} from 'lib/useFormat';
+import type {ScreenProps} from 'navigation/routes';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {download} from 'services/api/client';
+import {LONG_TIMEOUT_MS} from 'services/api/http';
+import {usePayslips} from 'store/payslips';
+import {usePerson} from 'store/person';
+import {useMe} from 'store/session/hooks';
+import {useTheme} from 'styled-components/native';
+
+export default function PayslipsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Payslips'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const theme = useTheme();
+  const admin = useMe().role === 'admin';
+  const employeeId = route.params?.employeeId;
+  const person = usePerson(employeeId);
+  const payslips = usePayslips({query: {employeeId}});
+  const [openedId, setOpenedId] = useState<string>();
+  const open = useAction((payslip: Payslip) => {
+    setOpenedId(payslip.id);
+    return download(
+      'getPayslipFile',
+      {params: {id: payslip.id}},
+      {
+        mime: 'application/pdf',
+        fileName: payslipFileName(currentLanguage(), periodOf(payslip)),
+        timeoutMs: LONG_TIMEOUT_MS,
+      },
+    );
+  });
+  const upload = {
+    label: t('payslips.upload'),
+    icon: mdiTrayArrowUp,
+    onPress: () => navigation.navigate('PayslipUpload', {employeeId}),
+  };
+
+  return (
+    <ListScreen
+      title={t('common.menu.Payslips')}
+      subtitle={person?.name}
+      list={payslips}
+      empty={{
+        icon: mdiFileDocumentOutline,
+        title: t('payslips.none'),
+        message: t('payslips.noneHint'),
+      }}
+      floating={admin ? upload : undefined}
+      renderItem={(payslip) => (
+        <ListRow
+          title={format.month(periodOf(payslip))}
+          subtitle={t('payslips.uploaded', {
+            date: format.date(format.dateOf(payslip.uploadedAt)),
+          })}
+          leading={<IconAvatar icon={mdiFileDocumentOutline} />}
+          trailing={
+            open.busy && openedId === payslip.id ? (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={theme.color.brand}
+              />
+            ) : (
+              <Icon path={mdiTrayArrowDown} />
+            )
+          }
+          onPress={() => open.run(payslip)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+import type {ScreenTable} from 'navigation/routes';
+
+export const screens: ScreenTable = {
+  Profile: {path: 'profile', load: () => import('../ProfileScreen')},
+};

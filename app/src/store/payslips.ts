@@ -1,0 +1,4 @@
+import {defineList, defineWrite} from './api/define';
+
+export const usePayslips = defineList('listPayslips', ['Payslips']);
+export const useAddPayslip = defineWrite('addPayslip', ['Payslips']);

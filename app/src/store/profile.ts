@@ -1,0 +1,3 @@
+import {defineWrite} from './api/define';
+
+export const useChangePassword = defineWrite('changePassword', []);
