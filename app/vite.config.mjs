@@ -1,13 +1,21 @@
+import {constants} from 'node:zlib';
 import {defineConfig} from 'vite';
+import {compression, defineAlgorithm} from 'vite-plugin-compression2';
 import {sourceAliases} from './aliases.js';
 
 const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...endings.map((ending) => `.web${ending}`), ...endings];
 
+const brotli = defineAlgorithm('brotliCompress', {
+  params: {[constants.BROTLI_PARAM_QUALITY]: 10},
+});
+
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: '/app/',
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
+  // The server sends these as they are.
+  plugins: [compression({algorithms: ['gzip', brotli], logLevel: 'silent'})],
   resolve: {
     extensions,
     alias: [

@@ -1,4 +1,3 @@
-import {gzipSync} from 'node:zlib';
 import {expect, test} from 'vitest';
 import {
   addEmployee,
@@ -13,22 +12,13 @@ const site = useSite();
 test('the first screen loads at most 450 kB, compressed', async () => {
   const page = await site.open();
   await heading(page, 'Sign in').waitFor();
-  const addresses = await page.evaluate(() =>
+  const total = await page.evaluate(() =>
     performance
       .getEntries()
-      .filter((entry) => 'transferSize' in entry)
-      .map(({name}) => name),
+      .reduce((sum, {encodedBodySize = 0}) => sum + encodedBodySize, 0),
   );
-  const sizes = await Promise.all(
-    addresses.map(
-      async (address) =>
-        gzipSync(await (await fetch(address)).arrayBuffer()).length,
-    ),
-  );
-  const total = sizes.reduce((sum, size) => sum + size);
-  console.info(
-    `The first screen is ${Math.round(total / 1000)} kB in ${sizes.length} files`,
-  );
+  console.info(`The first screen is ${Math.round(total / 1000)} kB`);
+  expect(total).toBeGreaterThan(100_000);
   expect(total).toBeLessThan(450_000);
 });
 
@@ -76,4 +66,20 @@ test('A7 an invite accepted in a second tab signs the first tab out, and stays s
     .toContain('Bo Berg');
   await second.reload();
   await see(second, 'Bo Berg');
+});
+
+test('a dropped live connection comes back with a new token, and catches up on what it missed', async () => {
+  const admin = await foundCompany(site);
+  const page = await site.open('', {as: admin, width: DESK});
+  const sockets = [];
+  await page.routeWebSocket('**/live', (socket) => {
+    // The first connection hears nothing; later ones reach the server.
+    if (sockets.push(socket) > 1) socket.connectToServer();
+  });
+  await Promise.all([page.waitForResponse('**/home'), page.reload()]);
+  await expect.poll(() => sockets.length).toBe(1);
+  await admin.ok.patch('/organisation', {name: 'Alder & Birch'});
+  await site.server.setClock(Date.now() + 60 * 60_000);
+  await sockets[0].close();
+  await see(page, 'Alder & Birch');
 });

@@ -101,7 +101,7 @@ export function Navigation() {
         // Without `flex`, a card grows with its content in a browser, and lists mount every row.
         screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
         screenLayout={({children}) => (
-          <ScreenBoundary framed={Boolean(me)}>{children}</ScreenBoundary>
+          <ScreenBoundary>{children}</ScreenBoundary>
         )}
         layout={({state, navigation, children}) => (
           <Shell

@@ -1,33 +1,15 @@
 import {mdiAlertCircleOutline} from '@mdi/js';
-import {EmptyState, Loading} from 'components/States';
+import {EmptyState} from 'components/States';
 import {Screen} from 'layouts/Screen';
 import {i18n} from 'lib/i18n';
-import {Component, Suspense, useContext, type ReactNode} from 'react';
+import {Component, type ReactNode} from 'react';
 import {reloadPage} from 'services/page';
-import {useAccount} from 'store/session/hooks';
-import {MenuContext} from './menu';
 
-interface Props {
-  /** Whether the screen will have the orange header. */
-  framed: boolean;
-  children: ReactNode;
-}
-
-function WhenReady({framed, children}: Props) {
-  const {starting} = useContext(MenuContext);
-  const zoneKnown = Boolean(useAccount()?.timeZone);
-  const waiting = framed && (
-    <Screen title="">
-      <Loading />
-    </Screen>
-  );
-  // Right after a sign-in, no screen may work out "today" in the wrong zone.
-  if (framed && starting && !zoneKnown) return waiting;
-  return <Suspense fallback={waiting}>{children}</Suspense>;
-}
-
-/** Stands in for a screen while its code loads, and if it fails. React has no hook for this. */
-export class ScreenBoundary extends Component<Props, {failed: boolean}> {
+/** Stands in for a screen that fails to load or to draw. React has no hook for this. */
+export class ScreenBoundary extends Component<
+  {children: ReactNode},
+  {failed: boolean}
+> {
   override state = {failed: false};
 
   static getDerivedStateFromError() {
@@ -53,6 +35,6 @@ export class ScreenBoundary extends Component<Props, {failed: boolean}> {
         </Screen>
       );
     }
-    return <WhenReady {...this.props} />;
+    return this.props.children;
   }
 }

@@ -1,21 +1,17 @@
 import type {Role} from '@hrms/core';
-import {lazy, type ComponentType} from 'react';
 import {hasAccess} from 'store/session/hooks';
 import * as features from './features';
+import {lazyScreen} from './lazyScreen';
 import type {ScreenName, ScreenTable} from './routes';
 
 const table: ScreenTable = Object.assign({}, ...Object.values(features));
 
-export const allScreens = Object.entries(table).map(([name, screen]) => {
-  const load = screen.load as () => Promise<{default: ComponentType<object>}>;
-  return {
-    name: name as ScreenName,
-    path: screen.path,
-    access: screen.access ?? 'signed_in',
-    load,
-    component: lazy(load),
-  };
-});
+export const allScreens = Object.entries(table).map(([name, screen]) => ({
+  name: name as ScreenName,
+  path: screen.path,
+  access: screen.access ?? 'signed_in',
+  ...lazyScreen(screen.load as Parameters<typeof lazyScreen>[0]),
+}));
 
 /** The screens that a role may open; with no role, those before the sign-in. */
 export const screensFor = (role: Role | undefined) =>

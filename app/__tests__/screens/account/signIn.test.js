@@ -1,4 +1,6 @@
 import {screen} from '@testing-library/react-native';
+import {once} from 'node:events';
+import {createServer} from 'node:http';
 import {foundCompany, PASSWORD} from '../../../../server/test/support/company';
 import {fill, openApp, press, see, useServer} from '../../support/app';
 import {device} from '../../support/device';
@@ -25,3 +27,19 @@ test('an unreachable server is said beside the button, and the form keeps its in
     'ada@example.com',
   );
 });
+
+test.each([404, 200])(
+  "another site's address, answering %i, is not taken as the server",
+  async (status) => {
+    const site = createServer((_request, response) =>
+      response.writeHead(status, {connection: 'close'}).end('{"ok":true}'),
+    );
+    await once(site.listen(0, '127.0.0.1'), 'listening');
+    await openApp();
+    await fill({
+      'Invite link or server address': `http://127.0.0.1:${site.address().port}`,
+    });
+    await press('Continue');
+    await see(/No Hrms server answers/).finally(() => site.close());
+  },
+);

@@ -94,7 +94,7 @@ export function OfficeSheet(props: Props) {
           </Column>
         ))}
       </Row>
-      <Column>
+      <Column gap={1}>
         <NumberField {...form.field('radiusM')} label={t('workplace.radius')} />
         <Slider
           {...RADIUS}
