@@ -56,7 +56,11 @@ function schedulesAfter(
 }
 
 /** The record with an edit's fields, of which one left out keeps its value. */
-function withFields(scope: Scope, before: RecordRow, edit: Edit): RecordRow {
+export function withFields(
+  scope: Scope,
+  before: RecordRow,
+  edit: Edit,
+): RecordRow {
   return {
     ...before,
     ...(omitBy(pick(edit, PLAIN_FIELDS), isUndefined) as Partial<RecordRow>),

@@ -8,10 +8,17 @@ export type SheetMessage = {rows: Cell[][]} | {header: string[]};
 const ROWS_MEASURED = 200;
 const WIDTH = {least: 12, most: 45};
 
+// In a workbook `_x0041_` means "A". That is also how it holds what XML cannot.
+const NEEDS_ESCAPE = /_(?=x[\da-fA-F]{4}_)|[\p{NChar}\ufffd]/gu;
+
+const escaped = (text: string) =>
+  text
+    .split('')
+    .map((unit) => `_x${unit.charCodeAt(0).toString(16).padStart(4, '0')}_`)
+    .join('');
+
 function toXlsx(cell: Cell): Row[number] {
-  // In a workbook `_x0041_` means "A", unless its first mark is escaped too.
-  if (typeof cell === 'string')
-    return cell.replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
+  if (typeof cell === 'string') return cell.replace(NEEDS_ESCAPE, escaped);
   return typeof cell === 'object' && cell ? new Date(cell.date) : cell;
 }
 

@@ -1,0 +1,70 @@
+import {IMPORT_LIMITS, MEGABYTE, isoInstant} from '@hrms/core';
+import {zipSync} from 'fflate';
+import readXlsx from 'read-excel-file/node';
+import {fromBufferPromise} from 'yauzl';
+import {Refusal} from '../../platform/refusal';
+import {type Grid, hasText} from './grid';
+import {paddedStyles, showPadded} from './number-formats';
+
+const MAX_PARTS = 2000;
+const NEEDED_PART = /^xl\/(?!theme|draw|pivot|calc|chart).*\.xml(\.rels)?$/;
+
+/** Unpacks within the limit. A part that outgrows its stated size is an error. */
+async function unpack(bytes: Buffer) {
+  const {unpackedMegabytes: limit} = IMPORT_LIMITS;
+  const archive = await fromBufferPromise(bytes, {validateEntrySizes: true});
+  const parts: Record<string, Buffer> = {};
+  let size = 0;
+  for await (const entry of archive.eachEntry()) {
+    if (entry.isEncrypted()) throw new Refusal(422, 'import_protected');
+    if (!NEEDED_PART.test(entry.fileName)) continue;
+    size += entry.uncompressedSize;
+    if (size > limit * MEGABYTE || archive.entryCount > MAX_PARTS)
+      throw new Refusal(413, 'import_unpacks_too_large', {params: {limit}});
+    const stream = await archive.openReadStreamPromise(entry);
+    parts[entry.fileName] = Buffer.concat(await stream.toArray());
+  }
+  if (!parts['xl/workbook.xml'])
+    throw new Refusal(415, 'import_wrong_type', {params: {type: 'ZIP'}});
+  return parts;
+}
+
+/** The reader has no limit of its own, so it gets only the checked parts. */
+async function checkedWorkbook(bytes: Buffer) {
+  const parts = await unpack(bytes);
+  const styles = paddedStyles(parts['xl/styles.xml']?.toString() ?? '');
+  for (const [path, xml] of Object.entries(parts)) {
+    if (styles.size > 0 && path.startsWith('xl/worksheets/'))
+      parts[path] = Buffer.from(showPadded(xml.toString(), styles));
+  }
+  return Buffer.from(zipSync(parts, {level: 0}).buffer);
+}
+
+/** As a spreadsheet shows it: 15 digits, and no exponent on a phone number. */
+const numberText = (stored: string) =>
+  /^\d+$/.test(stored) ? stored : String(+Number(stored).toPrecision(15));
+
+function cellText(cell: unknown) {
+  if (!(cell instanceof Date)) return cell === null ? '' : String(cell);
+  if (Number.isNaN(cell.getTime())) return '###';
+  const iso = isoInstant(Math.round(cell.getTime() / 1000) * 1000);
+  // A time of day is stored as a moment on the calendar's day zero.
+  return /^(1899|1904-01-01)/.test(iso) ? iso.slice(11, 16) : iso.slice(0, 10);
+}
+
+export async function readWorkbook(bytes: Buffer): Promise<Grid[]> {
+  let sheets;
+  try {
+    sheets = await readXlsx(await checkedWorkbook(bytes), {
+      parseNumber: numberText,
+    });
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal(422, 'import_damaged');
+  }
+  return sheets.map(({sheet, data}) => ({
+    name: sheet,
+    lines: data
+      .map((cells, index) => ({row: index + 1, cells: cells.map(cellText)}))
+      .filter(({cells}) => cells.some(hasText)),
+  }));
+}
