@@ -1,0 +1,32 @@
+import type {corrections as english} from '../en/corrections';
+
+export const corrections: typeof english = {
+  one: 'Corrección',
+  punchAt: {in: 'Entrada a las {{time}}', out: 'Salida a las {{time}}'},
+  when: 'Fecha y hora',
+  effect: 'Cómo cambia el {{day}}',
+  before: 'Antes',
+  after: 'Después',
+  empty: 'Aún no hay correcciones',
+  emptyHint:
+    '¿Olvidaste fichar? Solicita una corrección para añadir el fichaje.',
+  pick: 'Elige una solicitud',
+  form: {
+    person: 'Empleado',
+    date: 'Fecha',
+    type: 'Fichaje que falta',
+    time: 'Hora',
+    nextDay: 'Pasada la medianoche',
+    nextDayHint: 'La hora es del día natural siguiente.',
+    previewHint: 'Indica la fecha y la hora para ver cómo quedaría el día.',
+    submit: 'Enviar solicitud',
+    sent: 'Corrección solicitada',
+  },
+  cancel: {
+    action: 'Cancelar solicitud',
+    question: '¿Cancelar esta solicitud?',
+    yes: 'Sí, cancelarla',
+    no: 'Mantenerla',
+    done: 'Solicitud cancelada',
+  },
+};

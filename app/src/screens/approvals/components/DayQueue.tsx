@@ -1,0 +1,80 @@
+import type {PendingDay} from '@hrms/core';
+import {Checkbox} from 'components/fields/Choice';
+import {Column, Row} from 'components/Flex';
+import {ListRow} from 'components/ListRow';
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+import {DayChips} from 'screens/history/components/chips';
+import {DayDetail} from 'screens/history/components/DayDetail';
+import {usePendingDays} from 'store/attendance';
+import styled from 'styled-components/native';
+import {space} from 'theme/tokens';
+import {useDaySelection} from '../useDaySelection';
+import {BulkApproval} from './BulkApproval';
+import {Queue, type DetailProps, type QueueProps} from './Queue';
+import {SelectAll} from './SelectAll';
+
+const DAYS_A_PAGE = 100;
+
+/** A day is read through its owner's month, so its address names both. */
+const addressOf = ({employeeId, date}: PendingDay) => `${employeeId}_${date}`;
+
+export function QueuedDay({id, onDecided}: DetailProps) {
+  const [employeeId, date = ''] = id.split('_');
+  return (
+    <DayDetail employeeId={employeeId} date={date} onDecided={onDecided} />
+  );
+}
+
+export function DayQueue({managerId, selected, open}: QueueProps) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const list = usePendingDays({query: {managerId, limit: DAYS_A_PAGE}});
+  const selection = useDaySelection(list.items);
+  return (
+    <>
+      {list.items.length > 0 && (
+        <SelectAll
+          selection={selection}
+          shown={list.items.length}
+          total={list.data?.total}
+        />
+      )}
+      <Queue
+        list={list}
+        renderItem={(day) => (
+          <ListRow
+            chevron
+            title={day.employee.name}
+            date={`${format.day(day.date)} · ${format.minutes(day.workedMin)}`}
+            selected={addressOf(day) === selected}
+            onPress={() => open(addressOf(day))}
+            before={
+              <Tick>
+                <Checkbox
+                  bare
+                  label={t('approvals.select', {
+                    name: day.employee.name,
+                    day: format.day(day.date),
+                  })}
+                  value={selection.has(day)}
+                  onChange={(ticked) => selection.set(day, ticked)}
+                />
+              </Tick>
+            }>
+            <Row wrap gap={1}>
+              <DayChips day={day} />
+            </Row>
+          </ListRow>
+        )}
+      />
+      <BulkApproval days={selection.days} onDone={selection.clear} />
+    </>
+  );
+}
+
+// The row's own padding stands in for the box's, which keeps the names near it.
+const Tick = styled(Column)`
+  z-index: 1;
+  margin: 0 ${space(-3)} 0 ${space(1)};
+`;

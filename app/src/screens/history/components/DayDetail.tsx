@@ -1,0 +1,97 @@
+import {
+  fields,
+  isCorrectable,
+  likelyMissing,
+  type AttendanceDay,
+} from '@hrms/core';
+import {mdiCalendarRemoveOutline, mdiClockEditOutline} from '@mdi/js';
+import {Button} from 'components/Button';
+import {EmptyState} from 'components/States';
+import {Screen} from 'layouts/Screen';
+import {useFormat} from 'lib/useFormat';
+import {useAppNavigation} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {DecisionBar} from 'screens/approvals/components/DecisionBar';
+import {useDays, useDecideDay} from 'store/attendance';
+import {useMe} from 'store/session/hooks';
+import {DayCorrections} from './DayCorrections';
+import {DayFacts} from './DayFacts';
+
+interface Props {
+  /** Left out, one's own day. */
+  employeeId?: string;
+  date: string;
+  onDecided?: () => void;
+}
+
+/** A day, with what its viewer may do: decide it, or ask for a correction. */
+export function DayDetail({employeeId, date, onDecided}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const me = useMe();
+  const decideDay = useDecideDay();
+  const valid = fields.date.safeParse(date).success;
+  const month = useDays(
+    valid ? {query: {month: date.slice(0, 7), employeeId}} : null,
+  );
+  if (!valid) {
+    return (
+      <Screen title={t('common.menu.History')}>
+        <EmptyState
+          icon={mdiCalendarRemoveOutline}
+          title={t('attendance.day.unknown')}
+        />
+      </Screen>
+    );
+  }
+
+  const own = !employeeId || employeeId === me.id;
+  const name = month.data?.employee.name ?? '';
+  const day = month.data?.items.find((item) => item.date === date);
+  const decision = !own && day?.approval === 'pending' && (
+    <DecisionBar
+      name={name}
+      decide={(body) => decideDay({params: {id: day.id}, body})}
+      onDecided={onDecided}
+    />
+  );
+  const correct = day &&
+    (own || me.role === 'admin') &&
+    isCorrectable(day, format.today()) && <CorrectButton day={day} own={own} />;
+
+  return (
+    <Screen
+      title={own ? format.day(date) : name}
+      query={month}
+      footer={decision || correct}>
+      {() =>
+        day && (
+          <>
+            <DayFacts day={day} />
+            <DayCorrections employeeId={employeeId} date={date} />
+            {decision && correct}
+          </>
+        )
+      }
+    </Screen>
+  );
+}
+
+function CorrectButton({day, own}: {day: AttendanceDay; own: boolean}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant={own && day.flags.includes('incomplete') ? 'main' : 'secondary'}
+      icon={mdiClockEditOutline}
+      label={t('attendance.requestCorrection')}
+      onPress={() =>
+        navigation.navigate('NewCorrection', {
+          date: day.date,
+          type: likelyMissing(day),
+          employeeId: own ? undefined : day.employeeId,
+        })
+      }
+    />
+  );
+}
