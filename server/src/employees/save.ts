@@ -12,19 +12,19 @@ export async function saveEmployee(
   id: string,
   edit: Edit,
 ) {
-  const {db, now} = context;
+  const {db} = context;
   // Without a version no existing record changes, so adds can run side by side.
   await db.lockOrganisation(edit.version ? undefined : 'shared');
   await db.lockEmployee(id);
   const existing = await findRecord(db, id);
   if (!existing && !edit.version)
     return new Created(
-      toEmployee(await createEmployee(context, id, edit), now),
+      toEmployee(await createEmployee(context, id, edit), context),
     );
 
   // An edit of a record that was deleted meanwhile does not bring it back.
   const record = found(existing);
-  const current = toEmployee(record, now);
+  const current = toEmployee(record, context);
   if (!changesAnything(context, record, edit)) return current;
   if (edit.version !== record.version)
     throw new Refusal(409, 'stale_record', {extra: {current}});

@@ -2,8 +2,13 @@ import {type EmployeeFilters, halvesOf} from '@hrms/core';
 import {type Compilable, type SqlBool, sql} from 'kysely';
 import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
-import {candidatesFor, contains} from '../platform/database/search';
-import {selectRecords} from './record';
+import {
+  candidatesFor,
+  contains,
+  employeesAmong,
+  rowKey,
+} from '../platform/database/search';
+import {type ShownRow, selectShown} from './record';
 
 type Maybe<Values> = {[Key in keyof Values]?: Values[Key] | undefined};
 
@@ -113,24 +118,34 @@ const matching = (db: Db, criteria: Criteria) =>
     : db.from('employees')
   ).where(conditionsOf(db, criteria));
 
-function inNameOrder(db: Db, criteria: Criteria) {
-  // With a hint, the sum keeps PostgreSQL from walking the whole name index.
-  const name = criteria.hint ? sql`"sortKey" || ''` : sql`"sortKey"`;
-  return matching(db, criteria).orderBy(name).orderBy('employees.id');
-}
+const inNameOrder = (db: Db, criteria: Criteria) =>
+  matching(db, criteria).orderBy('sortKey').orderBy('id');
 
-export const selectPage = prepareSearch((db, criteria) =>
-  selectRecords(db)
-    .where(
-      'employees.id',
-      'in',
-      inNameOrder(db, criteria)
-        .select('employees.id')
-        .limit(criteria.limit ?? 0),
-    )
+/** Reads in name order, and stops when the page is full. */
+export const selectByName = prepareSearch((db, criteria) => {
+  const first = inNameOrder(db, criteria)
+    .select(rowKey(db).as('hit'))
+    .limit(criteria.limit ?? 0);
+  // The sum keeps the planner from reading the whole name index for the order.
+  return selectShown(employeesAmong(db, first))
     .orderBy(sql`"sortKey" || ''`)
-    .orderBy('employees.id'),
-);
+    .orderBy('id');
+});
+
+/** Gathers every match from the index, once for both the page and the total. */
+export const selectByIndex = prepareSearch((db, criteria) => {
+  const found = matching(db, criteria)
+    .select(['sortKey', 'id'])
+    .select(rowKey(db).as('hit'));
+  const first = sql`(select hit from found order by "sortKey", id limit ${criteria.limit})`;
+  const page = selectShown(employeesAmong(db, first)).select(
+    sql`(select count(*) from found)`.as('total'),
+  );
+  const query = sql<
+    ShownRow & {total: number}
+  >`with found as materialized ${found} select * from ${page} as page order by "sortKey", id`;
+  return {compile: () => query.compile(db.store.kysely)};
+});
 
 export const selectNames = prepareSearch((db, criteria) =>
   inNameOrder(db, criteria).select(['id', 'sortKey']),
@@ -145,7 +160,7 @@ export const selectExact = prepareSearch(
   (db, {email, codeKey, ...criteria}) => {
     const holder = (name: 'email' | 'codeKey', value = '') =>
       db.from('employees').select('id').where(name, '=', value);
-    return selectRecords(db)
+    return selectShown(db.from('employees'))
       .where(
         'id',
         'in',

@@ -11,13 +11,14 @@ import type {Db} from '../platform/database/scope';
 import {indexHint} from '../platform/database/search';
 import {type PageQuery, decodeCursor, encodeCursor} from '../platform/paging';
 import {Refusal} from '../platform/refusal';
-import {type RecordRow, findRecord, showEmployee} from './record';
+import {type ShownRow, findRecord, showEmployee} from './record';
 import {
   type Criteria,
+  selectByIndex,
+  selectByName,
   selectCount,
   selectExact,
   selectNames,
-  selectPage,
   slipCriteria,
   wordCriteria,
 } from './search-queries';
@@ -41,7 +42,7 @@ interface Search {
 }
 
 interface Found {
-  rows: RecordRow[];
+  rows: ShownRow[];
   nextCursor: string | null;
   total?: number;
   approximate?: boolean;
@@ -54,7 +55,7 @@ function placeAt(cursor: string | undefined): Place {
   return {way, exactShown: Number(shown), after};
 }
 
-const cursorAt = ({way, exactShown}: Omit<Place, 'after'>, last?: RecordRow) =>
+const cursorAt = ({way, exactShown}: Omit<Place, 'after'>, last?: ShownRow) =>
   encodeCursor([way, `${exactShown}`, last?.sortKey ?? '', last?.id ?? '']);
 
 /** E13: a manager finds only their direct reports. */
@@ -91,7 +92,8 @@ async function findMatches(db: Db, search: Search): Promise<Found> {
     ? await selectExact(db, {...filters, email, codeKey: codeKeyOf(q)})
     : [];
   const criteria = matchCriteria(db, search);
-  const byName = await selectPage(db, {
+  const select = criteria.hint ? selectByIndex : selectByName;
+  const byName: (ShownRow & {total?: number})[] = await select(db, {
     ...criteria,
     ...place.after,
     limit: limit + exact.length + 1,
@@ -103,17 +105,15 @@ async function findMatches(db: Db, search: Search): Promise<Found> {
   if (all.length <= limit)
     return {rows, nextCursor: null, ...(first && {total: rows.length})};
 
-  const [counted] = first ? await selectCount(db, criteria) : [];
-  const way = counted
-    ? counted.total > BROAD
-      ? 'broad'
-      : 'narrow'
-    : place.way;
+  const total = first
+    ? (byName[0]?.total ?? (await selectCount(db, criteria))[0]?.total)
+    : undefined;
+  const way = total ? (total > BROAD ? 'broad' : 'narrow') : place.way;
   const nextCursor = cursorAt(
     {way, exactShown: place.exactShown + Math.min(leading.length, limit)},
     rows.length > leading.length ? rows.at(-1) : undefined,
   );
-  return {rows, nextCursor, ...counted};
+  return {rows, nextCursor, ...(total && {total})};
 }
 
 async function findNear(db: Db, search: Search): Promise<Found> {

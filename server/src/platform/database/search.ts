@@ -1,5 +1,11 @@
 import {maxBy, range, uniq} from 'es-toolkit';
-import {type Expression, type SqlBool, sql} from 'kysely';
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+  sql,
+} from 'kysely';
+import type {Schema} from './schema';
 import type {Db} from './scope';
 
 const TRIGRAM = 3;
@@ -28,23 +34,28 @@ export function indexHint({store}: Db, words: string[]) {
     .join(' ');
 }
 
-/**
- * The employees that may match, by the index. Only the columns that a search
- * filters and sorts on can be read, and each word must still be checked.
- */
-export function candidatesFor(db: Db, hint: string) {
-  const everyone = db.from('employees');
-  if (db.store.dialect === 'postgres')
-    return everyone.where('searchText', 'like', hint);
-  const entries: unknown = db.store.kysely
-    .selectFrom(
-      sql`"searchTrigrams"(${hint}) as trigrams cross join "searchEntries"`.as(
-        'employees',
-      ),
-    )
-    .where(sql<SqlBool>`entry = trigrams.rowid and "orgId" = ${db.orgId}`);
-  return entries as typeof everyone;
+/** The column by which an employee's row is reached soonest. */
+export const rowKey = ({store}: Db) =>
+  sql.ref(store.dialect === 'sqlite' ? 'employees.entry' : 'employees.id');
+
+/** The employees whose `rowKey` a subquery gives, as `hit`. */
+export function employeesAmong(db: Db, hits: Expression<unknown>) {
+  // A cross join is SQLite's way to fix which table is read first.
+  const among: unknown = db.store.kysely
+    .selectFrom(sql`${hits} as hits cross join employees`.as('employees'))
+    .where(sql<SqlBool>`${rowKey(db)} = hit and "orgId" = ${db.orgId}`);
+  return among as SelectQueryBuilder<Schema, 'employees', object>;
 }
+
+/** The employees that may match, by the index. Each word must still be checked. */
+export const candidatesFor = (db: Db, hint: string) =>
+  db.store.dialect === 'postgres'
+    ? db.from('employees').where('searchText', 'like', hint)
+    : employeesAmong(
+        db,
+        sql`(select rowid as hit from trigrams(${hint})
+          union all select entry from unindexed)`,
+      );
 
 /** Plain containment, in which no character has a special meaning. */
 export const contains = (db: Db, text: Expression<unknown>, part: string) =>

@@ -17,6 +17,29 @@ const LOCK_RETRIES = 500;
 const codeOf = (error: unknown) =>
   error instanceof Sqlite.SqliteError ? error.code : '';
 
+function runnerFor(statement: Sqlite.Statement) {
+  if (!statement.reader) {
+    return (values: readonly unknown[]): Result => ({
+      rows: [],
+      changes: statement.run(values).changes,
+    });
+  }
+  // Rows are named here, where that takes a fraction of the driver's time.
+  const names = statement.columns().map(({name}) => name);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(cells: unknown[]) {
+    const row: Record<string, unknown> = {...blank};
+    let index = 0;
+    for (const name of names) row[name] = cells[index++];
+    return row;
+  }
+  statement.raw();
+  return (values: readonly unknown[]): Result => {
+    const rows = (statement.all(values) as unknown[][]).map(toRow);
+    return {rows, changes: rows.length};
+  };
+}
+
 function connect(file: string) {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
@@ -24,11 +47,13 @@ function connect(file: string) {
   // On macOS, only this kind of fsync reaches the disk.
   connection.pragma('fullfsync = on');
   connection.pragma('journal_size_limit = 67108864');
+  // Else each savepoint's undo pages go through a temporary file.
+  connection.pragma('temp_store = MEMORY');
   // Another process's lock is waited for in `begin`, with the event loop free.
   connection.pragma('busy_timeout = 0');
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, ReturnType<typeof runnerFor>>({
     max: 500,
-    memoMethod: (sql) => connection.prepare(sql),
+    memoMethod: (sql) => runnerFor(connection.prepare(sql)),
   });
 
   function execute(
@@ -36,12 +61,7 @@ function connect(file: string) {
     values: readonly unknown[] = [],
   ): Result {
     try {
-      const statement = statements.memo(sql);
-      if (!statement.reader) {
-        return {rows: [], changes: statement.run(values).changes};
-      }
-      const rows = statement.all(values);
-      return {rows, changes: rows.length};
+      return statements.memo(sql)(values);
     } catch (error) {
       const outage = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|READONLY)/;
       throw outage.test(codeOf(error)) ? new DatabaseUnavailable(error) : error;
@@ -64,6 +84,8 @@ interface Write {
 export function openSqlite(file: string): Database {
   const writer = connect(file);
   const reader = file === ':memory:' ? writer : connect(file);
+  // In KiB. It holds the records and search index of 50,000 people.
+  reader.connection.pragma('cache_size = -40000');
   const waiting: Write[] = [];
   const listeners: BroadcastListener[] = [];
   let draining: Promise<void> | undefined;

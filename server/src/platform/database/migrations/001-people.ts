@@ -47,8 +47,11 @@ export async function createPeople(store: Store) {
       inviteExpiresAt: 'int?',
       version: 'int',
       createdAt: 'int',
+      entry: 'int?',
     },
     key: ['orgId', 'id'],
+    // The search index refers to rows by number, and VACUUM may change a rowid.
+    rowNumber: 'entry',
     indexes: {
       // Email first, because sign-in comes before the organisation is known.
       email: {on: ['email', 'orgId'], unique: true},

@@ -1,46 +1,34 @@
 import type {Store} from '../store';
 
-const COPIED = [
-  'orgId',
-  'id',
-  'sortKey',
-  'searchText',
-  'role',
-  'status',
-  'managerId',
-  'department',
-].map((column) => `"${column}"`);
+const BATCH = 32;
 
-const NEW_VALUES = COPIED.map((column) => `new.${column}`).join();
-const OLD_ENTRY = 'id = old.id and "orgId" = old."orgId"';
-
-const index = (entry: string) =>
-  `insert into "searchTrigrams" (rowid, "searchText") values (${entry}, new."searchText");`;
-const UNINDEX = `insert into "searchTrigrams" ("searchTrigrams", rowid, "searchText")
-  values ('delete', old.entry, old."searchText");`;
+const UNINDEX_OLD = `
+  insert into trigrams (trigrams, rowid, words)
+    select 'delete', old.entry, old."searchText"
+    where old.entry not in (select entry from unindexed);
+  delete from unindexed where entry = old.entry;`;
+const QUEUE_NEW = 'insert into unindexed values (new.entry);';
 
 /**
- * FTS5 needs a number for each row, and VACUUM may renumber those of `employees`.
- * So triggers keep a narrow copy with a number of its own, which also lets a
- * search filter, count and sort without reading whole records.
+ * Triggers keep the index in step with `employees`, whatever writes there. FTS5
+ * writes a segment at every savepoint, which costs more than the record itself,
+ * so rows enter it in batches; until then, every search checks them directly.
  */
 const SQLITE = [
-  `create table "searchEntries" (entry integer primary key,
-    ${COPIED.map((column) => `${column} text`).join()}, unique (id, "orgId")) strict`,
-  `create virtual table "searchTrigrams" using fts5 ("searchText", content = '',
+  `create virtual table trigrams using fts5 (words, content = '',
     tokenize = 'trigram case_sensitive 1', detail = none, columnsize = 0)`,
+  'create table unindexed (entry integer primary key) strict',
 
-  `create trigger employees_added after insert on employees begin
-    insert into "searchEntries" (${COPIED.join()}) values (${NEW_VALUES}); end`,
-  `create trigger employees_changed after update of ${COPIED.join()} on employees begin
-    update "searchEntries" set (${COPIED.join()}) = (${NEW_VALUES}) where ${OLD_ENTRY}; end`,
-  `create trigger employees_removed after delete on employees begin
-    delete from "searchEntries" where ${OLD_ENTRY}; end`,
-
-  `create trigger entries_added after insert on "searchEntries" begin ${index('new.entry')} end`,
-  `create trigger entries_changed after update on "searchEntries"
-    when old."searchText" != new."searchText" begin ${UNINDEX} ${index('new.entry')} end`,
-  `create trigger entries_removed after delete on "searchEntries" begin ${UNINDEX} end`,
+  `create trigger employees_added after insert on employees begin ${QUEUE_NEW} end`,
+  `create trigger employees_changed after update of "searchText" on employees
+    begin ${UNINDEX_OLD} ${QUEUE_NEW} end`,
+  `create trigger employees_removed after delete on employees begin ${UNINDEX_OLD} end`,
+  `create trigger batch_full after insert on unindexed
+    when (select count(*) from unindexed) >= ${BATCH} begin
+    insert into trigrams (rowid, words)
+      select entry, "searchText" from unindexed cross join employees using (entry);
+    delete from unindexed;
+  end`,
 
   // A word too short for a trigram is looked for in this index alone.
   'drop index employees_name',

@@ -19,6 +19,8 @@ interface TableDefinition {
   key: string[];
   /** Stores small rows in key order on SQLite, in place of a second index. */
   clustered?: boolean;
+  /** A column in which SQLite numbers the rows for good. Null on PostgreSQL. */
+  rowNumber?: string;
   indexes?: Record<string, {on: string[]; unique?: boolean; where?: string}>;
 }
 
@@ -28,14 +30,16 @@ const quoted = (names: string[]) => `"${names.join('", "')}"`;
 export async function createTable(
   store: Store,
   table: string,
-  {columns, key, clustered, indexes = {}}: TableDefinition,
+  {columns, key, clustered, rowNumber, indexes = {}}: TableDefinition,
 ) {
   const types = COLUMN_TYPES[store.dialect];
   const parts = Object.entries(columns).map(([name, type]) => {
     const sqlType = types[type.replace('?', '') as ColumnType];
     return `"${name}" ${sqlType}${type.endsWith('?') ? '' : ' not null'}`;
   });
-  parts.push(`primary key (${quoted(key)})`);
+  const numbered = rowNumber && store.dialect === 'sqlite';
+  if (numbered) parts.push(`primary key ("${rowNumber}")`);
+  parts.push(`${numbered ? 'unique' : 'primary key'} (${quoted(key)})`);
   if ('employeeId' in columns) {
     parts.push(
       'foreign key ("orgId", "employeeId") references employees ("orgId", id)',
