@@ -4,7 +4,7 @@ const measures = {
   /** Spacing comes in steps of 4. */
   space: (steps: number) => steps * 4,
   radius: {control: 4, card: 8, chip: 16, round: 999},
-  icon: {small: 20, medium: 24, large: 32, huge: 40},
+  icon: {tiny: 16, small: 20, medium: 24, large: 32, huge: 40},
   type: {
     caption: {size: 12, line: 16, weight: '400'},
     body: {size: 14, line: 20, weight: '400'},

@@ -7,6 +7,11 @@ export const MAX_FILE_BYTES = 5 * MEGABYTE;
 export const fileMime = z.enum(['application/pdf', 'image/jpeg', 'image/png']);
 export type FileMime = z.infer<typeof fileMime>;
 
+export const SHEET_MIMES = {
+  csv: 'text/csv',
+  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+};
+
 export const fileRoutes = {
   uploadFile: {
     method: 'POST',

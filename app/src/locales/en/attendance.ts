@@ -56,6 +56,8 @@ export const attendance = {
     pick: 'Choose a day',
     pickHint: 'Its punches, hours and approval show here.',
     today: 'today',
+    flagged: 'Flagged',
+    open: 'Show the month',
     totals: 'Month’s totals',
     week: 'Hours by week',
     previousWeek: 'Previous week',

@@ -58,6 +58,8 @@ export const attendance: typeof english = {
     pick: 'Elige un día',
     pickHint: 'Aquí verás sus fichajes, sus horas y su aprobación.',
     today: 'hoy',
+    flagged: 'Con avisos',
+    open: 'Ver el mes',
     totals: 'Totales del mes',
     week: 'Horas por semana',
     previousWeek: 'Semana anterior',

@@ -11,3 +11,7 @@ export {home} from './home';
 export {approvals} from './approvals';
 export {corrections} from './corrections';
 export {employees} from './employees';
+export {team} from './team';
+export {inbox} from './inbox';
+export {timesheet} from './timesheet';
+export {settings} from './settings';

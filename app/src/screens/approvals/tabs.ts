@@ -2,8 +2,9 @@ import type {ApprovalTab} from 'navigation/routes';
 import type {ComponentType} from 'react';
 import {CorrectionDetail} from 'screens/corrections/components/CorrectionDetail';
 import {LeaveDetail} from 'screens/leave/components/LeaveDetail';
+import {AddressedDay} from 'screens/history/components/AddressedDay';
 import {CorrectionQueue} from './components/CorrectionQueue';
-import {DayQueue, QueuedDay} from './components/DayQueue';
+import {DayQueue} from './components/DayQueue';
 import {LeaveQueue} from './components/LeaveQueue';
 import type {DetailProps, QueueProps} from './components/Queue';
 
@@ -15,7 +16,7 @@ interface Tab {
 }
 
 export const tabs: [Tab, ...Tab[]] = [
-  {value: 'attendance', List: DayQueue, Detail: QueuedDay},
+  {value: 'attendance', List: DayQueue, Detail: AddressedDay},
   {value: 'leave', List: LeaveQueue, Detail: LeaveDetail},
   {value: 'corrections', List: CorrectionQueue, Detail: CorrectionDetail},
 ];

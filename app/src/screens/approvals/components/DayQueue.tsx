@@ -4,27 +4,19 @@ import {Column, Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {dayAddress} from 'screens/history/components/AddressedDay';
 import {DayChips} from 'screens/history/components/chips';
-import {DayDetail} from 'screens/history/components/DayDetail';
 import {usePendingDays} from 'store/attendance';
 import styled from 'styled-components/native';
 import {space} from 'theme/tokens';
 import {useDaySelection} from '../useDaySelection';
 import {BulkApproval} from './BulkApproval';
-import {Queue, type DetailProps, type QueueProps} from './Queue';
+import {Queue, type QueueProps} from './Queue';
 import {SelectAll} from './SelectAll';
 
 const DAYS_A_PAGE = 100;
 
-/** A day is read through its owner's month, so its address names both. */
-const addressOf = ({employeeId, date}: PendingDay) => `${employeeId}_${date}`;
-
-export function QueuedDay({id, onDecided}: DetailProps) {
-  const [employeeId, date = ''] = id.split('_');
-  return (
-    <DayDetail employeeId={employeeId} date={date} onDecided={onDecided} />
-  );
-}
+const addressOf = (day: PendingDay) => dayAddress(day.employeeId, day.date);
 
 export function DayQueue({managerId, selected, open}: QueueProps) {
   const {t} = useTranslation();

@@ -4,8 +4,13 @@ import {
   likelyMissing,
   type AttendanceDay,
 } from '@hrms/core';
-import {mdiCalendarRemoveOutline, mdiClockEditOutline} from '@mdi/js';
+import {
+  mdiCalendarMonthOutline,
+  mdiCalendarRemoveOutline,
+  mdiClockEditOutline,
+} from '@mdi/js';
 import {Button} from 'components/Button';
+import {IconButton} from 'components/IconButton';
 import {EmptyState} from 'components/States';
 import {Screen} from 'layouts/Screen';
 import {useFormat} from 'lib/useFormat';
@@ -21,14 +26,17 @@ interface Props {
   /** Left out, one's own day. */
   employeeId?: string;
   date: string;
+  /** Beside the calendar, where a link to it would lead nowhere. */
+  inHistory?: boolean;
   onDecided?: () => void;
 }
 
 /** A day, with what its viewer may do: decide it, or ask for a correction. */
-export function DayDetail({employeeId, date, onDecided}: Props) {
+export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const me = useMe();
+  const navigation = useAppNavigation();
   const decideDay = useDecideDay();
   const valid = fields.date.safeParse(date).success;
   const month = useDays(
@@ -62,6 +70,21 @@ export function DayDetail({employeeId, date, onDecided}: Props) {
   return (
     <Screen
       title={own ? format.day(date) : name}
+      actions={
+        !own &&
+        !inHistory && (
+          <IconButton
+            icon={mdiCalendarMonthOutline}
+            label={t('attendance.history.open')}
+            onPress={() =>
+              navigation.navigate('History', {
+                employeeId,
+                month: date.slice(0, 7),
+              })
+            }
+          />
+        )
+      }
       query={month}
       footer={decision || correct}>
       {() =>

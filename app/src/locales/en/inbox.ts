@@ -1,0 +1,28 @@
+export const inbox = {
+  empty: 'Nothing yet',
+  emptyHint: 'Requests, decisions and new payslips show here.',
+  markAll: 'Mark all as read',
+  unread: 'New',
+  title: {
+    correction_requested: 'Correction request',
+    correction_approved: 'Correction approved',
+    correction_rejected: 'Correction rejected',
+    leave_requested: 'Leave request',
+    leave_approved: 'Leave approved',
+    leave_rejected: 'Leave rejected',
+    day_approved: 'Attendance approved',
+    day_rejected: 'Attendance rejected',
+    payslip_uploaded: 'New payslip',
+  },
+  text: {
+    correction_requested: '{{name}} asks to correct {{day}}.',
+    correction_approved: '{{name}} approved your correction for {{day}}.',
+    correction_rejected: '{{name}} rejected your correction for {{day}}.',
+    leave_requested: '{{name}} asks for leave from {{day}}.',
+    leave_approved: '{{name}} approved your leave from {{day}}.',
+    leave_rejected: '{{name}} rejected your leave from {{day}}.',
+    day_approved: '{{name}} approved your hours of {{day}}.',
+    day_rejected: '{{name}} rejected your hours of {{day}}.',
+    payslip_uploaded: 'Your payslip for {{month}} is ready.',
+  },
+};

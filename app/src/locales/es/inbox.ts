@@ -1,0 +1,30 @@
+import type {inbox as english} from '../en/inbox';
+
+export const inbox: typeof english = {
+  empty: 'Aún no hay nada',
+  emptyHint: 'Aquí verás solicitudes, decisiones y nóminas nuevas.',
+  markAll: 'Marcar todo como leído',
+  unread: 'Nuevo',
+  title: {
+    correction_requested: 'Solicitud de corrección',
+    correction_approved: 'Corrección aprobada',
+    correction_rejected: 'Corrección rechazada',
+    leave_requested: 'Solicitud de permiso',
+    leave_approved: 'Permiso aprobado',
+    leave_rejected: 'Permiso rechazado',
+    day_approved: 'Asistencia aprobada',
+    day_rejected: 'Asistencia rechazada',
+    payslip_uploaded: 'Nueva nómina',
+  },
+  text: {
+    correction_requested: '{{name}} pide corregir el {{day}}.',
+    correction_approved: '{{name}} aprobó tu corrección del {{day}}.',
+    correction_rejected: '{{name}} rechazó tu corrección del {{day}}.',
+    leave_requested: '{{name}} pide un permiso desde el {{day}}.',
+    leave_approved: '{{name}} aprobó tu permiso desde el {{day}}.',
+    leave_rejected: '{{name}} rechazó tu permiso desde el {{day}}.',
+    day_approved: '{{name}} aprobó tus horas del {{day}}.',
+    day_rejected: '{{name}} rechazó tus horas del {{day}}.',
+    payslip_uploaded: '{{month}}: tu nómina ya está disponible.',
+  },
+};

@@ -1,0 +1,64 @@
+import {mdiClockEditOutline} from '@mdi/js';
+import {ListRow} from 'components/ListRow';
+import {ListScreen} from 'layouts/ListScreen';
+import {SplitView} from 'layouts/SplitView';
+import {useFormat} from 'lib/useFormat';
+import type {ScreenProps} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {RequestChip} from 'screens/approvals/components/RequestChip';
+import {useCorrections} from 'store/corrections';
+import {useMe} from 'store/session/hooks';
+import {useWidth} from 'theme/useWidth';
+import {CorrectionDetail} from './components/CorrectionDetail';
+import {useOwnerName} from './useOwnerName';
+
+export default function CorrectionsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Corrections'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {desk} = useWidth();
+  const me = useMe();
+  const employeeId = route.params?.employeeId;
+  const selected = desk ? route.params?.selected : undefined;
+  const mayAsk = !employeeId || employeeId === me.id || me.role === 'admin';
+  const ask = {
+    label: t('attendance.requestCorrection'),
+    onPress: () => navigation.navigate('NewCorrection', {employeeId}),
+  };
+  const open = (id: string) =>
+    desk
+      ? navigation.setParams({selected: id})
+      : navigation.navigate('Correction', {id});
+
+  return (
+    <SplitView
+      list={
+        <ListScreen
+          title={t('common.menu.Corrections')}
+          subtitle={useOwnerName(employeeId)}
+          list={useCorrections({query: {employeeId}})}
+          floating={mayAsk ? ask : undefined}
+          empty={{
+            icon: mdiClockEditOutline,
+            title: t('corrections.empty'),
+            message: mayAsk ? t('corrections.emptyHint') : undefined,
+          }}
+          renderItem={({id, type, time, date, reason, status}) => (
+            <ListRow
+              title={t(`corrections.punchAt.${type}`, {time})}
+              subtitle={reason}
+              date={format.date(date)}
+              trailing={<RequestChip status={status} />}
+              selected={id === selected}
+              onPress={() => open(id)}
+            />
+          )}
+        />
+      }
+      detail={selected && <CorrectionDetail key={selected} id={selected} />}
+      placeholder={{icon: mdiClockEditOutline, title: t('corrections.pick')}}
+    />
+  );
+}

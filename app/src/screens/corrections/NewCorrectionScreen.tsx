@@ -1,0 +1,115 @@
+import {addDays, CORRECTABLE_DAYS, fields, punchType, routes} from '@hrms/core';
+import {Card} from 'components/Card';
+import {RadioGroup, SwitchField} from 'components/fields/Choice';
+import {DateField, TimeField} from 'components/fields/DateField';
+import {PersonField, type Person} from 'components/fields/PersonField';
+import {SubmitButton} from 'components/fields/SubmitButton';
+import {TextField} from 'components/fields/TextField';
+import {useSnackbar} from 'components/Snackbar';
+import {Screen} from 'layouts/Screen';
+import {useForm} from 'lib/forms/useForm';
+import {useFormat} from 'lib/useFormat';
+import type {ScreenProps} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {useRequestCorrection} from 'store/corrections';
+import {useMe} from 'store/session/hooks';
+import {Preview} from './components/Preview';
+import {useLivePreview} from './useLivePreview';
+import {useOwnerName} from './useOwnerName';
+
+export default function NewCorrectionScreen({
+  route,
+  navigation,
+}: ScreenProps<'NewCorrection'>) {
+  const {t} = useTranslation();
+  const me = useMe();
+  const tell = useSnackbar();
+  const today = useFormat().today();
+  const send = useRequestCorrection();
+  const given = route.params ?? {};
+  const defaults = {
+    person: null as Person | null,
+    date: fields.date.safeParse(given.date).data ?? today,
+    type: punchType.safeParse(given.type).data ?? 'out',
+    time: '',
+    /** C2: the server's choice, until the person makes their own. */
+    nextDay: null as boolean | null,
+    reason: '',
+  };
+  const toInput = ({person, nextDay, ...rest}: typeof defaults) => ({
+    ...rest,
+    nextDay: nextDay ?? undefined,
+    employeeId: given.employeeId ?? person?.id,
+  });
+  const form = useForm({
+    schema: routes.requestCorrection.body,
+    defaults,
+    toInput,
+    submit: (body) => send({body}),
+    onSaved({id, employeeId}) {
+      tell(t('corrections.form.sent'));
+      navigation.popTo('Corrections', {
+        selected: id,
+        employeeId: employeeId === me.id ? undefined : employeeId,
+      });
+    },
+  });
+  const preview = useLivePreview(toInput(form.values));
+
+  /** A field that the preview may refuse, before the form is ever sent. */
+  function previewed<Name extends 'date' | 'type' | 'time'>(name: Name) {
+    const field = form.field(name);
+    return {
+      ...field,
+      label: t(`corrections.form.${name}`),
+      error: field.error ?? preview.error?.fields[name],
+    };
+  }
+
+  return (
+    <Screen
+      title={t('attendance.requestCorrection')}
+      subtitle={useOwnerName(given.employeeId)}
+      footer={
+        <SubmitButton form={form} label={t('corrections.form.submit')} />
+      }>
+      <Card>
+        {me.role === 'admin' && !given.employeeId && (
+          <PersonField
+            optional
+            {...form.field('person', 'employeeId')}
+            label={t('corrections.form.person')}
+            placeholder={me.name}
+          />
+        )}
+        <DateField
+          {...previewed('date')}
+          min={addDays(today, -CORRECTABLE_DAYS - 1)}
+          max={today}
+        />
+        <RadioGroup
+          {...previewed('type')}
+          options={punchType.options.map((value) => ({
+            value,
+            label: t(`attendance.type.${value}`),
+          }))}
+        />
+        <TimeField {...previewed('time')} />
+        {form.values.time !== '' && (
+          <SwitchField
+            label={t('corrections.form.nextDay')}
+            hint={t('corrections.form.nextDayHint')}
+            value={form.values.nextDay ?? preview.data?.nextDay ?? false}
+            onChange={(on) => form.change('nextDay', on)}
+          />
+        )}
+        <TextField
+          multiline
+          {...form.field('reason')}
+          label={t('approvals.reason')}
+        />
+      </Card>
+      <Preview preview={preview} type={form.values.type} />
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import {routes} from '@hrms/core';
+import {useDebounced} from 'lib/useDebounced';
+import {useCorrectionPreview} from 'store/corrections';
+
+/** C4: the day as the form's input would leave it. It never answers for earlier input. */
+export function useLivePreview(input: unknown) {
+  const body = routes.previewCorrection.body.safeParse(input).data;
+  const typed = JSON.stringify(body);
+  const settled = useDebounced(typed) === typed;
+  const {data, error} = useCorrectionPreview(body && settled ? {body} : null);
+  return {ready: body !== undefined, data, error};
+}
+
+export type LivePreview = ReturnType<typeof useLivePreview>;

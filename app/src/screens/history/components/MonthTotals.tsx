@@ -1,0 +1,53 @@
+import {dayStatus, type AttendanceDay, type DayStatus} from '@hrms/core';
+import {mdiFlagOutline} from '@mdi/js';
+import {Card} from 'components/Card';
+import {Row} from 'components/Flex';
+import {Section} from 'components/Section';
+import {StatusChip} from 'components/StatusChip';
+import {Text} from 'components/Text';
+import {sumBy} from 'es-toolkit';
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+import {statusLooks} from '../looks';
+import {Hours} from './Hours';
+
+/** P9: half a day of leave counts a half. */
+const countOf = (days: AttendanceDay[], status: DayStatus) =>
+  sumBy(
+    days.filter((day) => day.status === status),
+    (day) => (status === 'leave' ? day.leaveDays : 1),
+  );
+
+/** The month's totals, which are also the calendar's legend. */
+export function MonthTotals({days}: {days: AttendanceDay[]}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const flagged = days.filter(({flags, status}) =>
+    flags.some((flag) => flag !== status),
+  );
+  return (
+    <Section title={t('attendance.history.totals')}>
+      <Card gap={3}>
+        <Row wrap gap={2}>
+          {dayStatus.options.map((status) => (
+            <StatusChip
+              key={status}
+              {...statusLooks[status]}
+              label={`${t(`attendance.status.${status}`)} ${format.number(countOf(days, status))}`}
+            />
+          ))}
+          {flagged.length > 0 && (
+            <StatusChip
+              icon={mdiFlagOutline}
+              label={`${t('attendance.history.flagged')} ${flagged.length}`}
+            />
+          )}
+        </Row>
+        <Row wrap gap={2} justify="space-between" align="baseline">
+          <Text color="muted">{t('attendance.day.worked')}</Text>
+          <Hours minutes={sumBy(days, ({workedMin}) => workedMin)} />
+        </Row>
+      </Card>
+    </Section>
+  );
+}

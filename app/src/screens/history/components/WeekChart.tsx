@@ -1,0 +1,132 @@
+import {
+  addDays,
+  datesBetween,
+  FULL_DAY_MIN,
+  weekdayOf,
+  type AttendanceDay,
+} from '@hrms/core';
+import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
+import {Card} from 'components/Card';
+import {Column, Row} from 'components/Flex';
+import {IconButton} from 'components/IconButton';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {sum} from 'es-toolkit';
+import {useFormat} from 'lib/useFormat';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDays} from 'store/attendance';
+import styled from 'styled-components/native';
+import {color, radius, size, space} from 'theme/tokens';
+
+interface Props {
+  employeeId?: string;
+  month: string;
+  days: AttendanceDay[];
+  /** A date of the week to show first. */
+  start: string;
+}
+
+const mondayOf = (date: string) => addDays(date, -((weekdayOf(date) + 6) % 7));
+
+/** 8:30 */
+const onClock = (minutes: number) =>
+  `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+
+export function WeekChart({employeeId, month, days, start}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const [monday, setMonday] = useState(mondayOf(start));
+  const sunday = addDays(monday, 6);
+  const dates = datesBetween(monday, sunday);
+  // The first and last week reach into the neighbouring months.
+  const beyond = dates.find((date) => !date.startsWith(month))?.slice(0, 7);
+  const neighbour = useDays(
+    beyond ? {query: {month: beyond, employeeId}} : null,
+  );
+  const known = [...days, ...(neighbour.data?.items ?? [])];
+  const minutesOn = (date: string) =>
+    known.find((day) => day.date === date)?.workedMin ?? 0;
+  const top = Math.max(FULL_DAY_MIN, ...dates.map(minutesOn));
+  const whole = !beyond || neighbour.data;
+
+  return (
+    <Section title={t('attendance.history.week')}>
+      <Card flush>
+        <Row paddingY={1}>
+          <IconButton
+            icon={mdiChevronLeft}
+            label={t('attendance.history.previousWeek')}
+            disabled={!addDays(monday, -1).startsWith(month)}
+            onPress={() => setMonday(addDays(monday, -7))}
+          />
+          <Column grow aria-live="polite">
+            <Text color="accent" align="center">
+              {format.dateRange(monday, sunday)}
+            </Text>
+            <Text variant="heading" align="center">
+              {whole ? format.minutes(sum(dates.map(minutesOn))) : '…'}
+            </Text>
+          </Column>
+          <IconButton
+            icon={mdiChevronRight}
+            label={t('attendance.history.nextWeek')}
+            disabled={!addDays(sunday, 1).startsWith(month)}
+            onPress={() => setMonday(addDays(monday, 7))}
+          />
+        </Row>
+        <Row padding={3} align="flex-end">
+          {dates.map((date) => (
+            <Bar key={date} date={date} minutes={minutesOn(date)} top={top} />
+          ))}
+        </Row>
+      </Card>
+    </Section>
+  );
+}
+
+function Bar({
+  date,
+  minutes,
+  top,
+}: {
+  date: string;
+  minutes: number;
+  top: number;
+}) {
+  const format = useFormat();
+  return (
+    <Column
+      grow
+      accessible
+      gap={1}
+      align="center"
+      role="img"
+      aria-label={`${format.day(date)}: ${format.minutes(minutes)}`}>
+      <Text variant="caption" maxFontSizeMultiplier={1.2}>
+        {minutes > 0 ? onClock(minutes) : ' '}
+      </Text>
+      <Track>
+        <Fill $share={minutes / top} />
+      </Track>
+      <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+        {format.shortWeekday(weekdayOf(date))}
+      </Text>
+    </Column>
+  );
+}
+
+const Track = styled(View)`
+  width: ${space(5)};
+  height: ${size('tile')};
+  justify-content: flex-end;
+  overflow: hidden;
+  border-radius: ${radius('control')};
+  background-color: ${color('page')};
+`;
+
+const Fill = styled(View)<{$share: number}>`
+  height: ${({$share}) => Math.round($share * 100)}%;
+  background-color: ${color('action')};
+`;

@@ -1,0 +1,5 @@
+import type {ScreenTable} from 'navigation/routes';
+
+export const screens: ScreenTable = {
+  Inbox: {path: 'inbox', load: () => import('../InboxScreen')},
+};

@@ -1,0 +1,96 @@
+import type {TeamMember, TeamState} from '@hrms/core';
+import {mdiAccountMultipleCheckOutline} from '@mdi/js';
+import {Avatar} from 'components/Avatar';
+import type {Person} from 'components/fields/PersonField';
+import {SearchField} from 'components/fields/SearchField';
+import {Column, Row} from 'components/Flex';
+import {ListRow} from 'components/ListRow';
+import {ListScreen} from 'layouts/ListScreen';
+import {SplitView} from 'layouts/SplitView';
+import {useDebounced} from 'lib/useDebounced';
+import type {ScreenProps} from 'navigation/routes';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ManagerFilter} from 'screens/approvals/components/ManagerFilter';
+import {
+  AddressedDay,
+  dayAddress,
+} from 'screens/history/components/AddressedDay';
+import {FlagChips, PresenceChip} from 'screens/history/components/chips';
+import {useTeamToday} from 'store/attendance';
+import {useWidth} from 'theme/useWidth';
+import {TeamCounts} from './components/TeamCounts';
+
+export default function TeamTodayScreen({
+  route,
+  navigation,
+}: ScreenProps<'TeamToday'>) {
+  const {t} = useTranslation();
+  const {desk} = useWidth();
+  const [state, setState] = useState<TeamState>();
+  const [manager, setManager] = useState<Person | null>(null);
+  const [search, setSearch] = useState('');
+  const q = useDebounced(search.trim()) || undefined;
+  const team = useTeamToday({query: {state, q, managerId: manager?.id}});
+  const narrowed = Boolean(state ?? q ?? manager);
+  const selected = desk ? route.params?.selected : undefined;
+  const open = ({id, date}: TeamMember) =>
+    desk
+      ? navigation.setParams({selected: dayAddress(id, date)})
+      : navigation.navigate('Day', {employeeId: id, date});
+
+  return (
+    <SplitView
+      list={
+        <ListScreen
+          title={t('common.menu.TeamToday')}
+          subtitle={
+            manager ? t('approvals.teamOf', {name: manager.name}) : undefined
+          }
+          actions={<ManagerFilter value={manager} onChange={setManager} />}
+          top={
+            <Column gap={2} padding={3}>
+              <TeamCounts
+                counts={team.data?.counts}
+                value={state}
+                onChange={setState}
+              />
+              <SearchField
+                label={t('team.search')}
+                value={search}
+                onChange={setSearch}
+              />
+            </Column>
+          }
+          list={team}
+          empty={{
+            icon: mdiAccountMultipleCheckOutline,
+            title: t(narrowed ? 'common.person.none' : 'team.empty'),
+            message: t(narrowed ? 'team.noMatchHint' : 'team.emptyHint'),
+          }}
+          renderItem={(member) => (
+            <ListRow
+              title={member.name}
+              subtitle={[member.code, member.department]
+                .filter(Boolean)
+                .join(' · ')}
+              leading={<Avatar name={member.name} />}
+              selected={dayAddress(member.id, member.date) === selected}
+              onPress={() => open(member)}>
+              <Row wrap gap={1}>
+                <PresenceChip state={member.state} since={member.since} />
+                {member.offSite && <FlagChips flags={['off_site']} />}
+              </Row>
+            </ListRow>
+          )}
+        />
+      }
+      detail={selected && <AddressedDay key={selected} id={selected} />}
+      placeholder={{
+        icon: mdiAccountMultipleCheckOutline,
+        title: t('team.pick'),
+        message: t('team.pickHint'),
+      }}
+    />
+  );
+}
