@@ -1,5 +1,6 @@
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
+import {SHEET_MIMES} from '@hrms/core';
 import {stringify} from 'csv-stringify/sync';
 import type {Download} from './http/handlers';
 import {type Cell, guardFormula} from './sheet-cells';
@@ -49,12 +50,12 @@ export async function sheetDownload(sheet: Sheet): Promise<Download> {
   return sheet.format === 'csv'
     ? {
         name,
-        mime: 'text/csv; charset=utf-8',
+        mime: `${SHEET_MIMES.csv}; charset=utf-8`,
         content: Readable.from(csvOf(sheet), {objectMode: false}),
       }
     : {
         name,
-        mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+        mime: SHEET_MIMES.xlsx,
         content: await xlsxOf(sheet),
       };
 }
