@@ -5,6 +5,8 @@ import {foldText} from './text';
 export const MAX_SEARCH_WORDS = 20;
 // One slip in a shorter word could be nearly any other word.
 const SHORTEST_SLIPPED = 3;
+// These are plain text, so they must not seem to stand for any letter.
+const WILDCARD = /[%_]/;
 
 /** E12: the folded words of a search, each of which must occur somewhere. */
 export const searchWords = (query: string) =>
@@ -28,6 +30,7 @@ const slipFrom = (typed: string) =>
   memoize(
     (meant: string) =>
       typed.length >= SHORTEST_SLIPPED &&
+      !WILDCARD.test(typed) &&
       Math.abs(typed.length - meant.length) <= 1 &&
       distance(typed, meant).steps === 1,
   );
