@@ -1,3 +1,5 @@
+import {memoize} from 'es-toolkit';
+
 /** Calendar dates are `YYYY-MM-DD` strings, which compare and sort as text. */
 
 export const MINUTE_MS = 60_000;
@@ -44,4 +46,15 @@ export const monthRange = (month: string) => ({
 
 export const yearOf = (date: string) => +date.slice(0, 4);
 
-export const isoInstant = (instant: number) => new Date(instant).toISOString();
+const clockOf = memoize((minuteOfDay: number) =>
+  new Date(minuteOfDay * MINUTE_MS).toISOString().slice(10, 17),
+);
+
+/** As `toISOString`, in about half its time. One month's reply has a hundred. */
+export function isoInstant(instant: number) {
+  const time = Math.floor(instant - Math.floor(instant / DAY_MS) * DAY_MS);
+  const clock = clockOf(Math.floor(time / MINUTE_MS));
+  const second = twoDigits(Math.floor(time / 1000) % 60);
+  const ms = `${time % 1000}`.padStart(3, '0');
+  return `${utcDate(instant)}${clock}${second}.${ms}Z`;
+}
