@@ -34,7 +34,10 @@ export const minuteOf = (instant: number) => Math.floor(instant / MINUTE_MS);
 
 /** The sort is stable, so within a minute a correction follows what it corrects. */
 const inTimeOrder = (punches: KeptPunch[]) =>
-  punches.toSorted((a, b) => minuteOf(a.at) - minuteOf(b.at));
+  // Without a correction, they were stored in order.
+  punches.some(({source}) => source === 'correction')
+    ? [...punches].sort((a, b) => minuteOf(a.at) - minuteOf(b.at))
+    : punches;
 
 /** C3: of several of one type in a row, the correction approved last counts. */
 function withoutReplaced(ordered: KeptPunch[], stored: KeptPunch[]) {

@@ -57,6 +57,10 @@ export const attendanceMessages = {
     en: 'A correction of this type is already pending for this day. Cancel it, or wait for the decision.',
     es: 'Ya hay una corrección de este tipo pendiente para este día. Cancélala o espera la decisión.',
   },
+  too_many_corrections: {
+    en: 'A day takes at most {{limit}} correction requests.',
+    es: 'Un día admite como máximo {{limit}} solicitudes de corrección.',
+  },
   correction_overlaps: {
     en: 'This would overlap the hours of {{date}}. Check the time, or correct that day first.',
     es: 'Esto se solaparía con las horas del {{date}}. Revisa la hora o corrige antes ese día.',

@@ -2,40 +2,53 @@ import {setImmediate} from 'node:timers/promises';
 import type {PendingDay, RouteRequest} from '@hrms/core';
 import {sql} from 'kysely';
 import type {Context} from '../platform/context';
-import {countRows, decodeCursor, readPage} from '../platform/paging';
+import {countRows, decodeCursor, encodeCursor} from '../platform/paging';
 import {type Person, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
 import {readDays} from './day-store';
 import {personRefOf} from './describe';
 import {dateDescriber} from './history';
-import {decidableDays} from './pending';
+import {decidableDays, decidesForEveryone} from './pending';
 
 const ROWS_PER_COUNT = 20_000;
-const ORDER = ['closesAt', 'employeeId', 'date'] as const;
 
 type DayQuery = ReturnType<typeof decidableDays>;
 
-const keysOf = (query: DayQuery) => query.select(ORDER);
+interface DayKey {
+  closedAt: number;
+  employeeId: string;
+  date: string;
+}
 
-const byClosing = {
-  by: [...ORDER],
-  keyOf: (row: {closesAt: number; employeeId: string; date: string}) =>
-    ORDER.map((column) => String(row[column])),
-};
+const after = (query: DayQuery, {closedAt, employeeId, date}: DayKey) =>
+  query.where(
+    sql<boolean>`("closedAt", "employeeId", date) > (${closedAt}, ${employeeId}, ${date})`,
+  );
+
+const inOrder = (query: DayQuery) =>
+  query.selectAll().orderBy('closedAt').orderBy('employeeId').orderBy('date');
+
+const cursorOf = ({closedAt, employeeId, date}: DayKey) =>
+  encodeCursor([`${closedAt}`, employeeId, date]);
+
+function keyIn(cursor: string): DayKey {
+  const [closedAt = '', employeeId = '', date = ''] = decodeCursor(cursor, 3);
+  if (!/^\d{1,15}$/.test(closedAt)) {
+    throw new Refusal(422, 'bad_cursor', {field: 'cursor'});
+  }
+  return {closedAt: Number(closedAt), employeeId, date};
+}
 
 /** A whole workforce can have a million days waiting, so they are counted in parts. */
 async function countInParts(query: DayQuery) {
   let rest = query;
   for (let counted = 0; ; counted += ROWS_PER_COUNT) {
-    const edge = await keysOf(rest)
-      .orderBy(sql.join(ORDER.map((column) => sql.ref(column))))
+    const edge = await inOrder(rest)
       .limit(1)
       .offset(ROWS_PER_COUNT - 1)
       .executeTakeFirst();
     if (!edge) return counted + (await countRows(rest));
-    rest = query.where(
-      sql<boolean>`("closesAt", "employeeId", date) > (${edge.closesAt}, ${edge.employeeId}, ${edge.date})`,
-    );
+    rest = after(query, edge);
     await setImmediate();
   }
 }
@@ -50,23 +63,25 @@ async function describePending(context: Context, owner: Person, date: string) {
 /** The days that the caller may decide, those that closed first at the top. */
 export async function listPendingDays(
   context: Context,
-  {managerId, ...page}: RouteRequest<'listPendingDays'>['query'],
+  {managerId, limit, cursor}: RouteRequest<'listPendingDays'>['query'],
 ) {
   const {db, me, now} = context;
-  const [closesAt = '0'] = page.cursor ? decodeCursor(page.cursor, 3) : [];
-  if (!/^\d{1,15}$/.test(closesAt)) {
-    throw new Refusal(422, 'bad_cursor', {field: 'cursor'});
-  }
   const query = decidableDays(db, me, now, managerId);
-  const {rows, nextCursor} = await readPage(keysOf(query), page, byClosing);
+  const rows = await inOrder(cursor ? after(query, keyIn(cursor)) : query)
+    .limit(limit + 1)
+    .execute();
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  const nextCursor = last ? cursorOf(last) : null;
 
   const items: PendingDay[] = await Promise.all(
-    rows.map(async ({employeeId, date}) =>
-      describePending(context, found(await findPerson(db, employeeId)), date),
-    ),
+    rows
+      .slice(0, limit)
+      .map(async ({employeeId, date}) =>
+        describePending(context, found(await findPerson(db, employeeId)), date),
+      ),
   );
-  if (page.cursor) return {items, nextCursor};
-  const everyone = me.role === 'admin' && !managerId;
+  if (cursor) return {items, nextCursor};
+  const everyone = decidesForEveryone(me, managerId);
   const total = await (everyone ? countInParts(query) : countRows(query));
   return {items, nextCursor, total};
 }

@@ -14,7 +14,7 @@ import {found} from '../platform/refusal';
 import {describeRequest, requestNames} from '../requests/describe';
 import {readNeighbours, withCorrection} from './correction-preview';
 import {dateDescriber} from './history';
-import {decidableCorrections} from './pending';
+import {decidableCorrections, decidesForEveryone} from './pending';
 
 const withNames = (query: ReturnType<typeof decidableCorrections>) =>
   query.selectAll('corrections').select(requestNames('corrections'));
@@ -66,9 +66,14 @@ export async function listPendingCorrections(
   context: Context,
   {managerId, ...page}: RouteRequest<'listPendingCorrections'>['query'],
 ) {
-  const query = decidableCorrections(context.db, context.me, managerId);
+  const {db, me} = context;
+  const query = decidableCorrections(db, me, managerId);
+  // One team's are found by their owners first, and only then put in order.
+  const listed = decidesForEveryone(me, managerId)
+    ? query
+    : db.from('corrections').where('id', 'in', query.select('id'));
   return {
-    ...(await pageOf(withNames(query), page, 'asc')),
+    ...(await pageOf(withNames(listed), page, 'asc')),
     ...(!page.cursor && {total: await countRows(query)}),
   };
 }

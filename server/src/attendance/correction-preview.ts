@@ -18,10 +18,10 @@ import {type Person, calendarOf} from '../platform/people';
 import {Refusal} from '../platform/refusal';
 import {readDays} from './day-store';
 import {dateDescriber} from './history';
-import {pendingCorrections} from './pending';
 
 // Further than the hours of two dates can reach, even over a change of zone.
 const NEIGHBOURING_DAYS = 3;
+const MAX_REQUESTS_A_DATE = 50;
 
 type MissedPunch = RouteRequest<'previewCorrection'>['body'];
 
@@ -68,14 +68,24 @@ export function refuseOverlap(
   }
 }
 
-async function refuseSecond({db}: Scope, {id}: Person, missed: MissedPunch) {
-  const pending = await pendingCorrections(db)
-    .select('id')
+async function refuseRepeat({db}: Scope, {id}: Person, missed: MissedPunch) {
+  const earlier = await db
+    .from('corrections')
+    .select(['type', 'status'])
     .where('employeeId', '=', id)
     .where('date', '=', missed.date)
-    .where('type', '=', missed.type)
-    .executeTakeFirst();
-  if (pending) throw new Refusal(409, 'correction_pending', {field: 'type'});
+    .execute();
+  if (
+    earlier.some((row) => row.status === 'pending' && row.type === missed.type)
+  ) {
+    throw new Refusal(409, 'correction_pending', {field: 'type'});
+  }
+  if (earlier.length >= MAX_REQUESTS_A_DATE) {
+    throw new Refusal(422, 'too_many_corrections', {
+      field: 'date',
+      params: {limit: MAX_REQUESTS_A_DATE},
+    });
+  }
 }
 
 /** Every check of a new request, for its preview and for the request itself. */
@@ -94,7 +104,7 @@ export async function tryCorrection(
       params: {limit: MAX_PUNCHES_A_DAY},
     });
   }
-  await refuseSecond(scope, owner, missed);
+  await refuseRepeat(scope, owner, missed);
   const addition = {id: newId(), date, type, at: place.at};
   const after = withCorrection(scope, owner, before, addition);
   refuseOverlap(after, date, 422);

@@ -1,11 +1,12 @@
 import {hash} from 'node:crypto';
 import {DAY_MS, utcDate, utcMidnight} from '@hrms/core';
+import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
 
 /*
  * A day's id is worked out, so that every date has one and no index is kept for
  * it. It is a version 8 UUID: the start of its owner's id, by which they are
- * found; a hash of that whole id, which tells namesakes apart; and the date.
+ * found; a hash of that whole id, which tells similar ones apart; and the date.
  */
 const LEAD_LENGTH = 13;
 const STEM_LENGTH = 31;
@@ -31,16 +32,15 @@ export interface DayRef {
   date: string;
 }
 
+const selectIds = prepare((db, {from, to}: {from: string; to: string}) =>
+  db.from('employees').select('id').where('id', '>', from).where('id', '<', to),
+);
+
 /** The days that these ids name. An id that names none is left out. */
 export async function findDayRefs(db: Db, ids: string[]): Promise<DayRef[]> {
   const owners = new Map<string, string>();
   for (const lead of new Set(ids.map((id) => id.slice(0, LEAD_LENGTH)))) {
-    const candidates = await db
-      .from('employees')
-      .select('id')
-      .where('id', '>', lead)
-      .where('id', '<', `${lead}~`)
-      .execute();
+    const candidates = await selectIds(db, {from: lead, to: `${lead}~`});
     for (const {id} of candidates) owners.set(stemOf(id), id);
   }
   return ids.flatMap((id) => {

@@ -51,28 +51,20 @@ export async function readSituation(
   return {person, today, now, days: await readDays(db, dates)};
 }
 
-const updateDay = (db: Tx, row: NewRow<'days'>) =>
+const updateDay = prepareWrite((db, row: NewRow<'days'>) =>
   db
     .update('days')
+    .set({
+      endsAt: row.endsAt,
+      closesAt: row.closesAt,
+      incompleteAt: row.incompleteAt,
+      decision: row.decision,
+      decidedBy: row.decidedBy,
+      comment: row.comment,
+      punches: row.punches,
+    })
     .where('employeeId', '=', row.employeeId)
-    .where('date', '=', row.date);
-
-const updatePunches = prepareWrite((db, row: NewRow<'days'>) =>
-  updateDay(db, row).set({
-    endsAt: row.endsAt,
-    closesAt: row.closesAt,
-    incompleteAt: row.incompleteAt,
-    punches: row.punches,
-  }),
-);
-
-// Apart, because naming `decision` rewrites both indexes even when it is unchanged.
-const updateVerdict = prepareWrite((db, row: NewRow<'days'>) =>
-  updateDay(db, row).set({
-    decision: row.decision,
-    decidedBy: row.decidedBy,
-    comment: row.comment,
-  }),
+    .where('date', '=', row.date),
 );
 
 /** Stores what differs between two versions of a locked person's days. */
@@ -86,15 +78,6 @@ export async function saveDays(
     const old = dayOn(before, day.date);
     if (day === old) continue;
     const row = toDayRow(employeeId, day);
-    if (!old) {
-      await db.insert('days', [row]);
-      continue;
-    }
-    if (day.punches !== old.punches || day.closesAt !== old.closesAt) {
-      await updatePunches(db, row);
-    }
-    if (day.verdict.decision !== old.verdict.decision) {
-      await updateVerdict(db, row);
-    }
+    await (old ? updateDay(db, row) : db.insert('days', [row]));
   }
 }

@@ -7,6 +7,9 @@ import {decidableBy} from '../requests/describe';
 
 type Decider = Pick<Person, 'id' | 'role'>;
 
+export const decidesForEveryone = (me: Decider, managerId?: string) =>
+  me.role === 'admin' && !managerId;
+
 /** P10, R1: the days that have closed, and wait for this person's decision. */
 export function decidableDays(
   db: Db,
@@ -14,14 +17,16 @@ export function decidableDays(
   now: number,
   managerId?: string,
 ) {
-  const everyone = me.role === 'admin' && !managerId;
+  const everyone = decidesForEveryone(me, managerId);
   // For one team, the sum keeps the planner off the whole workforce's index.
-  const closesAt = everyone ? sql`"closesAt"` : sql`"closesAt" + 0`;
-  return db
+  const closedAt = sql<number>`"closesAt" ${sql.raw(everyone ? '' : '+ 0')}`;
+  const days = db
     .from('days')
+    .select([closedAt.as('closedAt'), 'employeeId', 'date'])
     .where('decision', 'is', null)
-    .where(closesAt, '<=', now)
+    .where(closedAt, '<=', now)
     .where(decidableBy({me, org: {id: db.orgId}}, 'days', managerId));
+  return db.store.kysely.selectFrom(days.as('waiting'));
 }
 
 // A literal, because a partial index is not used for a bound value.

@@ -3,16 +3,17 @@ import {
   type RouteRequest,
   type TeamMember,
   type TeamState,
+  addDays,
   currentDay,
-  foldText,
   isEmployedOn,
+  searchWords,
   standpointAt,
   stateWithoutPunches,
   utcDate,
-  addDays,
 } from '@hrms/core';
-import {type InferResult, type SqlBool, sql} from 'kysely';
+import {type InferResult, sql} from 'kysely';
 import type {Context} from '../platform/context';
+import {contains} from '../platform/database/search';
 import {encodeCursor} from '../platform/paging';
 import {calendarOf, toPerson} from '../platform/people';
 import {datesAround} from './day-store';
@@ -35,9 +36,8 @@ function teamOf(context: Context, {managerId, q = ''}: Query) {
     .where('id', '!=', context.me.id)
     .where('status', '!=', 'inactive');
   if (managerId) team = team.where('managerId', '=', managerId);
-  for (const word of foldText(q).split(' ').filter(Boolean)) {
-    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-    team = team.where(sql<SqlBool>`"searchText" like ${pattern} escape '!'`);
+  for (const word of searchWords(q)) {
+    team = team.where(contains(context.db, sql.ref('searchText'), word));
   }
   return team;
 }

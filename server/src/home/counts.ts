@@ -1,4 +1,4 @@
-import {type Role} from '@hrms/core';
+import type {Role} from '@hrms/core';
 import {type Expression, sql} from 'kysely';
 import {decidableCorrections, decidableDays} from '../attendance/pending';
 import type {Context} from '../platform/context';
@@ -26,6 +26,9 @@ const countsFor = (role: Role) =>
     const me = {id, role};
     const badge = (query: Parameters<typeof countUpTo>[1]) =>
       role === 'employee' ? NONE : countUpTo(BADGE_LIMIT, query);
+    // The order leads the planner to the index that has the fewest rows to pass.
+    const by = (column: string) =>
+      sql.ref(role === 'admin' ? column : 'employeeId');
     const exists = (query: Parameters<typeof countUpTo>[1]) =>
       role === 'admin' ? countUpTo(1, query) : NONE;
     const colleagues = db.from('employees').where('id', '!=', id);
@@ -46,12 +49,19 @@ const countsFor = (role: Role) =>
           .where('employeeId', '=', id)
           .where('read', '=', sql.lit(0 as const)),
       ).as('unread'),
-      badge(decidableDays(db, me, now)).as('attendance'),
-      badge(decidableCorrections(db, me)).as('corrections'),
-      badge(pendingLeave(db).where(leaveToDecide)).as('leave'),
+      badge(decidableDays(db, me, now).orderBy(by('closedAt'))).as(
+        'attendance',
+      ),
+      badge(decidableCorrections(db, me).orderBy(by('id'))).as('corrections'),
+      badge(pendingLeave(db).where(leaveToDecide).orderBy(by('id'))).as(
+        'leave',
+      ),
       exists(colleagues).as('colleagues'),
       exists(
-        colleagues.where('role', '=', 'admin').where('status', '=', 'active'),
+        colleagues
+          .where('role', '=', 'admin')
+          .where('status', '=', 'active')
+          .where('acceptedAt', 'is not', null),
       ).as('otherAdmins'),
     ]);
   });

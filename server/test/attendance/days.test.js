@@ -223,7 +223,6 @@ test('E9 a last day waits for an "in" that can still be closed, and starts no ne
     'employment_over',
   );
   expect((await w.punch('out', '2027-03-02 04:00')).status).toBe(201);
-  w.at('2027-03-02 12:01');
   expect((await w.employee.get('/home')).body.code).toBe('deactivated');
   expect((await w.day('2027-03-01')).workedMin).toBe(480);
 });

@@ -20,12 +20,16 @@ export async function createAttendance(store: Store) {
     key: ['orgId', 'employeeId', 'date'],
     clustered: true,
     // Both hold only what waits for a decision: one for admins, one for managers.
+    // Without `decision` among their columns, SQLite would read the rows instead.
     indexes: {
       closing: {
-        on: ['orgId', 'closesAt', 'employeeId', 'date'],
+        on: ['orgId', 'closesAt', 'employeeId', 'date', 'decision'],
         where: UNDECIDED,
       },
-      undecided: {on: ['orgId', 'employeeId'], where: UNDECIDED},
+      undecided: {
+        on: ['orgId', 'employeeId', 'decision', 'closesAt'],
+        where: UNDECIDED,
+      },
     },
   });
   await createTable(store, 'corrections', {
@@ -40,6 +44,7 @@ export async function createAttendance(store: Store) {
     key: ['orgId', 'id'],
     indexes: {
       person: {on: ['orgId', 'employeeId', 'id']},
+      personStatus: {on: ['orgId', 'employeeId', 'status', 'id']},
       status: {on: ['orgId', 'status', 'id']},
       pending: {
         on: ['orgId', 'employeeId', 'date', 'type'],
