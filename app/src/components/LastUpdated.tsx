@@ -13,11 +13,12 @@ export function LastUpdated({query}: {query: Query<unknown>}) {
   const {t} = useTranslation();
   const format = useFormat();
   if (query.outdatedSince === undefined) return null;
+  const when = format.dateTime(format.onServerClock(query.outdatedSince));
   return (
     <Strip gap={2} paddingX={4}>
       <Icon path={mdiCloudOffOutline} size="small" tone="neutral" />
       <Text grow tone="neutral" aria-live="polite">
-        {t('common.lastUpdated', {when: format.dateTime(query.outdatedSince)})}
+        {t('common.lastUpdated', {when})}
       </Text>
       <Button
         variant="link"

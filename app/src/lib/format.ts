@@ -39,6 +39,8 @@ export function createFormat({language, timeZone, clockOffsetMs}: Setting) {
   return {
     /** The server's clock, in milliseconds. */
     now,
+    /** The server's time at an instant that this device's clock gave. */
+    onServerClock: (deviceMs: number) => deviceMs + clockOffsetMs,
     /** The organisation's calendar date, as `YYYY-MM-DD`. */
     today: () => dateOf(now()),
     /** The `YYYY-MM-DD` on which an instant falls. */

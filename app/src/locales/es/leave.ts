@@ -19,7 +19,7 @@ export const leave: typeof english = {
   chooseDates: 'Elige las fechas.',
   pickFirst: 'Elige el primer día.',
   pickLast: 'Elige el último día o quédate solo con este.',
-  holidayKey: 'Los festivos llevan una estrella y no descuentan días.',
+  holidayKey: 'Los festivos llevan un asterisco y no descuentan días.',
   halfDay: 'Medio día',
   reason: 'Motivo',
   attachment: 'Justificante',

@@ -62,7 +62,9 @@ function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
       navigation.popTo('Leave', {employeeId});
     },
   });
-  return {form, leave: plan(form.values)};
+  // The field that a refusal is about may lie below the fold.
+  const summary = () => form.refusal?.message ?? form.summary();
+  return {form: {...form, summary}, leave: plan(form.values)};
 }
 
 export default function ApplyLeaveScreen({route}: ScreenProps<'ApplyLeave'>) {

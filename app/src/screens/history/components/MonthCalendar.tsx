@@ -3,22 +3,15 @@ import {mdiFlagOutline} from '@mdi/js';
 import {Card} from 'components/Card';
 import {Column, Row} from 'components/Flex';
 import {Icon} from 'components/Icon';
+import {MonthGrid} from 'components/MonthGrid';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormat} from 'lib/useFormat';
-import {createContext, useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-// The package's index would bring its agenda and timeline along.
-import Calendar from 'react-native-calendars/src/calendar';
 import styled from 'styled-components/native';
 import type {Tone} from 'theme/theme';
 import {color, radius, size, space} from 'theme/tokens';
 import {statusLooks} from '../looks';
-
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
-
-// The library reads its theme once, so the card supplies the ground.
-const BARE = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
 interface Props {
   month: string;
@@ -28,54 +21,24 @@ interface Props {
   open: (date: string) => void;
 }
 
-/** The library hands a cell its date and little else. */
-const Shown = createContext<Props | null>(null);
-
 export function MonthCalendar(props: Props) {
   return (
     <Card flush>
       <Column paddingY={2}>
-        <Shown value={props}>
-          <Calendar
-            hideExtraDays
-            key={props.month}
-            current={`${props.month}-15`}
-            firstDay={WEEK[0]}
-            theme={BARE}
-            customHeader={Weekdays}
-            dayComponent={DayCell}
-          />
-        </Shown>
+        <MonthGrid
+          month={props.month}
+          renderDay={(date) => <DayCell date={date} shown={props} />}
+        />
       </Column>
     </Card>
   );
 }
 
-function Weekdays() {
-  const format = useFormat();
-  return (
-    <Row aria-hidden paddingY={1}>
-      {WEEK.map((weekday) => (
-        <Text
-          grow
-          key={weekday}
-          variant="caption"
-          color="muted"
-          align="center"
-          maxFontSizeMultiplier={1.3}>
-          {format.shortWeekday(weekday)}
-        </Text>
-      ))}
-    </Row>
-  );
-}
-
-function DayCell({date}: {date?: {dateString: string; day: number}}) {
+function DayCell({date, shown}: {date: string; shown: Props}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const shown = useContext(Shown);
-  const day = shown?.days.find((each) => each.date === date?.dateString);
-  if (!shown || !day) return null;
+  const day = shown.days.find((each) => each.date === date);
+  if (!day) return null;
 
   const {status, flags} = day;
   const look = status && statusLooks[status];
@@ -100,7 +63,7 @@ function DayCell({date}: {date?: {dateString: string; day: number}}) {
           bold={isToday || selected}
           tone={look?.tone}
           maxFontSizeMultiplier={1.5}>
-          {date?.day}
+          {Number(date.slice(8))}
         </Text>
         <Row>
           {look && <Icon path={look.icon} size="tiny" tone={look.tone} />}

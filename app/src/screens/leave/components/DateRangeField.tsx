@@ -4,7 +4,7 @@ import {Button} from 'components/Button';
 import type {FieldProps} from 'components/fields/Field';
 import {PickerRow} from 'components/fields/PickerRow';
 import {Column} from 'components/Flex';
-import {MonthCalendar} from 'components/MonthCalendar';
+import {MonthGrid} from 'components/MonthGrid';
 import {Sheet} from 'components/sheets/Sheet';
 import {MonthStepper} from 'components/Stepper';
 import {Text} from 'components/Text';
@@ -91,7 +91,7 @@ function RangeSheet({
       </Text>
       <Column>
         <MonthStepper value={month} onChange={setMonth} />
-        <MonthCalendar month={month} renderDay={renderDay} />
+        <MonthGrid month={month} renderDay={renderDay} />
       </Column>
       <Text variant="caption" color="muted">
         {t('leave.holidayKey')}

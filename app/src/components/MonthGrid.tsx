@@ -1,14 +1,16 @@
 import {useFormat} from 'lib/useFormat';
 import {createContext, useContext, type ReactNode} from 'react';
+// The package's index would bring its agenda and timeline along.
 import Calendar from 'react-native-calendars/src/calendar';
-import {Column, Row} from './Flex';
+import {Row} from './Flex';
 import {Text} from './Text';
 
 const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
+// The library reads its theme once, so the caller supplies the ground.
 const BARE = {
   calendarBackground: 'transparent',
-  weekVerticalMargin: 1,
+  weekVerticalMargin: 0,
 };
 
 type RenderDay = (date: string) => ReactNode;
@@ -32,7 +34,7 @@ function Weekdays() {
           variant="caption"
           color="muted"
           align="center"
-          numberOfLines={1}>
+          maxFontSizeMultiplier={1.3}>
           {format.shortWeekday(day)}
         </Text>
       ))}
@@ -47,20 +49,18 @@ interface Props {
 }
 
 /** A month's grid from Monday to Sunday. The caller draws each day, and steps the month. */
-export function MonthCalendar({month, renderDay}: Props) {
+export function MonthGrid({month, renderDay}: Props) {
   return (
     <RenderDayContext value={renderDay}>
-      <Column>
-        <Calendar
-          key={month}
-          hideExtraDays
-          firstDay={1}
-          initialDate={`${month}-01`}
-          theme={BARE}
-          customHeader={Weekdays}
-          dayComponent={Day}
-        />
-      </Column>
+      <Calendar
+        key={month}
+        hideExtraDays
+        firstDay={WEEK[0]}
+        current={`${month}-15`}
+        theme={BARE}
+        customHeader={Weekdays}
+        dayComponent={Day}
+      />
     </RenderDayContext>
   );
 }
