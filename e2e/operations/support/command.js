@@ -6,7 +6,7 @@ import {join, resolve} from 'node:path';
 import {onTestFinished} from 'vitest';
 
 export const ROOT = resolve(import.meta.dirname, '../../..');
-const BUILT = [
+export const BUILT = [
   process.execPath,
   resolve(ROOT, process.env.HRMS_DIST ?? 'dist', 'hrms.js'),
 ];

@@ -22,7 +22,6 @@ const TABLES: Record<Exclude<keyof Schema, 'migrations'>, number> = {
   notifications: SMALL,
   devices: SMALL,
   attempts: SMALL,
-  punches: SMALL,
   days: SMALL,
   corrections: SMALL,
   holidays: SMALL,
@@ -39,7 +38,9 @@ const line = (value: z.infer<typeof header | typeof batch>) =>
 async function* batchesOf(read: ReadTable, table: string, size: number) {
   let rows: object[] = [];
   for await (const row of read(table, size)) {
-    if (rows.push(row) < size) continue;
+    // `entry` is SQLite's own row number, which each database gives out anew.
+    const {entry, ...columns} = row as {entry?: number};
+    if (rows.push(columns) < size) continue;
     yield rows;
     rows = [];
   }
