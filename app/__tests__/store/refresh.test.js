@@ -89,10 +89,12 @@ test('after a restart with no network, Home shows its last data and says how old
   device.online = false;
   await openApp();
   await see(/^Last updated \d+ \w+ \d{4}, \d\d:\d\d$/);
-  expect(screen.queryByText('This could not be loaded')).toBeNull();
+  expect(screen.queryByText('This could not be loaded')).not.toBeOnTheScreen();
 
   device.setOnline(true);
-  await waitFor(() => expect(screen.queryByText(/^Last updated/)).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText(/^Last updated/)).not.toBeOnTheScreen(),
+  );
 });
 
 test('a kept reply that no longer fits the contract is not shown', async () => {

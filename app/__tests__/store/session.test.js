@@ -136,7 +136,7 @@ test('A7 the next person on a phone sees nothing of the last, even after an offl
   await see('This could not be loaded');
   await press(/More/, 'link');
   await see('Kit Sato');
-  expect(screen.queryByText(/Alder Works|Ada Lind/)).toBeNull();
+  expect(screen.queryByText(/Alder Works|Ada Lind/)).not.toBeOnTheScreen();
 });
 
 test('a call that gets no reply in 15 seconds counts as no connection', async () => {

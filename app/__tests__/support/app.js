@@ -27,7 +27,7 @@ beforeEach(async () => {
 });
 
 // A frame that is still due when the file ends would find Jest gone.
-afterAll(() => new Promise(requestAnimationFrame));
+afterAll(() => new Promise(globalThis.requestAnimationFrame));
 
 /** The in-memory fake for the tests of one file: `{url, setClock, setDelay}`. */
 export function useServer(env) {

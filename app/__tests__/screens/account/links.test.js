@@ -100,5 +100,5 @@ test('a link whose server is no plain address offers no form', async () => {
     at: handOver('https://hr.example.com@127.0.0.1', 'CODE'),
   });
   await see(/does not lead to a secure server/);
-  expect(screen.queryByLabelText('New password')).toBeNull();
+  expect(screen.queryByLabelText('New password')).not.toBeOnTheScreen();
 });
