@@ -25,7 +25,7 @@ const measures = {
     page: 880,
   },
   /** From `desk` the menu is a side rail; from `wide` it is a full pane. */
-  breakpoint: {desk: 768, wide: 1100},
+  breakpoint: {phone: 375, desk: 768, wide: 1100},
   shadow: '0px 2px 8px rgba(0, 0, 0, 0.24)',
 } as const;
 

@@ -5,5 +5,9 @@ import {useTheme} from 'styled-components/native';
 export function useWidth() {
   const {width} = useWindowDimensions();
   const {breakpoint} = useTheme();
-  return {desk: width >= breakpoint.desk, wide: width >= breakpoint.wide};
+  return {
+    narrow: width < breakpoint.phone,
+    desk: width >= breakpoint.desk,
+    wide: width >= breakpoint.wide,
+  };
 }

@@ -1,6 +1,7 @@
 import {useFormat} from 'lib/useFormat';
 import styled from 'styled-components/native';
 import {color, radius, size, space} from 'theme/tokens';
+import {useWidth} from 'theme/useWidth';
 import {Row} from '../Flex';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
@@ -11,6 +12,7 @@ const mondayFirst = [1, 2, 3, 4, 5, 6, 0];
 /** Its value lists the days of the week, with 0 for Sunday. */
 export function WorkDaysField(props: FieldProps<number[]>) {
   const format = useFormat();
+  const {narrow} = useWidth();
   const days = props.value ?? [];
   const toggle = (day: number) =>
     props.onChange(
@@ -31,6 +33,7 @@ export function WorkDaysField(props: FieldProps<number[]>) {
               aria-label={format.weekday(day)}
               disabled={props.disabled}
               $on={on}
+              $narrow={narrow}
               onPress={() => toggle(day)}>
               <Text bold={on} color={on ? 'onBrand' : 'muted'}>
                 {format.shortWeekday(day)}
@@ -51,9 +54,10 @@ const Week = styled(Row)`
   background-color: ${color('divider')};
 `;
 
-const Day = styled(Touchable)<{$on: boolean}>`
+// Where seven do not fit, four and three look better than six and one.
+const Day = styled(Touchable)<{$on: boolean; $narrow: boolean}>`
   flex-grow: 1;
-  min-width: ${space(10.5)};
+  min-width: ${({$narrow}) => ($narrow ? '22%' : space(10.5))};
   min-height: ${size('target')};
   align-items: center;
   justify-content: center;
