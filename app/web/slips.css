@@ -4,6 +4,10 @@
 }
 
 @media print {
+  @page {
+    margin: 10mm;
+  }
+
   html:has(.slips),
   body:has(.slips) {
     height: auto;

@@ -1,7 +1,9 @@
 import type {Employee} from '@hrms/core';
 import {Avatar} from 'components/Avatar';
+import {Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
+import {Text} from 'components/Text';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StandingChip, standingOf} from './StandingChip';
@@ -20,13 +22,18 @@ export function PersonRow({person, ...row}: Props) {
     ) : (
       <StandingChip person={person} />
     );
+  // The chip is on the second line, so that a narrow phone has room for the name.
   return (
     <ListRow
       title={person.name}
-      subtitle={`${person.code} · ${jobOf(person) || person.email}`}
       leading={<Avatar name={person.name} />}
-      trailing={chip}
-      {...row}
-    />
+      {...row}>
+      <Row gap={2}>
+        <Text grow color="muted" numberOfLines={1}>
+          {person.code} · {jobOf(person) || person.email}
+        </Text>
+        {chip}
+      </Row>
+    </ListRow>
   );
 }

@@ -108,7 +108,7 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
               ? 'danger'
               : kind === action
                 ? 'main'
-                : 'secondary'
+                : 'dangerOutline'
           }
           label={t(`employees.bulk.submit.${kind}`)}
         />
@@ -133,6 +133,8 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
           autoFocus
           label={t('employees.field.department')}
           inUse={departments}
+          // A stray Enter must not empty everyone's.
+          onSubmit={() => kind === action && form.submit()}
         />
       )}
       {action === 'schedule' && (

@@ -13,6 +13,7 @@ import {Screen} from 'layouts/Screen';
 import {languageNames} from 'lib/i18n';
 import {useTranslation} from 'react-i18next';
 import {useSuggestions} from 'store/employees';
+import {useWidth} from 'theme/useWidth';
 import {useMailEnabled} from '../invite/useInviting';
 import {OwnScheduleField} from '../OwnScheduleField';
 import {SuggestField} from '../SuggestField';
@@ -31,6 +32,7 @@ export function EmployeeForm({
   const {id, base, form, conflict} = editing;
   const suggestions = useSuggestions().data;
   const mailEnabled = useMailEnabled();
+  const {narrow} = useWidth();
   const {active, email} = form.values;
 
   const field = <Name extends DraftField>(name: Name) => ({
@@ -54,7 +56,9 @@ export function EmployeeForm({
   function saveButton() {
     if (base?.active && !active)
       return {label: t('employees.form.saveOff'), variant: 'danger' as const};
-    return {label: t(!base && active ? 'employees.form.save' : 'common.save')};
+    // On a narrow phone, the longer label would push the two buttons into two rows.
+    const invites = !base && active && !narrow;
+    return {label: t(invites ? 'employees.form.save' : 'common.save')};
   }
 
   return (

@@ -31,7 +31,11 @@ export function QrCode({link}: {link: string}) {
   const {path, modules} = useMemo(() => draw(link), [link]);
   return (
     <View accessible role="img" aria-label={t('employees.invite.qr')}>
-      <Svg width={side} height={side} viewBox={`0 0 ${modules} ${modules}`}>
+      <Svg
+        aria-hidden
+        width={side}
+        height={side}
+        viewBox={`0 0 ${modules} ${modules}`}>
         <Rect
           width={modules}
           height={modules}

@@ -9,7 +9,7 @@ import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {useEmployeeHistory} from 'store/employees';
 import styled from 'styled-components/native';
-import {color, space} from 'theme/tokens';
+import {color} from 'theme/tokens';
 import {useWording} from '../useWording';
 
 function Entry({entry}: {entry: HistoryEntry}) {
@@ -20,7 +20,7 @@ function Entry({entry}: {entry: HistoryEntry}) {
   // A new record's values are those above, or the "from" of a later change.
   const changes = action === 'created' ? [] : entry.changes;
   return (
-    <Step gap={0.5}>
+    <Step gap={0.5} paddingX={3}>
       <Text>
         <Text bold>{t(`employees.history.action.${action}`)}</Text>{' '}
         {name
@@ -70,8 +70,6 @@ export function ChangeHistory({id}: {id: string}) {
 }
 
 const Step = styled(Column)`
-  margin-left: ${space(0.5)};
-  padding-left: ${space(3)};
   border-left-width: 2px;
   border-color: ${color('divider')};
 `;
