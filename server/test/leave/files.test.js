@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout} from 'node:timers/promises';
 import {MAX_FILE_BYTES} from '@hrms/core';
 import {expect, test} from 'vitest';
 import {sweepUploads} from '../../src/files/store.ts';
@@ -76,6 +77,29 @@ test('F1 5 MB is 5 × 1024 × 1024 bytes', async () => {
   expect(await send(pdfOfSize(5_242_881))).toMatchObject(
     refusal(413, 'file_too_large'),
   );
+});
+
+test('F1 a file is refused, not cut short, when its excess arrives on its own', async () => {
+  async function* body() {
+    yield Buffer.from(
+      '--edge\r\ncontent-disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n',
+    );
+    yield pdfOfSize(MAX_FILE_BYTES);
+    // A slow network, which lets the server read all that has come so far.
+    await setTimeout(500);
+    yield Buffer.from('more\r\n--edge--\r\n');
+  }
+  const {status} = await fetch(`${team.server.url}/files`, {
+    method: 'POST',
+    headers: {
+      authorization: `Bearer ${team.employee.accessToken}`,
+      'content-type': 'multipart/form-data; boundary=edge',
+    },
+    body: body(),
+    duplex: 'half',
+  });
+  expect(status).toBe(413);
+  expect(await storedFileIds()).toEqual([]);
 });
 
 test('F2 a request attaches only what its sender uploaded', async () => {

@@ -46,25 +46,25 @@ async function readUpload(
 ): Promise<Upload> {
   if (!request.isMultipart())
     throw new Refusal(415, 'file_missing', {field: 'file'});
-  let upload;
-  try {
-    const part = await request.file({
-      limits: {fileSize, files: 1, parts: 10, fieldSize: 1024},
-    });
-    upload = part && {name: part.filename ?? '', data: await part.toBuffer()};
-  } catch (error) {
-    if (
-      error instanceof request.server.multipartErrors.RequestFileTooLargeError
-    ) {
-      throw new Refusal(413, 'file_too_large', {
-        field: 'file',
-        params: {megabytes: fileSize / MEGABYTE},
-      });
-    }
+  const unreadable = (): never => {
     throw new Refusal(400, 'unreadable');
+  };
+  const part = await request
+    .file({
+      limits: {fileSize, files: 1, parts: 10, fieldSize: 1024},
+      // Its own check misses a file whose limit falls between two chunks.
+      throwFileSizeLimit: false,
+    })
+    .catch(unreadable);
+  if (!part) throw new Refusal(422, 'file_missing', {field: 'file'});
+  const data = await part.toBuffer().catch(unreadable);
+  if (part.file.truncated) {
+    throw new Refusal(413, 'file_too_large', {
+      field: 'file',
+      params: {megabytes: fileSize / MEGABYTE},
+    });
   }
-  if (!upload) throw new Refusal(422, 'file_missing', {field: 'file'});
-  return upload;
+  return {name: part.filename ?? '', data};
 }
 
 function send(reply: FastifyReply, route: RouteSpec, result: unknown) {
