@@ -19,11 +19,28 @@ function insertSql(
   return `insert into "${table}" ("${columns.join('","')}") values ${tuples.join()}`;
 }
 
+const FIRST_ANALYSIS = 400;
+const growth = new WeakMap<Store, {added: number; analyseAt: number}>();
+
+/**
+ * PostgreSQL keeps the plans that it made while the table was small, the foreign
+ * keys' too, and those read every employee. So a transaction that adds many
+ * people has the table measured again, each time that their number quadruples.
+ */
+async function followGrowth(store: Store, count: number) {
+  const state = growth.get(store) ?? {added: 0, analyseAt: FIRST_ANALYSIS};
+  growth.set(store, state);
+  state.added += count;
+  if (state.added < state.analyseAt) return;
+  state.analyseAt = state.added * 4;
+  await store.execute({sql: 'analyze (skip_locked) employees'}, []);
+}
+
 /**
  * Inserts rows that have the same columns, each with the `shared` values added.
  * The text is cached, since a query builder takes longer than the insert itself.
  */
-export function insertRows(
+export async function insertRows(
   store: Store,
   table: keyof Schema,
   rows: object[],
@@ -45,5 +62,7 @@ export function insertRows(
     values.push(...sharedValues);
     for (const column of own) values.push(row[column] ?? null);
   }
-  return store.execute({sql}, values);
+  await store.execute({sql}, values);
+  if (store.dialect === 'postgres' && table === 'employees')
+    await followGrowth(store, rows.length);
 }
