@@ -22,7 +22,7 @@ export interface MissedPunch {
   nextDay?: boolean | undefined;
 }
 
-export type CorrectionRefusal =
+type CorrectionRefusal =
   | 'correction_date_future'
   | 'correction_too_old'
   | 'correction_not_employed'

@@ -28,7 +28,7 @@ export interface Standpoint {
   trackedFrom: string | null;
 }
 
-export function trackedFrom(calendar: WorkCalendar) {
+function trackedFrom(calendar: WorkCalendar) {
   const {acceptedAt} = calendar.person;
   return acceptedAt === null
     ? null

@@ -8,10 +8,11 @@ import type {InferResult} from 'kysely';
 import {visiblePerson} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
-import {type PageQuery, countRows, readPage} from '../platform/paging';
+import {countRows} from '../platform/paging';
 import {calendarOf} from '../platform/people';
 import {found} from '../platform/refusal';
 import {describeRequest, requestNames} from '../requests/describe';
+import {pageOfRequests} from '../requests/page';
 import {readNeighbours, withCorrection} from './correction-preview';
 import {dateDescriber} from './history';
 import {decidableCorrections, decidesForEveryone} from './pending';
@@ -39,19 +40,6 @@ export const readCorrection = async (db: Db, id: string) =>
       .executeTakeFirst(),
   );
 
-async function pageOf(
-  query: Named,
-  page: PageQuery,
-  direction: 'asc' | 'desc',
-) {
-  const {rows, nextCursor} = await readPage(query, page, {
-    by: ['id'],
-    keyOf: ({id}) => [id],
-    direction,
-  });
-  return {items: rows.map(describeCorrection), nextCursor};
-}
-
 export async function listCorrections(
   context: Context,
   {employeeId, status, ...page}: RouteRequest<'listCorrections'>['query'],
@@ -59,7 +47,7 @@ export async function listCorrections(
   const {id} = await visiblePerson(context, employeeId);
   let query = context.db.from('corrections').where('employeeId', '=', id);
   if (status) query = query.where('status', '=', status);
-  return pageOf(withNames(query), page, 'desc');
+  return pageOfRequests(withNames(query), page, 'desc', describeCorrection);
 }
 
 export async function listPendingCorrections(
@@ -73,7 +61,12 @@ export async function listPendingCorrections(
     ? query
     : db.from('corrections').where('id', 'in', query.select('id'));
   return {
-    ...(await pageOf(withNames(listed), page, 'asc')),
+    ...(await pageOfRequests(
+      withNames(listed),
+      page,
+      'asc',
+      describeCorrection,
+    )),
     ...(!page.cursor && {total: await countRows(query)}),
   };
 }

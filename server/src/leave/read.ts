@@ -9,9 +9,10 @@ import {readFile} from '../files/store';
 import {visiblePerson} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
-import {type PageQuery, countRows, readPage} from '../platform/paging';
+import {countRows} from '../platform/paging';
 import {found} from '../platform/refusal';
 import {decidableBy, describeRequest, requestNames} from '../requests/describe';
+import {pageOfRequests} from '../requests/page';
 
 const requests = (db: Db) =>
   db
@@ -44,19 +45,6 @@ const describeLeave = (row: Row): LeaveRequest => ({
   attachmentMime: row.attachmentMime,
 });
 
-async function readList(
-  query: Requests,
-  page: PageQuery,
-  direction: 'asc' | 'desc',
-) {
-  const {rows, nextCursor} = await readPage(query, page, {
-    by: ['id'],
-    keyOf: ({id}) => [id],
-    direction,
-  });
-  return {items: rows.map(describeLeave), nextCursor};
-}
-
 /** With no check of access: for a job that has made its own. */
 export const readLeave = async (db: Db, id: string) =>
   describeLeave(
@@ -76,10 +64,11 @@ export async function listLeaveRequests(
 ) {
   const {id} = await visiblePerson(context, employeeId);
   const own = requests(context.db).where('employeeId', '=', id);
-  return readList(
+  return pageOfRequests(
     status ? own.where('status', '=', status) : own,
     page,
     'desc',
+    describeLeave,
   );
 }
 
@@ -87,11 +76,17 @@ export async function listPendingLeave(
   context: Context,
   {managerId, ...page}: RouteRequest<'listPendingLeave'>['query'],
 ) {
-  const pending = requests(context.db)
+  const {db, me} = context;
+  const pending = requests(db)
     .where('status', '=', 'pending')
     .where(decidableBy(context, 'leaveRequests', managerId));
+  // One team's ids are found first, or SQLite would pass everyone's in id order.
+  const listed =
+    me.role === 'admin' && !managerId
+      ? pending
+      : requests(db).where('id', 'in', pending.clearSelect().select('id'));
   return {
-    ...(await readList(pending, page, 'asc')),
+    ...(await pageOfRequests(listed, page, 'asc', describeLeave)),
     ...(!page.cursor && {total: await countRows(pending)}),
   };
 }

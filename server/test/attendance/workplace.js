@@ -119,3 +119,12 @@ export async function allPages(client, path, cursor) {
     ? [...items, ...(await allPages(client, path, nextCursor))]
     : items;
 }
+
+/** Tuesday 2 March at 09:00, after an "in" on Monday that was never closed. */
+export async function afterForgottenOut(server) {
+  const w = await openWorkplace(server);
+  await w.punch('in', '2027-03-01 09:00');
+  w.at('2027-03-02 09:00');
+  await Promise.all([w.employee, w.manager, w.admin].map((who) => w.home(who)));
+  return w;
+}
