@@ -103,6 +103,7 @@ describe.each(LOOKS)('at $width px, $scheme', (look) => {
       await button(page, 'Close').click();
     }
     await button(page, 'Deactivate').click();
+    await see(page, 'You are among them');
     await picture(page, 'bulk-deactivate');
     await button(sheet(page), 'Deactivate').click();
     await see(page, 'Done for 1 person.');

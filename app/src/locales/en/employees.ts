@@ -292,6 +292,7 @@ export const employees = {
     others_other: '{{names}} and {{count}} others',
     inviteHint:
       'Each gets a new invite, which replaces the one before. Those who have already signed in are skipped.',
+    self: 'You are among them, and would lose your own access.',
     deactivateHint:
       'They are signed out and cannot sign in. Leave after the last day is cancelled, and leave across it is cut short. Their days, leave and payslips are kept.',
     submit: {

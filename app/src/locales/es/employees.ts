@@ -297,6 +297,7 @@ export const employees: typeof english = {
     others_other: '{{names}} y {{count}} más',
     inviteHint:
       'Cada una recibe una nueva invitación, que sustituye a la anterior. Se omite a quienes ya han iniciado sesión.',
+    self: 'Estás entre ellas y perderías tu propio acceso.',
     deactivateHint:
       'Se cierran sus sesiones y no podrán entrar. Los permisos posteriores al último día se cancelan, y los que lo abarcan se acortan. Sus jornadas, permisos y nóminas se conservan.',
     submit: {

@@ -62,7 +62,9 @@ export default function EmployeeFormScreen({route, navigation}: Props) {
   const ready = !id || (record.data && (record.fresh || record.error));
   if (!ready || rehired) {
     return (
-      <Screen title={t('employees.form.edit')} query={record}>
+      <Screen
+        title={t(id ? 'employees.form.edit' : 'employees.form.add')}
+        query={record}>
         {() => <Loading />}
       </Screen>
     );
@@ -74,7 +76,8 @@ export default function EmployeeFormScreen({route, navigation}: Props) {
         record={record.data}
         draft={record.data ? draftOf(record.data) : round.draft}
         onSaved={onSaved}
-        onRehired={setRehired}
+        // A rehire takes the place of an add, but not of an edit to someone else.
+        onRehired={id ? undefined : setRehired}
       />
       {handOver?.invite && (
         <HandOverSheet

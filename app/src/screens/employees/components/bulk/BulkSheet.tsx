@@ -7,6 +7,7 @@ import {
 import {Button} from 'components/Button';
 import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
+import {Notice} from 'components/Notice';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
@@ -15,6 +16,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useChangeEmployees, useSuggestions} from 'store/employees';
+import {useMe} from 'store/session/hooks';
 import {
   LastDayField,
   LEAVING_NOW,
@@ -54,6 +56,7 @@ function submitKind(action: Props['action'], values: typeof defaults) {
 export function BulkSheet({action, people, onClose, onDone}: Props) {
   const {t} = useTranslation();
   const tell = useSnackbar();
+  const me = useMe();
   const change = useChangeEmployees();
   const departments = useSuggestions().data?.departments;
   const [result, setResult] = useState<BulkResult>();
@@ -142,6 +145,9 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
       )}
       {action === 'deactivate' && (
         <>
+          {people.some(({id}) => id === me.id) && (
+            <Notice tone="warning" message={t('employees.bulk.self')} />
+          )}
           <Text>{t('employees.bulk.deactivateHint')}</Text>
           <LastDayField {...form.field('lastDay')} onSubmit={undefined} />
           <SuccessorField

@@ -26,7 +26,7 @@ import {useEmployeeForm, type FormStart} from './useEmployeeForm';
 export function EmployeeForm({
   onRehired,
   ...start
-}: FormStart & {onRehired: (id: string) => void}) {
+}: FormStart & {onRehired?: (id: string) => void}) {
   const {t} = useTranslation();
   const editing = useEmployeeForm(start);
   const {id, base, form, conflict} = editing;

@@ -18,7 +18,7 @@ const holderShape = employee.pick({id: true, name: true, status: true});
 
 interface Props {
   refusal: ApiError;
-  onRehired: (id: string) => void;
+  onRehired?: (id: string) => void;
 }
 
 /** E1: under a clash, the way to the record that holds the value. The form stays as it is. */
@@ -51,7 +51,10 @@ export function HolderLinks({refusal, onRehired}: Props) {
         <RehireSheet
           person={leaver}
           onClose={() => setRehiring(false)}
-          onDone={() => onRehired(id)}
+          onDone={() => {
+            setRehiring(false);
+            onRehired?.(id);
+          }}
         />
       )}
     </Links>

@@ -5,7 +5,6 @@ import {
   mdiClose,
 } from '@mdi/js';
 import {Checkbox} from 'components/fields/Choice';
-import {SearchField} from 'components/fields/SearchField';
 import {Column} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
 import type {EmptyStateProps} from 'components/States';
@@ -21,6 +20,7 @@ import {BulkBar} from '../bulk/BulkBar';
 import {PersonRow} from '../PersonRow';
 import {ListActions} from './ListActions';
 import {ListFilters} from './ListFilters';
+import {ListSearch} from './ListSearch';
 import {ListSummary} from './ListSummary';
 import type {ListView} from './useListView';
 import {useSelection} from './useSelection';
@@ -128,11 +128,7 @@ export function EmployeeList({view, openId, onOpen}: Props) {
       top={
         <>
           <Search $last={!admin}>
-            <SearchField
-              label={t('employees.list.search')}
-              value={view.search}
-              onChange={view.setSearch}
-            />
+            <ListSearch view={view} />
           </Search>
           {admin && <ListFilters view={view} />}
         </>

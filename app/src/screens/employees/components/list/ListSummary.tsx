@@ -40,7 +40,7 @@ export function ListSummary({page, view, selection}: Props) {
     count === 1 &&
     page.items[0]?.id === me.id &&
     !view.filtered &&
-    !view.search
+    !view.filter.q
   ) {
     return (
       <EmptyState

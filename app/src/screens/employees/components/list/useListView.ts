@@ -1,12 +1,13 @@
 import {employeeFilters, type EmployeeFilters} from '@hrms/core';
 import {pickBy} from 'es-toolkit';
-import {useDebounced} from 'lib/useDebounced';
 import type {ScreenParams, ScreenProps} from 'navigation/routes';
-import {useEffect, useState} from 'react';
 
 type Params = Omit<NonNullable<ScreenParams['Employees']>, 'selected'>;
 
 const {shape} = employeeFilters;
+
+export const searchOf = (text?: string) =>
+  shape.q.safeParse(text).data || undefined;
 
 /** An address can hold anything, and what makes no sense is left out. */
 function filterOf({
@@ -30,20 +31,11 @@ function filterOf({
 /** The search and the filters. They live in the address, so that Back and a reload keep them. */
 export function useListView({route, navigation}: ScreenProps<'Employees'>) {
   const params = route.params ?? {};
-  // The field has its own state, so that typing never waits for the navigator.
-  const [search, setSearch] = useState(params.q ?? '');
-  const q = useDebounced(shape.q.safeParse(search).data, 120) || undefined;
-  useEffect(() => {
-    if (q !== params.q) navigation.setParams({q});
-  }, [navigation, q, params.q]);
-
   const narrowing = filterOf(params);
   const change = (next: Params) => navigation.setParams(next);
   return {
-    search,
-    setSearch,
     /** What the list shows, as the API takes it. */
-    filter: {...narrowing, q},
+    filter: {...narrowing, q: searchOf(params.q)},
     filtered: Object.keys(narrowing).length > 0,
     change,
     clear: () =>
