@@ -1,6 +1,7 @@
 import type {RouteRequest} from '@hrms/core';
 import {logHistory} from '../employees/history';
 import {type RecordRow, findRecord} from '../employees/record';
+import {storeChange} from '../employees/store';
 import type {Visit} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import type {CodeRow} from '../platform/database/tables/people';
@@ -71,12 +72,14 @@ export const acceptInvite = (
       .set({
         status: 'active',
         acceptedAt: record.acceptedAt ?? now,
-        language: body.language ?? record.language,
       })
       .where('id', '=', record.id)
       .execute();
     await logHistory({db, now, me: record}, [
       {employeeId: record.id, action: 'invite_accepted'},
     ]);
+    const {language = record.language} = body;
+    if (language !== record.language)
+      await storeChange({db, now, me: record}, record, 'updated', {language});
     db.publish('admins', 'employee_changed', record.id);
   });

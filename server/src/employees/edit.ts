@@ -1,32 +1,17 @@
-import {
-  DAY_MS,
-  type Schedule,
-  addDays,
-  mailOnEmailChange,
-  objectToEdit,
-  withChange,
-  workDateAt,
-} from '@hrms/core';
+import {type Schedule, objectToEdit, withChange} from '@hrms/core';
 import {isEqual, isUndefined, omitBy, pick} from 'es-toolkit';
-import {queueMail} from '../accounts/mail-queue';
-import {recountLeave} from '../leave/recount';
 import type {Scope, WriteContext, WriteScope} from '../platform/context';
 import {fromJson, toJson} from '../platform/database/tables/columns';
-import {calendarOf, toPerson} from '../platform/people';
-import {settleBy} from './alarm';
 import type {Edit} from './create';
 import {endEmployment} from './deactivate';
-import {moveReports} from './handover';
+import {followEdits, todayOf} from './follow-edits';
 import {changesBetween} from './history';
-import {inviteRecord, voidInvite} from './invite';
 import {refuse} from './objection';
 import {rehire} from './reactivate';
 import {type RecordRow, scheduleOf} from './record';
 import {storeChange} from './store';
 import {claim} from './unique';
 import {loadChains, loadWorkforce} from './workforce';
-
-const NOTICE_MS = 7 * DAY_MS;
 
 const PLAIN_FIELDS = [
   'name',
@@ -40,9 +25,6 @@ const PLAIN_FIELDS = [
   'address',
   'language',
 ] as const;
-
-const todayOf = ({org, now}: Scope, record: RecordRow) =>
-  workDateAt(calendarOf(org, toPerson(record)), now);
 
 function schedulesAfter(
   scope: Scope,
@@ -80,35 +62,6 @@ export const changesAnything = (scope: Scope, before: RecordRow, edit: Edit) =>
   switchOf(before, edit) !== null ||
   changesBetween(before, withFields(scope, before, edit)).length > 0;
 
-async function followEmailChange(
-  scope: WriteScope,
-  before: RecordRow,
-  after: RecordRow,
-  invite: boolean,
-) {
-  await voidInvite(scope, after.id);
-  const mail = mailOnEmailChange(before, after);
-  if (mail === 'new_invite' && invite && scope.services.mailEnabled)
-    await inviteRecord(scope, after);
-  if (mail !== 'old_address') return;
-  await queueMail(scope, [
-    {
-      employeeId: after.id,
-      kind: 'email_changed',
-      recipient: before.email,
-      expiresAt: scope.now + NOTICE_MS,
-    },
-  ]);
-}
-
-/** P13 and L2: the leave still to come is counted anew, and a last day may end sooner. */
-async function followScheduleChange(scope: WriteScope, record: RecordRow) {
-  const tracked = record.acceptedAt !== null;
-  const from = tracked ? addDays(todayOf(scope, record), 1) : record.joinDate;
-  await recountLeave(scope, {from, employeeIds: [record.id]});
-  if (record.handover) await settleBy(scope.db, scope.now);
-}
-
 async function storeFields(
   scope: WriteScope,
   before: RecordRow,
@@ -126,13 +79,7 @@ async function storeFields(
     }),
   });
 
-  if (after.email !== before.email)
-    await followEmailChange(scope, before, after, invite);
-  if (after.schedules !== before.schedules)
-    await followScheduleChange(scope, after);
-  // E4: not even a leaver's record keeps a manager who no longer is one.
-  if (after.role === 'employee' && before.role !== 'employee')
-    await moveReports(scope, after, after, 'inactive');
+  await followEdits(scope, [{before, after, invite}]);
   return after;
 }
 

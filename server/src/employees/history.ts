@@ -10,6 +10,9 @@ export interface Happening {
   changes?: HistoryEntry['changes'];
 }
 
+/** Who makes a change: a person, or with null the server. */
+export type Author = Pick<WriteScope, 'db' | 'now'> & {me: {id: string} | null};
+
 const LOGGED = [
   'name',
   'email',
@@ -49,10 +52,7 @@ export function changesBetween(before: Logged, after: Logged) {
 }
 
 /** E11: adds to the log, which nothing edits. */
-export const logHistory = (
-  {db, me, now}: Pick<WriteScope, 'db' | 'now'> & {me: {id: string} | null},
-  happenings: Happening[],
-) =>
+export const logHistory = ({db, me, now}: Author, happenings: Happening[]) =>
   db.insert(
     'history',
     happenings.map(({employeeId, action, changes = []}) => ({

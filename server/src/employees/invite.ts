@@ -25,15 +25,32 @@ export async function inviteEmployee(context: WriteContext, id: string) {
 /** Voids someone's open codes, and the mail that would bring them. */
 export async function voidInvite(
   {db}: WriteScope,
-  id: string,
+  who: string | string[],
   inviteState: 'not_sent' | 'revoked' = 'not_sent',
 ) {
-  await voidCodes(db, [id]);
+  const ids = [who].flat();
+  await voidCodes(db, ids);
   await db
     .update('employees')
     .set({inviteState, inviteError: null, inviteExpiresAt: null})
-    .where('id', '=', id)
+    .where('id', 'in', ids)
     .execute();
+}
+
+/** Mails invites to a few hundred people at most, who have no open code. */
+export async function mailNewInvites(scope: WriteScope, people: RecordRow[]) {
+  if (people.length === 0 || !scope.services.mailEnabled) return;
+  const ids = people.map(({id}) => id);
+  await scope.db
+    .update('employees')
+    .set(inviteColumns(scope))
+    .where('id', 'in', ids)
+    .execute();
+  await mailInvites(scope, people);
+  await logHistory(
+    scope,
+    ids.map((employeeId) => ({employeeId, action: 'invited'})),
+  );
 }
 
 export async function revokeInvite(context: WriteContext, id: string) {

@@ -11,6 +11,12 @@ import type {EmployeeRow} from '../platform/database/tables/people';
 // Folding can make a name many times longer, and an index entry has a size limit.
 const MAX_SORT_KEY = 400;
 
+function sortKeyOf(name: string) {
+  const key = foldText(name);
+  if (key.length <= MAX_SORT_KEY) return key;
+  return [...key].slice(0, MAX_SORT_KEY).join('');
+}
+
 type Searchable = Pick<
   EmployeeRow,
   'name' | 'email' | 'code' | 'phone' | 'department' | 'jobTitle'
@@ -37,7 +43,7 @@ export function keysOf({
   return {
     codeKey: codeKeyOf(code),
     ...patternOf(code),
-    sortKey: [...foldText(name)].slice(0, MAX_SORT_KEY).join(''),
+    sortKey: sortKeyOf(name),
     searchText: foldText(searched.filter(Boolean).join(' ')),
   };
 }
@@ -77,5 +83,5 @@ export function newEmployeeRow(
     createdAt: now,
     ...given,
   } as const;
-  return {...row, ...keysOf(row)};
+  return Object.assign(row, keysOf(row));
 }

@@ -1,9 +1,8 @@
 import type {HistoryEntry} from '@hrms/core';
 import {pickBy} from 'es-toolkit';
-import type {WriteScope} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import {found} from '../platform/refusal';
-import {changesBetween, logHistory} from './history';
+import {type Author, changesBetween, logHistory} from './history';
 import {type RecordRow, findRecord} from './record';
 import {keysOf} from './row';
 
@@ -20,20 +19,22 @@ export function announce(db: Tx, {id}: {id: string}) {
   db.publish(id, 'employee_changed', id);
 }
 
+/** Only these are written, since the mailer notes its outcome on the row without a lock. */
+export const changedColumns = (before: RecordRow, after: RecordRow) =>
+  pickBy(
+    {...after, ...keysOf(after)},
+    (value, column) => column !== 'managerName' && value !== before[column],
+  );
+
 /** E6 and E11: every change to a record raises its version, and is logged. */
 export async function storeChange(
-  scope: WriteScope,
+  scope: Author,
   before: RecordRow,
   action: HistoryEntry['action'],
   columns: Partial<RecordRow>,
 ): Promise<RecordRow> {
-  const merged = {...before, ...columns};
-  const after = {...merged, ...keysOf(merged)};
-  // Only these, since the mailer notes its outcome on the row without a lock.
-  const changed = pickBy(
-    after,
-    (value, column) => column !== 'managerName' && value !== before[column],
-  );
+  const changed = changedColumns(before, {...before, ...columns});
+  const after = {...before, ...columns, ...changed};
   await scope.db
     .update('employees')
     .set(changed)

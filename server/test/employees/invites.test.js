@@ -1,5 +1,6 @@
 import {expect, onTestFinished, test} from 'vitest';
 import {
+  PASSWORD,
   addEmployee,
   foundCompany,
   foundTeam,
@@ -260,4 +261,19 @@ test('E9, E10 a leaver is mailed nothing and their invite ends; a rehire is invi
   expect(server.mailbox.mails.map(({recipient}) => recipient)).not.toContain(
     left.email,
   );
+});
+
+test('E11 a language chosen on accepting is a change like any other', async () => {
+  const admin = await foundCompany(server);
+  const bo = await addEmployee(admin);
+  const {code} = await mailTo(bo);
+  await server.guest.ok.post('/auth/invite/accept', {
+    code,
+    password: PASSWORD,
+    language: 'es',
+  });
+  expect(await open(admin, bo)).toMatchObject({language: 'es', version: 2});
+  expect((await historyOf(admin, bo))[0].changes).toEqual([
+    {field: 'language', from: 'en', to: 'es'},
+  ]);
 });

@@ -1,10 +1,12 @@
 import {range} from 'es-toolkit';
-import {beforeAll, expect, test} from 'vitest';
+import pg from 'pg';
+import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {Tx} from '../../src/platform/database/scope.ts';
 import {newEmployeeRow} from '../../src/employees/row.ts';
 import {newId} from '../../src/platform/ids.ts';
 import {addEmployee, foundCompany} from '../support/company.js';
-import {useServer} from '../support/server.js';
+import {createDatabase} from '../support/postgres.js';
+import {startServer, useServer} from '../support/server.js';
 import {act, edit, namesFound, refused, search} from './support.js';
 
 const server = useServer();
@@ -240,3 +242,25 @@ test('E12 the index is still right after a deletion and a VACUUM', async () => {
   expect((await search(admin, {q: 'filler'})).total).toBe(39);
   expect(await namesFound(admin, {q: 'forklift'})).toEqual(['Kim Yun']);
 });
+
+test.runIf(inject('postgresUrl'))(
+  'E12 search works for a database user who may not create pg_trgm',
+  async () => {
+    const url = new URL(await createDatabase(inject('postgresUrl')));
+    const owner = new pg.Client(url.href);
+    await owner.connect();
+    url.username = `${url.pathname.slice(1)}_user`;
+    await owner.query(
+      `create role ${url.username} login; grant create on schema public to ${url.username}`,
+    );
+    const plain = await startServer({DATABASE_URL: url.href});
+    onTestFinished(() => Promise.all([plain.stop(), owner.end()]));
+    expect(
+      (await owner.query("select from pg_extension where extname = 'pg_trgm'"))
+        .rowCount,
+    ).toBe(0);
+    expect(await namesFound(await foundCompany(plain), {q: 'lind'})).toEqual([
+      'Ada Lind',
+    ]);
+  },
+);
