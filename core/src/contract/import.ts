@@ -8,6 +8,8 @@ export const IMPORT_LIMITS = {
   unpackedMegabytes: 150,
   rows: 50_000,
   columns: 200,
+  /** Deactivations, last days to come, rehires and demotions in one import. */
+  turns: 5000,
   /** How many errors, and rows of each kind, a reply lists. */
   listedErrors: 1000,
   listedRows: 200,
@@ -37,6 +39,9 @@ export const IMPORT_FIELDS = [
   'shiftEnd',
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
+
+/** These may be spread over several columns, which are joined. */
+export const JOINED_FIELDS: string[] = ['lastName', 'address'];
 
 const columnUse = z.enum([...IMPORT_FIELDS, 'ignore']);
 export type ColumnUse = z.infer<typeof columnUse>;
@@ -83,6 +88,14 @@ export const importLayout = z.object({
 });
 export type ImportLayout = z.infer<typeof importLayout>;
 
+/** With `ambiguous_dates`: a cell, and the date that it is in each order. */
+export const dateExample = z.object({
+  value: z.string(),
+  dmy: z.string().nullable(),
+  mdy: z.string().nullable(),
+});
+export type DateExample = z.infer<typeof dateExample>;
+
 const rowError = z.object({
   row: z.int(),
   column: z.string().nullable(),
@@ -102,7 +115,7 @@ const rowOutcome = z.object({
 });
 export type RowOutcome = z.infer<typeof rowOutcome>;
 
-const importReport = z.object({
+export const importReport = z.object({
   committed: z.boolean(),
   created: z.int(),
   updated: z.int(),

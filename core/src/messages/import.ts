@@ -75,6 +75,10 @@ const files = {
     en: 'The file has more than {{limit}} columns. Delete the ones that you do not need.',
     es: 'El archivo tiene más de {{limit}} columnas. Elimina las que no necesites.',
   },
+  import_too_many_turns: {
+    en: 'One import can deactivate, rehire or demote at most {{limit}} people. Split the file.',
+    es: 'Una importación puede dar de baja, readmitir o quitar el rol a {{limit}} personas como máximo. Divide el archivo.',
+  },
   import_bad_encoding: {
     en: 'This encoding is not known. Use a name such as utf-8 or windows-1252.',
     es: 'Esta codificación no se conoce. Usa un nombre como utf-8 o windows-1252.',

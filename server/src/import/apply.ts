@@ -1,22 +1,19 @@
-import {setImmediate} from 'node:timers/promises';
 import {managersAbove} from '@hrms/core';
-import {chunk, sortBy} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 import {insertEmployees} from '../employees/create';
 import {deactivate, endEmployment} from '../employees/deactivate';
 import {applyEdit} from '../employees/edit';
+import {followEdits} from '../employees/follow-edits';
 import {findRecord} from '../employees/record';
+import {storeEdits} from '../employees/store-many';
 import type {WriteContext} from '../platform/context';
 import {found} from '../platform/refusal';
-import {pacedEach} from './pace';
-import type {Plan, Revision} from './plan/plan';
-
-const RECORDS_PER_INSERT = 200;
+import {inParts, pacedEach} from './pace';
+import type {Plan} from './plan/plan';
 
 interface Options {
   invite: boolean;
 }
-
-const fieldsOf = ({lastDay, ...fields}: Revision['edit']) => fields;
 
 /** Managers first, since a rehire keeps only a manager who is back already. */
 function rehiresInOrder({revised, members}: Plan) {
@@ -32,14 +29,22 @@ async function storeRevisions(
   plan: Plan,
   options: Options,
 ) {
-  const staying = plan.revised.filter(({turn}) => turn !== 'rehire');
-  await pacedEach(staying, ({before, edit, turn}) =>
-    applyEdit(context, before, fieldsOf(edit), {
+  const edits = plan.revised
+    .filter(({turn, edited}) => edited && turn !== 'rehire')
+    .map(({before, after, turn}) => ({
+      before,
+      after,
       invite: options.invite && turn !== 'leave',
-    }),
-  );
+    }));
+  await inParts(edits, (part) => storeEdits(context, part));
+  await inParts(edits, (part) => followEdits(context, part));
   await pacedEach(rehiresInOrder(plan), ({before, edit}) =>
-    applyEdit(context, before, {...fieldsOf(edit), active: true}, options),
+    applyEdit(
+      context,
+      before,
+      {...edit, active: true, lastDay: undefined},
+      options,
+    ),
   );
 }
 
@@ -78,11 +83,8 @@ export async function applyPlan(
   plan: Plan,
   options: Options,
 ) {
-  for (const part of chunk(plan.added, RECORDS_PER_INSERT)) {
-    const records = part.map(({record}) => record);
-    await insertEmployees(context, records, options);
-    await setImmediate();
-  }
+  const records = plan.added.map(({record}) => record);
+  await inParts(records, (part) => insertEmployees(context, part, options));
   await storeRevisions(context, plan, options);
   await storeDepartures(context, plan);
   announce(context, plan);

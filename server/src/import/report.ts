@@ -32,7 +32,7 @@ function describeAddition({row, record}: Addition): RowOutcome {
   const add = (field: string, to: string) =>
     changes.push({field, from: null, to});
   if (schedule) add('schedule', JSON.stringify(schedule));
-  if (!active) add('status', 'inactive');
+  if (!active) add('active', 'false');
   return {row, outcome: 'created', name, email, changes};
 }
 

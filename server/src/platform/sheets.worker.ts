@@ -46,6 +46,6 @@ parentPort?.on('message', async (message: SheetMessage) => {
   if ('rows' in message) {
     for (const row of message.rows) rows.push(row.map(toXlsx));
   } else {
-    parentPort?.postMessage(await workbookOf(message.header, rows));
+    parentPort?.postMessage(await workbookOf(message.header, rows.splice(0)));
   }
 });

@@ -1,6 +1,7 @@
 import {
   type ColumnUse,
   type ImportField,
+  JOINED_FIELDS,
   type Language,
   message,
 } from '@hrms/core';
@@ -13,7 +14,6 @@ import {type Column, looksLikeEmail} from './table';
 /** The columns that give each field, in the order in which they are joined. */
 export type Mapping = Map<ImportField, Column[]>;
 
-const JOINED: ImportField[] = ['lastName', 'address'];
 const SALUTATION = /^(mr|mrs|ms|miss|mx|dr|prof|sr|sra|srta|herr|frau)\.?$/i;
 const ANY_NAME = /^(name|nombre|nom|nome|naam)$/;
 const NOT_THEIR_OWN =
@@ -122,7 +122,7 @@ export function mapColumns(
       else mapping.delete(field);
     }
     if (use === 'ignore') continue;
-    const joins = JOINED.includes(use);
+    const joins = JOINED_FIELDS.includes(use);
     if (!joins && chosen.has(use))
       throw refuse('import_column_twice', message(language, `column_${use}`));
     chosen.add(use);

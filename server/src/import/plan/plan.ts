@@ -1,11 +1,17 @@
-import {type Member, type RowOutcome, freeCodes} from '@hrms/core';
-import {once} from 'es-toolkit';
+import {
+  IMPORT_LIMITS,
+  type Member,
+  type RowOutcome,
+  freeCodes,
+} from '@hrms/core';
+import {once, sumBy} from 'es-toolkit';
 import type {Edit, NewRecord} from '../../employees/create';
 import {withFields} from '../../employees/edit';
 import {changesBetween} from '../../employees/history';
 import type {RecordRow} from '../../employees/record';
 import type {Context} from '../../platform/context';
 import {organisationClock} from '../../platform/organisations';
+import {Refusal} from '../../platform/refusal';
 import {pacedEach} from '../pace';
 import {loadRecords} from '../records';
 import type {SheetRow} from '../sheet';
@@ -27,7 +33,9 @@ export interface Revision {
   /** Its fields, and apart from them the `turn` in its employment. */
   edit: Edit & Member;
   turn: Draft['turn'];
-  managerName: string | null;
+  /** The record with those fields, and whether any of them differs. */
+  after: RecordRow;
+  edited: boolean;
   changes: RowOutcome['changes'];
 }
 
@@ -61,17 +69,21 @@ const editOf = (member: Member, draft: Draft | undefined) => ({
 function revise(
   context: Context,
   before: RecordRow,
-  {edit, managerName}: Pick<Revision, 'edit' | 'managerName'>,
+  {edit, managerName}: {edit: Revision['edit']; managerName: string | null},
   draft: Draft | undefined,
 ): Revision {
   const after = withFields(context, before, edit);
   after.managerName = managerName;
-  after.lastDay = edit.lastDay;
   const changes = changesBetween(before, after);
-  if (edit.status !== before.status)
-    changes.push({field: 'status', from: before.status, to: edit.status});
+  const edited = changes.length > 0;
+  if (edit.lastDay !== before.lastDay)
+    changes.push({field: 'lastDay', from: before.lastDay, to: edit.lastDay});
+  if (edit.status !== before.status) {
+    const active = edit.status !== 'inactive';
+    changes.push({field: 'active', from: `${!active}`, to: `${active}`});
+  }
   const {row = null, turn} = draft ?? {};
-  return {row, before, edit, turn, managerName, changes};
+  return {row, before, edit, turn, after, edited, changes};
 }
 
 async function checkRows(context: Context, rows: SheetRow[]) {
@@ -90,6 +102,19 @@ async function checkRows(context: Context, rows: SheetRow[]) {
   const planning = {records, drafts, fail, today: clock.today, actorId: me.id};
   const members = await settleOrganisation(planning);
   return {records, all, drafts, members};
+}
+
+/** These are stored one at a time, while every other write waits. */
+function checkWeight({added, revised}: Plan) {
+  const limit = IMPORT_LIMITS.turns;
+  const turns =
+    sumBy(added, ({turn}) => +(turn === 'notice')) +
+    sumBy(revised, ({turn, before, edit}) => {
+      const demoted = edit.role === 'employee' && before.role !== 'employee';
+      return +(turn !== undefined || demoted);
+    });
+  if (turns > limit)
+    throw new Refusal(413, 'import_too_many_turns', {params: {limit}});
 }
 
 /** I1: checks a sheet against the records as they are, and writes nothing. */
@@ -132,5 +157,6 @@ export async function planImport(context: Context, rows: SheetRow[]) {
     const draft = drafts.get(id);
     if (!draft || !passes(draft)) include(members.get(id));
   });
+  checkWeight(plan);
   return plan;
 }

@@ -22,6 +22,6 @@ async function answer(request: SheetRequest): Promise<SheetReply> {
   }
 }
 
-parentPort?.once('message', async (request: SheetRequest) =>
+parentPort?.on('message', async (request: SheetRequest) =>
   parentPort?.postMessage(await answer(request)),
 );

@@ -4,6 +4,7 @@ import {Refusal} from '../../platform/refusal';
 
 /** The detector's names for the encodings of I2, and their standard labels. */
 const LABELS: Record<string, string> = {
+  ascii: 'utf-8',
   'utf-8': 'utf-8',
   'utf-8-sig': 'utf-8',
   'utf-16': 'utf-16',

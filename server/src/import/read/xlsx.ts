@@ -8,6 +8,9 @@ import {paddedStyles, showPadded} from './number-formats';
 
 const MAX_PARTS = 2000;
 const NEEDED_PART = /^xl\/(?!theme|draw|pivot|calc|chart).*\.xml(\.rels)?$/;
+const MAX_AREA = 2 * IMPORT_LIMITS.rows * IMPORT_LIMITS.columns;
+const FILLED_CELL = /<c r="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
+const IMPOSSIBLE_ROW = /<row r="\d{8}/;
 
 /** Unpacks within the limit. A part that outgrows its stated size is an error. */
 async function unpack(bytes: Buffer) {
@@ -29,13 +32,30 @@ async function unpack(bytes: Buffer) {
   return parts;
 }
 
+/** The reader fills a sheet's whole rectangle, so one stray cell can cost gigabytes. */
+function checkExtent(xml: string) {
+  let [rows, letters] = [0, ''];
+  for (const [, column = '', row = 0] of xml.matchAll(FILLED_CELL)) {
+    rows = Math.max(rows, +row);
+    if (column.padStart(3) > letters) letters = column.padStart(3);
+  }
+  const columns = [...letters.trim()].reduce(
+    (count, letter) => count * 26 + letter.charCodeAt(0) - 64,
+    0,
+  );
+  if (rows * columns > MAX_AREA || IMPOSSIBLE_ROW.test(xml))
+    throw new Refusal(413, 'sheet_too_complex');
+}
+
 /** The reader has no limit of its own, so it gets only the checked parts. */
 async function checkedWorkbook(bytes: Buffer) {
   const parts = await unpack(bytes);
   const styles = paddedStyles(parts['xl/styles.xml']?.toString() ?? '');
-  for (const [path, xml] of Object.entries(parts)) {
-    if (styles.size > 0 && path.startsWith('xl/worksheets/'))
-      parts[path] = Buffer.from(showPadded(xml.toString(), styles));
+  for (const [path, part] of Object.entries(parts)) {
+    if (!path.startsWith('xl/worksheets/')) continue;
+    const xml = part.toString();
+    checkExtent(xml);
+    if (styles.size > 0) parts[path] = Buffer.from(showPadded(xml, styles));
   }
   return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }
