@@ -1,3 +1,4 @@
+import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {color, size, space} from 'theme/tokens';
 import {CountBadge} from './CountBadge';
@@ -13,28 +14,40 @@ interface Props<Value> {
 
 export function Tabs<Value extends string>(props: Props<Value>) {
   return (
-    <Bar role="tablist" wrap align="stretch">
-      {props.tabs.map(({value, label, count}) => {
-        const selected = value === props.value;
-        return (
-          <Tab
-            key={value}
-            role="tab"
-            aria-selected={selected}
-            $selected={selected}
-            onPress={() => props.onChange(value)}>
-            <Text bold color={selected ? 'accent' : 'muted'}>
-              {label}
-            </Text>
-            <CountBadge count={count} />
-          </Tab>
-        );
-      })}
+    <Bar
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{flexGrow: 1}}>
+      <Line role="tablist" align="stretch">
+        {props.tabs.map(({value, label, count}) => {
+          const selected = value === props.value;
+          return (
+            <Tab
+              key={value}
+              role="tab"
+              aria-selected={selected}
+              $selected={selected}
+              onPress={() => props.onChange(value)}>
+              <Text bold color={selected ? 'accent' : 'muted'}>
+                {label}
+              </Text>
+              <CountBadge count={count} />
+            </Tab>
+          );
+        })}
+      </Line>
     </Bar>
   );
 }
 
-const Bar = styled(Row)`
+const Line = styled(Row)`
+  flex-grow: 1;
+`;
+
+// Long words and large text make the bar scroll sideways.
+const Bar = styled(ScrollView)`
+  flex-grow: 0;
+  flex-shrink: 0;
   background-color: ${color('surface')};
 `;
 

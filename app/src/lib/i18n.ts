@@ -24,6 +24,9 @@ void i18n.init({
   interpolation: {escapeValue: false},
 });
 
+// `{{day, lowercase}}`: Spanish writes a weekday small inside a sentence.
+i18n.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
+
 export const currentLanguage = () => languageOf(i18n.language);
 
 /** Each in its own words, so that anyone can find theirs. */

@@ -1,5 +1,6 @@
 import type {Home, Punch, PunchType, Today} from '@hrms/core';
-import {useRef, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useRef, useState} from 'react';
 import {asApiError, type ApiError} from 'services/api/errors';
 import {newId} from 'services/device/id';
 import {readLocation} from 'services/device/location';
@@ -51,6 +52,8 @@ export function usePunch(home: HomeQuery) {
   const latest = useRef(home);
   latest.current = home;
   const today = newestToday(home.data, outcome);
+  // The outcome is old news to someone who comes back from another screen.
+  useFocusEffect(useCallback(() => () => setOutcome(undefined), []));
 
   async function record(type: PunchType, before: Today) {
     setProgress({type, step: 'locating'});
@@ -61,10 +64,10 @@ export function usePunch(home: HomeQuery) {
     const punch = await send({body: {type, ...fix, requestId}});
     setOutcome({punch, noFix: reason});
 
-    const {data, fresh, fetching, error, replace} = latest.current;
+    const {data, fetching, error, replace} = latest.current;
     if (data) replace({...data, today: punch.today});
-    // A date that has ended changes more of Home than today's state.
-    if (!fresh || fetching || error || before.canStartNewDay) {
+    // Unless Home is behind, or a date has ended, the reply has said it all.
+    if (fetching || error || before.canStartNewDay) {
       dispatch(wentStale(['Home']));
     }
   }

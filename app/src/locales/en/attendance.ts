@@ -17,6 +17,7 @@ export const attendance = {
     not_punched: 'Not punched',
   },
   inSince: 'In since {{time}}',
+  outSince: 'Out since {{time}}',
   flag: {
     off_site: 'Off-site',
     low_accuracy: 'Low accuracy',

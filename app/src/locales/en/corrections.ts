@@ -15,7 +15,7 @@ export const corrections = {
     time: 'Time',
     nextDay: 'After midnight',
     nextDayHint: 'The time is on the next calendar day.',
-    previewHint: 'Enter the date and time to see the resulting day.',
+    outcome: 'If approved: {{hours}}',
     submit: 'Send request',
     sent: 'Correction requested',
   },

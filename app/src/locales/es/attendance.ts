@@ -19,6 +19,7 @@ export const attendance: typeof english = {
     not_punched: 'Sin fichar',
   },
   inSince: 'Dentro desde las {{time}}',
+  outSince: 'Fuera desde las {{time}}',
   flag: {
     off_site: 'Fuera de la oficina',
     low_accuracy: 'Poca precisión',

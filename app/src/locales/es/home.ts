@@ -19,7 +19,7 @@ export const home: typeof english = {
     timeout: 'No se encontró tu posición a tiempo.',
   },
   openSettings: 'Abrir ajustes',
-  stillIn: 'Tu entrada del {{day}} sigue abierta.',
+  stillIn: 'Tu entrada del {{day, lowercase}} sigue abierta.',
   startNewDay: 'Lo olvidé: empezar otro día',
   blocked: {
     approved:
@@ -28,10 +28,10 @@ export const home: typeof english = {
     left: 'Tu último día de trabajo ya ha pasado.',
   },
   workedToday: 'Trabajado hoy',
-  workedOn: 'Trabajado el {{day}}',
+  workedOn: 'Trabajado el {{day, lowercase}}',
   missing: {
-    in: 'Falta la entrada del {{day}}',
-    out: 'Falta la salida del {{day}}',
+    in: 'Falta la entrada del {{day, lowercase}}',
+    out: 'Falta la salida del {{day, lowercase}}',
   },
   showMore: 'Mostrar {{more}} más',
   balances: 'Saldo de permisos',

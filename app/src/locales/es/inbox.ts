@@ -17,14 +17,16 @@ export const inbox: typeof english = {
     payslip_uploaded: 'Nueva nómina',
   },
   text: {
-    correction_requested: '{{name}} pide corregir el {{day}}.',
-    correction_approved: '{{name}} aprobó tu corrección del {{day}}.',
-    correction_rejected: '{{name}} rechazó tu corrección del {{day}}.',
-    leave_requested: '{{name}} pide un permiso desde el {{day}}.',
-    leave_approved: '{{name}} aprobó tu permiso desde el {{day}}.',
-    leave_rejected: '{{name}} rechazó tu permiso desde el {{day}}.',
-    day_approved: '{{name}} aprobó tus horas del {{day}}.',
-    day_rejected: '{{name}} rechazó tus horas del {{day}}.',
+    correction_requested: '{{name}} pide corregir el {{day, lowercase}}.',
+    correction_approved:
+      '{{name}} aprobó tu corrección del {{day, lowercase}}.',
+    correction_rejected:
+      '{{name}} rechazó tu corrección del {{day, lowercase}}.',
+    leave_requested: '{{name}} pide un permiso desde el {{day, lowercase}}.',
+    leave_approved: '{{name}} aprobó tu permiso desde el {{day, lowercase}}.',
+    leave_rejected: '{{name}} rechazó tu permiso desde el {{day, lowercase}}.',
+    day_approved: '{{name}} aprobó tus horas del {{day, lowercase}}.',
+    day_rejected: '{{name}} rechazó tus horas del {{day, lowercase}}.',
     payslip_uploaded: '{{month}}: tu nómina ya está disponible.',
   },
 };

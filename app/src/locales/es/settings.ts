@@ -4,7 +4,7 @@ export const settings: typeof english = {
   whenItHolds:
     'Un cambio de zona horaria o de horario rige desde el día siguiente. Los días pasados no cambian.',
   changesFrom:
-    'Esta zona horaria y este horario rigen desde el {{date}}. Hasta entonces se aplican los anteriores.',
+    'Esta zona horaria y este horario rigen desde el {{date, lowercase}}. Hasta entonces se aplican los anteriores.',
   link: {LeaveTypes: 'Tipos de permiso y cupos', Holidays: 'Lista de festivos'},
   office: {
     title: 'Oficinas',

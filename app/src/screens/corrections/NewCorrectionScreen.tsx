@@ -13,7 +13,7 @@ import type {ScreenProps} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
 import {useRequestCorrection} from 'store/corrections';
 import {useMe} from 'store/session/hooks';
-import {Preview} from './components/Preview';
+import {Preview, PreviewLine} from './components/Preview';
 import {useLivePreview} from './useLivePreview';
 import {useOwnerName} from './useOwnerName';
 
@@ -24,7 +24,8 @@ export default function NewCorrectionScreen({
   const {t} = useTranslation();
   const me = useMe();
   const tell = useSnackbar();
-  const today = useFormat().today();
+  const format = useFormat();
+  const today = format.today();
   const send = useRequestCorrection();
   const given = route.params ?? {};
   const defaults = {
@@ -54,7 +55,9 @@ export default function NewCorrectionScreen({
       });
     },
   });
-  const preview = useLivePreview(toInput(form.values));
+  const input = toInput(form.values);
+  const preview = useLivePreview(input);
+  const at = preview.data?.at;
 
   /** A field that the preview may refuse, before the form is ever sent. */
   function previewed<Name extends 'date' | 'type' | 'time'>(name: Name) {
@@ -71,7 +74,10 @@ export default function NewCorrectionScreen({
       title={t('attendance.requestCorrection')}
       subtitle={useOwnerName(given.employeeId)}
       footer={
-        <SubmitButton form={form} label={t('corrections.form.submit')} />
+        <>
+          <PreviewLine preview={preview} />
+          <SubmitButton form={form} label={t('corrections.form.submit')} />
+        </>
       }>
       <Card>
         {me.role === 'admin' && !given.employeeId && (
@@ -82,6 +88,7 @@ export default function NewCorrectionScreen({
             placeholder={me.name}
           />
         )}
+        {/* On a night shift, the running work date is yesterday's. */}
         <DateField
           {...previewed('date')}
           min={addDays(today, -CORRECTABLE_DAYS - 1)}
@@ -94,7 +101,12 @@ export default function NewCorrectionScreen({
             label: t(`attendance.type.${value}`),
           }))}
         />
-        <TimeField {...previewed('time')} />
+        <TimeField
+          {...previewed('time')}
+          hint={
+            at && `${format.longDate(format.dateOf(at))}, ${format.time(at)}`
+          }
+        />
         {form.values.time !== '' && (
           <SwitchField
             label={t('corrections.form.nextDay')}
@@ -109,7 +121,7 @@ export default function NewCorrectionScreen({
           label={t('approvals.reason')}
         />
       </Card>
-      <Preview preview={preview} type={form.values.type} />
+      <Preview preview={preview} input={input} />
     </Screen>
   );
 }

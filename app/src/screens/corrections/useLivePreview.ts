@@ -8,7 +8,7 @@ export function useLivePreview(input: unknown) {
   const typed = JSON.stringify(body);
   const settled = useDebounced(typed) === typed;
   const {data, error} = useCorrectionPreview(body && settled ? {body} : null);
-  return {ready: body !== undefined, data, error};
+  return {data, error};
 }
 
 export type LivePreview = ReturnType<typeof useLivePreview>;

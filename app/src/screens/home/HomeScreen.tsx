@@ -19,10 +19,8 @@ function useRefetchOnNewDate(date: string, refetch: () => unknown) {
   const seen = useRef(date);
   useEffect(() => {
     if (seen.current === date) return;
-    // The first reply may move the date too, by bringing the zone and the clock.
-    const passed = seen.current !== '' && seen.current < date;
     seen.current = date;
-    if (passed) refetch();
+    refetch();
   }, [date, refetch]);
 }
 
@@ -33,7 +31,7 @@ export default function HomeScreen() {
   const query = useHome();
   const punching = usePunch(query);
   const {today} = punching;
-  useRefetchOnNewDate(query.fresh ? format.dateOf(now) : '', query.refetch);
+  useRefetchOnNewDate(format.dateOf(now), query.refetch);
 
   return (
     <Screen

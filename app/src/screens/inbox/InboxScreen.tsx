@@ -9,6 +9,7 @@ import {
   mdiFileDocumentOutline,
 } from '@mdi/js';
 import {IconAvatar} from 'components/Avatar';
+import {Row} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
@@ -82,9 +83,6 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
         <ListRow
           title={t(`inbox.title.${item.kind}`)}
           leading={<IconAvatar {...looks[item.kind]} />}
-          trailing={
-            !item.read && <StatusChip tone="accent" label={t('inbox.unread')} />
-          }
           onPress={() => open(item)}>
           <Text color={item.read ? 'muted' : 'text'}>
             {t(`inbox.text.${item.kind}`, {
@@ -93,9 +91,14 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
               month: format.month(item.date.slice(0, 7)),
             })}
           </Text>
-          <Text variant="caption" color="muted">
-            {format.dateTime(item.createdAt)}
-          </Text>
+          <Row wrap gap={2}>
+            {!item.read && (
+              <StatusChip tone="accent" label={t('inbox.unread')} />
+            )}
+            <Text variant="caption" color="muted">
+              {format.dateTime(item.createdAt)}
+            </Text>
+          </Row>
         </ListRow>
       )}
     />

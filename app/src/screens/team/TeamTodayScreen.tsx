@@ -1,10 +1,8 @@
 import type {TeamMember, TeamState} from '@hrms/core';
 import {mdiAccountMultipleCheckOutline} from '@mdi/js';
-import {Avatar} from 'components/Avatar';
 import type {Person} from 'components/fields/PersonField';
 import {SearchField} from 'components/fields/SearchField';
-import {Column, Row} from 'components/Flex';
-import {ListRow} from 'components/ListRow';
+import {Column} from 'components/Flex';
 import {ListScreen} from 'layouts/ListScreen';
 import {SplitView} from 'layouts/SplitView';
 import {useDebounced} from 'lib/useDebounced';
@@ -16,9 +14,9 @@ import {
   AddressedDay,
   dayAddress,
 } from 'screens/history/components/AddressedDay';
-import {FlagChips, PresenceChip} from 'screens/history/components/chips';
 import {useTeamToday} from 'store/attendance';
 import {useWidth} from 'theme/useWidth';
+import {MemberRow} from './components/MemberRow';
 import {TeamCounts} from './components/TeamCounts';
 
 export default function TeamTodayScreen({
@@ -69,19 +67,11 @@ export default function TeamTodayScreen({
             message: t(narrowed ? 'team.noMatchHint' : 'team.emptyHint'),
           }}
           renderItem={(member) => (
-            <ListRow
-              title={member.name}
-              subtitle={[member.code, member.department]
-                .filter(Boolean)
-                .join(' · ')}
-              leading={<Avatar name={member.name} />}
+            <MemberRow
+              member={member}
               selected={dayAddress(member.id, member.date) === selected}
-              onPress={() => open(member)}>
-              <Row wrap gap={1}>
-                <PresenceChip state={member.state} since={member.since} />
-                {member.offSite && <FlagChips flags={['off_site']} />}
-              </Row>
-            </ListRow>
+              onPress={() => open(member)}
+            />
           )}
         />
       }

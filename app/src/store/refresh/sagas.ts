@@ -1,5 +1,6 @@
 import type {LiveMessage} from '@hrms/core';
 import type {Action} from '@reduxjs/toolkit';
+import {without} from 'es-toolkit';
 import {AppState} from 'react-native';
 import {buffers, type SagaIterator} from 'redux-saga';
 import {
@@ -101,8 +102,12 @@ const isEcho = ({session, refresh}: RootState, {kind, refId}: LiveMessage) =>
   Math.abs(Date.now() - (refresh.punchSentAt ?? 0)) < ECHO_MS;
 
 function* announce(message: LiveMessage): SagaIterator {
-  if (yield select(isEcho, message)) return;
-  yield put(pushArrived(message));
+  // Home has had the punch's reply. The rest goes stale even so, since the
+  // server folds a second's punches into one message.
+  const echo: boolean = yield select(isEcho, message);
+  yield put(
+    echo ? wentStale(without(tagsByPush.punch, 'Home')) : pushArrived(message),
+  );
 }
 
 /** Runs for as long as someone is signed in. */

@@ -34,10 +34,10 @@ function Version({title, day}: {title: string; day: AttendanceDay}) {
       <Text variant="caption" color="muted">
         {title}
       </Text>
-      <Hours minutes={day.workedMin} />
       <Row wrap gap={1}>
         <DayChips day={day} />
       </Row>
+      <Hours stacked minutes={day.workedMin} />
     </Column>
   );
 }

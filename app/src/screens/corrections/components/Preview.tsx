@@ -1,35 +1,65 @@
-import type {PunchType} from '@hrms/core';
+import {Card} from 'components/Card';
+import {Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Section} from 'components/Section';
-import {Loading} from 'components/States';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {DayChips} from 'screens/history/components/chips';
+import {Timeline} from 'screens/history/components/Timeline';
+import {useDay} from 'store/attendance';
 import type {LivePreview} from '../useLivePreview';
 import {DayChange} from './DayChange';
 
-export function Preview({
-  preview,
-  type,
-}: {
+interface Props {
   preview: LivePreview;
-  type: PunchType;
-}) {
+  input: {employeeId?: string; date: string};
+}
+
+/** C4: the day before and after, or until there is a time, the punches that it has. */
+export function Preview({preview: {data, error}, input}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {ready, data, error} = preview;
-  if (!ready)
-    return <Text color="muted">{t('corrections.form.previewHint')}</Text>;
-  if (error) {
-    const atField = Object.keys(error.fields).length > 0;
-    return atField ? null : <Notice tone="warning" message={error.message} />;
+  const {day} = useDay(input.employeeId, input.date);
+  if (data) {
+    return (
+      <Section
+        title={t('corrections.effect', {day: format.day(data.after.date)})}>
+        <DayChange before={data.before} after={data.after} />
+      </Section>
+    );
   }
-  if (!data) return <Loading />;
+  // A refusal that names a field is shown there.
+  if (error && Object.keys(error.fields).length === 0) {
+    return <Notice tone="warning" message={error.message} />;
+  }
+  if (!day) return null;
   return (
-    <Section
-      title={t('corrections.effect', {day: format.day(data.after.date)})}
-      hint={`${t(`attendance.type.${type}`)}: ${format.longDate(format.dateOf(data.at))}, ${format.time(data.at)}`}>
-      <DayChange before={data.before} after={data.after} />
+    <Section title={format.longDate(day.date)}>
+      <Card>
+        {day.punches.length > 0 ? (
+          <Timeline day={day} />
+        ) : (
+          <Text color="muted">{t('attendance.day.noPunches')}</Text>
+        )}
+      </Card>
     </Section>
+  );
+}
+
+/** The outcome in one line, which stays in view above the button. */
+export function PreviewLine({preview: {data}}: Pick<Props, 'preview'>) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  if (!data) return null;
+  return (
+    <Row wrap gap={2} aria-live="polite">
+      <Text bold>
+        {t('corrections.form.outcome', {
+          hours: format.minutes(data.after.workedMin),
+        })}
+      </Text>
+      <DayChips day={data.after} />
+    </Row>
   );
 }

@@ -1,9 +1,4 @@
-import {
-  fields,
-  isCorrectable,
-  likelyMissing,
-  type AttendanceDay,
-} from '@hrms/core';
+import {isCorrectable, likelyMissing, type AttendanceDay} from '@hrms/core';
 import {
   mdiCalendarMonthOutline,
   mdiCalendarRemoveOutline,
@@ -17,7 +12,7 @@ import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
 import {DecisionBar} from 'screens/approvals/components/DecisionBar';
-import {useDays, useDecideDay} from 'store/attendance';
+import {useDay, useDecideDay} from 'store/attendance';
 import {useMe} from 'store/session/hooks';
 import {DayCorrections} from './DayCorrections';
 import {DayFacts} from './DayFacts';
@@ -38,10 +33,7 @@ export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
   const me = useMe();
   const navigation = useAppNavigation();
   const decideDay = useDecideDay();
-  const valid = fields.date.safeParse(date).success;
-  const month = useDays(
-    valid ? {query: {month: date.slice(0, 7), employeeId}} : null,
-  );
+  const {valid, month, day} = useDay(employeeId, date);
   if (!valid) {
     return (
       <Screen title={t('common.menu.History')}>
@@ -55,7 +47,6 @@ export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
 
   const own = !employeeId || employeeId === me.id;
   const name = month.data?.employee.name ?? '';
-  const day = month.data?.items.find((item) => item.date === date);
   const decision = !own && day?.approval === 'pending' && (
     <DecisionBar
       name={name}

@@ -42,15 +42,17 @@ export function DayFacts({day}: {day: AttendanceDay}) {
           </Text>
           <Hours minutes={day.workedMin} />
         </Column>
-        <Row wrap gap={2}>
-          <DayChips day={day} />
-          {approval && (
-            <StatusChip
-              tone={requestTones[approval]}
-              label={t(`attendance.day.approval.${approval}`)}
-            />
-          )}
-        </Row>
+        {(day.status || day.punches.length > 0) && (
+          <Row wrap gap={2}>
+            <DayChips day={day} />
+            {approval && (
+              <StatusChip
+                tone={requestTones[approval]}
+                label={t(`attendance.day.approval.${approval}`)}
+              />
+            )}
+          </Row>
+        )}
         {day.comment ? (
           <Notice
             tone="neutral"

@@ -1,18 +1,25 @@
-import {Row} from 'components/Flex';
+import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 
-/** Hours to read, beside the minutes that payroll counts. */
-export function Hours({minutes}: {minutes: number}) {
+/** Hours to read, with the minutes that payroll counts beside or under them. */
+export function Hours({
+  minutes,
+  stacked,
+}: {
+  minutes: number;
+  stacked?: boolean;
+}) {
   const {t} = useTranslation();
   const format = useFormat();
+  const Frame = stacked ? Column : Row;
   return (
-    <Row wrap gap={2} align="baseline">
+    <Frame {...(!stacked && {wrap: true, gap: 2, align: 'baseline'})}>
       <Text variant="title">{format.minutes(minutes)}</Text>
       {minutes >= 60 && (
         <Text color="muted">{t('common.duration.minutes', {minutes})}</Text>
       )}
-    </Row>
+    </Frame>
   );
 }

@@ -1,4 +1,4 @@
-import type {AttendanceDay, DayFlag, TeamState} from '@hrms/core';
+import type {AttendanceDay, DayFlag, Today} from '@hrms/core';
 import {mdiFlagOutline} from '@mdi/js';
 import {StatusChip} from 'components/StatusChip';
 import {useFormat} from 'lib/useFormat';
@@ -37,8 +37,8 @@ export function DayChips({day}: {day: AttendanceDay}) {
   );
 }
 
-/** "Not punched", "In since 09:00", "Out", and for a team also leave and absence. */
-export function PresenceChip(props: {state: TeamState; since: string | null}) {
+/** "Not punched", "In since 09:00" or "Out". */
+export function PresenceChip(props: Pick<Today, 'state' | 'since'>) {
   const {t} = useTranslation();
   const format = useFormat();
   const {state, since} = props;

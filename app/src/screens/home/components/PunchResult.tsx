@@ -47,15 +47,16 @@ function Failed({error, type, before, today}: FailedProps) {
   const format = useFormat();
   if (!error.offline) return <Notice tone="danger" message={error.message} />;
 
-  // P6: only the reply was lost, as the next read of Home has shown.
-  if (today.state === type && today.since && today.since !== before.since) {
-    return (
-      <Notice
-        tone="success"
-        title={t(`home.punched.${type}`, {time: format.time(today.since)})}
-        message={t('home.arrived')}
-      />
-    );
+  if (!today.since || today.since === before.since) {
+    return <Notice tone="danger" message={t('home.offline')} />;
   }
-  return <Notice tone="danger" message={t('home.offline')} />;
+  if (today.state !== type) return null;
+  // P6: only the reply was lost, as the next read of Home has shown.
+  return (
+    <Notice
+      tone="success"
+      title={t(`home.punched.${type}`, {time: format.time(today.since)})}
+      message={t('home.arrived')}
+    />
+  );
 }

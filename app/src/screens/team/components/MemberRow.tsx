@@ -1,0 +1,43 @@
+import type {TeamMember} from '@hrms/core';
+import {Avatar} from 'components/Avatar';
+import {ListRow} from 'components/ListRow';
+import {StatusChip} from 'components/StatusChip';
+import {useFormat} from 'lib/useFormat';
+import {useTranslation} from 'react-i18next';
+import {FlagChips} from 'screens/history/components/chips';
+import {presenceLooks} from 'screens/history/looks';
+
+interface Props {
+  member: TeamMember;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function MemberRow({member, selected, onPress}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {name, state, since} = member;
+  return (
+    <ListRow
+      title={name}
+      subtitle={[member.code, member.department].filter(Boolean).join(' · ')}
+      date={
+        since
+          ? t(state === 'in' ? 'attendance.inSince' : 'attendance.outSince', {
+              time: format.time(since),
+            })
+          : undefined
+      }
+      leading={<Avatar name={name} />}
+      trailing={
+        <StatusChip
+          tone={presenceLooks[state].tone}
+          label={t(`attendance.presence.${state}`)}
+        />
+      }
+      selected={selected}
+      onPress={onPress}>
+      {member.offSite && <FlagChips flags={['off_site']} />}
+    </ListRow>
+  );
+}
