@@ -1,0 +1,26 @@
+import {OFFICE} from '../../server/test/support/workweek.js';
+
+export const AT_OFFICE = {
+  latitude: OFFICE.lat,
+  longitude: OFFICE.lng,
+  accuracy: 10,
+};
+
+export const A_KILOMETRE_AWAY = {...AT_OFFICE, latitude: OFFICE.lat + 0.009};
+
+const byRole = (role) => (page, name) =>
+  page.getByRole(role, {name}).filter({visible: true});
+
+export const tab = byRole('tab');
+export const checkbox = byRole('checkbox');
+export const group = byRole('group');
+
+/** From now on, the paths of the API that a page calls, as `GET /home`. */
+export function watchCalls(page) {
+  const calls = [];
+  page.on('request', (request) => {
+    if (request.resourceType() !== 'xhr') return;
+    calls.push(`${request.method()} ${new URL(request.url()).pathname}`);
+  });
+  return calls;
+}
