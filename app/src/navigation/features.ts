@@ -12,3 +12,4 @@ export {screens as team} from 'screens/team/navigators/screens';
 export {screens as inbox} from 'screens/inbox/navigators/screens';
 export {screens as timesheet} from 'screens/timesheet/navigators/screens';
 export {screens as settings} from 'screens/settings/navigators/screens';
+export {screens as imports} from 'screens/import/navigators/screens';

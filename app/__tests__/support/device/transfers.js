@@ -5,15 +5,34 @@ const {pipeline} = require('node:stream/promises');
 const {fileURLToPath} = require('node:url');
 const {device} = require('./state');
 
+const WRAPPED = 'ReactNativeBlobUtil-file://';
+
+/** A list of parts goes as a form, with each wrapped path read from the disk. */
+async function formOf(parts) {
+  const form = new FormData();
+  for (const {name, filename, data} of parts) {
+    const bytes = fs.readFileSync(data.slice(WRAPPED.length));
+    form.append(name, new Blob([bytes]), filename);
+  }
+  const encoded = new Response(form);
+  const type = encoded.headers.get('content-type');
+  return {type, bytes: Buffer.from(await encoded.arrayBuffer())};
+}
+
 /** Like the library: any status resolves, and any body goes into the file. */
-function fetchToFile(path, method, url, headers) {
+function fetchToFile(path, method, url, headers, parts) {
   let request;
   const task = new Promise((resolve, reject) => {
     if (device.online === false) {
       throw new Error('Unable to resolve host');
     }
     request = http.request(url, {method, headers, agent: false}, resolve);
-    request.on('error', reject).end();
+    request.on('error', reject);
+    if (!parts) return request.end();
+    formOf(parts).then(
+      ({type, bytes}) => request.setHeader('content-type', type).end(bytes),
+      reject,
+    );
   }).then(async (response) => {
     await pipeline(response, fs.createWriteStream(path));
     return {
@@ -29,6 +48,7 @@ exports.blobUtil = {
   __esModule: true,
   default: {
     config: ({path}) => ({fetch: (...call) => fetchToFile(path, ...call)}),
+    wrap: (path) => WRAPPED + path,
     fs: {
       dirs: {
         get CacheDir() {

@@ -15,3 +15,4 @@ export {team} from './team';
 export {inbox} from './inbox';
 export {timesheet} from './timesheet';
 export {settings} from './settings';
+export {imports} from './imports';

@@ -37,7 +37,7 @@ export function request<Name extends RouteName>(
 /** Fetches a route's file, and opens the share sheet or the browser's download. */
 export function download<Name extends RouteName>(
   name: Name,
-  input: RouteInput<Name>,
+  input: Input<Name>,
   file: {fileName: string; mime: string; timeoutMs?: number},
 ) {
   return withAccess(async (accessToken) => {
@@ -46,6 +46,7 @@ export function download<Name extends RouteName>(
       ...file,
       url: urlOf(name, input as Call),
       headers: headersFor(accessToken),
+      upload: (input as Call).file,
     });
     if (result.outcome === 'unreachable') throw unreachable();
     if (result.outcome === 'refused') {

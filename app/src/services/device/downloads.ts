@@ -16,15 +16,34 @@ const USERS_FILE = /^([0-9a-f-]{36}$|rn_image_picker_lib_temp_)/i;
 const fileUrl = (path: string) =>
   `file://${path.split('/').map(encodeURIComponent).join('/')}`;
 
+function start({url, headers, upload}: Download, path: string) {
+  const client = BlobUtil.config({path});
+  if (!upload) return client.fetch('GET', url, headers);
+  // The library opens a plain path, where a picker gives an escaped address.
+  const source = decodeURIComponent(
+    String(upload.content).replace('file://', ''),
+  );
+  return client.fetch(
+    'POST',
+    url,
+    {...headers, 'Content-Type': 'multipart/form-data'},
+    [
+      {
+        name: 'file',
+        filename: 'file',
+        type: upload.mime,
+        data: BlobUtil.wrap(source),
+      },
+    ],
+  );
+}
+
 /** The library writes whatever the server answers to `path`, a refusal too. */
-async function save(
-  {url, headers, timeoutMs}: Download,
-  path: string,
-): Promise<DownloadResult> {
-  const task = BlobUtil.config({path}).fetch('GET', url, headers);
+async function save(download: Download, path: string): Promise<DownloadResult> {
+  const task = start(download, path);
   try {
     // On Android, the library's own timeout does not cover a stalled reply.
-    const response = await within(timeoutMs, task);
+    const response = await within(download.timeoutMs, task);
     const {status} = response.info();
     if (status === 200) {
       return {outcome: 'delivered'};

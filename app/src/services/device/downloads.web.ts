@@ -1,4 +1,5 @@
 import {safeFileName} from './fileNames';
+import {appendFile} from './pickers.web';
 import type {Download, DownloadResult} from './types';
 
 /** Long enough for a browser that first asks where to save. */
@@ -21,11 +22,19 @@ function handToBrowser(bytes: Blob, {fileName, mime}: Download) {
   link.click();
 }
 
+function posting({upload}: Download) {
+  if (!upload) return {};
+  const body = new FormData();
+  appendFile(body, 'file', upload);
+  return {method: 'POST', body};
+}
+
 export async function downloadAndShare(
   download: Download,
 ): Promise<DownloadResult> {
   try {
     const response = await fetch(download.url, {
+      ...posting(download),
       headers: download.headers,
       cache: 'no-store',
       signal: AbortSignal.timeout(download.timeoutMs),

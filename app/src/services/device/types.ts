@@ -33,6 +33,8 @@ export type Download = {
   fileName: string;
   mime: string;
   timeoutMs: number;
+  /** Posted as the multipart `file`, where the download is made from it. */
+  upload?: PickedFile;
 };
 
 export type DownloadResult =

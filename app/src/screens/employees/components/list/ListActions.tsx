@@ -10,6 +10,7 @@ import {useSnackbar} from 'components/Snackbar';
 import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSheetActions} from 'screens/import/components/useSheetActions';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useInviteWaiting} from 'store/employees';
 import {useMailEnabled} from '../invite/useInviting';
@@ -26,6 +27,7 @@ export function ListActions({view, onSelect}: Props) {
   const [open, setOpen] = useState(false);
   const inviteWaiting = useInviteEveryone({view, onSelect});
   const menu: Option<() => unknown>[] = [
+    ...useSheetActions(view.filter),
     {
       icon: mdiEmailFastOutline,
       label: t('employees.invite.waiting.action'),

@@ -1,0 +1,49 @@
+import {mdiCheck} from '@mdi/js';
+import {IconAvatar} from 'components/Avatar';
+import {Card} from 'components/Card';
+import {Column} from 'components/Flex';
+import {Notice} from 'components/Notice';
+import {Text} from 'components/Text';
+import {useAppNavigation} from 'navigation/routes';
+import {useTranslation} from 'react-i18next';
+import {useMailEnabled} from 'screens/employees/components/invite/useInviting';
+import {ErrorsButton} from './ErrorsButton';
+import {useCounted, type ReportProps} from './PreviewStep';
+import {Step} from './Step';
+import {Totals} from './Totals';
+
+export function DoneStep({flow, source, report}: ReportProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const counted = useCounted();
+  const mailEnabled = useMailEnabled();
+  const {invited, invitable, failed} = report;
+  const aboutInvites = () => {
+    if (invited > 0) return t('imports.done.invited', counted(invited));
+    return mailEnabled ? t('imports.done.inviteLater') : t('imports.noMail');
+  };
+  return (
+    <Step
+      flow={flow}
+      back={{label: t('imports.another'), onPress: flow.restart}}
+      action={{
+        label: t('imports.done.see'),
+        onPress: () => navigation.popTo('Employees'),
+      }}>
+      <Column align="center" gap={3} paddingY={4}>
+        <IconAvatar large icon={mdiCheck} tone="success" />
+        <Text variant="title" level={2} align="center" aria-live="polite">
+          {t('imports.done.title')}
+        </Text>
+      </Column>
+      <Totals report={report} />
+      {invitable > 0 && <Notice message={aboutInvites()} />}
+      {failed > 0 && (
+        <Card gap={2}>
+          <Text>{t('imports.done.skipped', counted(failed))}</Text>
+          <ErrorsButton source={source} />
+        </Card>
+      )}
+    </Step>
+  );
+}

@@ -1,0 +1,92 @@
+import {Button, type ButtonProps} from 'components/Button';
+import {Column, Row} from 'components/Flex';
+import {Notice} from 'components/Notice';
+import {Text} from 'components/Text';
+import {Screen} from 'layouts/Screen';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ImportFlow, Work} from 'store/import/useImport';
+import styled from 'styled-components/native';
+import {color, radius, space} from 'theme/tokens';
+
+const NUMBERS = {pick: 1, columns: 2, dates: 2, preview: 3, done: 4};
+const STEPS = 3;
+
+interface Props {
+  flow: ImportFlow;
+  action: ButtonProps;
+  back?: Pick<ButtonProps, 'label' | 'onPress'>;
+  children: ReactNode;
+}
+
+/** What every step has: where it stands, its buttons, and its progress or refusal. */
+export function Step({flow, action, back, children}: Props) {
+  const {t} = useTranslation();
+  const {stage, work, problem} = flow;
+  const number = NUMBERS[stage.step];
+  return (
+    <Screen
+      wide={stage.step === 'columns'}
+      title={t('imports.title')}
+      subtitle={'source' in stage ? stage.source.file.name : undefined}
+      footer={
+        <>
+          {problem ? <Notice tone="danger" message={problem} /> : null}
+          {work && <Progress {...work} />}
+          <Row wrap gap={2}>
+            {back && <Button {...back} variant="secondary" disabled={!!work} />}
+            <Button {...action} grow busy={!!work} />
+          </Row>
+        </>
+      }>
+      {number <= STEPS && (
+        <Column gap={1}>
+          <Text bold variant="caption" color="accent">
+            {t('imports.step', {number, steps: STEPS})}
+          </Text>
+          <Text variant="heading" level={2}>
+            {t(`imports.${stage.step}.title`)}
+          </Text>
+        </Column>
+      )}
+      {children}
+    </Screen>
+  );
+}
+
+/** Sending can be measured. The server's part cannot, so it is only named. */
+function Progress({kind, sent}: Work) {
+  const {t} = useTranslation();
+  const percent = Math.floor(sent * 100);
+  const label =
+    percent < 100 ? t('imports.work.sending') : t(`imports.work.${kind}`);
+  return (
+    <Column gap={1}>
+      <Text color="muted" aria-live="polite">
+        {label}
+      </Text>
+      {percent < 100 && (
+        <Track
+          accessible
+          role="progressbar"
+          aria-label={label}
+          aria-valuenow={percent}>
+          <Fill $percent={percent} />
+        </Track>
+      )}
+    </Column>
+  );
+}
+
+const Track = styled(Column)`
+  height: ${space(1)};
+  border-radius: ${radius('control')};
+  background-color: ${color('divider')};
+  overflow: hidden;
+`;
+
+const Fill = styled(Column)<{$percent: number}>`
+  flex: 1;
+  width: ${({$percent}) => $percent}%;
+  background-color: ${color('action')};
+`;

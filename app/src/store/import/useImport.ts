@@ -1,0 +1,153 @@
+import {
+  IMPORT_LIMITS,
+  MEGABYTE,
+  message,
+  type DateExample,
+  type ImportReport,
+  type ReadingOptions,
+} from '@hrms/core';
+import {currentLanguage, i18n} from 'lib/i18n';
+import {useRef, useState} from 'react';
+import {asApiError} from 'services/api/errors';
+import {
+  PickError,
+  pickSpreadsheet,
+  type PickedFile,
+} from 'services/device/files';
+import {useApplyImport, usePreviewImport} from './calls';
+import {queryOf, readingIn, readingOf, type Reading} from './reading';
+
+/** A picked file, the admin's choices about it, and how it was last read. */
+export interface Source extends Reading {
+  file: PickedFile;
+  options: ReadingOptions;
+}
+
+type Stage =
+  | {step: 'pick'}
+  | {step: 'columns'; source: Source}
+  | {step: 'dates'; source: Source; example: DateExample}
+  | {step: 'preview' | 'done'; source: Source; report: ImportReport};
+
+export interface Work {
+  kind: 'reading' | 'applying';
+  /** How much of the file has been sent, from 0 to 1. */
+  sent: number;
+}
+
+/** The furthest step that a reading allows. */
+function stageAfter(source: Source): Stage {
+  const {report, dateQuestion: example} = source;
+  if (report) return {step: 'preview', source, report};
+  return example ? {step: 'dates', source, example} : {step: 'columns', source};
+}
+
+const atColumns = (source: Source): Stage => ({step: 'columns', source});
+
+/** The steps of an import. The server keeps nothing between them: each sends the file. */
+export function useImport() {
+  const preview = usePreviewImport();
+  const commit = useApplyImport();
+  const [stage, setStage] = useState<Stage>({step: 'pick'});
+  const [work, setWork] = useState<Work>();
+  const [problem, setProblem] = useState<string>();
+  const running = useRef(false);
+
+  function show(next: Stage) {
+    setProblem(undefined);
+    setStage(next);
+  }
+
+  async function during(
+    kind: Work['kind'],
+    job: (options: {onUploadProgress(sent: number): void}) => Promise<void>,
+  ) {
+    if (running.current) return;
+    running.current = true;
+    setProblem(undefined);
+    setWork({kind, sent: 0});
+    await job({
+      onUploadProgress: (sent) => setWork((now) => now && {kind, sent}),
+    });
+    running.current = false;
+    setWork(undefined);
+  }
+
+  const read = (file: PickedFile, options: ReadingOptions, next = stageAfter) =>
+    during('reading', async (progress) => {
+      try {
+        const report = await preview({file, query: queryOf(options)}, progress);
+        show(next({file, options, ...readingOf(report)}));
+      } catch (thrown) {
+        const error = asApiError(thrown);
+        const reading = readingIn(error);
+        if (reading) show(next({file, options, ...reading}));
+        else setProblem(error.message);
+      }
+    });
+
+  async function pick() {
+    const {megabytes} = IMPORT_LIMITS;
+    try {
+      const file = await pickSpreadsheet();
+      if ((file?.sizeBytes ?? 0) > megabytes * MEGABYTE)
+        setProblem(message(currentLanguage(), 'file_too_large', {megabytes}));
+      else if (file) await read(file, {}, atColumns);
+    } catch (error) {
+      if (!(error instanceof PickError)) throw error;
+      setProblem(i18n.t('files.unreadable'));
+    }
+  }
+
+  const apply = (
+    source: Source,
+    choices: {invite: boolean; skipErrors: boolean},
+  ) =>
+    during('applying', async (progress) => {
+      const query = {...queryOf(source.options), ...choices, commit: true};
+      try {
+        const report = await commit({file: source.file, query}, progress);
+        show({step: 'done', source, report});
+      } catch (thrown) {
+        const error = asApiError(thrown);
+        // The records have changed since the preview, which is brought up to date.
+        const reading = readingIn(error);
+        if (reading) show(stageAfter({...source, ...reading}));
+        setProblem(error.offline ? i18n.t('imports.unsure') : error.message);
+      }
+    });
+
+  return {
+    stage,
+    work,
+    problem,
+    pick,
+    apply,
+    restart: () => show({step: 'pick'}),
+    backToColumns: (source: Source) =>
+      show(
+        atColumns(
+          source.options.dateOrder
+            ? unread(source, {...source.options, dateOrder: undefined})
+            : source,
+        ),
+      ),
+    /** A choice that needs no new look at the file until the next step. */
+    choose: (source: Source, options: ReadingOptions) =>
+      show(atColumns(unread(source, options))),
+    reread: ({file}: Source, options: ReadingOptions) =>
+      read(file, options, atColumns),
+    proceed: (source: Source, options = source.options) =>
+      source.report && options === source.options
+        ? show(stageAfter(source))
+        : read(source.file, options),
+  };
+}
+
+const unread = ({file, layout}: Source, options: ReadingOptions): Source => ({
+  file,
+  layout,
+  options,
+});
+
+export type ImportFlow = ReturnType<typeof useImport>;
