@@ -5,7 +5,7 @@ import type {LeaveRequestRow} from '../platform/database/tables/leave';
 
 /**
  * The pending and approved requests: those that hold days. Written as "not in",
- * so that SQLite picks the index of the person or the dates, not of the status.
+ * so that SQLite picks the index of the person, not that of the status.
  */
 export const standingRequests = (db: Db) =>
   db

@@ -7,18 +7,15 @@ import {
   totalDays,
 } from '@hrms/core';
 import {chunk, differenceBy, groupBy, uniq} from 'es-toolkit';
-import type {Scope} from '../platform/context';
+import {sql} from 'kysely';
 import type {Tx} from '../platform/database/scope';
-import {
-  type Org,
-  organisationClock,
-  readOrganisation,
-} from '../platform/organisations';
+import {type Org, readOrganisation} from '../platform/organisations';
 import {PERSON_COLUMNS, calendarOf, toPerson} from '../platform/people';
 import {holidaysOf} from './holidays';
 import {dayRows, standingRequests} from './queries';
 
 const BATCH = 500;
+const FIRST_DATE = '1900-01-01';
 const LAST_DATE = '2199-12-31';
 
 interface Window {
@@ -127,27 +124,33 @@ async function recount(
 /** L2: after a date has become a holiday, or has ceased to be one. */
 export async function recountDate(db: Tx, date: string) {
   const window = {from: date, to: date};
-  const requests = await requestsIn(db, window).execute();
+  const requests = await requestsIn(db, window)
+    // Word for word the condition of the index on the dates.
+    .where(sql<boolean>`status in ('pending', 'approved')`)
+    .execute();
   await recount({db, org: await readOrganisation(db)}, requests, window);
 }
 
 /**
  * L2: after a change of work days has been stored, for some people or for all.
- * Today is always included, as the change holds at once for someone who is not
- * tracked yet (P13).
+ * It holds `from` a date, but on every date for someone not tracked yet (P13).
  */
 export async function recountLeave(
-  {db, now}: Pick<Scope<Tx>, 'db' | 'now'>,
+  {db}: {db: Tx},
   {from, employeeIds}: {from: string; employeeIds?: string[]},
 ) {
-  const org = await readOrganisation(db);
-  const {today} = organisationClock(org, now);
-  const window = {from: from < today ? from : today, to: LAST_DATE};
-  const all = requestsIn(db, window);
-  const queries = employeeIds
-    ? chunk(employeeIds, BATCH).map((ids) => all.where('employeeId', 'in', ids))
-    : [all];
-  for (const query of queries) {
-    await recount({db, org}, await query.execute(), window);
+  const scope = {db, org: await readOrganisation(db)};
+  const coming = {from, to: LAST_DATE};
+  const past = {from: FIRST_DATE, to: addDays(from, -1)};
+  for (const ids of employeeIds ? chunk(employeeIds, BATCH) : [undefined]) {
+    const everyone = db.from('employees').select('id');
+    const people = ids ? everyone.where('id', 'in', ids) : everyone;
+    for (const [window, owners] of [
+      [coming, people],
+      [past, people.where('acceptedAt', 'is', null)],
+    ] as const) {
+      const requests = requestsIn(db, window).where('employeeId', 'in', owners);
+      await recount(scope, await requests.execute(), window);
+    }
   }
 }

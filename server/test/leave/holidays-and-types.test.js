@@ -96,7 +96,7 @@ test('L2 a change of work days recounts only the leave days still to come', asyn
   expect(await balance(2026)).toMatchObject({approved: 11});
 });
 
-test('L2 for someone not tracked yet, a change of work days counts from today', async () => {
+test('L2 for someone not tracked yet, a change of work days recounts all their leave', async () => {
   const {admin} = team;
   const {id: employeeId} = await addEmployee(admin);
   const request = await pending('2026-12-07', '2026-12-15', {
@@ -104,7 +104,7 @@ test('L2 for someone not tracked yet, a change of work days counts from today', 
     employeeId,
   });
   await admin.ok.patch('/organisation', {workDays: [2, 3, 4, 5]});
-  expect([request.days, await daysOf(request)]).toEqual([7, 6]);
+  expect([request.days, await daysOf(request)]).toEqual([7, 5]);
 });
 
 test("L2 a change of one person's schedule recounts their leave alone", async () => {

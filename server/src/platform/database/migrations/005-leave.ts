@@ -41,7 +41,11 @@ export async function createLeave(store: Store) {
       person: {on: ['orgId', 'employeeId', 'id']},
       personStatus: {on: ['orgId', 'employeeId', 'status', 'id']},
       status: {on: ['orgId', 'status', 'id']},
-      dates: {on: ['orgId', 'endDate', 'startDate']},
+      // Partial, or SQLite would also take it for one person's dates.
+      dates: {
+        on: ['orgId', 'endDate', 'startDate'],
+        where: `status in ('pending', 'approved')`,
+      },
       type: {on: ['orgId', 'leaveTypeId']},
     },
   });
