@@ -21,6 +21,13 @@ export const approvals = {
   commentHint: '{{name}} will see this.',
   told: {approved: 'Approved for {{name}}', rejected: 'Rejected for {{name}}'},
   reason: 'Reason',
+  cancel: {
+    action: 'Cancel request',
+    question: 'Cancel this request?',
+    yes: 'Yes, cancel it',
+    no: 'Keep it',
+    done: 'Request cancelled',
+  },
   askedBy: 'Requested by',
   closedBy: {
     approved: 'Approved by',

@@ -19,11 +19,4 @@ export const corrections = {
     submit: 'Send request',
     sent: 'Correction requested',
   },
-  cancel: {
-    action: 'Cancel request',
-    question: 'Cancel this request?',
-    yes: 'Yes, cancel it',
-    no: 'Keep it',
-    done: 'Request cancelled',
-  },
 };

@@ -30,6 +30,13 @@ export const approvals: typeof english = {
     rejected: 'Rechazado para {{name}}',
   },
   reason: 'Motivo',
+  cancel: {
+    action: 'Cancelar solicitud',
+    question: '¿Cancelar esta solicitud?',
+    yes: 'Sí, cancelarla',
+    no: 'Mantenerla',
+    done: 'Solicitud cancelada',
+  },
   askedBy: 'Solicitada por',
   closedBy: {
     approved: 'Aprobada por',

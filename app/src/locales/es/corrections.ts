@@ -22,11 +22,4 @@ export const corrections: typeof english = {
     submit: 'Enviar solicitud',
     sent: 'Corrección solicitada',
   },
-  cancel: {
-    action: 'Cancelar solicitud',
-    question: '¿Cancelar esta solicitud?',
-    yes: 'Sí, cancelarla',
-    no: 'Mantenerla',
-    done: 'Solicitud cancelada',
-  },
 };

@@ -63,19 +63,19 @@ function CancelButton({cancel}: {cancel: () => Promise<unknown>}) {
   const tell = useSnackbar();
   const {run, busy} = useAction(async () => {
     const sure = await confirm({
-      title: t('corrections.cancel.question'),
-      confirmLabel: t('corrections.cancel.yes'),
-      cancelLabel: t('corrections.cancel.no'),
+      title: t('approvals.cancel.question'),
+      confirmLabel: t('approvals.cancel.yes'),
+      cancelLabel: t('approvals.cancel.no'),
       danger: true,
     });
     if (!sure) return;
     await cancel();
-    tell(t('corrections.cancel.done'));
+    tell(t('approvals.cancel.done'));
   });
   return (
     <Button
       variant="dangerOutline"
-      label={t('corrections.cancel.action')}
+      label={t('approvals.cancel.action')}
       busy={busy}
       onPress={run}
     />
