@@ -36,8 +36,10 @@ export const describePunch = (
   replaced: !day.tally.counted.includes(punch),
 });
 
-const optionalInstant = (at?: number | null) =>
-  at == null ? null : isoInstant(at);
+const counts = (type: Punch['type']) => (punch: Punch) =>
+  punch.type === type && !punch.replaced;
+const countsAsIn = counts('in');
+const countsAsOut = counts('out');
 
 /** Gives the function that turns any of a person's dates into its reply. */
 export function dayDescriber({org, now}: Scope, person: Person) {
@@ -46,12 +48,16 @@ export function dayDescriber({org, now}: Scope, person: Person) {
   return (facts: DateFacts): AttendanceDay => {
     const {date, day} = facts;
     const judged = judgeDate(view, facts);
+    const punches =
+      day?.tally.ordered.map((punch) =>
+        describePunch(org.id, person.id, day, punch),
+      ) ?? [];
     return {
       id: dayId(stem, date),
       employeeId: person.id,
       date,
-      firstIn: optionalInstant(day?.tally.firstIn),
-      lastOut: optionalInstant(day?.tally.lastOut),
+      firstIn: punches.find(countsAsIn)?.at ?? null,
+      lastOut: punches.findLast(countsAsOut)?.at ?? null,
       workedMin: judged.workedMin,
       status: judged.status,
       employed: judged.employed,
@@ -62,10 +68,7 @@ export function dayDescriber({org, now}: Scope, person: Person) {
       approval: judged.approval,
       approvedBy: day?.verdict.decidedBy ?? null,
       comment: day?.verdict.comment ?? null,
-      punches:
-        day?.tally.ordered.map((punch) =>
-          describePunch(org.id, person.id, day, punch),
-        ) ?? [],
+      punches,
     };
   };
 }

@@ -4,6 +4,7 @@ import {
   datesBetween,
   monthRange,
 } from '@hrms/core';
+import {memoize} from 'es-toolkit';
 import {visiblePerson} from '../platform/access';
 import type {Context, Scope} from '../platform/context';
 import {decodeCursor, encodeCursor} from '../platform/paging';
@@ -12,6 +13,11 @@ import {DAY_COLUMNS, toWorkDay} from './day-row';
 import {readDays} from './day-store';
 import {dayDescriber, describePunch, personRefOf} from './describe';
 import {factFinderFor} from './facts';
+
+const datesOf = memoize((month: string) => {
+  const {from, to} = monthRange(month);
+  return datesBetween(from, to);
+});
 
 export async function listDays(
   context: Context,
@@ -24,7 +30,7 @@ export async function listDays(
   const factsOn = await factFinderFor(context, dates);
   const describe = dayDescriber(context, person);
   return {
-    items: datesBetween(from, to).map((date) => describe(factsOn(date, days))),
+    items: datesOf(month).map((date) => describe(factsOn(date, days))),
     employee: personRefOf(person),
   };
 }

@@ -15,6 +15,7 @@ import {sql} from 'kysely';
 import {settleBy} from '../employees/alarm';
 import type {WriteContext} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
+import {contains} from '../platform/database/search';
 import {newId} from '../platform/ids';
 import {calendarOf} from '../platform/people';
 import {Refusal} from '../platform/refusal';
@@ -33,14 +34,14 @@ const STATUS: Record<PunchRefusal, 409 | 422> = {
   too_many_punches: 422,
 };
 
-/** Short, and free of anything that JSON or `like` would read as syntax. */
+/** Short, and the same inside JSON as outside, so that SQL can look for it. */
 const keyOf = (requestId: string) => hash('sha256', requestId).slice(0, 16);
 
 /** The days around today, and any earlier one that holds the request's key. */
 const selectDays = prepare(
-  (db, params: DatesOfPerson & {recent: string; pattern: string | null}) =>
+  (db, params: DatesOfPerson & {recent: string; key: string}) =>
     daysIn(db, params).where(
-      sql<boolean>`(date >= ${params.recent} or punches like ${params.pattern})`,
+      sql<boolean>`(date >= ${params.recent} or ${contains(db, sql`punches`, params.key)})`,
     ),
 );
 
@@ -55,7 +56,7 @@ async function readForPunch(
     from: requestKey ? addDays(today, -REPEATABLE_DAYS) : recent,
     to,
     recent,
-    pattern: requestKey && `%"${requestKey}"%`,
+    key: requestKey ?? '',
   });
   return rows.map(toWorkDay);
 }
