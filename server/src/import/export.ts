@@ -1,10 +1,11 @@
 import {
+  IMPORT_FIELDS,
   type ImportField,
   type Language,
   type RouteRequest,
   message,
 } from '@hrms/core';
-import {compact, uniq} from 'es-toolkit';
+import {compact, difference, uniq} from 'es-toolkit';
 import {type ShownRow, scheduleOf} from '../employees/record';
 import {findEmployees} from '../employees/search';
 import type {Context} from '../platform/context';
@@ -19,24 +20,14 @@ type Query<Name extends 'exportEmployees' | 'downloadImportTemplate'> =
 
 const PAGE = 1000;
 
-const COLUMNS = [
-  'code',
-  'name',
-  'email',
-  'role',
-  'manager',
-  'joinDate',
-  'department',
-  'jobTitle',
-  'phone',
-  'address',
-  'language',
-  'status',
-  'lastDay',
-  'workDays',
-  'shiftStart',
-  'shiftEnd',
-] as const satisfies ImportField[];
+/** An export says the same under `name` and `status`. */
+const IMPORT_ONLY = [
+  'firstName',
+  'middleName',
+  'lastName',
+  'inactive',
+] as const;
+const COLUMNS = difference(IMPORT_FIELDS, IMPORT_ONLY);
 
 const headerIn = (language: Language) =>
   COLUMNS.map((field) => message(language, `column_${field}`));
@@ -44,7 +35,7 @@ const headerIn = (language: Language) =>
 function cellsOf(record: ShownRow, manager: Cell, language: Language) {
   const words = EXPORTED_WORDS[language];
   const schedule = scheduleOf(record);
-  const written: Partial<Record<(typeof COLUMNS)[number], Cell>> = {
+  const written: Partial<Record<ImportField, Cell>> = {
     role: words[record.role],
     manager,
     joinDate: {date: record.joinDate},

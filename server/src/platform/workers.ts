@@ -31,7 +31,7 @@ const ranOutOfRoom = (error: unknown) =>
   'code' in error &&
   (error.code === 'ERR_WORKER_OUT_OF_MEMORY' || error.code === 'ABORT_ERR');
 
-export interface Thread {
+interface Thread {
   send(message: unknown): void;
   /** Sends a message, and gives the one that the worker sends back. */
   ask<Reply>(message: unknown): Promise<Reply>;

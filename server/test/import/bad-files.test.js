@@ -108,6 +108,21 @@ test.each([
   ],
   ['a zip bomb', bomb, 413, 'import_unpacks_too_large'],
   [
+    '5,001 last days to come',
+    () =>
+      workforce(5001)
+        .replace('Manager', 'Manager,Last day')
+        .replace(/\nW.*/g, '$&,2199-01-01'),
+    413,
+    'import_too_many_turns',
+  ],
+  [
+    'one long text in thousands of cells',
+    () => workbook(Array(6000).fill(['x'.repeat(30_000)])),
+    413,
+    'import_unpacks_too_large',
+  ],
+  [
     'a zip bomb that understates its size',
     () => understated(bomb()),
     422,

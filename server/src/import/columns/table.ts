@@ -29,6 +29,7 @@ export interface Table {
 
 const VALUES_JUDGED = 50;
 const HEADER_LENGTH = 100;
+const TOTAL = /^(sub|grand )?total(e?s)?\b/i;
 
 export const looksLikeEmail = (cell: string) => /\S@\S/.test(cell);
 
@@ -91,14 +92,22 @@ function columnsOf(titles: string[], lines: Line[], width: number) {
   return columns;
 }
 
-/** I2: the list of people in a file, without its title or repeated headers. */
+/** A total, or a ruled line. */
+function isDecoration({cells}: Line) {
+  if (cells.some(looksLikeEmail)) return false;
+  const first = cells.find((cell) => /[\p{L}\p{N}]/u.test(cell));
+  return first === undefined || TOTAL.test(first.trim());
+}
+
+/** I2: the list of people in a file, without its title, totals or repeated headers. */
 export function findTable(grids: Grid[], sheet?: string): Table {
   const grid = chooseGrid(grids, sheet);
   const {row: headerRow = 0, cells: titles = []} = findHeader(grid) ?? {};
   const repeatsHeader = ({cells}: Line) =>
     titles.length > 0 && titles.every((title, index) => cells[index] === title);
   const lines = grid.lines.filter(
-    (line) => line.row > headerRow && !repeatsHeader(line),
+    (line) =>
+      line.row > headerRow && !repeatsHeader(line) && !isDecoration(line),
   );
   const width = titles.length || (lines[0]?.cells.length ?? 0);
   if (width > IMPORT_LIMITS.columns) throw tooManyColumns();

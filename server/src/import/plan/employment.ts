@@ -9,7 +9,7 @@ import {toPerson} from '../../platform/people';
 import type {Draft, Fail} from './draft';
 
 /** The organisation's own hours, and its date. */
-export type Today = Schedule & {today: string};
+type Today = Schedule & {today: string};
 
 function turnOf({values, before}: Draft, today: string): Draft['turn'] {
   const {active, lastDay} = values;

@@ -17,7 +17,7 @@ import {joinDateOf} from './employment';
 /** Leaving a row out can undo another, but real files settle in two or three. */
 const MAX_ROUNDS = 20;
 
-export interface Planning {
+interface Planning {
   records: Map<string, RecordRow>;
   /** The row that stands for each person in the file, with or without errors. */
   drafts: Map<string, Draft>;

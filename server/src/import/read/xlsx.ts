@@ -1,4 +1,5 @@
 import {IMPORT_LIMITS, MEGABYTE, isoInstant} from '@hrms/core';
+import {sumBy} from 'es-toolkit';
 import {zipSync} from 'fflate';
 import readXlsx from 'read-excel-file/node';
 import {fromBufferPromise} from 'yauzl';
@@ -6,15 +7,20 @@ import {Refusal} from '../../platform/refusal';
 import {type Grid, hasText} from './grid';
 import {paddedStyles, showPadded} from './number-formats';
 
+const MAX_UNPACKED = IMPORT_LIMITS.unpackedMegabytes * MEGABYTE;
 const MAX_PARTS = 2000;
 const NEEDED_PART = /^xl\/(?!theme|draw|pivot|calc|chart).*\.xml(\.rels)?$/;
 const MAX_AREA = 2 * IMPORT_LIMITS.rows * IMPORT_LIMITS.columns;
 const FILLED_CELL = /<c r="([A-Z]{1,3})(\d+)"[^<>/]*>/g;
 const IMPOSSIBLE_ROW = /<row r="\d{8}/;
 
+const tooLarge = () =>
+  new Refusal(413, 'import_unpacks_too_large', {
+    params: {limit: IMPORT_LIMITS.unpackedMegabytes},
+  });
+
 /** Unpacks within the limit. A part that outgrows its stated size is an error. */
 async function unpack(bytes: Buffer) {
-  const {unpackedMegabytes: limit} = IMPORT_LIMITS;
   const archive = await fromBufferPromise(bytes, {validateEntrySizes: true});
   const parts: Record<string, Buffer> = {};
   let size = 0;
@@ -22,8 +28,7 @@ async function unpack(bytes: Buffer) {
     if (entry.isEncrypted()) throw new Refusal(422, 'import_protected');
     if (!NEEDED_PART.test(entry.fileName)) continue;
     size += entry.uncompressedSize;
-    if (size > limit * MEGABYTE || archive.entryCount > MAX_PARTS)
-      throw new Refusal(413, 'import_unpacks_too_large', {params: {limit}});
+    if (size > MAX_UNPACKED || archive.entryCount > MAX_PARTS) throw tooLarge();
     const stream = await archive.openReadStreamPromise(entry);
     parts[entry.fileName] = Buffer.concat(await stream.toArray());
   }
@@ -81,6 +86,13 @@ export async function readWorkbook(bytes: Buffer): Promise<Grid[]> {
   } catch (error) {
     throw error instanceof Refusal ? error : new Refusal(422, 'import_damaged');
   }
+  // A text is stored once, however many cells repeat it.
+  const length = sumBy(sheets, ({data}) =>
+    sumBy(data, (cells) =>
+      sumBy(cells, (cell) => (typeof cell === 'string' ? cell.length : 0)),
+    ),
+  );
+  if (length > MAX_UNPACKED) throw tooLarge();
   return sheets.map(({sheet, data}) => ({
     name: sheet,
     lines: data

@@ -17,7 +17,7 @@ import {flagOf, isActiveOf, languageOf, roleOf, squeeze} from './words';
 
 export type DateField = 'joinDate' | 'lastDay';
 
-export interface Reading {
+interface Reading {
   mapping: Mapping;
   language: Language;
   readDate(cell: string): Readings;
@@ -25,6 +25,8 @@ export interface Reading {
 }
 
 const NOTHING = /^([-–—]+|#?n\/a|null|0000-00-00)$/i;
+/** Room for a name and an email; a longer text is nobody's. */
+const LONGEST_MANAGER = 500;
 const NO_MANAGER = /^(none|nobody|no manager|ningun[oa]|nadie)$/i;
 const ROUNDED = /^\d[.,]\d{2,}e\+\d\d$/i;
 const SURNAME_FIRST = /^(lastname|apellidos)/;
@@ -126,7 +128,7 @@ class RowReader {
 
 export function readRow(reading: Reading, cells: string[]) {
   const row = new RowReader(reading, cells);
-  const manager = cleanLine(row.text('manager'));
+  const manager = cleanLine(row.text('manager').slice(0, LONGEST_MANAGER));
   const values: Values = {
     code: row.digits('code'),
     name: row.name(),
