@@ -61,7 +61,7 @@ test('P12 a flagged day is left out of "Select all", and its rejection needs a c
   await button(page, /Tue 2 Mar/).click();
   await button(page, 'Reject').click();
   await button(page, 'Confirm rejection').click();
-  await page.getByRole('alert').first().waitFor();
+  await see(page, 'Add a comment to say why it is rejected.');
   await inspect(page, 'approvals-reject');
   await fill(page, {Comment: 'You were not at the office'});
   await button(page, 'Confirm rejection').click();

@@ -21,7 +21,7 @@ export function Text({
   color = 'text',
   tone,
   bold,
-  align,
+  align = 'left',
   grow,
   level,
   style,

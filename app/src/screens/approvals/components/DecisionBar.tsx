@@ -37,7 +37,8 @@ export function DecisionBar({name, decide, onDecided}: Props) {
   // Held here, so that closing the sheet by accident loses no comment.
   const rejection = useForm({
     schema: decision,
-    defaults: {status: 'rejected', comment: ''},
+    defaults: {comment: ''},
+    toInput: ({comment}) => ({status: 'rejected', comment: comment || null}),
     guard: false,
     submit: send,
   });
