@@ -56,7 +56,8 @@ test('filters by manager and status narrow the list and its count', async () => 
   await gone('Bo Berg');
   fireEvent.press(screen.getByLabelText('Manager'));
   await waitFor(() => expect(screen.getAllByText('Mia Holm')).toHaveLength(2));
-  await press(/Mia Holm/);
+  // The picker's row comes before the list's.
+  fireEvent.press(screen.getAllByText('Mia Holm')[0]);
   await see('1 person');
   expect(row('Eli Roth')).toBeOnTheScreen();
   await press('Clear filters');

@@ -9,7 +9,7 @@ import {useFormat} from 'lib/useFormat';
 import {employees} from 'locales/en/employees';
 import {useTranslation} from 'react-i18next';
 
-export type Change = HistoryEntry['changes'][number];
+type Change = HistoryEntry['changes'][number];
 
 export const jobOf = ({jobTitle, department}: Employee) =>
   [jobTitle, department].filter(Boolean).join(' · ');

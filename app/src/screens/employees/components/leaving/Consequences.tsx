@@ -26,7 +26,7 @@ interface Props {
   onLeave?: () => void;
 }
 
-function useEffects(preview: LeavingPreview, own: boolean) {
+function useConsequences(preview: LeavingPreview, own: boolean) {
   const {t} = useTranslation();
   const date = useFormat().date(preview.lastDay);
   const {successor} = preview;
@@ -67,7 +67,7 @@ function Effects({employeeId, onLeave, data}: Props & {data: LeavingPreview}) {
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const effects = useEffects(data, useMe().id === employeeId);
+  const effects = useConsequences(data, useMe().id === employeeId);
   // A deactivation that lies ahead waits for the punch-out.
   const date = data.immediate && data.openDate;
   return (
