@@ -5,7 +5,7 @@ import {Touchable} from 'components/Touchable';
 import styled from 'styled-components/native';
 import {radius, size, space} from 'theme/tokens';
 
-export interface TileAction {
+interface TileAction {
   label: string;
   icon: string;
   onPress: () => unknown;
