@@ -1,12 +1,15 @@
+import type {AttendanceDay} from '@hrms/core';
 import {useMemo} from 'react';
 import {useAppSelector} from 'store/hooks';
 import {useLanguage, useTimeZone} from 'store/session/hooks';
 import {createFormat} from './format';
 
 /** Dates, times and numbers in the chosen language and the organisation's zone. */
-export function useFormat() {
+export function useFormat(day?: Pick<AttendanceDay, 'timeZone'>) {
   const language = useLanguage();
-  const timeZone = useTimeZone();
+  const current = useTimeZone();
+  // P13: a day keeps the clocks that it was worked on.
+  const timeZone = day?.timeZone ?? current;
   const clockOffsetMs = useAppSelector(({session}) => session.clockOffsetMs);
   return useMemo(
     () => createFormat({language, timeZone, clockOffsetMs}),

@@ -32,6 +32,8 @@ export interface Employment {
   pastPeriods: Period[];
   /** When they first accepted an invite. */
   acceptedAt: number | null;
+  /** When a correction gave them their first day, if that came before. */
+  correctedAt: number | null;
   /** Their own schedules, oldest first; null returns to the organisation's. */
   schedules: Change<Schedule | null>[];
 }
@@ -41,15 +43,19 @@ export interface WorkCalendar {
   person: Employment;
 }
 
+/** When a person got their first tracked day. */
+export const trackedAt = (person: Employment) =>
+  person.correctedAt ?? person.acceptedAt;
+
 /** P13: a change holds from its date, or at once for someone not yet tracked. */
 function inForce<Value>(
   changes: Change<Value>[],
   date: string,
-  acceptedAt: number | null,
+  tracked: number | null,
 ) {
   let value: Value | undefined;
   for (const change of changes) {
-    if (change.from <= date || acceptedAt === null || acceptedAt > change.at) {
+    if (change.from <= date || tracked === null || tracked > change.at) {
       value = change.value;
     }
   }
@@ -61,11 +67,14 @@ export function hoursOn(
   {hours, person}: WorkCalendar,
   date: string,
 ): WorkingHours {
-  const shared =
-    inForce(hours.changes, date, person.acceptedAt) ?? hours.initial;
-  const own = inForce(person.schedules, date, person.acceptedAt);
+  const tracked = trackedAt(person);
+  const shared = inForce(hours.changes, date, tracked) ?? hours.initial;
+  const own = inForce(person.schedules, date, tracked);
   return own ? {...own, timeZone: shared.timeZone} : shared;
 }
+
+export const hasChangedZone = ({initial, changes}: HoursHistory) =>
+  changes.some(({value}) => value.timeZone !== initial.timeZone);
 
 export const isOvernight = ({shiftStart, shiftEnd}: Schedule) =>
   shiftEnd < shiftStart;

@@ -52,6 +52,8 @@ export const attendanceDay = z.object({
   id,
   employeeId: id,
   date,
+  /** P13: whose clocks the day ran on. Left out until the zone is first changed. */
+  timeZone: z.string().optional(),
   firstIn: instant.nullable(),
   lastOut: instant.nullable(),
   workedMin: z.int(),

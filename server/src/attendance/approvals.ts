@@ -15,28 +15,28 @@ const ROWS_PER_COUNT = 20_000;
 type DayQuery = ReturnType<typeof decidableDays>;
 
 interface DayKey {
-  closedAt: number;
+  startedAt: number;
   employeeId: string;
   date: string;
 }
 
-const after = (query: DayQuery, {closedAt, employeeId, date}: DayKey) =>
+const after = (query: DayQuery, {startedAt, employeeId, date}: DayKey) =>
   query.where(
-    sql<boolean>`("closedAt", "employeeId", date) > (${closedAt}, ${employeeId}, ${date})`,
+    sql<boolean>`("startedAt", "employeeId", date) > (${startedAt}, ${employeeId}, ${date})`,
   );
 
 const inOrder = (query: DayQuery) =>
-  query.selectAll().orderBy('closedAt').orderBy('employeeId').orderBy('date');
+  query.selectAll().orderBy('startedAt').orderBy('employeeId').orderBy('date');
 
-const cursorOf = ({closedAt, employeeId, date}: DayKey) =>
-  encodeCursor([`${closedAt}`, employeeId, date]);
+const cursorOf = ({startedAt, employeeId, date}: DayKey) =>
+  encodeCursor([`${startedAt}`, employeeId, date]);
 
 function keyIn(cursor: string): DayKey {
-  const [closedAt = '', employeeId = '', date = ''] = decodeCursor(cursor, 3);
-  if (!/^\d{1,15}$/.test(closedAt)) {
+  const [startedAt = '', employeeId = '', date = ''] = decodeCursor(cursor, 3);
+  if (!/^\d{1,15}$/.test(startedAt)) {
     throw new Refusal(422, 'bad_cursor', {field: 'cursor'});
   }
-  return {closedAt: Number(closedAt), employeeId, date};
+  return {startedAt: Number(startedAt), employeeId, date};
 }
 
 /** A whole workforce can have a million days waiting, so they are counted in parts. */
@@ -60,7 +60,7 @@ async function describePending(context: Context, owner: Person, date: string) {
   return {...describe(days), employee: personRefOf(owner)};
 }
 
-/** The days that the caller may decide, those that closed first at the top. */
+/** The days that the caller may decide, those that began first at the top. */
 export async function listPendingDays(
   context: Context,
   {managerId, limit, cursor}: RouteRequest<'listPendingDays'>['query'],

@@ -1,4 +1,4 @@
-import type {Decision, RouteRequest} from '@hrms/core';
+import {type Decision, type RouteRequest, trackedAt} from '@hrms/core';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {WriteContext} from '../platform/context';
 import {flag} from '../platform/database/tables/columns';
@@ -49,6 +49,10 @@ export async function requestCorrection(
   return replyFor(context, id);
 }
 
+/** P13: from their first day on, a change of hours leaves a person's past alone. */
+const startTracking = ({db, now}: WriteContext, id: string) =>
+  db.update('employees').set({correctedAt: now}).where('id', '=', id).execute();
+
 /** An approval adds the punch, and the day is worked out again (C3, P11). */
 export async function decideCorrection(
   context: WriteContext,
@@ -63,6 +67,7 @@ export async function decideCorrection(
     // Punches made since the request can have taken its hours.
     refuseOverlap(after, request.date, 409);
     await saveDays(context.db, owner.id, before, after);
+    if (trackedAt(owner) === null) await startTracking(context, owner.id);
     announcePunch(context, owner);
   }
   return replyFor(context, id);

@@ -68,7 +68,7 @@ export const DAY_COLUMNS = [
 ] as const;
 
 export function toWorkDay(
-  row: Omit<DayRow, 'orgId' | 'employeeId' | 'incompleteAt'>,
+  row: Omit<DayRow, 'orgId' | 'employeeId' | 'startedAt' | 'incompleteAt'>,
 ): WorkDay {
   const {date, endsAt, closesAt, decision, decidedBy, comment} = row;
   const punches = fromJson(row.punches).map(unpack);
@@ -85,6 +85,7 @@ export function toWorkDay(
 export const toDayRow = (employeeId: string, day: WorkDay): NewRow<'days'> => ({
   employeeId,
   date: day.date,
+  startedAt: day.punches[0]?.at ?? day.endsAt,
   endsAt: day.endsAt,
   closesAt: day.closesAt,
   incompleteAt: incompleteFrom(day),

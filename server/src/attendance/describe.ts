@@ -4,6 +4,8 @@ import {
   type KeptPunch,
   type Punch,
   type WorkDay,
+  hasChangedZone,
+  hoursOn,
   isoInstant,
   judgeDate,
   standpointAt,
@@ -45,6 +47,7 @@ const countsAsOut = counts('out');
 export function dayDescriber({org, now}: Scope, person: Person) {
   const view = standpointAt(calendarOf(org, person), now);
   const stem = stemOf(person.id);
+  const moved = hasChangedZone(org.hours);
   return (facts: DateFacts): AttendanceDay => {
     const {date, day} = facts;
     const judged = judgeDate(view, facts);
@@ -56,6 +59,7 @@ export function dayDescriber({org, now}: Scope, person: Person) {
       id: dayId(stem, date),
       employeeId: person.id,
       date,
+      timeZone: moved ? hoursOn(view.calendar, date).timeZone : undefined,
       firstIn: punches.find(countsAsIn)?.at ?? null,
       lastOut: punches.findLast(countsAsOut)?.at ?? null,
       workedMin: judged.workedMin,

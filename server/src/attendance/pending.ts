@@ -19,12 +19,12 @@ export function decidableDays(
 ) {
   const everyone = decidesForEveryone(me, managerId);
   // For one team, the sum keeps the planner off the whole workforce's index.
-  const closedAt = sql<number>`"closesAt" ${sql.raw(everyone ? '' : '+ 0')}`;
+  const startedAt = sql<number>`"startedAt" ${sql.raw(everyone ? '' : '+ 0')}`;
   const days = db
     .from('days')
-    .select([closedAt.as('closedAt'), 'employeeId', 'date'])
+    .select([startedAt.as('startedAt'), 'employeeId', 'date'])
     .where('decision', 'is', null)
-    .where(closedAt, '<=', now)
+    .where('closesAt', '<=', now)
     .where(decidableBy({me, org: {id: db.orgId}}, 'days', managerId));
   return db.store.kysely.selectFrom(days.as('waiting'));
 }

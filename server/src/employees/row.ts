@@ -75,6 +75,7 @@ export function newEmployeeRow(
     pastPeriods: toJson([]),
     schedules: toJson([]),
     acceptedAt: null,
+    correctedAt: null,
     passwordHash: null,
     inviteState: 'not_sent',
     inviteError: null,

@@ -49,7 +49,7 @@ const countsFor = (role: Role) =>
           .where('employeeId', '=', id)
           .where('read', '=', sql.lit(0 as const)),
       ).as('unread'),
-      badge(decidableDays(db, me, now).orderBy(by('closedAt'))).as(
+      badge(decidableDays(db, me, now).orderBy(by('startedAt'))).as(
         'attendance',
       ),
       badge(decidableCorrections(db, me).orderBy(by('id'))).as('corrections'),

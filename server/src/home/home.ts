@@ -5,6 +5,7 @@ import {
   addDays,
   daysToCorrect,
   describeToday,
+  hoursOn,
   isoInstant,
   workDateAt,
   yearOf,
@@ -51,7 +52,7 @@ async function nextHoliday(context: Context, today: string) {
 
 export async function getHome(context: Context): Promise<Home> {
   const {db, org, me, now} = context;
-  const {today, timeZone} = organisationClock(org, now);
+  const {today} = organisationClock(org, now);
   const [situation, corrections, [counted], balances] = await Promise.all([
     readOwnDays(context),
     selectCorrections(db, me),
@@ -62,7 +63,7 @@ export async function getHome(context: Context): Promise<Home> {
   const admin = me.role === 'admin';
   return {
     now: isoInstant(now),
-    timeZone,
+    timeZone: hoursOn(calendarOf(org, me), situation.today).timeZone,
     organisationName: org.name,
     me: {id: me.id, name: me.name, role: me.role},
     today: describeToday(situation),

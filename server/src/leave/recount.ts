@@ -145,9 +145,12 @@ export async function recountLeave(
   for (const ids of employeeIds ? chunk(employeeIds, BATCH) : [undefined]) {
     const everyone = db.from('employees').select('id');
     const people = ids ? everyone.where('id', 'in', ids) : everyone;
+    const untracked = people
+      .where('acceptedAt', 'is', null)
+      .where('correctedAt', 'is', null);
     for (const [window, owners] of [
       [coming, people],
-      [past, people.where('acceptedAt', 'is', null)],
+      [past, untracked],
     ] as const) {
       const requests = requestsIn(db, window).where('employeeId', 'in', owners);
       await recount(scope, await requests.execute(), window);

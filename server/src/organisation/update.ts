@@ -34,7 +34,11 @@ export async function updateOrganisation(
     ...before,
     name: name ?? before.name,
     hours: {...before.hours, changes},
-    offices: offices ?? withGeofence(before.offices, geofence, language),
+    // Of a record that is sent back whole, the part that was edited counts.
+    offices:
+      offices && !isEqual(offices, before.offices)
+        ? offices
+        : withGeofence(before.offices, geofence, language),
     version: before.version + 1,
   };
   await db

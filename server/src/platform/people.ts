@@ -18,6 +18,7 @@ export const PERSON_COLUMNS = [
   'employees.pastPeriods',
   'employees.schedules',
   'employees.acceptedAt',
+  'employees.correctedAt',
 ] as const;
 
 type Identity = Pick<
@@ -43,6 +44,7 @@ export const toPerson = (
   pastPeriods: fromJson(row.pastPeriods),
   schedules: fromJson(row.schedules),
   acceptedAt: row.acceptedAt,
+  correctedAt: row.correctedAt,
 });
 
 const selectPerson = prepare((db, {id}: {id: string}) =>

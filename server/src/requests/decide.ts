@@ -39,15 +39,31 @@ export function announceToDeciders(
 async function availableManager({db, org, now}: Context, {managerId}: Person) {
   const manager = managerId && (await findPerson(db, managerId));
   if (!manager || manager.status !== 'active') return undefined;
+  const today = workDateAt(calendarOf(org, manager), now);
+  // The request's whole span, since they are away on its weekends too.
   const away = await db
-    .from('leaveDays')
-    .select('date')
+    .from('leaveRequests')
+    .select('id')
     .where('employeeId', '=', manager.id)
-    .where('date', '=', workDateAt(calendarOf(org, manager), now))
-    .where('approved', '=', 1)
+    .where('status', '=', 'approved')
+    .where('startDate', '<=', today)
+    .where('endDate', '>=', today)
     .executeTakeFirst();
   return away ? undefined : manager;
 }
+
+const notifyAll = (
+  context: WriteContext,
+  recipients: Set<string>,
+  kind: NotificationKind,
+  {id, date}: {id: string; date: string},
+  actorName?: string,
+) =>
+  notify(
+    context,
+    [...recipients].map((employeeId) => ({employeeId, kind, refId: id, date})),
+    actorName,
+  );
 
 /** R1: tells the manager of a new request, and the admins if the manager is away. */
 export async function notifyDeciders(
@@ -67,14 +83,11 @@ export async function notifyDeciders(
     for (const {id} of admins) recipients.add(id);
   }
   recipients.delete(owner.id);
-  const notice = {
-    kind: `${kind}_requested` as const,
-    refId: request.id,
-    date: request.date,
-  };
-  await notify(
+  await notifyAll(
     context,
-    [...recipients].map((employeeId) => ({...notice, employeeId})),
+    recipients,
+    `${kind}_requested`,
+    request,
     owner.name,
   );
   announceToDeciders(context, owner, request.id);
@@ -102,16 +115,18 @@ async function close(
   comment?: string | null,
 ) {
   const {db, me, now} = context;
-  const {numUpdatedRows} = await db
+  const closed = await db
     .update(tableOf(kind))
     .set({status, comment: comment ?? null, decidedBy: me.id, decidedAt: now})
     .where('id', '=', id)
     .where('status', '=', 'pending')
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) throw new Refusal(409, 'not_pending');
+    .returning('requestedBy')
+    .executeTakeFirst();
+  if (!closed) throw new Refusal(409, 'not_pending');
+  return closed;
 }
 
-/** Decides a request and tells its owner, whose lock is held from here on. */
+/** Decides a request and tells its owner and its sender. The owner stays locked. */
 export async function decideRequest(
   context: WriteContext,
   kind: Kind,
@@ -120,11 +135,10 @@ export async function decideRequest(
 ) {
   const owner = await lockOwner(context, kind, request.id);
   requireDecider(context.me, owner);
-  await close(context, kind, request.id, status, comment);
-  const told: NotificationKind = `${kind}_${status}`;
-  await notify(context, [
-    {employeeId: owner.id, kind: told, refId: request.id, date: request.date},
-  ]);
+  const {requestedBy} = await close(context, kind, request.id, status, comment);
+  const told = new Set([owner.id, requestedBy]);
+  told.delete(context.me.id);
+  await notifyAll(context, told, `${kind}_${status}`, request);
   announceToDeciders(context, owner, request.id);
   return owner;
 }

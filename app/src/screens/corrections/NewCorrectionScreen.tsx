@@ -58,6 +58,7 @@ export default function NewCorrectionScreen({
   const input = toInput(form.values);
   const preview = useLivePreview(input);
   const at = preview.data?.at;
+  const onDay = useFormat(preview.data?.after);
 
   /** A field that the preview may refuse, before the form is ever sent. */
   function previewed<Name extends 'date' | 'type' | 'time'>(name: Name) {
@@ -103,9 +104,7 @@ export default function NewCorrectionScreen({
         />
         <TimeField
           {...previewed('time')}
-          hint={
-            at && `${format.longDate(format.dateOf(at))}, ${format.time(at)}`
-          }
+          hint={at && `${format.longDate(onDay.dateOf(at))}, ${onDay.time(at)}`}
         />
         {form.values.time !== '' && (
           <SwitchField

@@ -23,6 +23,7 @@ export function Timeline({day}: {day: AttendanceDay}) {
       {day.punches.map((punch, index) => (
         <PunchStop
           key={punch.id}
+          day={day}
           punch={punch}
           last={!noOut && index === day.punches.length - 1}
         />
@@ -32,9 +33,15 @@ export function Timeline({day}: {day: AttendanceDay}) {
   );
 }
 
-function PunchStop({punch, last}: {punch: Punch; last: boolean}) {
+interface StopProps {
+  day: AttendanceDay;
+  punch: Punch;
+  last: boolean;
+}
+
+function PunchStop({day, punch, last}: StopProps) {
   const {t} = useTranslation();
-  const format = useFormat();
+  const format = useFormat(day);
   const {office, warnings} = usePlaceNotes()(punch);
   const {type, at, replaced} = punch;
   const date = format.dateOf(at);

@@ -41,6 +41,7 @@ export async function createPeople(store: Store) {
       pastPeriods: 'text',
       schedules: 'text',
       acceptedAt: 'int?',
+      correctedAt: 'int?',
       passwordHash: 'text?',
       inviteState: 'text',
       inviteError: 'text?',

@@ -9,6 +9,7 @@ export async function createAttendance(store: Store) {
       orgId: 'text',
       employeeId: 'text',
       date: 'text',
+      startedAt: 'int',
       endsAt: 'int',
       closesAt: 'int',
       incompleteAt: 'int?',
@@ -22,12 +23,19 @@ export async function createAttendance(store: Store) {
     // Both hold only what waits for a decision: one for admins, one for managers.
     // Without `decision` among their columns, SQLite would read the rows instead.
     indexes: {
-      closing: {
-        on: ['orgId', 'closesAt', 'employeeId', 'date', 'decision'],
+      queue: {
+        on: [
+          'orgId',
+          'startedAt',
+          'employeeId',
+          'date',
+          'closesAt',
+          'decision',
+        ],
         where: UNDECIDED,
       },
       undecided: {
-        on: ['orgId', 'employeeId', 'decision', 'closesAt'],
+        on: ['orgId', 'employeeId', 'decision', 'closesAt', 'startedAt'],
         where: UNDECIDED,
       },
     },

@@ -22,6 +22,8 @@ export type PackedPunch = [
 export interface DayRow extends Owned, DayVerdict {
   employeeId: string;
   date: string;
+  /** The time of the punch stored first. It never changes, so approvals page by it. */
+  startedAt: Instant;
   endsAt: Instant;
   closesAt: Instant;
   /** From when it is incomplete; null while no punch is missing. */

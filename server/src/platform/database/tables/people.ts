@@ -47,6 +47,7 @@ export interface EmployeeRow extends Owned {
   pastPeriods: Json<Employment['pastPeriods']>;
   schedules: Json<Employment['schedules']>;
   acceptedAt: Instant | null;
+  correctedAt: Instant | null;
   passwordHash: string | null;
   inviteState: Exclude<Invite['state'], 'expired'>;
   inviteError: string | null;
