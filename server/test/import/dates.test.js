@@ -1,7 +1,7 @@
 import {addDays} from '@hrms/core';
 import {stringify} from 'csv-stringify/sync';
 import fc from 'fast-check';
-import moment from 'moment';
+import moment from 'moment-timezone';
 import {expect, test} from 'vitest';
 import {read, valuesOf} from './support.js';
 
