@@ -6,6 +6,7 @@ import {
   yearOf,
 } from '@hrms/core';
 import {chunk} from 'es-toolkit';
+import {lockWorkforce} from '../employees/store';
 import {type Call, type Context, write} from '../platform/context';
 import type {Upload} from '../platform/http/handlers';
 import {organisationClock} from '../platform/organisations';
@@ -60,7 +61,7 @@ async function commit(call: Call, sheet: Sheet, query: ImportQuery) {
   const stamp = await stampOf(call.db);
   const early = await check(call, sheet, query);
   return write(call, async (context): Promise<ImportReport> => {
-    await context.db.lockOrganisation();
+    await lockWorkforce(context);
     const stillTrue = stamp === (await stampOf(context.db));
     const {plan, report} = stillTrue
       ? early

@@ -32,16 +32,22 @@ const ROUNDED = /^\d[.,]\d{2,}e\+\d\d$/i;
 const SURNAME_FIRST = /^(lastname|apellidos)/;
 const NAME_PARTS = ['firstName', 'middleName', 'lastName'] as const;
 
+/** Null is a surname too. */
+const isPlaceholder = (text: string, field: ImportField) =>
+  NOTHING.test(text) &&
+  !(text.length > 3 && (field === 'name' || field === 'lastName'));
+
 /** A field's text in a row, or "" where there is none. */
 export function textOf(mapping: Mapping, cells: string[], field: ImportField) {
-  const isName = field === 'name' || field === 'lastName';
-  const parts = (mapping.get(field) ?? [])
-    .map(({index}) => cells[index]?.trim() ?? '')
-    // Null is a surname too.
-    .filter(
-      (text) => text && (!NOTHING.test(text) || (isName && text.length > 3)),
-    );
-  return parts.join(field === 'address' ? ', ' : ' ');
+  let joined = '';
+  for (const {index} of mapping.get(field) ?? []) {
+    const text = cells[index]?.trim();
+    if (!text || isPlaceholder(text, field)) continue;
+    joined = joined
+      ? `${joined}${field === 'address' ? ', ' : ' '}${text}`
+      : text;
+  }
+  return joined;
 }
 
 /** Reads one row by the form's own field rules, and notes what they refuse. */
@@ -90,8 +96,9 @@ class RowReader {
     read: (text: string) => Value | undefined,
     otherwise: MessageKey,
   ) {
-    const text = cleanLine(this.text(field));
-    return text ? (read(text) ?? this.refuse(field, otherwise)) : undefined;
+    const text = this.text(field);
+    if (!text) return undefined;
+    return read(text) ?? this.refuse(field, otherwise);
   }
 
   date(field: DateField) {

@@ -1,4 +1,4 @@
-import {type Language, foldText} from '@hrms/core';
+import {type Language, cleanLine, foldText} from '@hrms/core';
 import {memoize} from 'es-toolkit';
 
 /** From Sunday. A name may be cut to two letters or more. */
@@ -19,7 +19,7 @@ function dayOf(word: string) {
 
 /** `Mon-Fri`, `lunes a viernes`, `Sat, Sun` or `1 2 3`, where 1 is Monday. */
 export const workDaysOf = memoize((cell: string) => {
-  const parts = foldText(cell)
+  const parts = foldText(cleanLine(cell))
     .replace(/\./g, '')
     .replace(/ ?[-–—] ?| (?:to|through|a) /g, '-')
     .replace(/^de | (?:and|y) /g, ' ')
@@ -46,7 +46,7 @@ const CLOCK = /^(\d\d?)(?:[:.h]?(\d\d))?(?::\d\d)? ?(?:h|([ap])\.? ?m\.?)?$/i;
 
 /** `9:00`, `09:00:00`, `9.30`, `0930` or `5:30 pm`, as `HH:mm`. */
 export function clockTimeOf(cell: string) {
-  const [, hour, minute = '00', half] = CLOCK.exec(cell) ?? [];
+  const [, hour, minute = '00', half] = CLOCK.exec(cleanLine(cell)) ?? [];
   if (!hour || +hour > (half ? 12 : 24) || +minute > 59) return undefined;
   const hours = half ? (+hour % 12) + (/p/i.test(half) ? 12 : 0) : +hour % 24;
   return `${String(hours).padStart(2, '0')}:${minute}`;
