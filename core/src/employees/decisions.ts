@@ -89,6 +89,30 @@ export function objectToAccessReset(
   return objectToLosingAdmin(workforce, person, {...person, status: 'invited'});
 }
 
+// Both histories are read on every call that the person makes.
+const MAX_SCHEDULE_CHANGES = 2000;
+const MAX_REHIRES = 1000;
+
+/** Why a person's or an organisation's hours can't be changed once more. */
+export function objectToNewHours(
+  name: string,
+  changes: unknown[],
+): Objection | undefined {
+  const limit = MAX_SCHEDULE_CHANGES;
+  if (changes.length < limit) return undefined;
+  return {code: 'too_many_schedules', params: {name, limit}};
+}
+
+/** Why someone can't start one more period of employment. */
+export function objectToNewPeriod(
+  name: string,
+  pastPeriods: unknown[],
+): Objection | undefined {
+  const limit = MAX_REHIRES;
+  if (pastPeriods.length < limit) return undefined;
+  return {code: 'too_many_rehires', params: {name, limit}};
+}
+
 export function objectToDates(
   {joinDate, lastDay}: Pick<Member, 'joinDate' | 'lastDay'>,
   field: 'joinDate' | 'lastDay',

@@ -78,6 +78,18 @@ export const employeeMessages = {
     en: 'No mail server is set up. Hand the invites over by link, QR code or printed slip.',
     es: 'No hay un servidor de correo configurado. Entrega las invitaciones por enlace, código QR o en papel.',
   },
+  too_many_invites: {
+    en: '{{name}} has been invited {{limit}} times within a day. Use the last invite, or try again tomorrow.',
+    es: '{{name}} ha recibido {{limit}} invitaciones en un día. Usa la última o vuelve a intentarlo mañana.',
+  },
+  too_many_schedules: {
+    en: 'The working hours of {{name}} have been changed {{limit}} times, and no further change can be kept.',
+    es: 'El horario de {{name}} se ha cambiado {{limit}} veces y no se pueden guardar más cambios.',
+  },
+  too_many_rehires: {
+    en: '{{name}} has been rehired {{limit}} times. Add a new record instead.',
+    es: '{{name}} se ha reincorporado {{limit}} veces. Crea una ficha nueva.',
+  },
   too_many_words: {
     en: 'Search for at most {{limit}} words.',
     es: 'Busca como máximo {{limit}} palabras.',

@@ -1,3 +1,8 @@
+const accessWasReset = {
+  en: 'Your access to {{organisation}} was reset',
+  es: 'Se ha restablecido tu acceso a {{organisation}}',
+};
+
 export const mailMessages = {
   mail_greeting: {en: 'Hello {{name}},', es: 'Hola, {{name}}:'},
   mail_or_code: {
@@ -19,13 +24,16 @@ export const mailMessages = {
     es: 'La invitación sirve una sola vez, hasta el {{until}}.',
   },
 
-  mail_access_reset_subject: {
-    en: 'Your access to {{organisation}} was reset',
-    es: 'Se ha restablecido tu acceso a {{organisation}}',
-  },
+  mail_access_reset_subject: accessWasReset,
   mail_access_reset_body: {
     en: 'An admin of {{organisation}} has reset your access. You are signed out everywhere, and your old password no longer works. Choose a new one to sign in again as {{email}}.',
     es: 'Un administrador de {{organisation}} ha restablecido tu acceso. Se han cerrado todas tus sesiones y tu contraseña anterior ya no sirve. Elige una nueva para volver a entrar como {{email}}.',
+  },
+
+  mail_access_notice_subject: accessWasReset,
+  mail_access_notice_body: {
+    en: 'An admin of {{organisation}} has reset your access, so your old password no longer works. If you did not expect this, ask them.',
+    es: 'Un administrador de {{organisation}} ha restablecido tu acceso, así que tu contraseña anterior ya no sirve. Si no lo esperabas, consúltale.',
   },
 
   mail_reset_subject: {

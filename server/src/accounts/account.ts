@@ -7,11 +7,23 @@ export interface Account {
   employeeId: string;
 }
 
+/** For a write that relies on the record, which an import changes under the organisation's lock alone. */
+export async function lockAccount(db: Tx, employeeId: string) {
+  await db.lockOrganisation('shared');
+  await db.lockEmployee(employeeId);
+}
+
+/** Enough for a write on the tokens, which so never waits for an import. */
+async function lockSignIns(db: Tx, employeeId: string) {
+  await db.lockEmployee(employeeId);
+}
+
 /** A write on one account, for a caller who has proved it but is not signed in. */
 export async function writeAs<Value>(
   {services, now}: Pick<Visit, 'services' | 'now'>,
   {orgId, employeeId}: Account,
   job: (db: Tx) => Promise<Value>,
+  lock = lockSignIns,
 ) {
   const due = await new Db(services.database.reader, orgId)
     .from('organisations')
@@ -22,7 +34,7 @@ export async function writeAs<Value>(
 
   return services.database.write(async (transaction) => {
     const db = new Tx(transaction, orgId);
-    await db.lockEmployee(employeeId);
+    await lock(db, employeeId);
     return job(db);
   });
 }

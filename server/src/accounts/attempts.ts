@@ -1,12 +1,13 @@
 import {MINUTE_MS} from '@hrms/core';
 import {digest} from '../platform/authenticate';
 import type {Visit} from '../platform/context';
+import type {Transaction} from '../platform/database/store';
 import {Refusal} from '../platform/refusal';
 
 const WINDOW_MS = 15 * MINUTE_MS;
 
 /** At most `max` attempts on one subject in 15 minutes. */
-export interface Ceiling {
+interface Ceiling {
   subject: string[];
   max: number;
 }
@@ -15,8 +16,12 @@ type Attempt = Pick<Visit, 'services' | 'now' | 'address'>;
 
 const keyOf = ({subject}: Ceiling) => digest(subject.join('\n'));
 
-/** When the first ceiling that has been reached lifts, if any has. */
-export async function blockedUntil(
+function tooOften(now: number, until: number) {
+  const minutes = Math.ceil((until - now) / MINUTE_MS);
+  return new Refusal(429, 'too_often', {params: {minutes}});
+}
+
+async function refuseAboveCeiling(
   {services, now}: Attempt,
   ceilings: Ceiling[],
 ) {
@@ -26,39 +31,53 @@ export async function blockedUntil(
     .where('key', 'in', ceilings.map(keyOf))
     .where('expiresAt', '>', now)
     .execute();
-  return rows.find(({key, count}) =>
+  const reached = rows.find(({key, count}) =>
     ceilings.some((ceiling) => keyOf(ceiling) === key && count >= ceiling.max),
-  )?.expiresAt;
+  );
+  if (reached) throw tooOften(now, reached.expiresAt);
 }
 
-export async function refuseAboveCeiling(
-  attempt: Attempt,
+/**
+ * Counts an attempt, and gives the refusal that it earns if it is one too many.
+ * Counting and checking are one step, so attempts sent together can't slip by.
+ */
+export async function spendAttempt(
+  {store: {kysely}}: Transaction,
+  now: number,
+  ceiling: Ceiling,
+) {
+  const key = keyOf(ceiling);
+  await kysely
+    .deleteFrom('attempts')
+    .where('key', '=', key)
+    .where('expiresAt', '<=', now)
+    .execute();
+  const {count, expiresAt} = await kysely
+    .insertInto('attempts')
+    .values({key, count: 1, expiresAt: now + WINDOW_MS})
+    .onConflict((conflict) =>
+      conflict
+        .column('key')
+        .doUpdateSet((row) => ({count: row('attempts.count', '+', 1)})),
+    )
+    .returning(['count', 'expiresAt'])
+    .executeTakeFirstOrThrow();
+  return count > ceiling.max ? tooOften(now, expiresAt) : undefined;
+}
+
+/** Counts an attempt under each ceiling, and refuses it if it passes any. */
+export async function countAttempt(
+  {services, now}: Attempt,
   ceilings: Ceiling[],
 ) {
-  const until = await blockedUntil(attempt, ceilings);
-  if (until === undefined) return;
-  const minutes = Math.ceil((until - attempt.now) / MINUTE_MS);
-  throw new Refusal(429, 'too_often', {params: {minutes}});
-}
-
-export const countAttempt = ({services, now}: Attempt, ceilings: Ceiling[]) =>
-  services.database.write(async ({store: {kysely}}) => {
-    const keys = ceilings.map(keyOf).sort();
-    await kysely
-      .deleteFrom('attempts')
-      .where('key', 'in', keys)
-      .where('expiresAt', '<=', now)
-      .execute();
-    await kysely
-      .insertInto('attempts')
-      .values(keys.map((key) => ({key, count: 1, expiresAt: now + WINDOW_MS})))
-      .onConflict((conflict) =>
-        conflict
-          .column('key')
-          .doUpdateSet((row) => ({count: row('attempts.count', '+', 1)})),
-      )
-      .execute();
+  const refusal = await services.database.write(async (transaction) => {
+    const refusals = [];
+    for (const ceiling of ceilings)
+      refusals.push(await spendAttempt(transaction, now, ceiling));
+    return refusals.find(Boolean);
   });
+  if (refusal) throw refusal;
+}
 
 const queues = new Map<string, Promise<unknown>>();
 
@@ -108,11 +127,7 @@ export function guessCode<Match>(
     await refuseAboveCeiling(attempt, [high]);
     const match = await guess();
     if (match !== undefined) return match;
-    try {
-      await refuseAboveCeiling(attempt, [low]);
-    } finally {
-      await countAttempt(attempt, [low, high]);
-    }
+    await countAttempt(attempt, [low, high]);
     return undefined;
   });
 }

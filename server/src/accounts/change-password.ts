@@ -3,13 +3,8 @@ import {findRecord} from '../employees/record';
 import {type Call, type Visit, write} from '../platform/context';
 import {Tx} from '../platform/database/scope';
 import {Refusal, found} from '../platform/refusal';
-import {accountsOf} from './account';
-import {
-  blockedUntil,
-  countAttempt,
-  guessPassword,
-  refuseAboveCeiling,
-} from './attempts';
+import {accountsOf, lockAccount} from './account';
+import {guessPassword, spendAttempt} from './attempts';
 import {voidCodes} from './codes';
 import {queueMail} from './mail-queue';
 import {hashNewPassword, isPassword} from './passwords';
@@ -44,26 +39,22 @@ export async function changePassword(
   });
 }
 
-/** Answers the same whether or not the email has an account (A8). */
+/** A8: the same reply, after the same one write, whether or not the email has an account. */
 export async function forgotPassword(visit: Visit, email: string) {
   const {services, now, address} = visit;
   const fromHere = {subject: ['forgot from', address], max: 1000};
   const forEmail = {subject: ['forgot for', email], max: 5};
-  await refuseAboveCeiling(visit, [fromHere]);
-  const flooded = await blockedUntil(visit, [forEmail]);
-  await countAttempt(visit, [fromHere, forEmail]);
-  if (flooded) return;
-
   const accounts = await accountsOf(visit, email);
+
   await services.database.write(async (transaction) => {
-    for (const {orgId, employeeId, status} of accounts) {
+    const refusal = await spendAttempt(transaction, now, fromHere);
+    if (refusal) throw refusal;
+    if (await spendAttempt(transaction, now, forEmail)) return;
+    for (const {orgId, employeeId} of accounts) {
       const db = new Tx(transaction, orgId);
-      await db.lockEmployee(employeeId);
-      if (
-        status !== 'active' ||
-        (await findRecord(db, employeeId))?.email !== email
-      )
-        continue;
+      await lockAccount(db, employeeId);
+      const record = await findRecord(db, employeeId);
+      if (record?.status !== 'active' || record.email !== email) continue;
       await queueMail({db, now, services}, [
         {employeeId, kind: 'reset', recipient: email, expiresAt: now + HOUR_MS},
       ]);

@@ -15,6 +15,10 @@ const randomGroup = () =>
 export const codeHash = (code: string) =>
   digest(code.toUpperCase().replace(/[\s\p{Pd}]/gu, ''));
 
+/** A4: a mail server's refusal can quote the mail. */
+export const withoutCodes = (text: string) =>
+  text.replace(new RegExp(`[${ALPHABET}]{4}(-[${ALPHABET}]{4}){3}`, 'gi'), '…');
+
 export const linkTo = (origin: string, kind: CodeRow['kind'], code: string) =>
   `${origin}/app/${kind}#code=${code}`;
 
@@ -35,7 +39,14 @@ export async function voidCodes(db: Tx, employeeIds: string[]) {
     await db
       .delete('mails')
       .where('employeeId', 'in', ids)
-      .where('kind', '!=', 'email_changed')
+      .where('kind', 'in', ['invite', 'reset'])
+      .execute();
+    // E7: nothing keeps a person from hearing that their access was reset.
+    await db
+      .update('mails')
+      .set({kind: 'access_notice'})
+      .where('employeeId', 'in', ids)
+      .where('kind', '=', 'access_reset')
       .execute();
     await db.delete('codes').where('employeeId', 'in', ids).execute();
   }

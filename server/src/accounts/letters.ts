@@ -13,6 +13,7 @@ import {linkTo} from './codes';
 export const CODE_KIND = {
   invite: 'invite',
   access_reset: 'invite',
+  access_notice: null,
   reset: 'reset',
   email_changed: null,
 } as const;

@@ -38,7 +38,7 @@ const hashPassword = (password: string) =>
 
 /** A3: refuses a common password, and hashes any other. */
 export async function hashNewPassword(password: string, field = 'password') {
-  if ((await commonPasswords()).has(password.toLowerCase())) {
+  if ((await commonPasswords()).has(canonical(password).toLowerCase())) {
     throw new Refusal(422, 'common_password', {field});
   }
   return hashPassword(password);

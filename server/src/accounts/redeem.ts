@@ -6,7 +6,7 @@ import type {Visit} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import type {CodeRow} from '../platform/database/tables/people';
 import {Refusal} from '../platform/refusal';
-import {writeAs} from './account';
+import {lockAccount, writeAs} from './account';
 import {guessCode} from './attempts';
 import {codeHash, voidCodes} from './codes';
 import {hashNewPassword} from './passwords';
@@ -36,7 +36,7 @@ async function redeem(
   if (!account) throw refusal;
   const passwordHash = await hashNewPassword(password);
 
-  return writeAs(visit, account, async (db) => {
+  const trade = async (db: Tx) => {
     const {numDeletedRows} = await db
       .delete('codes')
       .where('hash', '=', hash)
@@ -53,7 +53,8 @@ async function redeem(
       .execute();
     await andAlso?.(db, record);
     return startSignIn({db, now}, record.id);
-  });
+  };
+  return writeAs(visit, account, trade, lockAccount);
 }
 
 export const resetPassword = (

@@ -5,6 +5,7 @@ import {findPerson} from '../platform/people';
 import {Refusal} from '../platform/refusal';
 import {writeAs} from './account';
 import {
+  dropOldTokens,
   endSignIns,
   storeRefreshToken,
   tokenAfter,
@@ -48,6 +49,7 @@ export async function refresh(visit: Visit, refreshToken: string) {
         .execute();
       await storeRefreshToken({db, now}, holder, next);
     }
+    await dropOldTokens({db, now}, holder);
     return withAccessToken({db, now}, holder, next);
   });
 }

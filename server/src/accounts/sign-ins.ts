@@ -1,5 +1,6 @@
 import {createHmac, randomBytes} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, type SignIn} from '@hrms/core';
+import {groupBy, minBy, orderBy} from 'es-toolkit';
 import {readEmployee} from '../employees/record';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
@@ -7,6 +8,8 @@ import {newId} from '../platform/ids';
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const REFRESH_MS = 60 * DAY_MS;
+const MAX_SIGN_INS = 100;
+const MAX_TOKENS_OF_A_KIND = 100;
 
 interface Moment {
   db: Tx;
@@ -63,7 +66,47 @@ export async function withAccessToken(
   };
 }
 
+/** Bounds the rows of a sign-in that refreshes in a loop, since a refresh is never refused. */
+export async function dropOldTokens(
+  {db}: Moment,
+  {employeeId, signInId}: Holder,
+) {
+  const tokens = await db
+    .from('tokens')
+    .select(['hash', 'kind', 'expiresAt'])
+    .where('employeeId', '=', employeeId)
+    .where('signInId', '=', signInId)
+    .execute();
+  const old = Object.values(groupBy(tokens, ({kind}) => kind))
+    .flatMap((alike) =>
+      orderBy(alike, ['expiresAt'], ['desc']).slice(MAX_TOKENS_OF_A_KIND),
+    )
+    .map(({hash}) => hash);
+  if (old.length > 0)
+    await db.delete('tokens').where('hash', 'in', old).execute();
+}
+
+/** Makes room for one more sign-in: the one unused for longest can no longer refresh. */
+async function retireOldestSignIn({db, now}: Moment, employeeId: string) {
+  const signIns = await db
+    .from('tokens')
+    .select(['hash', 'expiresAt'])
+    .where('employeeId', '=', employeeId)
+    .where('kind', '=', 'refresh')
+    .where('usedAt', 'is', null)
+    .execute();
+  const open = signIns.filter(({expiresAt}) => expiresAt > now);
+  const oldest = minBy(open, ({expiresAt}) => expiresAt);
+  if (!oldest || open.length < MAX_SIGN_INS) return;
+  await db
+    .update('tokens')
+    .set({expiresAt: now})
+    .where('hash', '=', oldest.hash)
+    .execute();
+}
+
 export async function startSignIn(moment: Moment, employeeId: string) {
+  await retireOldestSignIn(moment, employeeId);
   const holder = {employeeId, signInId: newId()};
   const refreshToken = randomToken();
   await storeRefreshToken(moment, holder, refreshToken);

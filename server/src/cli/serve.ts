@@ -1,4 +1,5 @@
 import {fileURLToPath} from 'node:url';
+import {once} from 'es-toolkit';
 import {openDatabase} from '../platform/database/open';
 import type {Settings} from '../platform/settings';
 import {assemble} from '../start';
@@ -8,8 +9,7 @@ export async function serve(settings: Settings) {
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const node = await assemble({settings, database, webRoot});
   await node.start();
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void node.stop());
-  }
+  const stop = once(() => void node.stop());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
   console.log(`Hrms is ready at ${node.services.origin}/app/`);
 }

@@ -6,6 +6,7 @@ import {deactivate} from './deactivate';
 import {editRecord} from './edit';
 import {inviteRecord} from './invite';
 import {type RecordRow, findRecord} from './record';
+import {lockWorkforce} from './store';
 
 /** Each of these refuses before it writes, so a skipped record is left whole. */
 async function changeOne(
@@ -31,7 +32,7 @@ export async function changeEmployees(
 ) {
   const {db, org, language} = context;
   const result: BulkResult = {done: [], skipped: [], invites: []};
-  await db.lockOrganisation();
+  await lockWorkforce(context);
   for (const id of uniq(change.ids)) {
     await db.lockEmployee(id);
     const record = await findRecord(db, id);

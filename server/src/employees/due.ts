@@ -24,7 +24,7 @@ async function settle(scope: WriteScope, person: Person, lastDay: string) {
   if (endsAt > scope.now) return endsAt;
 
   // Read again, since an earlier leaver may have been this one's manager.
-  const record = await lockRecord(scope.db, person.id);
+  const record = await lockRecord(scope, person.id);
   const open = await findOpenIn(scope, person);
   if (open && open.closableUntil > scope.now)
     return Math.min(open.closableUntil, scope.now + LOOK_AGAIN_MS);

@@ -10,7 +10,7 @@ export async function editOwnRecord(
   edit: RouteRequest<'updateMe'>['body'],
 ) {
   const {db, me} = context;
-  const before = await lockRecord(db, me.id, 'shared');
+  const before = await lockRecord(context, me.id, 'shared');
   if (changesBetween(before, {...before, ...edit}).length > 0) {
     await storeChange(context, before, 'updated', edit);
     announce(db, me);

@@ -1,4 +1,9 @@
-import {type Schedule, objectToEdit, withChange} from '@hrms/core';
+import {
+  type Schedule,
+  objectToEdit,
+  objectToNewHours,
+  withChange,
+} from '@hrms/core';
 import {isEqual, isUndefined, omitBy, pick} from 'es-toolkit';
 import type {Scope, WriteContext, WriteScope} from '../platform/context';
 import {fromJson, toJson} from '../platform/database/tables/columns';
@@ -33,8 +38,10 @@ function schedulesAfter(
 ) {
   if (schedule === undefined || isEqual(schedule, scheduleOf(record)))
     return record.schedules;
+  const changes = fromJson(record.schedules);
+  refuse(objectToNewHours(record.name, changes));
   const moment = {now: scope.now, today: todayOf(scope, record)};
-  return toJson(withChange(fromJson(record.schedules), schedule, moment));
+  return toJson(withChange(changes, schedule, moment));
 }
 
 /** The record with an edit's fields, of which one left out keeps its value. */

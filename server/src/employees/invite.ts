@@ -1,23 +1,38 @@
-import {objectToAccessReset, objectToInvite} from '@hrms/core';
+import {DAY_MS, objectToAccessReset, objectToInvite} from '@hrms/core';
 import {voidCodes} from '../accounts/codes';
 import {inviteColumns, issueInvite, mailInvites} from '../accounts/invites';
 import {endSignIns} from '../accounts/sign-ins';
 import type {WriteContext, WriteScope} from '../platform/context';
+import {countRows} from '../platform/paging';
 import {Refusal} from '../platform/refusal';
 import {logHistory} from './history';
 import {refuse} from './objection';
 import type {RecordRow} from './record';
-import {announce, lockRecord, storeChange} from './store';
+import {announce, lockRecord, lockWorkforce, storeChange} from './store';
 import {loadWorkforce} from './workforce';
+
+const MAX_INVITES_A_DAY = 100;
+
+async function refuseFlooding({db, now}: WriteScope, {id, name}: RecordRow) {
+  const limit = MAX_INVITES_A_DAY;
+  const recent = db
+    .from('history')
+    .where('employeeId', '=', id)
+    .where('action', '=', 'invited')
+    .where('at', '>', now - DAY_MS);
+  if ((await countRows(recent)) >= limit)
+    throw new Refusal(429, 'too_many_invites', {params: {name, limit}});
+}
 
 export async function inviteRecord(scope: WriteScope, record: RecordRow) {
   refuse(objectToInvite(record));
+  await refuseFlooding(scope, record);
   await logHistory(scope, [{employeeId: record.id, action: 'invited'}]);
   return issueInvite(scope, record);
 }
 
 export async function inviteEmployee(context: WriteContext, id: string) {
-  const record = await lockRecord(context.db, id, 'shared');
+  const record = await lockRecord(context, id, 'shared');
   announce(context.db, record);
   return inviteRecord(context, record);
 }
@@ -54,7 +69,7 @@ export async function mailNewInvites(scope: WriteScope, people: RecordRow[]) {
 }
 
 export async function revokeInvite(context: WriteContext, id: string) {
-  const record = await lockRecord(context.db, id, 'shared');
+  const record = await lockRecord(context, id, 'shared');
   refuse(objectToInvite(record));
   if (record.inviteState === 'revoked') return;
   await voidInvite(context, id, 'revoked');
@@ -65,7 +80,7 @@ export async function revokeInvite(context: WriteContext, id: string) {
 /** E7: makes an active person invited again. */
 export async function resetAccess(context: WriteContext, id: string) {
   const {db, me} = context;
-  const record = await lockRecord(db, id);
+  const record = await lockRecord(context, id);
   refuse(objectToAccessReset(await loadWorkforce(db, record), record, me.id));
   await storeChange(context, record, 'access_reset', {
     status: 'invited',
@@ -80,7 +95,7 @@ export async function resetAccess(context: WriteContext, id: string) {
 export async function inviteWaiting(context: WriteContext) {
   const {db, now, org, services} = context;
   if (!services.mailEnabled) throw new Refusal(409, 'no_mail_server');
-  await db.lockOrganisation();
+  await lockWorkforce(context);
   const waiting = await db
     .update('employees')
     .set(inviteColumns(context))

@@ -1,5 +1,6 @@
 import {
   objectToManager,
+  objectToNewPeriod,
   objectToRejoining,
   periodsWorked,
   workDateAt,
@@ -25,6 +26,7 @@ export async function rehire(
   const today = workDateAt(calendarOf(org, leaver), now);
   const worked = periodsWorked(leaver);
   const left = worked.at(-1)?.to ?? today;
+  refuse(objectToNewPeriod(record.name, leaver.pastPeriods));
   if (joinDate) refuse(objectToRejoining(leaver, joinDate));
 
   const unfit = objectToManager(await loadChains(db, record.managerId), record);

@@ -27,8 +27,9 @@ export async function isReferredTo(db: Db, id: string) {
 }
 
 /** E11: only a record that was never signed into, and that nothing refers to. */
-export async function deleteEmployee({db}: WriteContext, id: string) {
-  const {name, acceptedAt} = await lockRecord(db, id);
+export async function deleteEmployee(context: WriteContext, id: string) {
+  const {db} = context;
+  const {name, acceptedAt} = await lockRecord(context, id);
   const details = {params: {name}};
   if (acceptedAt !== null) throw new Refusal(409, 'delete_signed_in', details);
   if (await isReferredTo(db, id))

@@ -24,7 +24,7 @@ const changeRecord = (
   job: (context: WriteContext, record: RecordRow) => Promise<void>,
 ) =>
   write(call, async (context) => {
-    await job(context, await lockRecord(context.db, id));
+    await job(context, await lockRecord(context, id));
     announce(context.db, {id});
     return readEmployee(context, id);
   });

@@ -7,7 +7,12 @@ import {
 } from '@hrms/core';
 import {chunk} from 'es-toolkit';
 import {lockWorkforce} from '../employees/store';
-import {type Call, type Context, write} from '../platform/context';
+import {
+  type Call,
+  type Context,
+  type WriteContext,
+  write,
+} from '../platform/context';
 import type {Upload} from '../platform/http/handlers';
 import {organisationClock} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
@@ -60,7 +65,7 @@ async function check(context: Context, sheet: Sheet, query: ImportQuery) {
 async function commit(call: Call, sheet: Sheet, query: ImportQuery) {
   const stamp = await stampOf(call.db);
   const early = await check(call, sheet, query);
-  return write(call, async (context): Promise<ImportReport> => {
+  async function store(context: WriteContext): Promise<ImportReport> {
     await lockWorkforce(context);
     const stillTrue = stamp === (await stampOf(context.db));
     const {plan, report} = stillTrue
@@ -69,7 +74,8 @@ async function commit(call: Call, sheet: Sheet, query: ImportQuery) {
     await applyPlan(context, plan, query);
     const mailed = query.invite && context.services.mailEnabled;
     return {...report, committed: true, invited: mailed ? report.invitable : 0};
-  });
+  }
+  return write(call, store, {alone: true});
 }
 
 export const importEmployees = (call: Call, file: Upload, query: ImportQuery) =>

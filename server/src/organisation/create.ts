@@ -1,5 +1,5 @@
 import {type RouteRequest, localDate} from '@hrms/core';
-import {countAttempt, refuseAboveCeiling} from '../accounts/attempts';
+import {countAttempt} from '../accounts/attempts';
 import {hashNewPassword} from '../accounts/passwords';
 import {startSignIn} from '../accounts/sign-ins';
 import {changesBetween, logHistory} from '../employees/history';
@@ -31,11 +31,9 @@ async function refuseClosedSignup(store: Store, signup: Services['signup']) {
 
 async function limitPublicSignups(visit: Visit) {
   if (visit.services.trial) return;
-  const ceilings = [
+  await countAttempt(visit, [
     {subject: ['signup', visit.address], max: MAX_SIGNUPS_PER_ADDRESS},
-  ];
-  await refuseAboveCeiling(visit, ceilings);
-  await countAttempt(visit, ceilings);
+  ]);
 }
 
 /** A1: the organisation and its founder, and nothing else. */

@@ -1,6 +1,7 @@
-import {type RouteRequest, withChange} from '@hrms/core';
+import {type RouteRequest, objectToNewHours, withChange} from '@hrms/core';
 import {isEqual} from 'es-toolkit';
 import {settleBy} from '../employees/alarm';
+import {refuse} from '../employees/objection';
 import {recountLeave} from '../leave/recount';
 import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
@@ -29,6 +30,8 @@ export async function updateOrganisation(
   const changes = isEqual(hours, latestHours(before))
     ? before.hours.changes
     : withChange(before.hours.changes, hours, {now, today});
+  if (changes !== before.hours.changes)
+    refuse(objectToNewHours(before.name, before.hours.changes));
 
   const org = {
     ...before,

@@ -47,6 +47,9 @@ async function recheck({socket, db, employeeId, signInId, admin}: Member) {
   else if (admin !== (person.role === 'admin')) socket.close(TRY_AGAIN);
 }
 
+const watch = (member: Member) =>
+  void recheck(member).catch(() => member.socket.close(TRY_AGAIN));
+
 /** This node's live connections, by the audiences that they belong to. */
 export class LiveHub implements BroadcastListener {
   private readonly audiences = new Map<string, Set<Member>>();
@@ -62,8 +65,9 @@ export class LiveHub implements BroadcastListener {
       admin,
       send: senderFor(socket),
     };
-    const own = this.audiences.get(`${db.orgId}/${me.id}`);
-    if (own && own.size >= MAX_PER_PERSON) [...own][0]?.socket.terminate();
+    const own = [...(this.audiences.get(`${db.orgId}/${me.id}`) ?? [])];
+    for (const older of own.slice(0, 1 - MAX_PER_PERSON))
+      older.socket.terminate();
 
     for (const to of [me.id, 'everyone', ...(admin ? ['admins'] : [])]) {
       const name = `${db.orgId}/${to}`;
@@ -75,6 +79,8 @@ export class LiveHub implements BroadcastListener {
       });
     }
     member.send({kind: 'ready', refId: me.id});
+    // The sign-in may have ended since its token was read.
+    watch(member);
   }
 
   deliver(broadcast: Broadcast) {
@@ -85,7 +91,7 @@ export class LiveHub implements BroadcastListener {
         broadcast.kind === 'employee_changed' &&
         broadcast.to === member.employeeId
       ) {
-        recheck(member).catch(() => member.socket.close(TRY_AGAIN));
+        watch(member);
       }
     }
   }

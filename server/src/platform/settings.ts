@@ -1,5 +1,6 @@
 import {isIP} from 'node:net';
 import {resolve} from 'node:path';
+import {attempt} from 'es-toolkit';
 import * as z from 'zod';
 import {OperatorError} from './refusal';
 
@@ -58,8 +59,14 @@ const variables = z.object({
   SMTP_URL: z
     .url({
       protocol: /^smtps?$/,
+      hostname: /./,
       error: 'must look like smtp://user:password@host:587',
+      abort: true,
     })
+    .refine(
+      (url) => !attempt(() => decodeURIComponent(url))[0],
+      'must have each % in the user and password written as %25',
+    )
     .optional(),
   MAIL_FROM: z
     .string()

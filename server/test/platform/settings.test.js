@@ -35,6 +35,8 @@ test.each([
   [{PUBLIC_URL: `${PUBLIC_URL}/hr`}, /^PUBLIC_URL must have no path/],
   [{DATABASE_URL: 'mysql://db'}, /^DATABASE_URL must look like/],
   [{SMTP_URL: 'mail.example.com'}, /^SMTP_URL must look like/],
+  [{SMTP_URL: 'smtp:mail.example.com'}, /^SMTP_URL must look like/],
+  [{SMTP_URL: 'smtp://hr:100%@mail.example.com'}, /^SMTP_URL must have each %/],
   [{SIGNUP: 'yes'}, /^SIGNUP must be open or first/],
 ])('%j is refused with what to do', (env, sentence) => {
   expect(() => readSettings(env)).toThrow(sentence);

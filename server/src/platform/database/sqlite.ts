@@ -1,5 +1,6 @@
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import {attempt} from 'es-toolkit';
 import {LRUCache} from 'lru-cache';
 import {
   type BroadcastListener,
@@ -11,6 +12,7 @@ import {
 } from './store';
 
 const MAX_BATCH = 256;
+const MAX_WAITING = 20_000;
 const LOCK_RETRY_MS = 20;
 const LOCK_RETRIES = 500;
 
@@ -72,6 +74,7 @@ function connect(file: string) {
 }
 
 interface Write {
+  alone: boolean;
   /** Does the work, and gives what to do once it is committed. */
   run(transaction: Transaction): Promise<() => void>;
   fail(error: unknown): void;
@@ -111,6 +114,8 @@ export function openSqlite(file: string): Database {
       broadcasts: [],
       afterCommit: [],
     };
+    // A savepoint's undo pages stay in memory, and alone it has nothing to protect.
+    if (write.alone) return write.run(transaction);
     writer.execute({sql: 'savepoint job'});
     let settle;
     try {
@@ -134,16 +139,24 @@ export function openSqlite(file: string): Database {
       writer.execute({sql: 'commit'});
     } catch (error) {
       for (const write of batch) write.fail(error);
-      if (writer.connection.inTransaction) writer.execute({sql: 'rollback'});
+      // Should this fail too, the next batch fails to begin, and tries it again.
+      attempt(() => writer.execute({sql: 'rollback'}));
       return;
     }
-    for (const settle of outcomes) settle();
+    // The batch is on disk, so one failed announcement must not hold up the rest.
+    for (const settle of outcomes) attempt(settle);
+  }
+
+  function nextBatch() {
+    const alone = waiting.findIndex((write) => write.alone);
+    const size = alone < 0 ? MAX_BATCH : Math.min(alone || 1, MAX_BATCH);
+    return waiting.splice(0, size);
   }
 
   async function drain() {
     do {
       await setImmediate();
-      await commitTogether(waiting.splice(0, MAX_BATCH));
+      await commitTogether(nextBatch());
     } while (waiting.length > 0);
     draining = undefined;
   }
@@ -157,9 +170,12 @@ export function openSqlite(file: string): Database {
 
   return {
     reader: reader.store,
-    write: (job) =>
+    write: (job, {alone = false} = {}) =>
       new Promise((resolve, reject) => {
+        if (waiting.length >= MAX_WAITING)
+          throw new DatabaseUnavailable('Too many writes are waiting');
         waiting.push({
+          alone,
           fail: reject,
           async run(transaction) {
             const value = await job(transaction);

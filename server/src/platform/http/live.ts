@@ -11,6 +11,7 @@ import {Refusal} from '../refusal';
 const MAX_MESSAGE_BYTES = 1024;
 const GREETING_TIMEOUT_MS = 10_000;
 const PING_MS = 30_000;
+const MAX_STRANGERS = 1000;
 
 const greeting = z.object({accessToken: z.string()});
 
@@ -32,10 +33,22 @@ export async function serveLive(
   hub: LiveHub,
   authenticate: Authenticate,
 ) {
+  // Not signed in yet. The oldest gives way, since an app greets at once.
+  const strangers = new Set<WebSocket>();
+
+  function holdStranger(socket: WebSocket) {
+    const [oldest] = strangers.add(socket);
+    socket.once('close', () => strangers.delete(socket));
+    if (!oldest || strangers.size <= MAX_STRANGERS) return;
+    strangers.delete(oldest);
+    oldest.terminate();
+  }
+
   async function admit(socket: WebSocket, visit: Visit, message: RawData) {
     try {
       const {accessToken} = greeting.parse(JSON.parse(String(message)));
       hub.join(socket, await authenticate(visit, accessToken));
+      strangers.delete(socket);
     } catch (error) {
       const refused = [Refusal, SyntaxError, z.ZodError].some(
         (kind) => error instanceof kind,
@@ -57,6 +70,7 @@ export async function serveLive(
       () => socket.close(LIVE_SIGNED_OUT),
       GREETING_TIMEOUT_MS,
     );
+    holdStranger(socket);
     keepAlive(socket);
     socket.once('close', () => clearTimeout(silence));
     socket.once('message', (message) => {

@@ -11,7 +11,7 @@ import type {Services, Visit} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
-import {refuseUnsafeTransport, securityHeaders} from './transport';
+import {networkOf, refuseUnsafeTransport, securityHeaders} from './transport';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -81,7 +81,7 @@ export async function createHttpServer(
       services,
       now: now(),
       language: languageOf(request),
-      address: request.ip,
+      address: networkOf(request.ip ?? ''),
     };
     reply.headers(headers);
     done(refuseUnsafeTransport(request, settings));

@@ -10,6 +10,16 @@ const FORWARDING = [
   'x-real-ip',
 ];
 
+/** A8: one subscriber has a whole IPv6 /64, so it counts as one address. */
+export function networkOf(address: string) {
+  if (!address.includes(':') || address.includes('.')) return address;
+  const [head = [], tail = []] = address
+    .split('::')
+    .map((half) => half.split(':').filter(Boolean));
+  const zeros = Array(Math.max(0, 8 - head.length - tail.length)).fill('0');
+  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+}
+
 const isLocal = ({headers, hostname}: FastifyRequest) =>
   isLoopback(hostname) && FORWARDING.every((name) => !(name in headers));
 

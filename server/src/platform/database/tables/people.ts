@@ -86,7 +86,7 @@ export interface CodeRow extends Owned {
 export interface MailRow extends Owned {
   id: string;
   employeeId: string;
-  kind: 'invite' | 'access_reset' | 'reset' | 'email_changed';
+  kind: 'invite' | 'access_reset' | 'access_notice' | 'reset' | 'email_changed';
   recipient: string;
   attempts: number;
   dueAt: Instant;
