@@ -1,6 +1,6 @@
 import type {Language} from '@hrms/core';
 import {type Db, Tx} from './database/scope';
-import type {Database} from './database/store';
+import type {Database, WriteOptions} from './database/store';
 import type {Org} from './organisations';
 import type {Person} from './people';
 
@@ -54,7 +54,9 @@ export interface Call extends Context {
 export const write = <Value>(
   call: Call,
   job: (context: WriteContext) => Promise<Value>,
+  options?: WriteOptions,
 ) =>
-  call.services.database.write((transaction) =>
-    job({...call, db: new Tx(transaction, call.org.id)}),
+  call.services.database.write(
+    (transaction) => job({...call, db: new Tx(transaction, call.org.id)}),
+    options,
   );

@@ -5,6 +5,7 @@ import pg from 'pg';
 import {expect, onTestFinished, test} from 'vitest';
 import {spawnServer} from '../support/child.cjs';
 import {foundCompany} from '../support/company.js';
+import {startServer} from '../support/server.js';
 import {emptyStorage} from '../support/storage.js';
 import {apply, workforce} from './support.js';
 
@@ -49,4 +50,35 @@ test('I1 a kill in mid-import leaves all of it or none, and a second run complet
     created: ROWS - kept,
     unchanged: kept,
   });
+});
+
+test('I1 a large write that fails part-way leaves nothing, and spares the writes beside it', async () => {
+  const server = await startServer();
+  onTestFinished(() => server.stop());
+  const note = (key) => (transaction) =>
+    transaction.store.kysely
+      .insertInto('attempts')
+      .values({key, count: 1, expiresAt: Number.MAX_SAFE_INTEGER})
+      .execute();
+  const failing = (transaction) =>
+    note('large')(transaction).then(() =>
+      Promise.reject(new Error('part-way')),
+    );
+  const {database} = server;
+  const outcomes = await Promise.allSettled([
+    database.write(note('before')),
+    database.write(failing, {alone: true}),
+    database.write(note('later')),
+  ]);
+  expect(outcomes.map(({status}) => status)).toEqual([
+    'fulfilled',
+    'rejected',
+    'fulfilled',
+  ]);
+  const kept = await database.reader.kysely
+    .selectFrom('attempts')
+    .select('key')
+    .orderBy('key')
+    .execute();
+  expect(kept).toEqual([{key: 'before'}, {key: 'later'}]);
 });

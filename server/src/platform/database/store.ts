@@ -117,6 +117,11 @@ export type ReadTable = (
   batch: number,
 ) => AsyncIterable<object> | Iterable<object>;
 
+export interface WriteOptions {
+  /** For a very large write, which then shares its commit with no other. */
+  alone?: boolean;
+}
+
 export interface Database {
   /** Sees only what has been committed. */
   reader: Store;
@@ -126,6 +131,7 @@ export interface Database {
    */
   write<Value>(
     job: (transaction: Transaction) => Promise<Value>,
+    options?: WriteOptions,
   ): Promise<Value>;
   /** Reads tables as they were at one moment, while writes go on. */
   snapshot(job: (read: ReadTable) => Promise<void>): Promise<void>;
