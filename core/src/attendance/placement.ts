@@ -92,13 +92,14 @@ export function placePunch(
 export function currentDay(situation: PunchSituation) {
   const date = closableDay(situation)?.date ?? dateOfNextIn(situation);
   const day = dayOn(situation.days, date);
+  const state = day?.tally.counted.at(-1)?.type ?? ('not_punched' as const);
+  return {date, day, state};
+}
+
+/** When the last punch that counts was made. */
+export function lastPunchAt(day: WorkDay | undefined) {
   const last = day?.tally.counted.at(-1);
-  return {
-    date,
-    day,
-    state: last?.type ?? ('not_punched' as const),
-    since: last ? isoInstant(last.at) : null,
-  };
+  return last ? isoInstant(last.at) : null;
 }
 
 const BLOCKED: Partial<Record<PunchRefusal, Today['blocked']>> = {
@@ -109,12 +110,12 @@ const BLOCKED: Partial<Record<PunchRefusal, Today['blocked']>> = {
 
 /** What Home says, and which punches it offers. */
 export function describeToday(situation: PunchSituation): Today {
-  const {date, day, state, since} = currentDay(situation);
+  const {date, day, state} = currentDay(situation);
   const refusal = refusalOfIn(situation, dateOfNextIn(situation));
   return {
     date,
     state,
-    since,
+    since: lastPunchAt(day),
     workedMin: day?.tally.workedMin ?? 0,
     flags: day ? flagsOfDay(day, situation.now) : [],
     canStartNewDay: state === 'in' && !refusal,

@@ -6,6 +6,7 @@ import {
   date,
   id,
   listOf,
+  paging,
   paragraph,
   queryFlag,
   queryYear,
@@ -22,6 +23,9 @@ import {approvalsQuery, decision, requestsQuery} from './requests';
 import type {RouteTable} from './route';
 
 export const MAX_LEAVE_SPAN_DAYS = 366;
+
+/** These lists are short, and come whole unless a `limit` is given. */
+const optionalPaging = {...paging, limit: paging.limit.unwrap().optional()};
 
 const plannedLeave = z
   .object({
@@ -143,7 +147,7 @@ export const leaveRoutes = {
     path: '/leave-types',
     summary: 'Every leave type in use; with `archived`, the archived ones too',
     access: 'signed_in',
-    query: z.object({archived: queryFlag}),
+    query: z.object({...optionalPaging, archived: queryFlag}),
     reply: listOf(leaveType),
   },
   addLeaveType: {
@@ -177,7 +181,7 @@ export const leaveRoutes = {
     path: '/holidays',
     summary: "All of a year's holidays, by default this year's",
     access: 'signed_in',
-    query: z.object({year: queryYear.optional()}),
+    query: z.object({...optionalPaging, year: queryYear.optional()}),
     reply: listOf(holiday),
   },
   addHoliday: {

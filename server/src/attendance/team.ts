@@ -1,38 +1,31 @@
 import {
-  LONGEST_BREAK_MS,
   type RouteRequest,
   type TeamMember,
   type TeamState,
-  addDays,
-  currentDay,
-  isEmployedOn,
+  lastPunchAt,
   searchWords,
-  standpointAt,
-  stateWithoutPunches,
-  utcDate,
 } from '@hrms/core';
-import {type InferResult, sql} from 'kysely';
+import {sql} from 'kysely';
 import type {Context} from '../platform/context';
 import {contains} from '../platform/database/search';
 import {encodeCursor} from '../platform/paging';
-import {calendarOf, toPerson} from '../platform/people';
-import {datesAround} from './day-store';
-import {factFinder} from './facts';
+import {countTeam, noCounts} from './team-counts';
+import {punchedAt} from './team-sorting';
 import {
-  type PeopleQuery,
-  datedRowsOf,
-  inBatches,
-  nameKeyOf,
-  overseenPeople,
-  readRecords,
-} from './workforce';
+  type Members,
+  type Standing,
+  type TeamJudge,
+  overseenMembers,
+  teamJudge,
+} from './team-states';
+import {inBatches, nameKeyOf} from './workforce';
 
 const PEOPLE_PER_BATCH = 250;
 
 type Query = RouteRequest<'listTeamToday'>['query'];
 
 function teamOf(context: Context, {managerId, q = ''}: Query) {
-  let team = overseenPeople(context)
+  let team = overseenMembers(context)
     .where('id', '!=', context.me.id)
     .where('status', '!=', 'inactive');
   if (managerId) team = team.where('managerId', '=', managerId);
@@ -42,69 +35,74 @@ function teamOf(context: Context, {managerId, q = ''}: Query) {
   return team;
 }
 
-/** Where each of these people stands. Someone yet to join is left out. */
-async function describeMembers(
-  context: Context,
-  rows: InferResult<PeopleQuery>,
-) {
-  const {db, org, now} = context;
-  // Each person's work date lies within two days of the date in UTC.
-  const {from} = datesAround(addDays(utcDate(now), -2));
-  const {to} = datesAround(addDays(utcDate(now), 1));
-  const recordsOf = await readRecords(
-    db,
-    datedRowsOf(rows, {from, to}),
-    sql`("endsAt" > ${now} or "closesAt" > ${now - LONGEST_BREAK_MS})`,
-  );
-  const factsOn = await factFinder(context);
-
-  return rows.flatMap((row) => {
-    const person = toPerson(row);
-    const view = standpointAt(calendarOf(org, person), now);
-    const {days, leave} = recordsOf(row.id);
-    const current = currentDay({person, days, today: view.today, now});
-    const {date, day, since} = current;
-    if (!day && !isEmployedOn(person, date)) return [];
-    const member: TeamMember = {
-      id: row.id,
-      name: row.name,
-      code: row.code,
-      department: row.department,
-      state: day
-        ? current.state
-        : stateWithoutPunches(view, factsOn(date, days, leave)),
-      date,
-      since,
-      offSite: day?.tally.flags.includes('off_site') ?? false,
-    };
-    return [{member, row}];
-  });
+/** Leaves out the people whose punches rule the state out. */
+function candidatesFor(team: Members, now: number, state?: TeamState) {
+  if (!state) return team;
+  const punched = state === 'in' || state === 'out' ? state : 'none';
+  return team.where(punchedAt(now), 'in', [punched, 'unclear']);
 }
 
-/** The first page goes through the whole team, to count it. Later ones stop when full. */
-export async function listTeamToday(context: Context, query: Query) {
-  const {state, limit, cursor} = query;
-  const counts: Record<TeamState, number> = {
-    in: 0,
-    out: 0,
-    on_leave: 0,
-    absent: 0,
-    not_punched: 0,
-  };
-  const matches = [];
-  const team = teamOf(context, query);
-  for await (const rows of inBatches(team, PEOPLE_PER_BATCH, cursor)) {
-    for (const found of await describeMembers(context, rows)) {
-      counts[found.member.state]++;
-      const wanted = !state || found.member.state === state;
-      if (wanted && matches.length <= limit) matches.push(found);
-    }
-    if (cursor && matches.length > limit) break;
-  }
+const describeMember = ({row, state, date, day}: Standing): TeamMember => ({
+  id: row.id,
+  name: row.name,
+  code: row.code,
+  department: row.department,
+  state,
+  date,
+  since: lastPunchAt(day),
+  offSite: day?.tally.flags.includes('off_site') ?? false,
+});
+
+function pageOf(matches: Standing[], limit: number) {
   const last = matches.length > limit ? matches[limit - 1] : undefined;
   return {
-    items: matches.slice(0, limit).map(({member}) => member),
+    items: matches.slice(0, limit).map(describeMember),
     nextCursor: last ? encodeCursor(nameKeyOf(last.row)) : null,
-    ...(!cursor && {counts}),
   };
+}
+
+const inState = (standings: Standing[], state?: TeamState) =>
+  standings.filter((found) => !state || found.state === state);
+
+/** Goes through people by name until the page is full. */
+async function fillPage(
+  {now}: Context,
+  judge: TeamJudge,
+  team: Members,
+  {state, limit, cursor}: Query,
+) {
+  const matches: Standing[] = [];
+  const batch = state ? PEOPLE_PER_BATCH : limit + 1;
+  const candidates = candidatesFor(team, now, state);
+  for await (const rows of inBatches(candidates, batch, cursor)) {
+    matches.push(...inState(await judge.standings(rows), state));
+    if (matches.length > limit) break;
+  }
+  return pageOf(matches, limit);
+}
+
+/** The first page also counts the team: a small one as it is read, a large one in groups. */
+export async function listTeamToday(context: Context, query: Query) {
+  const {state, limit, cursor} = query;
+  const team = teamOf(context, query);
+  const judge = await teamJudge(context);
+  if (cursor) return fillPage(context, judge, team, query);
+
+  const first = await team
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(PEOPLE_PER_BATCH)
+    .execute();
+  if (first.length < PEOPLE_PER_BATCH) {
+    const standings = await judge.standings(first);
+    const counts = noCounts();
+    for (const found of standings) counts[found.state]++;
+    return {...pageOf(inState(standings, state), limit), counts};
+  }
+  const counts = await countTeam(context, judge, team);
+  const nobody = state && counts[state] === 0;
+  const page = nobody
+    ? pageOf([], limit)
+    : fillPage(context, judge, team, query);
+  return {...(await page), counts};
 }

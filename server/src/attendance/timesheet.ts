@@ -12,7 +12,7 @@ import {
 import {countBy} from 'es-toolkit';
 import {leaveTypesOf} from '../leave/balances';
 import type {Context} from '../platform/context';
-import {calendarOf, toPerson} from '../platform/people';
+import {calendarOf, toEmployment} from '../platform/people';
 import {sheetDownload} from '../platform/sheets';
 import {factFinder} from './facts';
 import {
@@ -23,7 +23,13 @@ import {
   monthColumns,
 } from './timesheet-columns';
 import {readOpenRequests} from './unresolved';
-import {datedRowsOf, inBatches, overseenPeople, readRecords} from './workforce';
+import {
+  datedRowsOf,
+  inBatches,
+  overseenStaff,
+  readDaysAmong,
+  readLeaveAmong,
+} from './workforce';
 
 const PEOPLE_PER_BATCH = 50;
 
@@ -36,13 +42,14 @@ async function* monthsOfPeople(context: Context, month: string) {
   const range = monthRange(month);
   const dates = datesBetween(range.from, range.to);
   const factsOn = await factFinder(context);
-  const everyone = overseenPeople(context);
+  const everyone = overseenStaff(context);
   for await (const people of inBatches(everyone, PEOPLE_PER_BATCH)) {
-    const rows = datedRowsOf(people, range);
-    const recordsOf = await readRecords(db, rows);
+    const rows = datedRowsOf(db, people, range);
+    const daysOf = await readDaysAmong(db, rows);
+    const leaveOf = await readLeaveAmong(db, rows);
     const months = people.map((person) => {
-      const view = standpointAt(calendarOf(org, toPerson(person)), now);
-      const {days, leave} = recordsOf(person.id);
+      const view = standpointAt(calendarOf(org, toEmployment(person)), now);
+      const [days, leave] = [daysOf(person.id), leaveOf(person.id)];
       const facts = dates
         .map((date) => factsOn(date, days, leave))
         .filter(

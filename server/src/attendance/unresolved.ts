@@ -5,7 +5,7 @@ import type {Db} from '../platform/database/scope';
 import {pendingCorrections} from './pending';
 import {datedRowsOf, inBatches, overseenPeople} from './workforce';
 
-const PEOPLE_PER_BATCH = 250;
+const PEOPLE_PER_BATCH = 500;
 
 /** The pending requests about these rows' dates, each with its owner. */
 export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
@@ -37,7 +37,7 @@ export async function getUnresolved(context: Context, month: string) {
   };
   const everyone = overseenPeople(context);
   for await (const people of inBatches(everyone, PEOPLE_PER_BATCH)) {
-    const rows = datedRowsOf(people, monthRange(month));
+    const rows = datedRowsOf(db, people, monthRange(month));
     const days = await db
       .from('days')
       .select([

@@ -1,35 +1,44 @@
 import {setImmediate} from 'node:timers/promises';
-import type {WorkDay} from '@hrms/core';
+import type {Period} from '@hrms/core';
 import {groupBy} from 'es-toolkit';
-import {type SqlBool, type Expression, sql} from 'kysely';
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+  sql,
+} from 'kysely';
 import type {Context} from '../platform/context';
+import type {Schema} from '../platform/database/schema';
 import type {Db} from '../platform/database/scope';
 import {readPage} from '../platform/paging';
-import {PERSON_COLUMNS} from '../platform/people';
+import {EMPLOYMENT_COLUMNS} from '../platform/people';
 import {DAY_COLUMNS, toWorkDay} from './day-row';
-import {type LeaveOnDate, approvedLeave} from './facts';
+import {approvedLeave} from './facts';
+
+interface NameKey {
+  sortKey: string;
+  id: string;
+}
 
 /** E13: an admin's whole workforce, or a manager's reports. */
 export function overseenPeople({db, me}: Context) {
-  const everyone = db
-    .from('employees')
-    .select(PERSON_COLUMNS)
-    .select(['department', 'sortKey']);
+  const everyone = db.from('employees').select(['id', 'sortKey']);
   return me.role === 'admin'
     ? everyone
     : everyone.where('managerId', '=', me.id);
 }
 
-export type PeopleQuery = ReturnType<typeof overseenPeople>;
+/** As `overseenPeople`, with what it takes to name them and judge their dates. */
+export const overseenStaff = (context: Context) =>
+  overseenPeople(context)
+    .select(['name', 'code', 'department'])
+    .select(EMPLOYMENT_COLUMNS);
 
-export const nameKeyOf = (row: {sortKey: string; id: string}) => [
-  row.sortKey,
-  row.id,
-];
+export const nameKeyOf = ({sortKey, id}: NameKey) => [sortKey, id];
 
 /** People by name, a batch at a time. Other calls are answered in between. */
-export async function* inBatches(
-  people: PeopleQuery,
+export async function* inBatches<Row extends NameKey>(
+  people: SelectQueryBuilder<Schema, 'employees', Row>,
   limit: number,
   start?: string,
 ) {
@@ -38,7 +47,7 @@ export async function* inBatches(
     const {rows, nextCursor} = await readPage(
       people,
       {limit, cursor},
-      {by: ['sortKey', 'id'], keyOf: (row) => nameKeyOf(row)},
+      {by: ['sortKey', 'id'], keyOf: (row: Row) => nameKeyOf(row)},
     );
     if (rows.length > 0) yield rows;
     cursor = nextCursor ?? undefined;
@@ -46,35 +55,41 @@ export async function* inBatches(
   } while (cursor);
 }
 
+/** The ids go as one value: a parameter for each costs more than reading their rows. */
+export function isAmong({store}: Db, column: string, people: {id: string}[]) {
+  const ids = people.map(({id}) => id);
+  return store.dialect === 'postgres'
+    ? sql<SqlBool>`${sql.ref(column)} = any(${ids})`
+    : sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
 /** For `.where()`: these people's rows in a range of dates. */
 export const datedRowsOf = (
-  people: {id: string}[],
-  {from, to}: {from: string; to: string},
-) =>
-  sql<SqlBool>`"employeeId" in (${sql.join(people.map(({id}) => id))})
-    and date between ${from} and ${to}`;
-
-/** Gives the function that has each person's days and approved leave. */
-export async function readRecords(
   db: Db,
-  rows: Expression<SqlBool>,
-  wantedDays: Expression<SqlBool> = sql.lit(true),
-) {
-  const byPerson = <Row extends {employeeId: string}>(found: Row[]) =>
-    groupBy(found, (row) => row.employeeId);
-  const days = byPerson(
+  people: {id: string}[],
+  {from, to}: Period,
+) =>
+  sql<SqlBool>`${isAmong(db, 'employeeId', people)} and date between ${from} and ${to}`;
+
+function byPerson<Row extends {employeeId: string}>(rows: Row[]) {
+  const groups = groupBy(rows, (row) => row.employeeId);
+  return (id: string) => groups[id] ?? [];
+}
+
+/** Gives the function that has each person's days, oldest first. */
+export async function readDaysAmong(db: Db, rows: Expression<SqlBool>) {
+  const rowsOf = byPerson(
     await db
       .from('days')
       .select(['employeeId', ...DAY_COLUMNS])
       .where(rows)
-      .where(wantedDays)
       .orderBy('employeeId')
       .orderBy('date')
       .execute(),
   );
-  const leave = byPerson(await approvedLeave(db).where(rows).execute());
-  return (id: string): {days: WorkDay[]; leave: LeaveOnDate[]} => ({
-    days: days[id]?.map(toWorkDay) ?? [],
-    leave: leave[id] ?? [],
-  });
+  return (id: string) => rowsOf(id).map(toWorkDay);
 }
+
+/** Gives the function that has each person's approved leave. */
+export const readLeaveAmong = async (db: Db, rows: Expression<SqlBool>) =>
+  byPerson(await approvedLeave(db).where(rows).execute());

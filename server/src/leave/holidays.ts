@@ -1,9 +1,10 @@
-import {type Holiday, yearOf} from '@hrms/core';
+import {type Holiday, type RouteRequest, yearOf} from '@hrms/core';
 import type {Context} from '../platform/context';
 import {
   cachedPerOrganisation,
   organisationClock,
 } from '../platform/organisations';
+import {slicePage} from '../platform/paging';
 
 /** Every holiday of the organisation by its date, earliest first. */
 export const holidaysOf = cachedPerOrganisation(async (db) => {
@@ -18,11 +19,9 @@ export const currentYear = ({org, now}: Context) =>
 
 export async function listHolidays(
   context: Context,
-  year = currentYear(context),
+  {year = currentYear(context), ...page}: RouteRequest<'listHolidays'>['query'],
 ) {
   const holidays = [...(await holidaysOf(context)).values()];
-  return {
-    items: holidays.filter(({date}) => yearOf(date) === year),
-    nextCursor: null,
-  };
+  const inYear = holidays.filter(({date}) => yearOf(date) === year);
+  return slicePage(inYear, page, ({date}) => date);
 }

@@ -39,7 +39,7 @@ export const leaveHandlers: Handlers<typeof leaveRoutes> = {
     };
   },
 
-  listLeaveTypes: (call, {query}) => listLeaveTypes(call, query.archived),
+  listLeaveTypes: (call, {query}) => listLeaveTypes(call, query),
   addLeaveType: (call, {body}) =>
     write(call, (context) => addLeaveType(context, body)),
   updateLeaveType: (call, {params, body}) =>
@@ -47,7 +47,7 @@ export const leaveHandlers: Handlers<typeof leaveRoutes> = {
   removeLeaveType: (call, {params}) =>
     write(call, (context) => removeLeaveType(context, params.id)),
 
-  listHolidays: (call, {query}) => listHolidays(call, query.year),
+  listHolidays: (call, {query}) => listHolidays(call, query),
   addHoliday: (call, {body}) =>
     write(call, (context) => addHoliday(context, body)),
   updateHoliday: (call, {params, body}) =>

@@ -8,6 +8,7 @@ import type {Context, WriteContext} from '../platform/context';
 import {flag, toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
 import {touchOrganisation} from '../platform/organisations';
+import {slicePage} from '../platform/paging';
 import {Refusal, found} from '../platform/refusal';
 import {leaveTypesOf} from './balances';
 import {currentYear} from './holidays';
@@ -26,14 +27,13 @@ const toRow = ({orgId, ...type}: StoredType) => ({
   archived: flag(type.archived),
 });
 
-export async function listLeaveTypes(context: Context, withArchived: boolean) {
+export async function listLeaveTypes(
+  context: Context,
+  {archived, ...page}: RouteRequest<'listLeaveTypes'>['query'],
+) {
   const types = await leaveTypesOf(context);
-  return {
-    items: types
-      .filter((type) => withArchived || !type.archived)
-      .map(describeType),
-    nextCursor: null,
-  };
+  const listed = types.filter((type) => archived || !type.archived);
+  return slicePage(listed.map(describeType), page, ({id}) => id);
 }
 
 async function lockTypes(context: WriteContext) {

@@ -53,6 +53,24 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
   };
 }
 
+/** As `readPage`, for a short list that is at hand, in the order of its key. */
+export function slicePage<Item>(
+  sorted: Item[],
+  {
+    limit = Infinity,
+    cursor,
+  }: {limit?: number | undefined; cursor?: string | undefined},
+  keyOf: (item: Item) => string,
+) {
+  const [after = ''] = cursor ? decodeCursor(cursor, 1) : [];
+  const rest = sorted.filter((item) => keyOf(item) > after);
+  const last = rest.length > limit ? rest[limit - 1] : undefined;
+  return {
+    items: rest.slice(0, limit),
+    nextCursor: last ? encodeCursor([keyOf(last)]) : null,
+  };
+}
+
 export async function countRows<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
 ) {

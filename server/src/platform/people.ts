@@ -5,6 +5,15 @@ import {fromJson} from './database/tables/columns';
 import type {EmployeeRow} from './database/tables/people';
 import type {Org} from './organisations';
 
+export const EMPLOYMENT_COLUMNS = [
+  'employees.joinDate',
+  'employees.lastDay',
+  'employees.pastPeriods',
+  'employees.schedules',
+  'employees.acceptedAt',
+  'employees.correctedAt',
+] as const;
+
 export const PERSON_COLUMNS = [
   'employees.id',
   'employees.name',
@@ -13,12 +22,7 @@ export const PERSON_COLUMNS = [
   'employees.status',
   'employees.managerId',
   'employees.language',
-  'employees.joinDate',
-  'employees.lastDay',
-  'employees.pastPeriods',
-  'employees.schedules',
-  'employees.acceptedAt',
-  'employees.correctedAt',
+  ...EMPLOYMENT_COLUMNS,
 ] as const;
 
 type Identity = Pick<
@@ -29,9 +33,18 @@ type Identity = Pick<
 /** The part of an employee record that access, days and leave depend on. */
 export type Person = Identity & Employment;
 
-export const toPerson = (
-  row: Identity & Pick<EmployeeRow, keyof Employment>,
-): Person => ({
+export type EmploymentRow = Pick<EmployeeRow, keyof Employment>;
+
+export const toEmployment = (row: EmploymentRow): Employment => ({
+  joinDate: row.joinDate,
+  lastDay: row.lastDay,
+  pastPeriods: fromJson(row.pastPeriods),
+  schedules: fromJson(row.schedules),
+  acceptedAt: row.acceptedAt,
+  correctedAt: row.correctedAt,
+});
+
+export const toPerson = (row: Identity & EmploymentRow): Person => ({
   id: row.id,
   name: row.name,
   code: row.code,
@@ -39,12 +52,7 @@ export const toPerson = (
   status: row.status,
   managerId: row.managerId,
   language: row.language,
-  joinDate: row.joinDate,
-  lastDay: row.lastDay,
-  pastPeriods: fromJson(row.pastPeriods),
-  schedules: fromJson(row.schedules),
-  acceptedAt: row.acceptedAt,
-  correctedAt: row.correctedAt,
+  ...toEmployment(row),
 });
 
 const selectPerson = prepare((db, {id}: {id: string}) =>

@@ -1,3 +1,4 @@
+import {needsOwnLook} from '@hrms/core';
 import {expect, test} from 'vitest';
 import * as z from 'zod';
 import {addEmployee, foundCompany, hire} from '../support/company.js';
@@ -45,13 +46,14 @@ test('P9 nobody is absent today or in the future', async () => {
   ]);
 });
 
-test('P9 an "in" on a Saturday that is never closed is a weekend, flagged incomplete', async () => {
+test('P9 P12 an "in" on a Saturday that is never closed is a weekend, flagged and left out of "Select all"', async () => {
   const w = await openWorkplace(server);
   await w.punch('in', '2027-03-06 09:00');
   w.at('2027-03-08 09:00');
   expect((await w.manager.ok.get('/approvals/attendance')).items).toMatchObject(
     [{status: 'weekend', flags: ['incomplete']}],
   );
+  expect(needsOwnLook(await w.day('2027-03-06'))).toBe(true);
   expect((await w.home()).incompleteDays).toEqual([
     {date: '2027-03-06', missing: 'out'},
   ]);

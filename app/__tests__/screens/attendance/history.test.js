@@ -40,6 +40,17 @@ test('the calendar names each status, and its totals and week add up', async () 
   expect(within(type).getByRole('radio', {name: 'Punch-out'})).toBeChecked();
 });
 
+test('P13 after the organisation has moved, a past day shows the times it was worked at', async () => {
+  const {admin, employee} = await mondayTeam(server);
+  await work(server, employee, MONDAY, ['09:00', '17:30']);
+  await admin.ok.patch('/organisation', {timeZone: 'Asia/Tokyo'});
+  await turnClock(server, WEDNESDAY, '08:00');
+  await openApp({as: employee, at: 'history'});
+  await press(/^Mon 1 Mar, /);
+  expect(await screen.findByText('09:00')).toBeOnTheScreen();
+  expect(screen.getByText('17:30')).toBeOnTheScreen();
+});
+
 test('a week that begins in the month before shows those days too', async () => {
   const {employee} = await mondayTeam(server);
   await server.setClock('2027-03-31T09:00:00+02:00');

@@ -23,8 +23,10 @@ export const inbox: typeof english = {
     correction_rejected:
       '{{name}} rechazó tu corrección del {{day, lowercase}}.',
     leave_requested: '{{name}} pide un permiso desde el {{day, lowercase}}.',
-    leave_approved: '{{name}} aprobó tu permiso desde el {{day, lowercase}}.',
-    leave_rejected: '{{name}} rechazó tu permiso desde el {{day, lowercase}}.',
+    leave_approved:
+      '{{name}} aprobó tu solicitud de permiso desde el {{day, lowercase}}.',
+    leave_rejected:
+      '{{name}} rechazó tu solicitud de permiso desde el {{day, lowercase}}.',
     day_approved: '{{name}} aprobó tus horas del {{day, lowercase}}.',
     day_rejected: '{{name}} rechazó tus horas del {{day, lowercase}}.',
     payslip_uploaded: '{{month}}: tu nómina ya está disponible.',
