@@ -1,5 +1,6 @@
 import {hash, verify} from '@node-rs/argon2';
 import {Semaphore, once} from 'es-toolkit';
+import commonPasswords from 'fxa-common-password-list';
 import {Refusal} from '../platform/refusal';
 
 // Argon2id is the library's default; these are OWASP's minimum costs for it.
@@ -25,11 +26,6 @@ async function inTurn<Value>(work: () => Promise<Value>) {
   }
 }
 
-const commonPasswords = once(async () => {
-  const {dictionary} = await import('@zxcvbn-ts/language-common');
-  return new Set(dictionary['passwords-common']);
-});
-
 /** Keyboards differ in how they compose accents, so one form is hashed. */
 const canonical = (password: string) => password.normalize('NFKC');
 
@@ -38,7 +34,7 @@ const hashPassword = (password: string) =>
 
 /** A3: refuses a common password, and hashes any other. */
 export async function hashNewPassword(password: string, field = 'password') {
-  if ((await commonPasswords()).has(canonical(password).toLowerCase())) {
+  if (commonPasswords.test(canonical(password).toLowerCase())) {
     throw new Refusal(422, 'common_password', {field});
   }
   return hashPassword(password);
