@@ -34,7 +34,12 @@ const rowsOf = (table, {id}) =>
     .execute();
 const refresh = ({refreshToken}) =>
   server.guest.post('/auth/refresh', {refreshToken});
-const together = (length, call) => Promise.all(Array.from({length}, call));
+
+async function together(length, call) {
+  // Opens the connections first, so that the calls do arrive at once.
+  await Promise.all(Array.from({length}, () => server.guest.get('/health')));
+  return Promise.all(Array.from({length}, call));
+}
 
 async function copyToken(row, count, changes) {
   const copies = Array.from({length: count}, (_, index) => ({
