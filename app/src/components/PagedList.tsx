@@ -1,5 +1,12 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type {RowRange} from 'store/api/pages';
 import type {PagedQuery} from 'store/api/query';
 import {useTheme} from 'styled-components/native';
 import {Divider} from './Divider';
@@ -11,11 +18,11 @@ export interface PagedListProps<Item> {
   list: PagedQuery<Item>;
   /** Rows are recycled, so they keep no state of their own. */
   renderItem: (item: Item) => ReactElement;
-  /** The item's `id` unless given. */
-  keyOf?: (item: Item) => string;
   empty: EmptyStateProps;
   /** Scrolls away with the rows. */
   header?: ReactNode;
+  /** Keeps every loaded row current, not only those in view: for acting on them all. */
+  whole?: boolean;
 }
 
 const idOf = (item: unknown) => (item as {id: string}).id;
@@ -24,13 +31,20 @@ const idOf = (item: unknown) => (item as {id: string}).id;
 export function PagedList<Item>(
   props: PagedListProps<Item> & {clearance?: boolean},
 ) {
-  const {list, renderItem, keyOf = idOf, empty, header} = props;
+  const {list, renderItem, empty, header, whole} = props;
   const {space} = useTheme();
   const refreshControl = usePullToRefresh(list.refetch);
   const rows = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     rows.current?.scrollToOffset({offset: 0, animated: false});
   }, [list.key]);
+  const {showing} = list;
+  const inView = useRef<RowRange | null>(null);
+  const report = useCallback(
+    () => showing(whole ? null : inView.current),
+    [showing, whole],
+  );
+  useEffect(report, [report]);
   const placeholder = () => {
     if (list.data !== undefined) return <EmptyState {...empty} />;
     if (!list.error || list.fetching) return <Loading />;
@@ -41,7 +55,7 @@ export function PagedList<Item>(
       ref={rows}
       tabIndex={0}
       data={list.items}
-      keyExtractor={(item) => keyOf(item)}
+      keyExtractor={idOf}
       renderItem={({item}) => (
         <>
           {renderItem(item)}
@@ -52,6 +66,13 @@ export function PagedList<Item>(
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
+      onViewableItemsChanged={({viewableItems}) => {
+        const places = viewableItems.map(({index}) => index ?? 0);
+        // A covered screen may show no row, and returns to the ones it had.
+        if (places.length === 0) return;
+        inView.current = [Math.min(...places), Math.max(...places)];
+        report();
+      }}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1.5}
       contentContainerStyle={{paddingBottom: space(props.clearance ? 22 : 0)}}

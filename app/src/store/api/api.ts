@@ -10,18 +10,16 @@ export interface Reading {
   input: Call;
 }
 
-export interface Page {
-  items: unknown[];
-  nextCursor?: string | null;
-}
+export const read = ({name, input}: Reading): Promise<unknown> =>
+  request(name, input as Input<RouteName>);
 
-const baseQuery: BaseQueryFn<Reading, unknown, ApiError> = ({name, input}) =>
-  request(name, input as Input<RouteName>).then(
+const baseQuery: BaseQueryFn<Reading, unknown, ApiError> = (reading) =>
+  read(reading).then(
     (data) => ({data}),
     (thrown: unknown) => ({error: asApiError(thrown)}),
   );
 
-/** Two endpoints serve every route of the contract; `define.ts` gives them their types. */
+/** One endpoint serves every route of the contract; `define.ts` gives it their types. */
 export const api = createApi({
   baseQuery,
   refetchOnMountOrArgChange: true,
@@ -29,15 +27,5 @@ export const api = createApi({
   keepUnusedDataFor: 0,
   endpoints: (build) => ({
     read: build.query<unknown, Reading>({query: (reading) => reading}),
-    list: build.infiniteQuery<Page, Reading, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: (page) => page.nextCursor,
-      },
-      query: ({queryArg: {name, input}, pageParam}) => ({
-        name,
-        input: {...input, query: {...input.query, cursor: pageParam}},
-      }),
-    }),
   }),
 });

@@ -1,13 +1,15 @@
 import type {RouteInput, RouteName, RouteReply} from '@hrms/core';
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {useCallback} from 'react';
 import {request, type Input} from 'services/api/client';
 import type {Call, CallOptions} from 'services/api/http';
 import {useAppDispatch} from '../hooks';
 import {refreshSlice} from '../refresh/slice';
 import type {Tag} from '../refresh/tags';
 import {api} from './api';
+import type {Page} from './pages';
 import type {PagedQuery} from './query';
+import {usePages} from './usePages';
 import {useQueryState} from './useQueryState';
 
 /** Null skips the read. A route that takes nothing needs no argument. */
@@ -61,23 +63,6 @@ export function defineRead<Name extends RouteName>(
   };
 }
 
-/** The end of a list may be reached during a refresh; its next page then follows that. */
-function useLoadMore(list: {
-  hasNextPage: boolean;
-  isFetching: boolean;
-  isFetchingNextPage: boolean;
-  fetchNextPage(): unknown;
-}) {
-  const [wanted, setWanted] = useState(false);
-  const {hasNextPage, isFetching, fetchNextPage} = list;
-  useEffect(() => {
-    if (!wanted || isFetching) return;
-    setWanted(false);
-    if (hasNextPage) fetchNextPage();
-  }, [wanted, isFetching, hasNextPage, fetchNextPage]);
-  return () => setWanted(hasNextPage && !list.isFetchingNextPage);
-}
-
 /** The same for a route that gives `{items, nextCursor?}`, page by page. */
 export function defineList<Name extends RouteName>(
   name: Name,
@@ -88,32 +73,23 @@ export function defineList<Name extends RouteName>(
     ...[input]: ReadArgs<Name>
   ): PagedQuery<ItemOf<Name>, RouteReply<Name>> {
     const {reading, keep} = readingOf(name, input, options);
-    const result = api.useListInfiniteQuery(reading ?? skipToken);
-    const pages = result.currentData?.pages;
-    const reply = pages?.[0];
-    const query = useQueryState<RouteReply<Name> & {items: unknown[]}>({
-      reading,
-      keep,
-      tags,
-      reply,
-      result,
-    });
-    const loadMore = useLoadMore(result);
+    const result = api.useReadQuery(reading ?? skipToken);
+    const reply = result.currentData;
+    const query = useQueryState<Page>({reading, keep, tags, reply, result});
     // While a search is on its way, the last one's rows stay in place.
-    const searching = !keep && result.isFetching && !query.data;
-    const earlier = searching ? result.data?.pages : undefined;
-    const data = query.data ?? (earlier?.[0] as typeof query.data);
-    const items = useMemo(
-      () => (data ? (pages ?? [data]).flatMap((page) => page.items) : []),
-      [data, pages],
-    );
+    const searching = !keep && result.isFetching;
+    const earlier = searching ? (result.data as Page | undefined) : undefined;
+    const data = query.data ?? earlier;
+    const key = JSON.stringify(reading);
+    const round = reply === undefined ? 0 : (result.fulfilledTimeStamp ?? 0);
+    const {items, failure, ...paging} = usePages(key, data, round);
     return {
       ...query,
-      data,
+      ...paging,
+      ...(failure && {error: failure.error, outdatedSince: failure.since}),
+      data: data as RouteReply<Name> | undefined,
       items: items as ItemOf<Name>[],
-      key: JSON.stringify(reading),
-      loadingMore: result.isFetchingNextPage,
-      loadMore,
+      key,
     };
   };
 }

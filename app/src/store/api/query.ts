@@ -1,4 +1,5 @@
 import type {ApiError} from 'services/api/errors';
+import type {RowRange} from './pages';
 
 /** What a read gives a screen. The layouts draw its loading, error and offline states. */
 export interface Query<Data> {
@@ -23,4 +24,8 @@ export interface PagedQuery<
   key: string;
   loadingMore: boolean;
   loadMore: () => void;
+  /** Says which rows a refresh must bring up to date; null for all of them. */
+  showing: (rows: RowRange | null) => void;
+  /** Back to the first page alone, after a change to most of the list. */
+  restart: () => void;
 }

@@ -51,6 +51,7 @@ function useKeptReply(key: string, {reading, keep, reply, result}: Source) {
 /** What reads and lists have in common. */
 export function useQueryState<Data>(source: Source): Query<Data> {
   const {reading, reply, result} = source;
+  const dispatch = useAppDispatch();
   const key = JSON.stringify(reading);
   const asked = useMemo(() => ({key, at: Date.now()}), [key]);
   const kept = useKeptReply(key, source);
@@ -58,8 +59,11 @@ export function useQueryState<Data>(source: Source): Query<Data> {
   useRefetchWhenStale(source);
 
   const error = result.error ? asApiError(result.error) : undefined;
-  // What the server has withdrawn is not shown from memory.
+  // What the server has withdrawn is not shown from memory, now or when offline.
   const withdrawn = error?.status === 403 || error?.status === 404;
+  useEffect(() => {
+    if (withdrawn && kept) dispatch(cacheSlice.actions.withdrawn(key));
+  }, [dispatch, withdrawn, kept, key]);
   const data = withdrawn ? undefined : (reply ?? kept?.reply);
   const readAt = reply === undefined ? kept?.at : result.fulfilledTimeStamp;
   return {

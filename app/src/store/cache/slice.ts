@@ -21,6 +21,8 @@ export const cacheSlice = createSlice({
   initialState: [] as CacheEntry[],
   reducers: {
     loaded: (_entries, {payload}: PayloadAction<CacheEntry[]>) => payload,
+    withdrawn: (entries, {payload}: PayloadAction<string>) =>
+      entries.filter(({key}) => key !== payload),
     kept(entries, {payload}: PayloadAction<Reply>) {
       const size = JSON.stringify(payload).length;
       const others = entries.filter(({key}) => key !== payload.key);

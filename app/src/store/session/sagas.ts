@@ -75,6 +75,8 @@ function* restore(): SagaIterator<Account | null> {
     recall,
     tokens?.employeeId,
   );
+  // A7: the app may have been closed halfway through a sign-out.
+  if (!tokens) yield call(memory.remove);
   yield put(cacheSlice.actions.loaded(found?.cache ?? []));
   return found?.account ?? null;
 }
@@ -82,6 +84,8 @@ function* restore(): SagaIterator<Account | null> {
 function* begin(signIn: Arrival): SagaIterator<Account> {
   if (signIn.server) yield call(chooseServer, signIn.server);
   yield call(keepTokens, signIn);
+  // A7: a screen on its way out may have kept a reply after the last sign-out.
+  yield put(cacheSlice.actions.loaded([]));
   return {me: signIn.employee};
 }
 

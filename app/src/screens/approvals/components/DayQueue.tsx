@@ -2,6 +2,7 @@ import type {PendingDay} from '@hrms/core';
 import {Checkbox} from 'components/fields/Choice';
 import {Column, Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
+import {useBackButton} from 'lib/useBackButton';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {dayAddress} from 'screens/history/components/AddressedDay';
@@ -23,6 +24,8 @@ export function DayQueue({managerId, selected, open}: QueueProps) {
   const format = useFormat();
   const list = usePendingDays({query: {managerId, limit: DAYS_A_PAGE}});
   const selection = useDaySelection(list.items);
+  const ticking = selection.days.length > 0;
+  useBackButton(ticking ? selection.clear : undefined);
   return (
     <>
       {list.items.length > 0 && (
@@ -34,6 +37,7 @@ export function DayQueue({managerId, selected, open}: QueueProps) {
       )}
       <Queue
         list={list}
+        whole={ticking}
         renderItem={(day) => (
           <ListRow
             chevron
@@ -60,7 +64,13 @@ export function DayQueue({managerId, selected, open}: QueueProps) {
           </ListRow>
         )}
       />
-      <BulkApproval days={selection.days} onDone={selection.clear} />
+      <BulkApproval
+        days={selection.days}
+        onDone={() => {
+          selection.clear();
+          list.restart();
+        }}
+      />
     </>
   );
 }
