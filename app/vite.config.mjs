@@ -2,6 +2,9 @@ import {constants} from 'node:zlib';
 import {defineConfig} from 'vite';
 import {compression, defineAlgorithm} from 'vite-plugin-compression2';
 import {sourceAliases} from './aliases.js';
+import {serviceWorker} from './web/build/offline.mjs';
+import {inlineIcons} from './web/build/icons.mjs';
+import {recentZones} from './web/build/zones.mjs';
 
 const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const extensions = [...endings.map((ending) => `.web${ending}`), ...endings];
@@ -14,8 +17,13 @@ export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: '/app/',
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
-  // The server sends these as they are.
-  plugins: [compression({algorithms: ['gzip', brotli], logLevel: 'silent'})],
+  plugins: [
+    inlineIcons(),
+    recentZones(),
+    serviceWorker(),
+    // The server sends these as they are.
+    compression({algorithms: ['gzip', brotli], logLevel: 'silent'}),
+  ],
   resolve: {
     extensions,
     alias: [

@@ -10,7 +10,7 @@ import {startMailbox} from '../../server/test/support/mailbox.js';
 export const PHONE = 390;
 export const DESK = 1280;
 
-const WEB_ROOT = resolve(
+export const WEB_ROOT = resolve(
   process.env.WEB_ROOT ?? resolve(import.meta.dirname, '../../dist/web'),
 );
 
@@ -29,12 +29,12 @@ export const findChromium = () =>
   ).trim();
 
 /** The browser's storage as it is after this person has signed in on it. */
-async function storageOf({url, employee}, language) {
+async function storageOf({url, employee, password = PASSWORD}, language) {
   const {email, orgId} = employee;
   const signIn = await createClient(url).ok.post('/auth/login', {
     email,
     orgId,
-    password: PASSWORD,
+    password,
   });
   const {accessToken, refreshToken} = signIn;
   const me = language
@@ -87,12 +87,20 @@ export function useSite({mail = true, env = {}} = {}) {
      */
     async open(
       path = '',
-      {as, width = PHONE, scheme = 'light', language, position} = {},
+      {
+        as,
+        width = PHONE,
+        scheme = 'light',
+        language,
+        position,
+        serviceWorkers = 'block',
+      } = {},
     ) {
       const context = await browser.newContext({
         baseURL: `${site.url}/app/`,
         viewport: {width, height: width < 768 ? 844 : 800},
         colorScheme: scheme,
+        serviceWorkers,
         locale: language === 'es' ? 'es-ES' : 'en-GB',
         timezoneId: 'America/Los_Angeles',
         storageState: as && (await storageOf(as, language)),

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
-import Svg, {Path} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import type {ColorName, Theme, Tone} from 'theme/theme';
+import {Path, Svg} from './svg';
 
 interface Props {
   /** A path from `@mdi/js`. */

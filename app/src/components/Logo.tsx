@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {lightPalette} from 'theme/palettes';
 import {Row} from './Flex';
+import {Path, Rect, Svg} from './svg';
 import {Text} from './Text';
 
 /** The app's icon: a clock face with a tick. */

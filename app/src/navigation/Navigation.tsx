@@ -35,20 +35,6 @@ const linkingFrom = (first: ScreenName): LinkingOptions<ScreenParams> => ({
   },
 });
 
-const PRELOAD_AFTER_MS = 300;
-
-/** A browser fetches the other screens soon after the sign-in, so that they open offline. */
-function usePreload(role: Role | undefined) {
-  useEffect(() => {
-    if (!onWeb || !role) return;
-    const timer = setTimeout(() => {
-      const screens = [...screensFor(role), ...screensFor(undefined)];
-      void Promise.allSettled(screens.map(({load}) => load()));
-    }, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [role]);
-}
-
 /** In a browser, an address that needed a sign-in opens after it. */
 function useAddressAfterSignIn(role: Role | undefined) {
   const navigation = useNavigationContainerRef<ScreenParams>();
@@ -83,7 +69,6 @@ export function Navigation() {
   const screens = sortBy(screensFor(me?.role), [({name}) => name !== first]);
   const navigation = useAddressAfterSignIn(me?.role);
   const base = dark ? DarkTheme : DefaultTheme;
-  usePreload(me?.role);
   useEffect(() => setPageLanguage(i18n.language), [i18n.language]);
 
   return (

@@ -18,6 +18,7 @@ import {BottomBar} from './BottomBar';
 import {MenuContext, useMenu, type Destination} from './menu';
 import {screensFor} from './registry';
 import {SidePane} from './SidePane';
+import {usePreload} from './usePreload';
 
 interface Props {
   state: NavigationState;
@@ -58,6 +59,7 @@ export function Shell({state, navigate, children}: Props) {
   const inPane = among(menu.items, 'Profile');
   const inBar = among(menu.bar, 'More');
   const top = state.routes[state.index];
+  usePreload(menu.starting ? undefined : role, top?.name);
   const withMenu =
     role && !['AcceptInvite', 'ResetPassword'].includes(top?.name ?? '');
   const showBar = withMenu && !desk && !keyboardOpen && top && inBar(top);

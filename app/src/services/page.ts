@@ -6,5 +6,7 @@ export const setPageLanguage = (_language: string): void => {};
 
 export const reloadPage = (): void => {};
 
+export const keepAppOnDevice = (): void => {};
+
 /** The address that the page was opened with. */
 export const openingLink = (): string | null => null;

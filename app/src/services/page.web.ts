@@ -11,6 +11,11 @@ export function setPageLanguage(language: string): void {
 
 export const reloadPage = (): void => window.location.reload();
 
+/** Lets the page load with no network. Browsers allow that only over HTTPS and on localhost. */
+export function keepAppOnDevice(): void {
+  navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => {});
+}
+
 // Read at once, because navigation rewrites the address.
 const opened = window.location.href;
 

@@ -1,8 +1,8 @@
+import {Path, Rect, Svg} from 'components/svg';
 import qrcode from 'qrcode-generator';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import Svg, {Path, Rect} from 'react-native-svg';
 import {useTheme} from 'styled-components/native';
 import {lightPalette} from 'theme/palettes';
 
