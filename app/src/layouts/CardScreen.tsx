@@ -1,12 +1,12 @@
 import {mdiArrowLeft} from '@mdi/js';
 import {Card} from 'components/Card';
 import {Column, Row} from 'components/Flex';
+import {FormScroll} from 'components/FormScroll';
 import {IconButton} from 'components/IconButton';
 import {Logo} from 'components/Logo';
 import {Text} from 'components/Text';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {color, size} from 'theme/tokens';
@@ -27,8 +27,7 @@ export function CardScreen({title, children, below, onBack}: Props) {
   useScreenTitle(title);
   return (
     <Page grow $top={top}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         contentContainerStyle={{
           flexGrow: 1,
           justifyContent: 'center',
@@ -56,7 +55,7 @@ export function CardScreen({title, children, below, onBack}: Props) {
           </Card>
           {below}
         </Centre>
-      </ScrollView>
+      </FormScroll>
     </Page>
   );
 }

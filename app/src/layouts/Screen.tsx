@@ -1,8 +1,8 @@
 import {Column} from 'components/Flex';
+import {FormScroll} from 'components/FormScroll';
 import {ErrorState, Loading} from 'components/States';
 import {usePullToRefresh} from 'components/usePullToRefresh';
 import type {ReactNode} from 'react';
-import {ScrollView} from 'react-native';
 import type {Query} from 'store/api/query';
 import {Centred, ScreenFrame, type FrameProps} from './ScreenFrame';
 
@@ -24,15 +24,12 @@ export function Screen<Data>({query, children, ...frame}: Props<Data>) {
   };
   return (
     <ScreenFrame {...frame} query={query}>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        refreshControl={refreshControl}>
+      <FormScroll tabIndex={0} refreshControl={refreshControl}>
         <Centred $wide={frame.wide} gap={4} padding={4}>
           {content()}
           {frame.floating && <Column padding={7} />}
         </Centred>
-      </ScrollView>
+      </FormScroll>
     </ScreenFrame>
   );
 }

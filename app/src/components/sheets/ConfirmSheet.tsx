@@ -2,10 +2,12 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAccount} from 'store/session/hooks';
 import {Button} from '../Button';
 import {Row} from '../Flex';
 import {Text} from '../Text';
@@ -74,6 +76,9 @@ export function ConfirmProvider({children}: {children: ReactNode}) {
     (question) => new Promise((resolve) => setOpen({...question, resolve})),
     [],
   );
+  // A7: a question does not outlast the sign-in under which it was asked.
+  const person = useAccount()?.me.id;
+  useEffect(() => setOpen(undefined), [person]);
   const answer = (yes: boolean) => {
     setOpen(undefined);
     open?.resolve(yes);

@@ -1,3 +1,4 @@
+import {discardQuestion} from 'lib/forms/useLeaveGuard';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asApiError} from 'services/api/errors';
@@ -15,7 +16,7 @@ interface Removal {
 
 interface Props {
   title: string;
-  form: ComponentProps<typeof SubmitButton>['form'];
+  form: ComponentProps<typeof SubmitButton>['form'] & {dirty: boolean};
   /** "Save" unless given. */
   submitLabel?: string;
   /** Adds "Delete", which asks first. */
@@ -28,16 +29,23 @@ interface Props {
 export function FormSheet(props: Props) {
   const {t} = useTranslation();
   const {form, submitLabel = t('common.save'), removal, onClose} = props;
+  const [leaving, setLeaving] = useState(false);
   return (
     <Sheet
       title={props.title}
-      onClose={onClose}
+      onClose={form.dirty ? () => setLeaving(true) : onClose}
       footer={
         <SubmitButton form={form} label={submitLabel}>
           {removal && <DeleteButton {...removal} onDeleted={onClose} />}
         </SubmitButton>
       }>
       {props.children}
+      <ConfirmSheet
+        {...discardQuestion()}
+        visible={leaving}
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
     </Sheet>
   );
 }

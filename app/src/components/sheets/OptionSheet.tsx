@@ -1,4 +1,6 @@
 import {mdiCheck} from '@mdi/js';
+import {useState} from 'react';
+import {Platform} from 'react-native';
 import {Icon} from '../Icon';
 import {ListRow} from '../ListRow';
 import {Sheet} from './Sheet';
@@ -23,8 +25,27 @@ interface Props<Value> {
 /** A short list to choose from. It closes by itself after a choice. */
 export function OptionSheet<Value>(props: Props<Value>) {
   const {options, onChange, onClose} = props;
+  const [waiting, setWaiting] = useState<() => void>();
+  // An action may open a sheet, a picker or the share sheet, which iOS refuses until this one is gone.
+  const waits = Platform.OS === 'ios' && !('value' in props);
+
+  function choose(value: Value) {
+    const finish = () => {
+      setWaiting(undefined);
+      onClose();
+      onChange(value);
+    };
+    if (waits) setWaiting(() => finish);
+    else finish();
+  }
+
   return (
-    <Sheet flush visible={props.visible} title={props.title} onClose={onClose}>
+    <Sheet
+      flush
+      visible={props.visible}
+      title={props.title}
+      leaveFor={waiting}
+      onClose={onClose}>
       {options.map(({value, label, hint, icon}, index) => {
         const chosen = 'value' in props && value === props.value;
         return (
@@ -35,10 +56,7 @@ export function OptionSheet<Value>(props: Props<Value>) {
             selected={chosen}
             leading={icon ? <Icon path={icon} /> : null}
             trailing={chosen && <Icon path={mdiCheck} color="accent" />}
-            onPress={() => {
-              onClose();
-              onChange(value);
-            }}
+            onPress={() => choose(value)}
           />
         );
       })}

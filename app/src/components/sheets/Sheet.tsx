@@ -1,12 +1,13 @@
 import {mdiClose} from '@mdi/js';
 import {useKeyboardOpen} from 'lib/useKeyboardOpen';
-import type {ReactNode} from 'react';
+import {useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -18,6 +19,7 @@ import styled from 'styled-components/native';
 import {color, radius, size, space} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {Column, Row} from '../Flex';
+import {FormScroll} from '../FormScroll';
 import {IconButton, IconButtonColor} from '../IconButton';
 import {Text} from '../Text';
 
@@ -33,17 +35,32 @@ interface Props {
   flush?: boolean;
   /** Takes the full height, for content that scrolls by itself. */
   tall?: boolean;
+  /** On iOS only: takes the sheet off the screen, and is called once it is gone. */
+  leaveFor?: () => void;
 }
 
 /** Rises from the bottom of a phone, and is a centred dialog at desk width. */
 export function Sheet({visible = true, ...props}: Props) {
-  if (!visible) return null;
+  return visible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet(props: Props) {
+  const [shown, setShown] = useState(false);
+  // While a sheet fades out, iOS neither opens another nor closes the one under it.
+  const fades = !(shown && Platform.OS === 'ios');
+  useLayoutEffect(() => {
+    // A sheet makes room only for a keyboard that opens after it.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
     <Modal
+      visible={!props.leaveFor}
+      onDismiss={props.leaveFor}
+      onShow={() => setShown(true)}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={fades ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
       onRequestClose={props.onClose}>
@@ -87,11 +104,11 @@ function SheetPanel({title, onClose, children, footer, flush, tall}: Props) {
           {tall ? (
             <Column grow>{children}</Column>
           ) : (
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+            <FormScroll tabIndex={0}>
               <Column gap={flush ? 0 : 4} paddingX={flush ? 0 : 4} paddingY={2}>
                 {children}
               </Column>
-            </ScrollView>
+            </FormScroll>
           )}
           <Column gap={2} paddingX={4} paddingY={footer ? 4 : 1}>
             {footer}

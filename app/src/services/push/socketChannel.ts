@@ -1,7 +1,9 @@
 import {LIVE_SIGNED_OUT, type LiveMessage} from '@hrms/core';
+import {Platform} from 'react-native';
 import {request} from '../api/client';
 import {serverAddress} from '../api/server';
 import {currentTokens} from '../api/tokens';
+import {watchForeground} from '../device/foreground';
 import {newId} from '../device/id';
 import {messageListeners, type PushChannel} from './PushChannel';
 
@@ -19,6 +21,7 @@ export function createSocketChannel(): PushChannel {
   let socket: WebSocket | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
+  let stopWatching: (() => void) | undefined;
 
   function connect() {
     const own = new WebSocket(`${serverAddress()}/live`.replace('http', 'ws'));
@@ -39,18 +42,30 @@ export function createSocketChannel(): PushChannel {
     };
   }
 
+  function disconnect() {
+    const closing = socket;
+    socket = undefined;
+    clearTimeout(timer);
+    closing?.close();
+  }
+
   return {
     onMessage,
     async register() {
       failures = 0;
       connect();
+      // A phone cuts off an app in the background, whose socket may still look open.
+      if (Platform.OS !== 'web') {
+        stopWatching = watchForeground(() => {
+          disconnect();
+          connect();
+        });
+      }
       return `socket:${newId()}`;
     },
     unregister() {
-      const closing = socket;
-      socket = undefined;
-      clearTimeout(timer);
-      closing?.close();
+      stopWatching?.();
+      disconnect();
     },
   };
 }

@@ -1,7 +1,6 @@
 import type {LiveMessage} from '@hrms/core';
 import type {Action} from '@reduxjs/toolkit';
 import {without} from 'es-toolkit';
-import {AppState} from 'react-native';
 import {buffers, type SagaIterator} from 'redux-saga';
 import {
   actionChannel,
@@ -15,6 +14,7 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 import {request} from 'services/api/client';
+import {watchForeground} from 'services/device/foreground';
 import {watchConnection} from 'services/device/network';
 import type {PushChannel} from 'services/push/PushChannel';
 import {listen} from '../listen';
@@ -60,13 +60,6 @@ function* followConnection(online: boolean): SagaIterator {
   );
   yield put(connectionChanged(online));
   if (online && !before) yield call(refreshAll);
-}
-
-function watchForeground(emit: (active: true) => void) {
-  const watch = AppState.addEventListener('change', (state) => {
-    if (state === 'active') emit(true);
-  });
-  return () => watch.remove();
 }
 
 export function* refreshSaga(): SagaIterator {

@@ -3,6 +3,7 @@ import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {Screen} from 'layouts/Screen';
+import {useBackButton} from 'lib/useBackButton';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ImportFlow, Work} from 'store/import/useImport';
@@ -24,6 +25,7 @@ export function Step({flow, action, back, children}: Props) {
   const {t} = useTranslation();
   const {stage, work, problem} = flow;
   const number = NUMBERS[stage.step];
+  useBackButton(work || stage.step === 'done' ? undefined : back?.onPress);
   return (
     <Screen
       wide={stage.step === 'columns'}

@@ -10,6 +10,7 @@ import {IconButton} from 'components/IconButton';
 import type {EmptyStateProps} from 'components/States';
 import {ListScreen} from 'layouts/ListScreen';
 import type {FrameProps} from 'layouts/ScreenFrame';
+import {useBackButton} from 'lib/useBackButton';
 import {useAppNavigation} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
 import {useEmployeeList} from 'store/people';
@@ -38,6 +39,7 @@ export function EmployeeList({view, openId, onOpen}: Props) {
   const admin = useMe().role === 'admin';
   const list = useEmployeeList({query: view.filter});
   const selection = useSelection();
+  useBackButton(selection.active ? selection.end : undefined);
 
   function frame(): FrameProps {
     const title = t('common.menu.Employees');
