@@ -5,7 +5,7 @@ import type {Db} from '../platform/database/scope';
 import {pendingCorrections} from './pending';
 import {datedRowsOf, inBatches, overseenPeople} from './workforce';
 
-const PEOPLE_PER_BATCH = 500;
+const PEOPLE_PER_BATCH = 250;
 
 /** The pending requests about these rows' dates, each with its owner. */
 export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
