@@ -137,7 +137,11 @@ export const selectByIndex = prepareSearch((db, criteria) => {
   const found = matching(db, criteria)
     .select(['sortKey', 'id'])
     .select(rowKey(db).as('hit'));
-  const first = sql`(select hit from found order by "sortKey", id limit ${criteria.limit})`;
+  const first = db.store.kysely
+    .selectFrom(sql`found`.as('found'))
+    .select(sql`hit`.as('hit'))
+    .orderBy(sql`"sortKey", id`)
+    .limit(criteria.limit ?? 0);
   const page = selectShown(employeesAmong(db, first)).select(
     sql`(select count(*) from found)`.as('total'),
   );

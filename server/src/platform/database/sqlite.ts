@@ -6,6 +6,7 @@ import {
   type BroadcastListener,
   type Database,
   DatabaseUnavailable,
+  type Execute,
   type Result,
   Store,
   type Transaction,
@@ -82,13 +83,22 @@ interface Write {
 
 /**
  * The embedded database. Writes that arrive together share one commit, each in
- * its own savepoint; reads use a second connection, so they never see them early.
+ * its own savepoint. Meanwhile reads use a second connection, and so see none early.
  */
 export function openSqlite(file: string): Database {
   const writer = connect(file);
   const reader = file === ':memory:' ? writer : connect(file);
+  reader.connection.pragma('cache_size = -4000');
   // In KiB. It holds the records and search index of 50,000 people.
-  reader.connection.pragma('cache_size = -40000');
+  writer.connection.pragma('cache_size = -40000');
+  // In pages. A checkpoint writes a busy page once, so rarer ones write less.
+  writer.connection.pragma('wal_autocheckpoint = 8000');
+  // A commit empties every other connection's cache, but not the writer's own.
+  const readCommitted: Execute = (statement, values) =>
+    (writer.connection.inTransaction ? reader : writer).execute(
+      statement,
+      values,
+    );
   const waiting: Write[] = [];
   const listeners: BroadcastListener[] = [];
   let draining: Promise<void> | undefined;
@@ -169,7 +179,7 @@ export function openSqlite(file: string): Database {
   }
 
   return {
-    reader: reader.store,
+    reader: new Store('sqlite', readCommitted),
     write: (job, {alone = false} = {}) =>
       new Promise((resolve, reject) => {
         if (waiting.length >= MAX_WAITING)

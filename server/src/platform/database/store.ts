@@ -3,6 +3,7 @@ import {
   type DatabaseConnection,
   DummyDriver,
   Kysely,
+  type LimitNode,
   PostgresAdapter,
   PostgresIntrospector,
   PostgresQueryCompiler,
@@ -32,11 +33,19 @@ export class DatabaseUnavailable extends Error {
   }
 }
 
+/** SQLite plans a statement anew on every run if its limit is a bare parameter. */
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode) {
+    super.visitLimit(node);
+    this.append(' + 0');
+  }
+}
+
 const SQL_OF = {
   sqlite: {
     createAdapter: () => new SqliteAdapter(),
     createIntrospector: (db: Kysely<unknown>) => new SqliteIntrospector(db),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createQueryCompiler: () => new PlanOnceCompiler(),
   },
   postgres: {
     createAdapter: () => new PostgresAdapter(),
