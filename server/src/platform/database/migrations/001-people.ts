@@ -61,7 +61,8 @@ export async function createPeople(store: Store) {
       leaving: {on: ['orgId', 'lastDay'], where: 'handover is not null'},
       name: {on: ['orgId', 'sortKey', 'id']},
       manager: {on: ['orgId', 'managerId', 'sortKey', 'id']},
-      role: {on: ['orgId', 'role', 'sortKey', 'id']},
+      // Without `status`, SQLite would look for the active admins among everyone.
+      role: {on: ['orgId', 'role', 'sortKey', 'id', 'status']},
     },
   });
   await createTable(store, 'history', {

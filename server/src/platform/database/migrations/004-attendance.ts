@@ -53,7 +53,7 @@ export async function createAttendance(store: Store) {
     indexes: {
       person: {on: ['orgId', 'employeeId', 'id']},
       personStatus: {on: ['orgId', 'employeeId', 'status', 'id']},
-      status: {on: ['orgId', 'status', 'id']},
+      status: {on: ['orgId', 'status', 'id', 'employeeId']},
       pending: {
         on: ['orgId', 'employeeId', 'date', 'type'],
         unique: true,

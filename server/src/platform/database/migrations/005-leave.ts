@@ -40,7 +40,7 @@ export async function createLeave(store: Store) {
     indexes: {
       person: {on: ['orgId', 'employeeId', 'id']},
       personStatus: {on: ['orgId', 'employeeId', 'status', 'id']},
-      status: {on: ['orgId', 'status', 'id']},
+      status: {on: ['orgId', 'status', 'id', 'employeeId']},
       // Partial, or SQLite would also take it for one person's dates.
       dates: {
         on: ['orgId', 'endDate', 'startDate'],
