@@ -15,12 +15,11 @@ export const cleanParagraph = (text: string) =>
 
 /** E12: text without case, accents and apostrophes, for search and sorting. */
 export const foldText = (text: string) =>
-  deburr(
-    text
-      .replace(/['’‘ʼʻ`´]/g, '')
-      .normalize('NFKD')
-      .toLowerCase(),
-  )
+  text
+    .replace(/['’‘ʼʻ`´]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^ -~]+/g, deburr)
     // Only the accents of Latin, Greek and Cyrillic: Hindi and kana keep their marks.
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/ς/g, 'σ')

@@ -6,7 +6,7 @@ import {
   objectToManager,
   withChange,
 } from '@hrms/core';
-import {omit} from 'es-toolkit';
+
 import * as z from 'zod';
 import {inviteColumns, mailInvites} from '../accounts/invites';
 import type {WriteContext, WriteScope} from '../platform/context';
@@ -83,16 +83,16 @@ export async function insertEmployees(
   {invite}: {invite: boolean},
 ): Promise<RecordRow[]> {
   const {db} = scope;
-  const rows = records.map((given) => ({
-    ...rowFor(scope, given, invite),
-    orgId: db.orgId,
-    managerName: given.managerName,
-  }));
-  const invited = rows.filter(({inviteState}) => inviteState === 'queued');
-  await db.insert(
-    'employees',
-    rows.map((row) => omit(row, ['managerName'])),
+  const stored = records.map((given) => rowFor(scope, given, invite));
+  await db.insert('employees', stored);
+  const rows = stored.map((row, index) =>
+    Object.assign(row, {
+      orgId: db.orgId,
+      managerName: records[index]?.managerName ?? null,
+    }),
   );
+  const invited = rows.filter(({inviteState}) => inviteState === 'queued');
+
   await logHistory(scope, [
     ...rows.map((row): Happening => ({
       employeeId: row.id,
