@@ -31,6 +31,7 @@ export const accountRoutes = {
     reply: z.object({
       product: z.literal('hrms'),
       signupOpen: z.boolean(),
+      empty: z.boolean().describe('No organisation has been created yet'),
       mailEnabled: z.boolean(),
     }),
   },

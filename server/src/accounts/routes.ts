@@ -1,7 +1,7 @@
 import type {accountRoutes} from '@hrms/core';
 import {editOwnRecord} from '../employees/edit-own';
 import {readEmployee} from '../employees/record';
-import {createOrganisation, isSignupOpen} from '../organisation/create';
+import {createOrganisation, signupState} from '../organisation/create';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {changePassword, forgotPassword} from './change-password';
@@ -12,7 +12,7 @@ import {logout, refresh} from './refresh';
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   getServer: async ({services}) => ({
     product: 'hrms',
-    signupOpen: await isSignupOpen(services.database.reader, services.signup),
+    ...(await signupState(services.database.reader, services.signup)),
     mailEnabled: services.mailEnabled,
   }),
   createOrganisation: (visit, {body}) => createOrganisation(visit, body),

@@ -15,17 +15,17 @@ import {withGeofence} from './offices';
 const MAX_SIGNUPS_PER_ADDRESS = 20;
 
 /** Reads the database in either case, since the health check relies on that. */
-export async function isSignupOpen(store: Store, signup: Services['signup']) {
+export async function signupState(store: Store, signup: Services['signup']) {
   const any = await store.kysely
     .selectFrom('organisations')
     .select('orgId')
     .limit(1)
     .executeTakeFirst();
-  return signup === 'open' || !any;
+  return {signupOpen: signup === 'open' || !any, empty: !any};
 }
 
 async function refuseClosedSignup(store: Store, signup: Services['signup']) {
-  if (!(await isSignupOpen(store, signup)))
+  if (!(await signupState(store, signup)).signupOpen)
     throw new Refusal(403, 'signup_closed');
 }
 

@@ -7,6 +7,13 @@ import {device} from '../../support/device';
 
 const server = useServer();
 
+test('a server with no organisation leads to creating one', async () => {
+  await openApp({server});
+  await see('No organisation here yet');
+  await press('Create organisation');
+  await see('Your admin account');
+});
+
 test('a fresh install asks for the server, then signs in to it', async () => {
   const {email} = (await foundCompany(server)).employee;
   await openApp();

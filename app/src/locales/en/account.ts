@@ -19,6 +19,8 @@ export const account = {
     submit: 'Sign in',
     forgot: 'Forgot your password?',
     invite: 'I have an invite code',
+    new: 'No organisation here yet',
+    newHint: 'Create yours to begin. You become its admin.',
     create: 'Create organisation',
     which: 'Which organisation?',
     expired: 'You have been signed out. Sign in again to continue.',

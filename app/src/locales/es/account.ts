@@ -21,6 +21,8 @@ export const account: typeof english = {
     submit: 'Iniciar sesión',
     forgot: '¿Has olvidado la contraseña?',
     invite: 'Tengo un código de invitación',
+    new: 'Aún no hay ninguna organización',
+    newHint: 'Crea la tuya para empezar. Tú la administrarás.',
     create: 'Crear organización',
     which: '¿En qué organización?',
     expired: 'Se ha cerrado tu sesión. Vuelve a iniciarla para continuar.',

@@ -38,7 +38,7 @@ function WhySignedOut() {
 export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation();
   const enter = useEnter();
-  const signupOpen = useServerInfo().data?.signupOpen !== false;
+  const server = useServerInfo().data;
   const [choices, setChoices] = useState<z.infer<typeof organisations>>();
   const chosen = useRef<string>(undefined);
 
@@ -60,6 +60,11 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     onSaved: (signIn) => signIn && enter(signIn),
   });
 
+  const create = {
+    label: t('account.signIn.create'),
+    onPress: () => navigation.navigate('CreateOrganisation'),
+  };
+
   return (
     <AccountCard
       title={t('account.signIn.title')}
@@ -80,6 +85,16 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
         )
       }>
       <WhySignedOut />
+      {server?.empty && (
+        <>
+          <Notice
+            title={t('account.signIn.new')}
+            message={t('account.signIn.newHint')}
+          />
+          <Button {...create} />
+          <Divider />
+        </>
+      )}
       <TextField
         {...form.field('email')}
         kind="email"
@@ -105,12 +120,8 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           label={t('account.signIn.invite')}
           onPress={() => navigation.navigate('AcceptInvite')}
         />
-        {signupOpen && (
-          <Button
-            variant="secondary"
-            label={t('account.signIn.create')}
-            onPress={() => navigation.navigate('CreateOrganisation')}
-          />
+        {server?.signupOpen && !server.empty && (
+          <Button variant="secondary" {...create} />
         )}
       </Column>
       {choices && (
