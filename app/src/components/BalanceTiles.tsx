@@ -4,7 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import styled, {css} from 'styled-components/native';
 import {color, radius, size, space} from 'theme/tokens';
-import {Row} from './Flex';
+import {useTextRoom} from 'theme/useTextRoom';
+import {Column, Row} from './Flex';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -16,6 +17,7 @@ interface Props {
 
 /** A tile for each leave type, with the days that are left of it. */
 export function BalanceTiles({balances, choice}: Props) {
+  const room = useTextRoom(21);
   return (
     <Row
       wrap
@@ -28,6 +30,7 @@ export function BalanceTiles({balances, choice}: Props) {
         return choice ? (
           <ChoiceTile
             key={id}
+            style={room}
             role="radio"
             aria-checked={chosen}
             $chosen={chosen}
@@ -35,7 +38,7 @@ export function BalanceTiles({balances, choice}: Props) {
             <Figures {...balance} />
           </ChoiceTile>
         ) : (
-          <Tile key={id} accessible>
+          <Tile key={id} accessible style={room}>
             <Figures {...balance} />
           </Tile>
         );
@@ -49,9 +52,11 @@ function Figures({name, balance}: LeaveBalance) {
   const format = useFormat();
   return (
     <>
-      <Text bold align="center" numberOfLines={3}>
-        {name}
-      </Text>
+      <Name justify="center">
+        <Text bold align="center" numberOfLines={4}>
+          {name}
+        </Text>
+      </Name>
       <Text variant="title" color={balance < 0 ? 'danger' : 'accent'}>
         {format.number(balance)}
       </Text>
@@ -62,14 +67,18 @@ function Figures({name, balance}: LeaveBalance) {
   );
 }
 
-const tile = css`
+// Keeps the figures of a row of tiles on one line, however the names wrap.
+const Name = styled(Column)`
   flex-grow: 1;
-  min-width: ${size('tile')};
-  max-width: ${space(44)};
+  align-self: stretch;
+`;
+
+const tile = css`
+  max-width: ${space(52)};
   min-height: ${size('tile')};
   align-items: center;
   justify-content: center;
-  padding: ${space(2)};
+  padding: ${space(2)} ${space(1)};
   border: 1px solid ${color('divider')};
   border-radius: ${radius('card')};
   background-color: ${color('surface')};
@@ -82,7 +91,8 @@ const Tile = styled(View)`
 const ChoiceTile = styled(Touchable)<{$chosen: boolean}>`
   ${tile}
   border-width: ${({$chosen}) => ($chosen ? 3 : 1)}px;
-  padding: ${({$chosen}) => space($chosen ? 1.5 : 2)};
+  padding: ${({$chosen}) => space($chosen ? 1.5 : 2)}
+    ${({$chosen}) => space($chosen ? 0.5 : 1)};
   border-color: ${({$chosen}) => color($chosen ? 'accent' : 'outline')};
   background-color: ${({$chosen}) => color($chosen ? 'selected' : 'surface')};
 `;

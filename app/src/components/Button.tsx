@@ -20,6 +20,8 @@ const looks = {
   link: {text: 'accent'},
 } satisfies Record<string, Look>;
 
+const DISABLED: Look = {text: 'muted', fill: 'divider'};
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
@@ -42,7 +44,12 @@ export function Button({
   grow = false,
 }: ButtonProps) {
   const theme = useTheme();
-  const look: Look = looks[variant];
+  const usual: Look = looks[variant];
+  const look = !disabled
+    ? usual
+    : usual.fill
+      ? DISABLED
+      : {text: DISABLED.text};
   return (
     <Frame
       $look={look}
@@ -81,5 +88,4 @@ const Frame = styled(Touchable)<{$look: Look; $grow: boolean}>`
   border-color: ${({theme, $look}) => theme.color[$look.border ?? 'outline']};
   background-color: ${({theme, $look}) =>
     $look.fill ? theme.color[$look.fill] : 'transparent'};
-  opacity: ${({disabled}) => (disabled ? 0.45 : 1)};
 `;

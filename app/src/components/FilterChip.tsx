@@ -2,7 +2,7 @@ import {mdiCheck, mdiMenuDown} from '@mdi/js';
 import type {ReactNode} from 'react';
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
-import {color, radius, size} from 'theme/tokens';
+import {color, radius, size, space} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {Row} from './Flex';
 import {Icon} from './Icon';
@@ -24,11 +24,11 @@ export function FilterChip({label, selected, onPress, menu}: Props) {
       {...(!menu && {role: 'checkbox', 'aria-checked': selected})}
       aria-label={label}
       onPress={() => onPress()}>
-      <Pill $selected={selected} gap={1} paddingX={3} paddingY={1.5}>
+      <Pill $selected={selected} paddingX={1.5} paddingY={1.5}>
         {selected && !menu && <Icon path={mdiCheck} size="small" color={ink} />}
-        <Text bold={selected} color={ink} numberOfLines={1}>
+        <Label $menu={menu} bold={selected} color={ink} numberOfLines={1}>
           {label}
-        </Text>
+        </Label>
         {menu && <Icon path={mdiMenuDown} size="small" color={ink} />}
       </Pill>
     </Target>
@@ -63,8 +63,8 @@ const Target = styled(Touchable)`
   max-width: ${size('pane')};
   min-height: ${size('target')};
   justify-content: center;
-  padding: 0 ${({theme}) => theme.space(1)}px;
-  border-radius: ${radius('round')};
+  padding: 0 ${space(0.75)};
+  border-radius: ${radius('chip')};
 `;
 
 const Pill = styled(Row)<{$selected: boolean}>`
@@ -73,4 +73,10 @@ const Pill = styled(Row)<{$selected: boolean}>`
   border-color: ${({$selected}) => color($selected ? 'brand' : 'divider')};
   background-color: ${({$selected}) =>
     color($selected ? 'selected' : 'surface')};
+`;
+
+// The arrow of a menu brings its own margin.
+const Label = styled(Text)<{$menu?: boolean}>`
+  margin-left: ${space(1)};
+  margin-right: ${({$menu}) => space($menu ? 0 : 1)};
 `;

@@ -1,7 +1,8 @@
 import {mdiChevronRight} from '@mdi/js';
 import type {ReactNode} from 'react';
 import styled from 'styled-components/native';
-import {color, size} from 'theme/tokens';
+import {color, size, space} from 'theme/tokens';
+import {useTextRoom} from 'theme/useTextRoom';
 import {Column, Row} from './Flex';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -29,23 +30,26 @@ interface Props {
 
 export function ListRow(props: Props) {
   const {title, subtitle, date, selected = false, onPress} = props;
+  const room = useTextRoom(28);
   const content = (
     <Content gap={3} paddingX={4} paddingY={3}>
       {props.leading}
-      <Column grow gap={0.5}>
-        <Text bold variant="large" numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          // An email is cut short, not broken in the middle.
-          <Text color="muted" numberOfLines={subtitle.includes(' ') ? 2 : 1}>
-            {subtitle}
+      <Words grow wrap gap={2}>
+        <Column gap={0.5} style={room}>
+          <Text bold variant="large" numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
-        {date ? <Text color="accent">{date}</Text> : null}
-        {props.children}
-      </Column>
-      {props.trailing ? <Trailing>{props.trailing}</Trailing> : null}
+          {subtitle ? (
+            // An email is cut short, not broken in the middle.
+            <Text color="muted" numberOfLines={subtitle.includes(' ') ? 2 : 1}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {date ? <Text color="accent">{date}</Text> : null}
+          {props.children ? <Extra gap={1}>{props.children}</Extra> : null}
+        </Column>
+        {props.trailing ? <Trailing>{props.trailing}</Trailing> : null}
+      </Words>
       {props.chevron && <Icon path={mdiChevronRight} />}
     </Content>
   );
@@ -78,7 +82,15 @@ const Content = styled(Row)`
   min-height: ${size('header')};
 `;
 
+const Words = styled(Row)`
+  align-content: center;
+`;
+
+const Extra = styled(Column)`
+  margin-top: ${space(1)};
+`;
+
 const Trailing = styled(Column)`
-  max-width: 42%;
+  max-width: 100%;
   align-items: flex-end;
 `;

@@ -12,18 +12,22 @@ interface Props {
 }
 
 export function StatusChip({label, tone = 'neutral', icon}: Props) {
-  // The outer row keeps the chip at its own width inside a column.
   return (
-    <Row>
+    <Place>
       <Pill $tone={tone} gap={1} paddingX={2.5} paddingY={1}>
         {icon ? <Icon path={icon} size="small" tone={tone} /> : null}
         <Text bold variant="caption" tone={tone}>
           {label}
         </Text>
       </Pill>
-    </Row>
+    </Place>
   );
 }
+
+// Keeps the chip at its own width inside a column, and never wider than that.
+const Place = styled(Row)`
+  max-width: 100%;
+`;
 
 const Pill = styled(Row)<{$tone: Tone}>`
   flex-shrink: 1;

@@ -1,6 +1,7 @@
 import {ScrollView} from 'react-native';
 import styled from 'styled-components/native';
 import {color, size, space} from 'theme/tokens';
+import {useWidth} from 'theme/useWidth';
 import {CountBadge} from './CountBadge';
 import {Row} from './Flex';
 import {Text} from './Text';
@@ -13,6 +14,7 @@ interface Props<Value> {
 }
 
 export function Tabs<Value extends string>(props: Props<Value>) {
+  const {narrow} = useWidth();
   return (
     <Bar
       horizontal
@@ -28,7 +30,10 @@ export function Tabs<Value extends string>(props: Props<Value>) {
               aria-selected={selected}
               $selected={selected}
               onPress={() => props.onChange(value)}>
-              <Text bold color={selected ? 'accent' : 'muted'}>
+              <Text
+                bold
+                variant={narrow ? 'caption' : 'body'}
+                color={selected ? 'accent' : 'muted'}>
                 {label}
               </Text>
               <CountBadge count={count} />

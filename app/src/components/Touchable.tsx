@@ -10,12 +10,14 @@ type Props = Omit<ComponentProps<typeof Pressable>, 'children' | 'style'> & {
 
 /** The base of everything that can be pressed: a button by default, which shows hover and press. */
 export function Touchable({children, style, ...rest}: Props) {
+  // The chosen row or menu entry is tinted already.
+  const current = 'aria-current' in rest;
   return (
     <Pressable role="button" {...rest} style={[{overflow: 'hidden'}, style]}>
       {({pressed, hovered}: {pressed: boolean; hovered?: boolean}) => (
         <>
           {children}
-          {(pressed || hovered) && <Shade $pressed={pressed} />}
+          {(pressed || (hovered && !current)) && <Shade $pressed={pressed} />}
         </>
       )}
     </Pressable>

@@ -26,17 +26,23 @@ export function BottomBar({menu, current, open}: Props) {
   return (
     <Bar role="navigation" aria-label={t('common.menu.label')} $bottom={bottom}>
       {[...menu.bar, more].map((item) => (
-        <Column grow key={item.name}>
+        <Slot key={item.name}>
           <MenuTile
             item={item}
             current={item === active}
             onPress={() => open(item.name)}
           />
-        </Column>
+        </Slot>
       ))}
     </Bar>
   );
 }
+
+// A long label borrows width from the short ones.
+const Slot = styled(Column)`
+  flex-grow: 1;
+  flex-shrink: 1;
+`;
 
 const Bar = styled(Row)<{$bottom: number}>`
   padding-bottom: ${({$bottom}) => $bottom}px;

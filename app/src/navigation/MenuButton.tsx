@@ -33,7 +33,6 @@ export function MenuTile(props: Props) {
       <Text
         variant="caption"
         color={ink}
-        bold={current}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}>
         {item.label}
@@ -63,14 +62,16 @@ export function MenuLine(props: Props) {
   );
 }
 
+// A wide badge may reach past a narrow tile.
 const Tile = styled(Touchable)`
+  overflow: visible;
   align-items: center;
   gap: ${space(0.5)};
-  padding: ${space(1.5)} 0;
+  padding: ${space(1.5)} ${space(0.5)};
 `;
 
 const Pill = styled(View)<{$current: boolean}>`
-  padding: ${space(1)} ${space(4)};
+  padding: ${space(1)} ${space(3)};
   border-radius: ${radius('chip')};
   background-color: ${({theme, $current}) =>
     $current ? theme.tone.accent.fill : 'transparent'};

@@ -3,8 +3,6 @@ import {
   mdiCheckboxMarked,
   mdiRadioboxBlank,
   mdiRadioboxMarked,
-  mdiToggleSwitch,
-  mdiToggleSwitchOffOutline,
 } from '@mdi/js';
 import styled from 'styled-components/native';
 import {radius, size, space} from 'theme/tokens';
@@ -14,11 +12,11 @@ import type {Option} from '../sheets/OptionSheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {Field, FieldNote, type FieldProps} from './Field';
+import {SwitchMark} from './SwitchMark';
 
 const marks = {
   checkbox: {on: mdiCheckboxMarked, off: mdiCheckboxBlankOutline},
   radio: {on: mdiRadioboxMarked, off: mdiRadioboxBlank},
-  switch: {on: mdiToggleSwitch, off: mdiToggleSwitchOffOutline},
 };
 
 interface ChoiceProps extends FieldProps<boolean> {
@@ -26,7 +24,7 @@ interface ChoiceProps extends FieldProps<boolean> {
   bare?: boolean;
 }
 
-function Choice(props: ChoiceProps & {role: keyof typeof marks}) {
+function Choice(props: ChoiceProps & {role: keyof typeof marks | 'switch'}) {
   const {role, label, hint, bare} = props;
   const checked = props.value === true;
   return (
@@ -38,11 +36,14 @@ function Choice(props: ChoiceProps & {role: keyof typeof marks}) {
         disabled={props.disabled}
         $markLast={role === 'switch'}
         onPress={() => props.onChange(!checked)}>
-        <Icon
-          path={marks[role][checked ? 'on' : 'off']}
-          size={role === 'switch' ? 'huge' : 'medium'}
-          color={checked ? 'action' : 'muted'}
-        />
+        {role === 'switch' ? (
+          <SwitchMark on={checked} />
+        ) : (
+          <Icon
+            path={marks[role][checked ? 'on' : 'off']}
+            color={checked ? 'action' : 'muted'}
+          />
+        )}
         {!bare && (
           <Column grow>
             <Text variant="large">{label}</Text>

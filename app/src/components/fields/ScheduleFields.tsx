@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useTextRoom} from 'theme/useTextRoom';
 import {Column, Row} from '../Flex';
 import {Text} from '../Text';
 import {TimeField} from './DateField';
@@ -16,16 +17,17 @@ interface Props {
 /** Work days and shift, of an organisation or of one person. Each prop is a `form.field(…)`. */
 export function ScheduleFields({workDays, shiftStart, shiftEnd}: Props) {
   const {t} = useTranslation();
+  const room = useTextRoom(32);
   const overnight =
     shiftStart.value && shiftEnd.value && shiftEnd.value < shiftStart.value;
   return (
     <>
       <WorkDaysField {...workDays} label={t('workplace.workDays')} />
-      <Row gap={3} align="flex-start">
-        <Column grow>
+      <Row wrap gap={3} align="flex-start">
+        <Column style={room}>
           <TimeField {...shiftStart} label={t('workplace.shiftStart')} />
         </Column>
-        <Column grow>
+        <Column style={room}>
           <TimeField {...shiftEnd} label={t('workplace.shiftEnd')} />
         </Column>
       </Row>

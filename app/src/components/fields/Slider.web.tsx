@@ -11,7 +11,7 @@ export function Slider({label, text, onChange, ...range}: SliderProps) {
       aria-label={label}
       aria-valuetext={text}
       onChange={(event) => onChange(event.target.valueAsNumber)}
-      style={{height: size.target, margin: 0, accentColor: color.brand}}
+      style={{height: size.target, margin: 0, accentColor: color.accent}}
     />
   );
 }

@@ -92,9 +92,11 @@ function SheetPanel({title, onClose, children, footer, flush, tall}: Props) {
           $tall={tall}
           $bottom={desk || keyboardOpen ? 0 : insets.bottom}>
           <Head gap={2}>
-            <Text grow variant="heading" level={2}>
-              {title}
-            </Text>
+            <Column grow paddingY={2}>
+              <Text variant="heading" level={2}>
+                {title}
+              </Text>
+            </Column>
             <IconButton
               icon={mdiClose}
               label={t('common.close')}

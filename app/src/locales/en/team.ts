@@ -1,7 +1,7 @@
 export const team = {
   search: 'Search the team',
   empty: 'Nobody here yet',
-  emptyHint: 'People show here once they report to you and have joined.',
+  emptyHint: 'Your people show here once they have accepted their invite.',
   noMatchHint: 'Try another search, or switch the filter off.',
   pick: 'Choose a person',
   pickHint: 'Their day shows here.',

@@ -247,7 +247,7 @@ export const employees: typeof english = {
       kept: 'Sus jornadas, permisos y nóminas se conservan, y podrá reincorporarse.',
     },
     openIn:
-      'La entrada del {{date}} no tiene salida. Sin una corrección, esas horas no cuentan.',
+      'La entrada del {{date, lowercase}} no tiene salida. Sin una corrección, esas horas no cuentan.',
     correct: 'Añadir la salida',
     done: 'Se ha dado de baja a {{name}}.',
     scheduled: 'Último día: {{date}}',

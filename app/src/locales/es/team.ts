@@ -3,8 +3,7 @@ import type {team as english} from '../en/team';
 export const team: typeof english = {
   search: 'Buscar en el equipo',
   empty: 'Aún no hay nadie',
-  emptyHint:
-    'Las personas aparecen aquí cuando están a tu cargo y se han incorporado.',
+  emptyHint: 'Tu gente aparece aquí cuando acepta su invitación.',
   noMatchHint: 'Prueba otra búsqueda o quita el filtro.',
   pick: 'Elige a una persona',
   pickHint: 'Aquí verás su día.',

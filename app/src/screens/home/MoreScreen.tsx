@@ -1,17 +1,16 @@
-import {mdiLogout} from '@mdi/js';
 import {Avatar} from 'components/Avatar';
-import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {CountBadge} from 'components/CountBadge';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
+import {SignOutButton} from 'components/SignOutButton';
 import {Screen} from 'layouts/Screen';
 import {inGroups, MenuContext} from 'navigation/menu';
 import type {ScreenProps} from 'navigation/routes';
 import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAccount, useMe, useSignOut} from 'store/session/hooks';
+import {useAccount, useMe} from 'store/session/hooks';
 
 /** On a phone, the part of the menu that the bottom bar has no room for. */
 export default function MoreScreen({navigation}: ScreenProps<'More'>) {
@@ -19,7 +18,6 @@ export default function MoreScreen({navigation}: ScreenProps<'More'>) {
   const me = useMe();
   const organisationName = useAccount()?.organisationName;
   const {more} = useContext(MenuContext);
-  const signOut = useSignOut();
   return (
     <Screen title={t('common.menu.More')}>
       <Card flush>
@@ -48,12 +46,7 @@ export default function MoreScreen({navigation}: ScreenProps<'More'>) {
           </Card>
         </Section>
       ))}
-      <Button
-        variant="secondary"
-        icon={mdiLogout}
-        label={t('common.menu.signOut')}
-        onPress={signOut}
-      />
+      <SignOutButton />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import {LANGUAGES, type Employee, type Language} from '@hrms/core';
-import {mdiLockOutline, mdiLogout, mdiPencilOutline} from '@mdi/js';
+import {mdiLockOutline, mdiPencilOutline} from '@mdi/js';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -7,6 +7,7 @@ import {RadioGroup} from 'components/fields/Choice';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
+import {SignOutButton} from 'components/SignOutButton';
 import {ValueRow} from 'components/ValueRow';
 import {Screen} from 'layouts/Screen';
 import {languageNames} from 'lib/i18n';
@@ -14,7 +15,7 @@ import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMe, useMyRecord, useSignOut, useUpdateMe} from 'store/session/hooks';
+import {useMe, useMyRecord, useUpdateMe} from 'store/session/hooks';
 import {ContactSheet} from './components/ContactSheet';
 import {PasswordSheet} from './components/PasswordSheet';
 
@@ -29,7 +30,6 @@ export default function ProfileScreen() {
   const me = useMe();
   const record = useMyRecord();
   const updateMe = useUpdateMe();
-  const signOut = useSignOut();
   const [sheet, setSheet] = useState<'contact' | 'password'>();
   const close = () => setSheet(undefined);
   const chooseLanguage = useAction((language: Language) =>
@@ -75,12 +75,7 @@ export default function ProfileScreen() {
           label={t('profile.changePassword')}
           onPress={() => setSheet('password')}
         />
-        <Button
-          variant="secondary"
-          icon={mdiLogout}
-          label={t('common.menu.signOut')}
-          onPress={signOut}
-        />
+        <SignOutButton />
       </Screen>
       {sheet === 'contact' && <ContactSheet me={me} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
