@@ -52,9 +52,10 @@ export async function inspect(page, name) {
   await page.screenshot({
     path: resolve(import.meta.dirname, `../output/${name}.png`),
   });
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in globalThis)))
+    await page.evaluate(axe.source);
   const {violations} = await page.evaluate(() =>
-    globalThis.axe.run({preload: false}),
+    globalThis.axe.run({preload: false, resultTypes: ['violations']}),
   );
   const found = violations.flatMap(({id, nodes}) =>
     nodes.map(({html}) => `${id}: ${html.slice(0, 300)}`),
