@@ -4,6 +4,7 @@ import {compression, defineAlgorithm} from 'vite-plugin-compression2';
 import {sourceAliases} from './aliases.js';
 import {serviceWorker} from './web/build/offline.mjs';
 import {inlineIcons} from './web/build/icons.mjs';
+import {leanStyledComponents} from './web/build/styled.mjs';
 import {recentZones} from './web/build/zones.mjs';
 
 const endings = ['.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -19,6 +20,7 @@ export default defineConfig(({mode}) => ({
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   plugins: [
     inlineIcons(),
+    leanStyledComponents(),
     recentZones(),
     serviceWorker(),
     // The server sends these as they are.

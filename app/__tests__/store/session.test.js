@@ -120,6 +120,15 @@ test('A7 signing out ends the sign-in on the server, and removes tokens, lists a
   });
 });
 
+test('A7 a sign-out that was cut short is finished at the next start', async () => {
+  await openAs(await foundCompany(server));
+  screen.unmount();
+  await AsyncStorage.removeItem('hrms.tokens');
+  await openApp();
+  await atSignIn();
+  expect(await AsyncStorage.getAllKeys()).toEqual(['hrms.server']);
+});
+
 test('A7 the next person on a phone sees nothing of the last, even after an offline sign-out', async () => {
   const next = await foundCompany(server, {
     name: 'Cedar Mills',

@@ -10,9 +10,3 @@ export async function shareText(text: string): Promise<ShareResult> {
   const {success} = await Share.open({message: text, failOnCancel: false});
   return success ? 'shared' : 'cancelled';
 }
-
-export const canPrint: boolean = false;
-
-export function print(): void {
-  throw new Error('Only a browser prints: check canPrint first');
-}

@@ -18,7 +18,3 @@ export async function shareText(text: string): Promise<ShareResult> {
     throw error;
   }
 }
-
-export const canPrint: boolean = true;
-
-export const print = (): void => window.print();

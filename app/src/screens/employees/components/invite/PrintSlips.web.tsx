@@ -4,7 +4,6 @@ import {useFormat} from 'lib/useFormat';
 import {useEffect, useState} from 'react';
 import {createPortal} from 'react-dom';
 import {useTranslation} from 'react-i18next';
-import {print} from 'services/device/share';
 import {useOrganisation} from 'store/session/hooks';
 import type {PrintSlipsProps, Slip} from './PrintSlips.types';
 import {QrCode} from './QrCode';
@@ -41,7 +40,7 @@ export function PrintSlips({slips}: PrintSlipsProps) {
   // Drawn only when asked for, since hundreds of QR codes take a moment.
   const [printings, setPrintings] = useState(0);
   useEffect(() => {
-    if (printings > 0) print();
+    if (printings > 0) window.print();
   }, [printings]);
   return (
     <>
