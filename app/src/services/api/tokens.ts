@@ -29,6 +29,10 @@ export async function keepTokens(signIn: SignIn) {
   return kept;
 }
 
+/** False once another browser tab has signed out, or signed in as someone else. */
+export const holdsDevice = async (employeeId: string) =>
+  (await stored.read())?.employeeId === employeeId;
+
 /** False where the storage was left alone, as someone else has signed in from another browser tab. */
 export async function dropTokens() {
   const own = tokens?.employeeId;

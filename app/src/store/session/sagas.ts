@@ -6,6 +6,7 @@ import {chooseServer, loadServerAddress} from 'services/api/server';
 import {
   currentTokens,
   dropTokens,
+  holdsDevice,
   keepTokens,
   loadTokens,
   watchSignInEnd,
@@ -49,7 +50,9 @@ function* remember(): SagaIterator {
       void i18n.changeLanguage(account.me.language);
     }
     last = {account, cache};
-    yield call(memory.write, {account, cache});
+    if (yield call(holdsDevice, account.me.id)) {
+      yield call(memory.write, {account, cache});
+    }
     yield delay(REMEMBER_EVERY_MS);
   }
 }
