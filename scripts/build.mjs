@@ -1,5 +1,5 @@
 // Builds the server and the browser app into dist/, or into the folder given.
-import {readdirSync, rmSync} from 'node:fs';
+import {readFileSync, readdirSync, rmSync} from 'node:fs';
 import {basename, join, resolve} from 'node:path';
 import {parseArgs} from 'node:util';
 import {build} from 'esbuild';
@@ -9,6 +9,9 @@ const {values} = parseArgs({
   options: {out: {type: 'string'}, 'server-only': {type: 'boolean'}},
 });
 const outdir = resolve(values.out ?? join(root, 'dist'));
+const {dependencies} = JSON.parse(
+  readFileSync(join(root, 'package.json'), 'utf8'),
+);
 const server = join(root, 'server/src');
 const workers = readdirSync(server, {recursive: true}).filter((file) =>
   file.endsWith('.worker.ts'),
@@ -28,8 +31,8 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  packages: 'external',
-  alias: {'@hrms/core': join(root, 'core/src/index.ts')},
+  // Only what is installed with the package stays outside the bundle.
+  external: Object.keys(dependencies),
   logLevel: 'warning',
 });
 if (!values['server-only']) {
