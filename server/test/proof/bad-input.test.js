@@ -99,13 +99,12 @@ test.for(Object.entries(routes))(
       })) {
         const path = pathOf(route, request).slice(0, 12_000);
         const body = route.method === 'GET' ? undefined : request.body;
-        const reply = await world[request.caller]
-          [route.method.toLowerCase()](path, body)
-          .catch((error) => {
-            throw new Error(`${path} ${JSON.stringify(body)?.slice(0, 2000)}`, {
-              cause: error,
-            });
+        const send = world[request.caller][route.method.toLowerCase()];
+        const reply = await send(path, body).catch((error) => {
+          throw new Error(`${path} ${JSON.stringify(body)?.slice(0, 2000)}`, {
+            cause: error,
           });
+        });
         expect(reply.status).toBeLessThan(500);
       }
     }
