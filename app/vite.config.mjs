@@ -17,6 +17,7 @@ const brotli = defineAlgorithm('brotliCompress', {
 export default defineConfig(({mode}) => ({
   root: import.meta.dirname,
   base: '/app/',
+  logLevel: 'warn',
   define: {global: 'globalThis', __DEV__: mode !== 'production'},
   plugins: [
     inlineIcons(),

@@ -18,7 +18,7 @@ export const expectFocusOn = (locator) =>
   expect.poll(() => hasFocus(locator)).toBe(true);
 
 /** Presses Tab until the control has the focus, which must show. */
-export async function tabTo(locator) {
+async function tabTo(locator) {
   await locator.waitFor();
   for (let tabs = 0; !(await hasFocus(locator)); tabs++) {
     if (tabs === MOST_TABS) throw new Error(`Tab never reaches ${locator}`);
