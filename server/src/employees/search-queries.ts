@@ -1,5 +1,10 @@
 import {type EmployeeFilters, halvesOf} from '@hrms/core';
-import {type Compilable, type SqlBool, sql} from 'kysely';
+import {
+  type Compilable,
+  type SelectQueryBuilder,
+  type SqlBool,
+  sql,
+} from 'kysely';
 import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
 import {
@@ -8,7 +13,7 @@ import {
   employeesAmong,
   rowKey,
 } from '../platform/database/search';
-import {type ShownRow, selectShown} from './record';
+import {selectShown} from './record';
 
 type Maybe<Values> = {[Key in keyof Values]?: Values[Key] | undefined};
 
@@ -118,41 +123,46 @@ const matching = (db: Db, criteria: Criteria) =>
     : db.from('employees')
   ).where(conditionsOf(db, criteria));
 
-const inNameOrder = (db: Db, criteria: Criteria) =>
-  matching(db, criteria).orderBy('sortKey').orderBy('id');
+const selectHits = (db: Db, criteria: Criteria) =>
+  matching(db, criteria)
+    .select(['sortKey as hitKey', 'id as hitId'])
+    .select(rowKey(db).as('hit'));
+
+const HIT_ORDER = sql`"hitKey", "hitId"`;
+
+/** The records of the first hits. Those come in order, and are not sorted again. */
+function selectPage<Tables, From extends keyof Tables, Hit>(
+  db: Db,
+  hits: SelectQueryBuilder<Tables, From, Hit>,
+  {limit = 0}: Criteria,
+) {
+  const first = hits.orderBy(HIT_ORDER).limit(limit);
+  return selectShown(employeesAmong(db, first)).orderBy(HIT_ORDER);
+}
 
 /** Reads in name order, and stops when the page is full. */
-export const selectByName = prepareSearch((db, criteria) => {
-  const first = inNameOrder(db, criteria)
-    .select(rowKey(db).as('hit'))
-    .limit(criteria.limit ?? 0);
-  // The sum keeps the planner from reading the whole name index for the order.
-  return selectShown(employeesAmong(db, first))
-    .orderBy(sql`"sortKey" || ''`)
-    .orderBy('id');
-});
+export const selectByName = prepareSearch((db, criteria) =>
+  selectPage(db, selectHits(db, criteria), criteria),
+);
 
 /** Gathers every match from the index, once for both the page and the total. */
 export const selectByIndex = prepareSearch((db, criteria) => {
-  const found = matching(db, criteria)
-    .select(['sortKey', 'id'])
-    .select(rowKey(db).as('hit'));
-  const first = db.store.kysely
-    .selectFrom(sql`found`.as('found'))
-    .select(sql`hit`.as('hit'))
-    .orderBy(sql`"sortKey", id`)
-    .limit(criteria.limit ?? 0);
-  const page = selectShown(employeesAmong(db, first)).select(
-    sql`(select count(*) from found)`.as('total'),
-  );
-  const query = sql<
-    ShownRow & {total: number}
-  >`with found as materialized ${found} select * from ${page} as page order by "sortKey", id`;
-  return {compile: () => query.compile(db.store.kysely)};
+  const hits = db.store.kysely
+    .with(
+      (cte) => cte('found').materialized(),
+      () => selectHits(db, criteria),
+    )
+    .selectFrom('found')
+    .selectAll()
+    .select(sql`(select count(*) from found)`.as('total'));
+  return selectPage(db, hits, criteria).select(sql<number>`total`.as('total'));
 });
 
 export const selectNames = prepareSearch((db, criteria) =>
-  inNameOrder(db, criteria).select(['id', 'sortKey']),
+  matching(db, criteria)
+    .select(['id', 'sortKey'])
+    .orderBy('sortKey')
+    .orderBy('id'),
 );
 
 export const selectCount = prepareSearch((db, criteria) =>
