@@ -25,8 +25,9 @@ export const daysBetween = (from: string, to: string) =>
   (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
 
 /** 0 is Sunday. */
-export const weekdayOf = (date: string) =>
-  new Date(utcMidnight(date)).getUTCDay();
+export const weekdayOf = memoize((date: string) =>
+  new Date(utcMidnight(date)).getUTCDay(),
+);
 
 /** Every date of a range, both ends included. */
 export function datesBetween(from: string, to: string): string[] {
@@ -46,15 +47,17 @@ export const monthRange = (month: string) => ({
 
 export const yearOf = (date: string) => +date.slice(0, 4);
 
+const dateOf = memoize((day: number) => utcDate(day * DAY_MS));
 const clockOf = memoize((minuteOfDay: number) =>
   new Date(minuteOfDay * MINUTE_MS).toISOString().slice(10, 17),
 );
 
-/** As `toISOString`, in about half its time. One month's reply has a hundred. */
+/** As `toISOString`, in a fraction of its time. One month's reply has a hundred. */
 export function isoInstant(instant: number) {
-  const time = Math.floor(instant - Math.floor(instant / DAY_MS) * DAY_MS);
+  const day = Math.floor(instant / DAY_MS);
+  const time = Math.floor(instant - day * DAY_MS);
   const clock = clockOf(Math.floor(time / MINUTE_MS));
   const second = twoDigits(Math.floor(time / 1000) % 60);
   const ms = `${time % 1000}`.padStart(3, '0');
-  return `${utcDate(instant)}${clock}${second}.${ms}Z`;
+  return `${dateOf(day)}${clock}${second}.${ms}Z`;
 }
