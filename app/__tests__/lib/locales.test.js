@@ -4,7 +4,7 @@ import * as es from 'locales/es/index';
 
 const placeholders = (texts) =>
   mapValues(flattenObject({...texts}), (text) =>
-    [...new Set(text.match(/{{.*?}}/g))].sort(),
+    [...new Set(text.match(/{{\w+/g))].sort(),
   );
 
 test('every Spanish text has the placeholders of its English one', () => {
