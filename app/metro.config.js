@@ -11,6 +11,8 @@ Promise.withResolvers ??= () => {
 };
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Babel turns aliases into absolute paths, so two checkouts can't share a cache.
+  cacheVersion: __dirname,
   // Not the whole workspace, where a running server keeps writing its data.
   watchFolders: ['core', 'node_modules'].map((folder) =>
     path.join(__dirname, '..', folder),
