@@ -150,10 +150,16 @@ test.each([
 );
 
 test('a fifth import at once is told to try again', async () => {
-  const replies = await Promise.all(
-    Array.from({length: 5}, () => send(admin, fixture('clean.csv'))),
-  );
-  expect(replies.map(({status}) => status).sort()).toEqual([
-    200, 200, 200, 200, 429,
-  ]);
+  const other = await foundCompany(server);
+  let replies;
+  // While this write holds the organisation, no import that was let in can end.
+  await server.database.write(async (transaction) => {
+    await transaction.lock(other.employee.orgId);
+    replies = Array.from({length: 5}, () =>
+      send(other, fixture('clean.csv'), {commit: true}),
+    );
+    await Promise.race(replies);
+  });
+  const statuses = (await Promise.all(replies)).map(({status}) => status);
+  expect(statuses.sort()).toEqual([200, 200, 200, 200, 429]);
 });
