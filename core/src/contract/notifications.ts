@@ -20,6 +20,7 @@ export type ChangeKind =
   | 'punch'
   | 'approvals_changed'
   | 'employee_changed'
+  | 'invite_changed'
   | 'organisation_changed'
   | 'holidays_changed'
   | 'leave_changed';

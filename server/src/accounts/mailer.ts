@@ -80,6 +80,7 @@ async function recordOutcome(db: Tx, mail: MailRow, failure: string | null) {
     })
     .where('id', '=', mail.employeeId)
     .execute();
+  db.publish('admins', 'invite_changed', mail.employeeId);
 }
 
 /** What the mail server said, fit to store and to show to an admin. */

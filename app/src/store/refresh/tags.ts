@@ -28,6 +28,7 @@ export const tagsByPush: Record<LiveMessage['kind'], readonly Tag[]> = {
   ready: TAGS,
   organisation_changed: TAGS,
   employee_changed: ['Home', 'Me', 'Employees', ...day],
+  invite_changed: ['Employees'],
   punch: ['Home', ...day],
   approvals_changed: [...correction, 'Leave'],
   holidays_changed: [...leave, 'Holidays'],
