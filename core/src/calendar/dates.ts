@@ -8,11 +8,14 @@ export const DAY_MS = 24 * HOUR_MS;
 
 const twoDigits = (value: number) => (value < 10 ? `0${value}` : `${value}`);
 
-/** The date that a UTC clock shows at an instant. */
-export function utcDate(instant: number): string {
-  const moment = new Date(instant);
+const dateOf = memoize((day: number) => {
+  const moment = new Date(day * DAY_MS);
   return `${moment.getUTCFullYear()}-${twoDigits(moment.getUTCMonth() + 1)}-${twoDigits(moment.getUTCDate())}`;
-}
+});
+
+/** The date that a UTC clock shows at an instant. */
+export const utcDate = (instant: number) =>
+  dateOf(Math.floor(instant / DAY_MS));
 
 /** The instant at which a UTC clock starts the date. */
 export const utcMidnight = (date: string) =>
@@ -47,10 +50,10 @@ export const monthRange = (month: string) => ({
 
 export const yearOf = (date: string) => +date.slice(0, 4);
 
-const dateOf = memoize((day: number) => utcDate(day * DAY_MS));
 const clockOf = memoize((minuteOfDay: number) =>
   new Date(minuteOfDay * MINUTE_MS).toISOString().slice(10, 17),
 );
+const endingOf = memoize((ms: number) => new Date(ms).toISOString().slice(19));
 
 /** As `toISOString`, in a fraction of its time. One month's reply has a hundred. */
 export function isoInstant(instant: number) {
@@ -58,6 +61,5 @@ export function isoInstant(instant: number) {
   const time = Math.floor(instant - day * DAY_MS);
   const clock = clockOf(Math.floor(time / MINUTE_MS));
   const second = twoDigits(Math.floor(time / 1000) % 60);
-  const ms = `${time % 1000}`.padStart(3, '0');
-  return `${dateOf(day)}${clock}${second}.${ms}Z`;
+  return `${dateOf(day)}${clock}${second}${endingOf(time % 1000)}`;
 }
