@@ -31,7 +31,10 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // Only what is installed with the package stays outside the bundle.
+  // What a command or a database does not need is then never loaded.
+  splitting: true,
+  // What is installed with the package stays outside. Libraries of hundreds of
+  // files go inside, since each thread would hold 10 MB more for them otherwise.
   external: Object.keys(dependencies),
   logLevel: 'warning',
 });

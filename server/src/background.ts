@@ -22,11 +22,17 @@ async function settleEveryDue(services: Services) {
   for (const {orgId} of due) await settleDue(services, orgId);
 }
 
+interface Surroundings {
+  onError(error: unknown): void;
+  /** Whether people's writes are queueing, and mail should give way to them. */
+  isRush(): boolean;
+}
+
 /** Starts the work that no request asks for, and gives the way to stop it. */
 export function startBackgroundWork(
   services: Services,
   {smtpUrl, mailFrom}: Settings,
-  onError: (error: unknown) => void,
+  {onError, isRush}: Surroundings,
 ) {
   const smtp = smtpUrl ? connectSmtp(smtpUrl, mailFrom) : undefined;
   const stops = [
@@ -34,7 +40,13 @@ export function startBackgroundWork(
     repeat(HOUR_MS, () => sweepExpired(services.database), onError),
     repeat(HOUR_MS, () => sweepUploads(services.database), onError),
     ...(smtp
-      ? [repeat(MAIL_PAUSE_MS, () => sendDueMail(services, smtp), onError)]
+      ? [
+          repeat(
+            MAIL_PAUSE_MS,
+            async () => (await sendDueMail(services, smtp)) && !isRush(),
+            onError,
+          ),
+        ]
       : []),
   ];
   return async () => {

@@ -1,6 +1,8 @@
 import type {AddressInfo} from 'node:net';
+import type {RouteName} from '@hrms/core';
 import type {FastifyInstance} from 'fastify';
 import {startBackgroundWork} from './background';
+import {crewHandlers} from './crew-handlers';
 import {settleDue} from './employees/due';
 import {handlers} from './handlers';
 import {createAuthenticator} from './platform/authenticate';
@@ -13,6 +15,7 @@ import {serveWebApp} from './platform/http/web-app';
 import {LiveHub} from './platform/live-hub';
 import {OperatorError} from './platform/refusal';
 import {type Settings, localAddress} from './platform/settings';
+import {startCrew} from './platform/threads/crew';
 
 interface Parts {
   settings: Settings;
@@ -58,19 +61,31 @@ export async function assemble({
   const server = await createHttpServer(settings, services, logLevel);
   await serveLive(server, hub, authenticate);
   void server.register(serveWebApp, {root: webRoot});
+  const onError = (err: unknown) =>
+    server.log.error({err}, 'background work failed');
+  const crew =
+    database.embedded &&
+    startCrew(database.embedded, {
+      source: new URL('routes.worker.ts', import.meta.url),
+      known: Object.keys(crewHandlers) as RouteName[],
+      listener: hub,
+      onError,
+    });
   let stopBackgroundWork: (() => Promise<void>) | undefined;
 
   return {
     server,
     services,
     async start() {
-      registerRoutes(server, handlers, authenticate);
+      registerRoutes(server, {...handlers, ...crew?.handlers}, authenticate);
       database.listen(hub);
       const address = await listen(server, settings);
       services.origin ||= address;
-      stopBackgroundWork = startBackgroundWork(services, settings, (err) =>
-        server.log.error({err}, 'background work failed'),
-      );
+      await crew?.ready();
+      stopBackgroundWork = startBackgroundWork(services, settings, {
+        onError,
+        isRush: () => crew?.isRush() ?? false,
+      });
       return address;
     },
     /** Finishes the running requests first. */
@@ -83,6 +98,7 @@ export async function assemble({
       await server.close();
       clearInterval(reaper);
       await stopBackgroundWork?.();
+      await crew?.stop();
       await database.close();
     },
   };

@@ -1,5 +1,5 @@
 import {sql} from 'kysely';
-import {now as currentTime} from '../platform/clock';
+import type {Scope} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {countRows} from '../platform/paging';
 import type {Person} from '../platform/people';
@@ -39,10 +39,10 @@ export const decidableCorrections = (db: Db, me: Decider, managerId?: string) =>
   );
 
 /** E9: how many days and corrections of a manager's reports wait for a decision. */
-export async function countPendingOf(db: Db, managerId: string) {
+export async function countPendingOf({db, now}: Scope, managerId: string) {
   const manager = {id: managerId, role: 'manager'} as const;
   return (
-    (await countRows(decidableDays(db, manager, currentTime()))) +
+    (await countRows(decidableDays(db, manager, now))) +
     (await countRows(decidableCorrections(db, manager)))
   );
 }

@@ -9,7 +9,6 @@ import type {Database} from '../platform/database/store';
 import {OperatorError} from '../platform/refusal';
 import {readSettings} from '../platform/settings';
 import {resetLinks} from './reset-password';
-import {serve} from './serve';
 
 if (existsSync('.env')) process.loadEnvFile('.env');
 const settings = () => readSettings(process.env);
@@ -33,7 +32,7 @@ const program = new Command('hrms')
 program
   .command('serve')
   .description('serve the API and the app')
-  .action(() => serve(settings()));
+  .action(async () => (await import('./serve')).serve(settings()));
 
 program
   .command('backup')

@@ -65,7 +65,7 @@ export async function previewDeactivation(
     reports: await countRows(currentReports(db, id)),
     successor: successor ? pick(successor, ['id', 'name', 'code']) : null,
     pendingItems:
-      (await countPendingOf(db, id)) + (await countPendingLeaveOf(db, id)),
+      (await countPendingOf(context, id)) + (await countPendingLeaveOf(db, id)),
     leaveCancelled: leave.cancelled,
     leaveShortened: leave.shortened,
     openDate: (await findOpenIn(context, toPerson(record)))?.date ?? null,

@@ -17,7 +17,8 @@ interface Details {
 /** A "no" to the caller. Thrown inside a write, it undoes that write. */
 export class Refusal extends Error {
   constructor(
-    readonly status: 400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 503,
+    readonly status:
+      400 | 401 | 403 | 404 | 409 | 413 | 415 | 422 | 429 | 500 | 503,
     readonly code: MessageKey,
     readonly details: Details = {},
   ) {

@@ -5,7 +5,7 @@ import {stringify} from 'csv-stringify/sync';
 import type {Download} from './http/handlers';
 import {type Cell, guardFormula} from './sheet-cells';
 import type {SheetMessage} from './sheets.worker';
-import {withWorker} from './workers';
+import {withWorker} from './threads/lend';
 
 export type {Cell};
 

@@ -1,5 +1,6 @@
 import {EventEmitter, once} from 'node:events';
 import {expect, test} from 'vitest';
+import {Tx} from '../../src/platform/database/scope.ts';
 import {hire} from '../support/company.js';
 import {useServer} from '../support/server.js';
 import {allPages, openWorkplace, outcome} from './workplace.js';
@@ -83,15 +84,15 @@ test('P1 a punch keeps its time of arrival while it waits for its turn', async (
   w.at('2027-03-01 23:50');
   await w.home();
   const gate = new EventEmitter();
-  const {write} = server.database;
-  server.database.write = async (job) => {
-    gate.emit('reached');
+  const {orgId, id} = w.employee.employee;
+  void server.database.write(async (transaction) => {
+    await new Tx(transaction, orgId).lockEmployee(id);
+    gate.emit('shut');
     await once(gate, 'open');
-    return write(job);
-  };
+  });
+  await once(gate, 'shut');
   const reply = w.employee.post('/punches', {type: 'in'});
-  await once(gate, 'reached');
-  server.database.write = write;
+  await once(server.http, 'request');
   w.at('2027-03-02 00:10');
   gate.emit('open');
   const {body} = await reply;

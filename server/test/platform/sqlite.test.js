@@ -3,17 +3,20 @@ import {openSqlite} from '../../src/platform/database/sqlite.ts';
 import {DatabaseUnavailable} from '../../src/platform/database/store.ts';
 
 function openEmpty() {
-  const database = openSqlite(':memory:');
+  const database = openSqlite();
   onTestFinished(() => database.close());
   return database;
 }
 
 test('a fault after a commit holds up neither its batch nor later writes', async () => {
   const database = openEmpty();
-  const faulty = database.write(async ({afterCommit}) => {
-    afterCommit.push(() => {
+  database.listen({
+    deliver() {
       throw new Error('a listener failed');
-    });
+    },
+  });
+  const faulty = database.write(async ({broadcasts}) => {
+    broadcasts.push({to: 'everyone'});
     return 'first';
   });
   const beside = database.write(async () => 'second');

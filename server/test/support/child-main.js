@@ -16,7 +16,7 @@ const {
 if (START_CLOCK) setClock(START_CLOCK);
 
 async function openInMemory() {
-  const database = openSqlite(':memory:');
+  const database = openSqlite();
   await migrate(database);
   return database;
 }

@@ -23,6 +23,7 @@ export async function startServer(env = {}) {
     url,
     database,
     services: node.services,
+    http: node.server.server,
     env: storage.env,
     guest: createClient(url),
     setClock,

@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {deserialize} from 'node:v8';
 import {Refusal} from '../../platform/refusal';
-import {withWorker} from '../../platform/workers';
+import {withWorker} from '../../platform/threads/lend';
 import type {Sheet, SheetRow} from '../sheet';
 import type {SheetReply} from './import.worker';
 import type {SheetRequest} from './sheet';

@@ -3,17 +3,21 @@ import {join} from 'node:path';
 import {OperatorError, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {MIGRATION_NAMES, appliedMigrations, migrate} from './migrate';
-import {openPostgres} from './postgres';
 import {openSqlite} from './sqlite';
 import type {Database} from './store';
+import {newTurns} from './turns';
 
-function openEmbedded(dataDir: string) {
+function openEmbedded(dataDir: string): Database {
   const file = join(dataDir, 'hrms.sqlite');
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
   chmodSync(dataDir, 0o700);
   // SQLite gives its journal files the mode of this one.
-  closeSync(openSync(file, 'a', 0o600));
-  return openSqlite(file);
+  const descriptor = openSync(file, 'a', 0o600);
+  const database = openSqlite({file, descriptor, turns: newTurns()});
+  return {
+    ...database,
+    close: () => database.close().finally(() => closeSync(descriptor)),
+  };
 }
 
 type Place = Pick<Settings, 'databaseUrl' | 'dataDir'>;
@@ -25,7 +29,9 @@ export async function openDatabase(
 ) {
   let database: Database | undefined;
   try {
-    database = databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir);
+    database = databaseUrl
+      ? (await import('./postgres')).openPostgres(databaseUrl)
+      : openEmbedded(dataDir);
     const applied = await appliedMigrations(database.reader);
     if (!asItIs && applied.length < MIGRATION_NAMES.length)
       await migrate(database);

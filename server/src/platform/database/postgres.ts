@@ -96,7 +96,6 @@ export function openPostgres(connectionString: string): Database {
       store: new Store('postgres', execute),
       lock: async (name, mode) => execute(LOCKS[mode ?? 'exclusive'], [name]),
       broadcasts: [],
-      afterCommit: [],
     };
     let value;
     try {
@@ -112,7 +111,6 @@ export function openPostgres(connectionString: string): Database {
     }
     client.release();
     fanOut.send(transaction.broadcasts);
-    for (const effect of transaction.afterCommit) effect();
     return value;
   }
 

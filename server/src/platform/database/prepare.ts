@@ -56,7 +56,6 @@ export function prepareWrite<Params extends object, Row>(
       store,
       lock: () => undefined,
       broadcasts: [],
-      afterCommit: [],
     };
     return build(new Tx(idle, `${SLOT}$org`), params);
   });

@@ -1,78 +1,23 @@
 import {setImmediate, setTimeout} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {attempt} from 'es-toolkit';
-import {LRUCache} from 'lru-cache';
+import {codeOf, connect} from './sqlite-connection';
+import {logOf} from './sqlite-log';
 import {
   type BroadcastListener,
   type Database,
   DatabaseUnavailable,
   type Execute,
-  type Result,
+  type SharedFile,
   Store,
   type Transaction,
 } from './store';
+import {newTurns, takeTurns} from './turns';
 
 const MAX_BATCH = 256;
 const MAX_WAITING = 20_000;
 const LOCK_RETRY_MS = 20;
 const LOCK_RETRIES = 500;
-
-const codeOf = (error: unknown) =>
-  error instanceof Sqlite.SqliteError ? error.code : '';
-
-function runnerFor(statement: Sqlite.Statement) {
-  if (!statement.reader) {
-    return (values: readonly unknown[]): Result => ({
-      rows: [],
-      changes: statement.run(values).changes,
-    });
-  }
-  // Rows are named here, where that takes a fraction of the driver's time.
-  const names = statement.columns().map(({name}) => name);
-  const blank = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(cells: unknown[]) {
-    const row: Record<string, unknown> = {...blank};
-    let index = 0;
-    for (const name of names) row[name] = cells[index++];
-    return row;
-  }
-  statement.raw();
-  return (values: readonly unknown[]): Result => {
-    const rows = (statement.all(values) as unknown[][]).map(toRow);
-    return {rows, changes: rows.length};
-  };
-}
-
-function connect(file: string) {
-  const connection = new Sqlite(file);
-  connection.pragma('journal_mode = WAL');
-  connection.pragma('synchronous = FULL');
-  // On macOS, only this kind of fsync reaches the disk.
-  connection.pragma('fullfsync = on');
-  connection.pragma('journal_size_limit = 67108864');
-  // Else each savepoint's undo pages go through a temporary file.
-  connection.pragma('temp_store = MEMORY');
-  // Another process's lock is waited for in `begin`, with the event loop free.
-  connection.pragma('busy_timeout = 0');
-  const statements = new LRUCache<string, ReturnType<typeof runnerFor>>({
-    max: 500,
-    memoMethod: (sql) => runnerFor(connection.prepare(sql)),
-  });
-
-  function execute(
-    {sql}: {sql: string},
-    values: readonly unknown[] = [],
-  ): Result {
-    try {
-      return statements.memo(sql)(values);
-    } catch (error) {
-      const outage = /^SQLITE_(BUSY|CANTOPEN|FULL|IOERR|READONLY)/;
-      throw outage.test(codeOf(error)) ? new DatabaseUnavailable(error) : error;
-    }
-  }
-
-  return {connection, execute, store: new Store('sqlite', execute)};
-}
 
 interface Write {
   alone: boolean;
@@ -82,17 +27,14 @@ interface Write {
 }
 
 /**
- * The embedded database. Writes that arrive together share one commit, each in
+ * The embedded database, in a file or else in memory. Writes that arrive together share one commit, each in
  * its own savepoint. Meanwhile reads use a second connection, and so see none early.
  */
-export function openSqlite(file: string): Database {
+export function openSqlite(shared?: SharedFile): Database {
+  const {file = ':memory:', turns = newTurns()} = shared ?? {};
+  const inTurn = takeTurns(turns);
   const writer = connect(file);
-  const reader = file === ':memory:' ? writer : connect(file);
-  reader.connection.pragma('cache_size = -4000');
-  // In KiB. It holds the records and search index of 50,000 people.
-  writer.connection.pragma('cache_size = -40000');
-  // In pages. A checkpoint writes a busy page once, so rarer ones write less.
-  writer.connection.pragma('wal_autocheckpoint = 8000');
+  const reader = shared ? connect(file) : writer;
   // A commit empties every other connection's cache, but not the writer's own.
   const readCommitted: Execute = (statement, values) =>
     (writer.connection.inTransaction ? reader : writer).execute(
@@ -122,10 +64,9 @@ export function openSqlite(file: string): Database {
       store: writer.store,
       lock: () => undefined,
       broadcasts: [],
-      afterCommit: [],
     };
     // A savepoint's undo pages stay in memory, and alone it has nothing to protect.
-    if (write.alone) return write.run(transaction);
+    if (write.alone) return writer.withLargeCache(() => write.run(transaction));
     writer.execute({sql: 'savepoint job'});
     let settle;
     try {
@@ -166,19 +107,22 @@ export function openSqlite(file: string): Database {
   async function drain() {
     do {
       await setImmediate();
-      await commitTogether(nextBatch());
+      await inTurn(() => commitTogether(nextBatch()));
     } while (waiting.length > 0);
     draining = undefined;
   }
 
-  function announce({broadcasts, afterCommit}: Transaction) {
+  function announce({broadcasts}: Transaction) {
     for (const broadcast of broadcasts) {
       for (const listener of listeners) listener.deliver(broadcast);
     }
-    for (const effect of afterCommit) effect();
   }
 
   return {
+    embedded: shared && {
+      shared,
+      log: logOf(shared, writer.connection, reader.connection),
+    },
     reader: new Store('sqlite', readCommitted),
     write: (job, {alone = false} = {}) =>
       new Promise((resolve, reject) => {

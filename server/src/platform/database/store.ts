@@ -111,7 +111,6 @@ export interface Transaction {
   lock(name: string, mode?: 'shared' | 'try'): Promise<Result> | undefined;
   /** Sent to every node's live connections, after the commit. */
   broadcasts: Broadcast[];
-  afterCommit: (() => void)[];
 }
 
 export interface BroadcastListener {
@@ -131,7 +130,31 @@ export interface WriteOptions {
   alone?: boolean;
 }
 
+/** What each thread of this process opens the embedded database with. */
+export interface SharedFile {
+  file: string;
+  /** Of the file. Closing one drops SQLite's locks, so it outlives every connection. */
+  descriptor: number;
+  turns: SharedArrayBuffer;
+}
+
+/** SQLite's write-ahead log. */
+export interface Log {
+  /** Leaves the checkpoints that this thread's commits would make to another. */
+  stopCheckpoints(): void;
+  isFull(): boolean;
+  /** Copies the log into the database, so that the next commit can start it anew. */
+  checkpoint(): Promise<void>;
+}
+
+/** A database in a file, whose queries run on the thread that asks. */
+export interface Embedded {
+  shared: SharedFile;
+  log: Log;
+}
+
 export interface Database {
+  embedded?: Embedded | undefined;
   /** Sees only what has been committed. */
   reader: Store;
   /**

@@ -1,6 +1,7 @@
 import {
   type Language,
   type MessageKey,
+  type RefusalBody,
   describeIssues,
   message,
 } from '@hrms/core';
@@ -8,6 +9,7 @@ import type {FastifyReply, FastifyRequest} from 'fastify';
 import type {z} from 'zod';
 import {DatabaseUnavailable} from '../database/store';
 import {Refusal} from '../refusal';
+import {JSON_TYPE} from './handlers';
 
 export class InvalidInput extends Error {
   constructor(readonly issues: z.ZodError) {
@@ -63,43 +65,65 @@ export function describeError({
   };
 }
 
-/** Every failure leaves as `{code, message, fields?}`, in the caller's language. */
-export function sendFailure(
-  error: Error & {statusCode?: number},
-  request: FastifyRequest,
-  reply: FastifyReply,
-) {
-  const language = request.caller?.language ?? languageOf(request);
-  const refuse = (refusal: Refusal) =>
-    reply.code(refusal.status).send(refusal.body(language));
-  // A download that failed before its first byte is still answered in JSON.
-  reply
-    .removeHeader('content-disposition')
-    .type('application/json; charset=utf-8');
+/** How an error is answered and logged, as plain data that can leave a thread. */
+export interface Failure {
+  status: number;
+  body: RefusalBody;
+  /** A refusal that the operator should see. */
+  suspicious?: boolean;
+  fault?: ReturnType<typeof describeError>;
+}
 
-  const route = request.routeOptions.url;
+/** Throws what another thread has failed with. */
+export class FailedElsewhere extends Error {
+  constructor(readonly failure: Failure) {
+    super(failure.body.code);
+  }
+}
+
+/** Every failure leaves as `{code, message, fields?}`, in the caller's language. */
+export function failureOf(
+  error: Error & {statusCode?: number},
+  language: Language,
+): Failure {
+  const refuse = (refusal: Refusal) => ({
+    status: refusal.status,
+    body: refusal.body(language),
+  });
+  if (error instanceof FailedElsewhere) return error.failure;
   if (error instanceof Refusal) {
-    if (
-      error.status === 403 ||
-      error.status === 429 ||
-      GUESSES.includes(error.code)
-    ) {
-      request.log.warn({route, code: error.code}, 'request refused');
-    }
-    return refuse(error);
+    const {status, code} = error;
+    const suspicious =
+      status === 403 || status === 429 || GUESSES.includes(code);
+    return {...refuse(error), suspicious};
   }
-  if (error instanceof InvalidInput) {
-    return reply.code(422).send(describeInvalid(error, language));
-  }
+  if (error instanceof InvalidInput)
+    return {status: 422, body: describeInvalid(error, language)};
   if (error.statusCode && error.statusCode < 500) {
     return refuse(
       new Refusal(...(MISREAD[error.statusCode] ?? [400, 'unreadable'])),
     );
   }
-  request.log.error({err: error, route}, 'request failed');
+  const fault = describeError(error);
   if (error instanceof DatabaseUnavailable)
-    return refuse(new Refusal(503, 'unavailable'));
+    return {...refuse(new Refusal(503, 'unavailable')), fault};
+  return {...refuse(new Refusal(500, 'server_fault')), fault};
+}
+
+export function sendFailure(
+  error: Error,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const language = request.caller?.language ?? languageOf(request);
+  const {status, body, suspicious, fault} = failureOf(error, language);
+  const route = request.routeOptions.url;
+  if (suspicious) request.log.warn({route, code: body.code}, 'request refused');
+  if (fault) request.log.error({err: fault, route}, 'request failed');
+  // A download that failed before its first byte is still answered in JSON.
   return reply
-    .code(500)
-    .send({code: 'server_fault', message: message(language, 'server_fault')});
+    .removeHeader('content-disposition')
+    .type(JSON_TYPE)
+    .code(status)
+    .send(body);
 }

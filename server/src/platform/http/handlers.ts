@@ -2,6 +2,8 @@ import type {Readable} from 'node:stream';
 import type {RouteName, RouteReply, RouteRequest, Routes} from '@hrms/core';
 import type {Call, Visit} from '../context';
 
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
 export interface Upload {
   name: string;
   data: Buffer;
@@ -34,3 +36,9 @@ type Handler<Name extends RouteName> = (
 export type Handlers<Table> = {
   [Name in keyof Table & RouteName]: Handler<Name>;
 };
+
+/** A handler, to what serves every route alike. A string reply is JSON already. */
+export type AnyHandler<Caller = Visit> = (
+  caller: Caller,
+  request: object,
+) => unknown;

@@ -2,7 +2,6 @@ import {
   MEGABYTE,
   type RouteName,
   type RouteSpec,
-  type Routes,
   fields,
   routes,
 } from '@hrms/core';
@@ -16,11 +15,14 @@ import type {
 import * as z from 'zod';
 import {requireRole} from '../access';
 import type {Authenticate} from '../authenticate';
-import type {Visit} from '../context';
 import {Refusal} from '../refusal';
-import {Created, type Download, type Handlers, type Upload} from './handlers';
-
-type AnyHandler = (caller: Visit, request: object) => unknown;
+import {
+  type AnyHandler,
+  Created,
+  JSON_TYPE,
+  type Download,
+  type Upload,
+} from './handlers';
 
 function schemaOf(name: string, route: RouteSpec): FastifySchema {
   const {params, query, body, reply, upload} = route;
@@ -76,6 +78,7 @@ function send(reply: FastifyReply, route: RouteSpec, result: unknown) {
       .header('content-disposition', attachment(name))
       .send(content);
   }
+  reply.type(JSON_TYPE);
   if (result instanceof Created) return reply.code(201).send(result.reply);
   return reply.code(route.status ?? 200).send(result);
 }
@@ -83,7 +86,7 @@ function send(reply: FastifyReply, route: RouteSpec, result: unknown) {
 /** Serves the contract: access first, then the input's shape, then the handler. */
 export function registerRoutes(
   server: FastifyInstance,
-  handlers: Handlers<Routes>,
+  handlers: Record<RouteName, (caller: never, request: never) => unknown>,
   authenticate: Authenticate,
 ) {
   for (const name of Object.keys(handlers) as RouteName[]) {

@@ -22,6 +22,10 @@ declare module 'fastify' {
 const MAX_JSON_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** A failed call's error comes described already. */
+const loggable = (error: Error | ReturnType<typeof describeError>) =>
+  error instanceof Error ? describeError(error) : error;
+
 function readCertificate({cert, key}: {cert: string; key: string}) {
   try {
     const pem = {cert: readFileSync(cert), key: readFileSync(key)};
@@ -68,7 +72,7 @@ export async function createHttpServer(
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    logger: {level: logLevel, serializers: {err: describeError}},
+    logger: {level: logLevel, serializers: {err: loggable}},
     return503OnClosing: false,
     logController: new LogController({disableRequestLogging: true}),
     frameworkErrors: sendFailure,

@@ -1,8 +1,8 @@
 import {once} from 'node:events';
-import {basename} from 'node:path';
-import {Worker} from 'node:worker_threads';
+import type {Worker} from 'node:worker_threads';
 import {Semaphore} from 'es-toolkit';
-import {Refusal} from './refusal';
+import {Refusal} from '../refusal';
+import {startThread} from './start';
 
 const HEAP_MB = 768;
 const TIME_LIMIT_MS = 90_000;
@@ -12,19 +12,6 @@ const MAX_WAITING = 8;
 
 const turns = new Semaphore(AT_ONCE);
 let admitted = 0;
-
-/** The build puts each `x.worker.ts` beside the command; tests run the source. */
-function start(source: URL) {
-  const resourceLimits = {maxOldGenerationSizeMb: HEAP_MB};
-  if (!import.meta.url.endsWith('.ts')) {
-    const built = `${basename(source.pathname, '.ts')}.js`;
-    return new Worker(new URL(built, import.meta.url), {resourceLimits});
-  }
-  return new Worker(
-    `import('tsx/esm/api').then((tsx) => tsx.register() && import(${JSON.stringify(source)}))`,
-    {eval: true, execArgv: [], resourceLimits},
-  );
-}
 
 const ranOutOfRoom = (error: unknown) =>
   error instanceof Error &&
@@ -46,7 +33,8 @@ function take(source: URL) {
   clearTimeout(waiting?.timer);
   // A thread that has ended meanwhile has no id.
   if (waiting && waiting.worker.threadId !== -1) return waiting.worker;
-  return start(source).on('error', () => undefined);
+  const resourceLimits = {maxOldGenerationSizeMb: HEAP_MB};
+  return startThread(source, {resourceLimits}).on('error', () => undefined);
 }
 
 function rest(source: URL, worker: Worker) {

@@ -1,0 +1,103 @@
+import {type RouteName, type RouteSpec, routes} from '@hrms/core';
+import type {Call} from '../context';
+import type {BroadcastListener, Embedded, SharedFile} from '../database/store';
+import {FailedElsewhere} from '../http/errors';
+import {type AnyHandler, Created} from '../http/handlers';
+import {repeat} from '../repeat';
+import {type Foreman, type Hand, errandFor, link} from './errand';
+import {startThread} from './start';
+
+/** The writes that come by the thousand. On one thread, they share their commits. */
+const BUSY_WRITES: RouteName[] = ['punch', 'saveEmployee'];
+
+// With V8's default, each thread would hold 40 MB more.
+const YOUNG_HEAP_MB = 12;
+const RUSH_LOAD = 8;
+const LOG_PAUSE_MS = 100;
+// More than any number of calls, so that reads go round a checkpoint.
+const CHECKPOINT_LOAD = 1e6;
+
+interface Orders {
+  /** The thread's file, and the routes that it has handlers for. */
+  source: URL;
+  known: RouteName[];
+  listener: BroadcastListener;
+  onError(error: unknown): void;
+}
+
+function hire(shared: SharedFile, {source, listener}: Orders) {
+  // Nothing listens for its errors: one that it can't answer ends the process.
+  const worker = startThread(source, {
+    workerData: shared,
+    // It needs no setting, and none of what the operator preloads.
+    env: {},
+    execArgv: [],
+    resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
+  });
+  const hand = link<Hand, Foreman>(worker, {
+    deliver(broadcasts) {
+      for (const broadcast of broadcasts) listener.deliver(broadcast);
+    },
+  });
+  let load = 0;
+
+  function carry<Value>(weight: number, work: Promise<Value>) {
+    load += weight;
+    return work.finally(() => (load -= weight));
+  }
+
+  return {
+    load: () => load,
+    ready: hand.ready,
+    checkpoint: () => carry(CHECKPOINT_LOAD, hand.checkpoint()),
+    async run(route: RouteName, call: Call, request: object) {
+      const outcome = await carry(1, hand.run(errandFor(route, call, request)));
+      if ('failure' in outcome) throw new FailedElsewhere(outcome.failure);
+      return outcome.created ? new Created(outcome.json) : outcome.json;
+    },
+    async stop() {
+      await hand.close();
+      await worker.terminate();
+    },
+  };
+}
+
+const isJsonRead = ({method, access, reply}: RouteSpec) =>
+  method === 'GET' && access !== 'public' && reply !== 'file';
+
+/**
+ * SQLite works on the thread that asks it. So two more threads share the reads,
+ * one with the busy writes and one with the checkpoints, while this one serves HTTP.
+ */
+export function startCrew({shared, log}: Embedded, orders: Orders) {
+  const writer = hire(shared, orders);
+  const reader = hire(shared, orders);
+  const leastBusy = () => (writer.load() < reader.load() ? writer : reader);
+
+  const handlers: Partial<Record<RouteName, AnyHandler<Call>>> = {};
+  for (const route of orders.known) {
+    if (BUSY_WRITES.includes(route))
+      handlers[route] = (call, request) => writer.run(route, call, request);
+    else if (isJsonRead(routes[route]))
+      handlers[route] = (call, request) =>
+        leastBusy().run(route, call, request);
+  }
+
+  log.stopCheckpoints();
+  const stopCheckpoints = repeat(
+    LOG_PAUSE_MS,
+    async () => log.isFull() && (await reader.checkpoint()),
+    orders.onError,
+  );
+
+  return {
+    /** To take the place of those that would run on this thread. */
+    handlers,
+    isRush: () => writer.load() >= RUSH_LOAD,
+    ready: () => Promise.all([writer.ready(), reader.ready()]),
+    async stop() {
+      await stopCheckpoints();
+      await Promise.all([writer.stop(), reader.stop()]);
+    },
+  };
+}
