@@ -18,25 +18,34 @@ const workers = readdirSync(server, {recursive: true}).filter((file) =>
 );
 
 if (!values.out) rmSync(outdir, {recursive: true, force: true});
-await build({
-  entryPoints: [
-    {in: join(server, 'cli/main.ts'), out: 'hrms'},
-    ...workers.map((file) => ({
-      in: join(server, file),
-      out: basename(file, '.ts'),
-    })),
-  ],
+const common = {
   outdir,
   bundle: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // What a command or a database does not need is then never loaded.
-  splitting: true,
   // What is installed with the package stays outside. Libraries of hundreds of
   // files go inside, since each thread would hold 10 MB more for them otherwise.
   external: Object.keys(dependencies),
+  // V8 keeps the text of a script. Names stay, and lines stay short, for stack traces.
+  minifyWhitespace: true,
+  lineLimit: 200,
   logLevel: 'warning',
+};
+await build({
+  ...common,
+  entryPoints: {hrms: join(server, 'cli/main.ts')},
+  // What a command or a database does not need is then never loaded.
+  splitting: true,
+});
+await build({
+  ...common,
+  // No plugin shares a thread's zod, so it needs only the parts in use.
+  external: common.external.filter((name) => name !== 'zod'),
+  entryPoints: workers.map((file) => ({
+    in: join(server, file),
+    out: basename(file, '.ts'),
+  })),
 });
 if (!values['server-only']) {
   run(`npm run --silent build:web -w app -- --outDir "${join(outdir, 'web')}"`);

@@ -3,7 +3,7 @@ import {LRUCache} from 'lru-cache';
 import {DatabaseUnavailable, type Result, Store} from './store';
 
 // In KiB. Each thread has its own, and the system's file cache is behind them all.
-const CACHE = 4000;
+const CACHE = 2000;
 // Holds the indexes that an import of 50,000 people changes.
 const LARGE_CACHE = 96_000;
 

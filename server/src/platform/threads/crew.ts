@@ -4,14 +4,15 @@ import type {BroadcastListener, Embedded, SharedFile} from '../database/store';
 import {FailedElsewhere} from '../http/errors';
 import {type AnyHandler, Created} from '../http/handlers';
 import {repeat} from '../repeat';
-import {type Foreman, type Hand, errandFor, link} from './errand';
+import {type Foreman, type Hand, errandFor} from './errand';
+import {link} from './link';
 import {startThread} from './start';
 
 /** The writes that come by the thousand. On one thread, they share their commits. */
 const BUSY_WRITES: RouteName[] = ['punch', 'saveEmployee'];
 
 // With V8's default, each thread would hold 40 MB more.
-const YOUNG_HEAP_MB = 12;
+const YOUNG_HEAP_MB = 6;
 const RUSH_LOAD = 8;
 const LOG_PAUSE_MS = 100;
 // More than any number of calls, so that reads go round a checkpoint.
@@ -34,11 +35,11 @@ function hire(shared: SharedFile, {source, listener}: Orders) {
     execArgv: [],
     resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
   });
-  const hand = link<Hand, Foreman>(worker, {
+  const ask = link<Hand>(worker, {
     deliver(broadcasts) {
       for (const broadcast of broadcasts) listener.deliver(broadcast);
     },
-  });
+  } satisfies Foreman);
   let load = 0;
 
   function carry<Value>(weight: number, work: Promise<Value>) {
@@ -48,15 +49,18 @@ function hire(shared: SharedFile, {source, listener}: Orders) {
 
   return {
     load: () => load,
-    ready: hand.ready,
-    checkpoint: () => carry(CHECKPOINT_LOAD, hand.checkpoint()),
+    ready: () => ask('ready'),
+    checkpoint: () => carry(CHECKPOINT_LOAD, ask('checkpoint')),
     async run(route: RouteName, call: Call, request: object) {
-      const outcome = await carry(1, hand.run(errandFor(route, call, request)));
+      const outcome = await carry(
+        1,
+        ask('run', errandFor(route, call, request)),
+      );
       if ('failure' in outcome) throw new FailedElsewhere(outcome.failure);
       return outcome.created ? new Created(outcome.json) : outcome.json;
     },
     async stop() {
-      await hand.close();
+      await ask('close');
       await worker.terminate();
     },
   };

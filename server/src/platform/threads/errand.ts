@@ -1,6 +1,4 @@
-import type {MessagePort, Worker} from 'node:worker_threads';
 import type {RouteName} from '@hrms/core';
-import {createBirpc} from 'birpc';
 import type {Call, Services} from '../context';
 import {Db} from '../database/scope';
 import type {Broadcast, Database} from '../database/store';
@@ -52,26 +50,14 @@ export async function callFor(
 export type Outcome = {json: string; created: boolean} | {failure: Failure};
 
 /** What the main thread asks of a hand. */
-export interface Hand {
+export type Hand = {
   ready(): void;
   run(errand: Errand): Promise<Outcome>;
   checkpoint(): Promise<void>;
   close(): Promise<void>;
-}
+};
 
 /** What a hand tells the main thread. */
-export interface Foreman {
+export type Foreman = {
   deliver(broadcasts: Broadcast[]): void;
-}
-
-/** Offers functions to the thread at the other end, and gives those that it offers. */
-export const link = <Theirs extends object, Ours extends object>(
-  port: MessagePort | Worker,
-  ours: Ours,
-) =>
-  createBirpc<Theirs, Ours>(ours, {
-    post: (message) => port.postMessage(message),
-    on: (listener) => void port.on('message', listener),
-    // A write may wait for an import, and the app decides when to give up.
-    timeout: -1,
-  });
+};

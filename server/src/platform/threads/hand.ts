@@ -1,11 +1,13 @@
 import type {MessagePort} from 'node:worker_threads';
 import type {Routes} from '@hrms/core';
+import {noop} from 'es-toolkit';
 import type {Call} from '../context';
 import {openSqlite} from '../database/sqlite';
 import type {Broadcast, SharedFile} from '../database/store';
 import {failureOf} from '../http/errors';
 import {type AnyHandler, Created, type Handlers} from '../http/handlers';
-import {type Foreman, type Hand, callFor, link} from './errand';
+import {type Foreman, type Hand, callFor} from './errand';
+import {link} from './link';
 
 /** Makes this thread one of the crew, with connections of its own to the database. */
 export function runErrands(
@@ -17,8 +19,8 @@ export function runErrands(
   const log = database.embedded?.log;
   log?.stopCheckpoints();
 
-  const foreman = link<Foreman, Hand>(port, {
-    ready: () => undefined,
+  const tell = link<Foreman>(port, {
+    ready: noop,
     async run(errand) {
       try {
         const handle = handlers[errand.route] as AnyHandler<Call>;
@@ -34,15 +36,15 @@ export function runErrands(
     },
     checkpoint: async () => log?.checkpoint(),
     close: () => database.close(),
-  });
+  } satisfies Hand);
 
   // All that one commit has to tell goes in one message.
   const outbox: Broadcast[] = [];
-  const flush = () => void foreman.deliver.asEvent(outbox.splice(0));
+  const flush = () => void tell('deliver', outbox.splice(0)).catch(noop);
   database.listen({
     deliver(broadcast) {
       if (outbox.push(broadcast) === 1) queueMicrotask(flush);
     },
-    interrupted: () => undefined,
+    interrupted: noop,
   });
 }
