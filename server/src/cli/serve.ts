@@ -1,9 +1,9 @@
 import {fileURLToPath} from 'node:url';
 import {once} from 'es-toolkit';
 import {openDatabase} from '../platform/database/open';
+import {tuneHeaps} from '../platform/heap';
 import type {Settings} from '../platform/settings';
 import {assemble} from '../start';
-import {tuneHeaps} from './heap';
 
 export async function serve(settings: Settings) {
   tuneHeaps();

@@ -6,7 +6,7 @@ import {readPage} from '../platform/paging';
 const PAGE = 1000;
 
 /** The whole workforce, a page at a time, so that other calls get in between. */
-export async function loadRecords(db: Db) {
+async function loadRecords(db: Db, signal?: AbortSignal) {
   const records = new Map<string, RecordRow>();
   let cursor: string | undefined;
   do {
@@ -17,7 +17,7 @@ export async function loadRecords(db: Db) {
     );
     for (const record of rows) records.set(record.id, record);
     cursor = nextCursor ?? undefined;
-    await setImmediate();
+    await setImmediate(undefined, {signal});
   } while (cursor);
   return records;
 }
@@ -35,3 +35,11 @@ export async function stampOf(db: Db) {
     .executeTakeFirst();
   return JSON.stringify(totals);
 }
+
+/** The records, and the stamp from before the first of them was read. */
+export const takeSnapshot = async (db: Db, signal?: AbortSignal) => ({
+  stamp: await stampOf(db),
+  records: await loadRecords(db, signal),
+});
+
+export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;

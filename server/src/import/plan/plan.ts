@@ -13,7 +13,6 @@ import type {Context} from '../../platform/context';
 import {organisationClock} from '../../platform/organisations';
 import {Refusal} from '../../platform/refusal';
 import {pacedEach} from '../pace';
-import {loadRecords} from '../records';
 import type {SheetRow} from '../sheet';
 import {type Draft, failIn, passes} from './draft';
 import {settleEmployment} from './employment';
@@ -86,11 +85,12 @@ function revise(
   return {row, before, edit, turn, after, edited, changes};
 }
 
-async function checkRows(context: Context, rows: SheetRow[]) {
-  const {db, me, org, now, language} = context;
+type Records = Map<string, RecordRow>;
+
+async function checkRows(context: Context, rows: SheetRow[], records: Records) {
+  const {me, org, now, language} = context;
   const clock = organisationClock(org, now);
   const fail = failIn(language);
-  const records = await loadRecords(db);
   const all = await matchRows(rows, records, fail);
   await findManagers(all, records, fail);
   const drafts = new Map<string, Draft>();
@@ -101,7 +101,7 @@ async function checkRows(context: Context, rows: SheetRow[]) {
   });
   const planning = {records, drafts, fail, today: clock.today, actorId: me.id};
   const members = await settleOrganisation(planning);
-  return {records, all, drafts, members};
+  return {all, drafts, members};
 }
 
 /** These are stored one at a time, while every other write waits. */
@@ -117,9 +117,13 @@ function checkWeight({added, revised}: Plan) {
     throw new Refusal(413, 'import_too_many_turns', {params: {limit}});
 }
 
-/** I1: checks a sheet against the records as they are, and writes nothing. */
-export async function planImport(context: Context, rows: SheetRow[]) {
-  const {records, all, drafts, members} = await checkRows(context, rows);
+/** I1: checks a sheet against the records, and writes nothing. */
+export async function planImport(
+  context: Context,
+  rows: SheetRow[],
+  records: Records,
+) {
+  const {all, drafts, members} = await checkRows(context, rows, records);
   const failed = all.filter((draft) => !passes(draft));
   const plan: Plan = {added: [], revised: [], unchanged: [], failed, members};
   // E2: not even the codes of rows that are left out, which may come back corrected.
