@@ -1,10 +1,12 @@
 import type {DateFacts, WorkDay} from '@hrms/core';
+import {sql} from 'kysely';
 import {holidaysOf} from '../leave/holidays';
 import type {Scope} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
 import type {DatesOfPerson} from './day-store';
 
+// A literal, or SQLite would plan anew on every run, in case a partial index fits.
 export const approvedLeave = (db: Db) =>
   db
     .from('leaveDays')
@@ -17,7 +19,7 @@ export const approvedLeave = (db: Db) =>
         .$asScalar()
         .as('name'),
     )
-    .where('approved', '=', 1);
+    .where('approved', '=', sql.lit(1 as const));
 
 const selectLeave = prepare((db, {employeeId, from, to}: DatesOfPerson) =>
   approvedLeave(db)

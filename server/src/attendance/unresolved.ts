@@ -1,4 +1,5 @@
-import {monthRange} from '@hrms/core';
+import {setImmediate} from 'node:timers/promises';
+import {type Period, monthRange} from '@hrms/core';
 import {type Expression, type SqlBool, sql} from 'kysely';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
@@ -6,6 +7,11 @@ import {pendingCorrections} from './pending';
 import {datedRowsOf, inBatches, overseenPeople} from './workforce';
 
 const PEOPLE_PER_BATCH = 250;
+const PEOPLE_PER_RUN = 1000;
+const BEYOND_IDS = '~';
+
+// Word for word the condition of its index.
+const TROUBLED = sql<SqlBool>`(decision = 'rejected' or (decision = 'approved' and "incompleteAt" is not null))`;
 
 /** The pending requests about these rows' dates, each with its owner. */
 export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
@@ -17,7 +23,7 @@ export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
     .from('leaveDays')
     .select(['employeeId', 'requestId'])
     .distinct()
-    .where('approved', '=', 0)
+    .where('approved', '=', sql.lit(0 as const))
     .where(rows)
     .execute(),
 });
@@ -25,9 +31,37 @@ export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
 const countWhere = (condition: Expression<unknown>) =>
   sql<number>`count(*) filter (where ${condition})`;
 
+/** Everyone's rows in these dates, by runs of ids, which the indexes hold in order. */
+async function* rowsOfEveryone({db}: Context, {from, to}: Period) {
+  for (let after = ''; after !== BEYOND_IDS; await setImmediate()) {
+    const edge = await db
+      .from('employees')
+      .select('id')
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(1)
+      .offset(PEOPLE_PER_RUN)
+      .executeTakeFirst();
+    const last = edge?.id ?? BEYOND_IDS;
+    // As an expression, the date leads no planner to the rows in place of an index.
+    yield sql<SqlBool>`"employeeId" > ${after} and "employeeId" <= ${last}
+      and date || '' between ${from} and ${to}`;
+    after = last;
+  }
+}
+
+async function* rowsOfTeam(context: Context, dates: Period) {
+  for await (const people of inBatches(
+    overseenPeople(context),
+    PEOPLE_PER_BATCH,
+  ))
+    yield datedRowsOf(context.db, people, dates);
+}
+
 /** P15: what payroll should know before it takes a month's timesheet. */
 export async function getUnresolved(context: Context, month: string) {
   const {db, now} = context;
+  const partsOf = context.me.role === 'admin' ? rowsOfEveryone : rowsOfTeam;
   const total = {
     pendingDays: 0,
     rejectedDays: 0,
@@ -35,24 +69,24 @@ export async function getUnresolved(context: Context, month: string) {
     openCorrections: 0,
     openLeave: 0,
   };
-  const everyone = overseenPeople(context);
-  for await (const people of inBatches(everyone, PEOPLE_PER_BATCH)) {
-    const rows = datedRowsOf(db, people, monthRange(month));
-    const days = await db
-      .from('days')
-      .select([
-        countWhere(sql`decision is null and "closesAt" <= ${now}`).as(
-          'pending',
-        ),
-        countWhere(sql`decision = 'rejected'`).as('rejected'),
-        countWhere(sql`"incompleteAt" <= ${now}`).as('incomplete'),
-      ])
+  const counts = db
+    .from('days')
+    .select(countWhere(sql`"incompleteAt" <= ${now}`).as('incomplete'));
+  for await (const rows of partsOf(context, monthRange(month))) {
+    const undecided = await counts
+      .select(countWhere(sql`"closesAt" <= ${now}`).as('pending'))
+      .where('decision', 'is', null)
+      .where(rows)
+      .executeTakeFirstOrThrow();
+    const decided = await counts
+      .select(countWhere(sql`decision = 'rejected'`).as('rejected'))
+      .where(TROUBLED)
       .where(rows)
       .executeTakeFirstOrThrow();
     const open = await readOpenRequests(db, rows);
-    total.pendingDays += days.pending;
-    total.rejectedDays += days.rejected;
-    total.incompleteDays += days.incomplete;
+    total.pendingDays += undecided.pending;
+    total.rejectedDays += decided.rejected;
+    total.incompleteDays += undecided.incomplete + decided.incomplete;
     total.openCorrections += open.corrections.length;
     total.openLeave += open.leave.length;
   }

@@ -1,8 +1,8 @@
 import {isoInstant, managersAbove} from '@hrms/core';
-import {pick} from 'es-toolkit';
+import {pick, sortBy} from 'es-toolkit';
 import {visiblePerson} from '../platform/access';
 import type {Context} from '../platform/context';
-import type {Db} from '../platform/database/scope';
+import {prepare} from '../platform/database/prepare';
 import {fromJson} from '../platform/database/tables/columns';
 import {type PageQuery, countRows, readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
@@ -58,22 +58,32 @@ export async function listHistory(
   return {items, nextCursor};
 }
 
-/** E3: the values in use, the most common first. */
-async function valuesInUse(db: Db, column: 'department' | 'jobTitle') {
-  const rows = await db
+const selectGroups = prepare((db) =>
+  db
     .from('employees')
-    .select(({ref}) => ref(column).$notNull().as('value'))
-    .where(column, 'is not', null)
-    .groupBy(column)
-    .orderBy(({fn}) => fn.countAll(), 'desc')
-    .orderBy(column)
-    .limit(MAX_SUGGESTIONS)
-    .execute();
-  return rows.map(({value}) => value);
+    .select(['department', 'jobTitle'])
+    .select(({fn}) => fn.countAll<number>().as('size'))
+    .groupBy(['department', 'jobTitle']),
+);
+
+type Groups = Awaited<ReturnType<typeof selectGroups>>;
+
+/** E3: the values in use, the most common first. */
+function valuesInUse(groups: Groups, column: 'department' | 'jobTitle') {
+  const sizes = new Map<string, number>();
+  for (const {[column]: value, size} of groups) {
+    if (value !== null) sizes.set(value, size + (sizes.get(value) ?? 0));
+  }
+  return sortBy([...sizes], [([, size]) => -size, ([value]) => value])
+    .slice(0, MAX_SUGGESTIONS)
+    .map(([value]) => value);
 }
 
-export const getSuggestions = async ({db}: Context) => ({
-  nextCode: await nextFreeCode(db),
-  departments: await valuesInUse(db, 'department'),
-  jobTitles: await valuesInUse(db, 'jobTitle'),
-});
+export async function getSuggestions({db}: Context) {
+  const groups = await selectGroups(db, {});
+  return {
+    nextCode: await nextFreeCode(db),
+    departments: valuesInUse(groups, 'department'),
+    jobTitles: valuesInUse(groups, 'jobTitle'),
+  };
+}

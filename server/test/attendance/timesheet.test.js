@@ -144,6 +144,11 @@ test('P15 what is unresolved is counted for the same people', async () => {
     openCorrections: 0,
     openLeave: 1,
   });
+  for (const month of ['2027-03', '2027-04']) {
+    expect(
+      await w.admin.ok.get(`/attendance-days/unresolved?month=${month}`),
+    ).toEqual(await unresolved(month));
+  }
   const outsider = await hire(w.admin, {
     role: 'manager',
     joinDate: '2027-04-01',

@@ -1,6 +1,6 @@
 import {addDays} from '@hrms/core';
 import {parse} from 'csv-parse/sync';
-import {countBy, sum, sumBy} from 'es-toolkit';
+import {chunk, countBy, sum, sumBy} from 'es-toolkit';
 import {beforeAll, expect, test} from 'vitest';
 import {DEMO_PASSWORD, fillDemo} from '../../src/demo/fill.ts';
 import {SIGN_INS} from '../../src/demo/staff.ts';
@@ -16,7 +16,7 @@ beforeAll(async () => {
   server.setClock('2027-03-10T11:10:00Z');
   await fillDemo(server.database, {
     seed: 5,
-    employees: 300,
+    employees: 1100,
     now: Date.now(),
     datesUpTo: (today) => [addDays(today, -2), addDays(today, -1), today],
   });
@@ -59,20 +59,27 @@ test('P15 the sheet, its detail and the unresolved counts agree', async () => {
     await admin.ok.get('/attendance-days/unresolved?month=2027-03'),
   ).toMatchObject({
     pendingDays: days.filter((day) => day.Approval === 'pending').length,
+    rejectedDays: days.filter((day) => day.Approval === 'rejected').length,
     incompleteDays: total(people, 'Days missing a punch'),
   });
 });
 
-test("P12 a whole workforce's days are approved in one call", async () => {
+test("P12 a whole workforce's days are approved, a thousand in a call", async () => {
   const {total: waiting} = await admin.ok.get('/approvals/attendance');
   expect((await admin.ok.get('/home')).approvals.attendance).toBe(100);
   const ids = (await allPages(admin, '/approvals/attendance?limit=200')).map(
     ({id}) => id,
   );
   expect(ids).toHaveLength(waiting);
-  expect(await admin.ok.post('/attendance-days/bulk-approve', {ids})).toEqual({
-    approved: ids,
-    skipped: [],
-  });
+  for (const some of chunk(ids, 1000)) {
+    expect(
+      await admin.ok.post('/attendance-days/bulk-approve', {ids: some}),
+    ).toEqual({approved: some, skipped: []});
+  }
+  const incompleteDays = total(await sheet(), 'Days missing a punch');
+  expect(incompleteDays).toBeGreaterThan(0);
+  expect(
+    await admin.ok.get('/attendance-days/unresolved?month=2027-03'),
+  ).toMatchObject({incompleteDays});
   expect((await admin.ok.get('/approvals/attendance')).total).toBe(0);
 });

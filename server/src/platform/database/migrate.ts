@@ -4,6 +4,7 @@ import {createAccounts} from './migrations/002-accounts';
 import {createSearchIndex} from './migrations/003-search';
 import {createAttendance} from './migrations/004-attendance';
 import {createLeave} from './migrations/005-leave';
+import {createCountIndexes} from './migrations/006-counts';
 import type {Database, Store, Transaction} from './store';
 
 /** In order. One that has been released is never changed: add another. */
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '003-search': createSearchIndex,
   '004-attendance': createAttendance,
   '005-leave': createLeave,
+  '006-counts': createCountIndexes,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

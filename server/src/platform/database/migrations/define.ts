@@ -13,6 +13,8 @@ const COLUMN_TYPES = {
 
 type ColumnType = keyof typeof COLUMN_TYPES.sqlite;
 
+type Indexes = Record<string, {on: string[]; unique?: boolean; where?: string}>;
+
 interface TableDefinition {
   /** A `?` allows null. */
   columns: Record<string, ColumnType | `${ColumnType}?`>;
@@ -21,7 +23,7 @@ interface TableDefinition {
   clustered?: boolean;
   /** A column in which SQLite numbers the rows for good. Null on PostgreSQL. */
   rowNumber?: string;
-  indexes?: Record<string, {on: string[]; unique?: boolean; where?: string}>;
+  indexes?: Indexes;
 }
 
 const quoted = (names: string[]) => `"${names.join('", "')}"`;
@@ -53,7 +55,14 @@ export async function createTable(
     {sql: `create table "${table}" (${parts.join(', ')}) ${options}`},
     [],
   );
+  await createIndexes(store, table, indexes);
+}
 
+export async function createIndexes(
+  store: Store,
+  table: string,
+  indexes: Indexes,
+) {
   for (const [name, {on, unique, where}] of Object.entries(indexes)) {
     const sql = `create ${unique ? 'unique ' : ''}index "${table}_${name}" on "${table}" (${quoted(on)})`;
     await store.execute({sql: where ? `${sql} where ${where}` : sql}, []);
