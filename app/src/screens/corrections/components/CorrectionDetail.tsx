@@ -1,15 +1,13 @@
 import {addDays, type Correction} from '@hrms/core';
 import {Card} from 'components/Card';
-import {Row} from 'components/Flex';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
 import {ValueRow} from 'components/ValueRow';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import type {DetailProps} from 'screens/approvals/components/Queue';
-import {RequestChip} from 'screens/approvals/components/RequestChip';
 import {RequestDetail} from 'screens/approvals/components/RequestDetail';
 import {RequestFacts} from 'screens/approvals/components/RequestFacts';
+import {RequestHeading} from 'screens/approvals/components/RequestHeading';
 import {
   useCancelCorrection,
   useCorrection,
@@ -52,12 +50,10 @@ function Summary({request}: {request: Correction}) {
   const {type, time, date, nextDay} = request;
   return (
     <>
-      <Row wrap gap={2} paddingX={4} paddingY={3} justify="space-between">
-        <Text variant="heading">
-          {t(`corrections.punchAt.${type}`, {time})}
-        </Text>
-        <RequestChip status={request.status} />
-      </Row>
+      <RequestHeading
+        title={t(`corrections.punchAt.${type}`, {time})}
+        status={request.status}
+      />
       <ValueRow
         label={t('corrections.when')}
         value={`${format.longDate(nextDay ? addDays(date, 1) : date)}, ${time}`}

@@ -7,17 +7,15 @@ import {
 import {mdiPaperclip} from '@mdi/js';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
-import {Row} from 'components/Flex';
-import {Text} from 'components/Text';
 import {ValueRow} from 'components/ValueRow';
 import {currentLanguage} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import type {DetailProps} from 'screens/approvals/components/Queue';
-import {RequestChip} from 'screens/approvals/components/RequestChip';
 import {RequestDetail} from 'screens/approvals/components/RequestDetail';
 import {RequestFacts} from 'screens/approvals/components/RequestFacts';
+import {RequestHeading} from 'screens/approvals/components/RequestHeading';
 import {download} from 'services/api/client';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {
@@ -66,10 +64,7 @@ function Summary({request}: {request: LeaveRequest}) {
   );
   return (
     <>
-      <Row wrap gap={2} paddingX={4} paddingY={3} justify="space-between">
-        <Text variant="heading">{request.leaveTypeName}</Text>
-        <RequestChip status={request.status} />
-      </Row>
+      <RequestHeading title={request.leaveTypeName} status={request.status} />
       <ValueRow
         label={t('leave.dates')}
         value={format.dateRange(startDate, endDate)}
