@@ -7,7 +7,7 @@ import type {Broadcast, BroadcastListener} from './database/store';
 
 export const TRY_AGAIN = 1013;
 const MAX_PER_PERSON = 20;
-const PUNCH_INTERVAL_MS = 1000;
+const PACE_MS = 1000;
 
 interface Member {
   socket: WebSocket;
@@ -21,9 +21,12 @@ interface Member {
 function senderFor(socket: WebSocket): Member['send'] {
   const send = ({kind, refId}: LiveMessage) =>
     socket.send(JSON.stringify({kind, refId}));
-  // In a morning rush, one message a second says as much as thousands.
-  const sendPunch = throttle(send, PUNCH_INTERVAL_MS);
-  return (message) => (message.kind === 'punch' ? sendPunch : send)(message);
+  // In a morning rush or a mass invite, one message a second says as much as thousands.
+  const paced: Partial<Record<LiveMessage['kind'], typeof send>> = {
+    punch: throttle(send, PACE_MS),
+    invite_changed: throttle(send, PACE_MS),
+  };
+  return (message) => (paced[message.kind] ?? send)(message);
 }
 
 /** Ends the connection of a sign-in that has ended, or whose role has changed. */
