@@ -8,6 +8,8 @@ const TIGHT = [
   '--no-parallel-scavenge',
   // After one export, V8 would take every row for one that lives long.
   '--no-allocation-site-pretenuring',
+  // Given on the command line, it is for this thread: the others have their own limits.
+  '--max-semi-space-size=0',
 ];
 
 /** For a job that builds up hundreds of megabytes, and keeps them to its end. */

@@ -1,4 +1,5 @@
-import {type RouteName, type RouteSpec, routes} from '@hrms/core';
+import {MINUTE_MS, type RouteName, type RouteSpec, routes} from '@hrms/core';
+import {throttle} from 'es-toolkit';
 import type {Call} from '../context';
 import type {BroadcastListener, Embedded, SharedFile} from '../database/store';
 import {FailedElsewhere} from '../http/errors';
@@ -88,10 +89,12 @@ export function startCrew({shared, log}: Embedded, orders: Orders) {
   }
 
   log.stopCheckpoints();
-  const stopCheckpoints = repeat(
+  // On a full disk, every try fails.
+  const report = throttle(orders.onError, MINUTE_MS);
+  const stopWatching = repeat(
     LOG_PAUSE_MS,
     async () => log.isFull() && (await reader.checkpoint()),
-    orders.onError,
+    report,
   );
 
   return {
@@ -100,7 +103,8 @@ export function startCrew({shared, log}: Embedded, orders: Orders) {
     isRush: () => writer.load() >= RUSH_LOAD,
     ready: () => Promise.all([writer.ready(), reader.ready()]),
     async stop() {
-      await stopCheckpoints();
+      await stopWatching();
+      report.cancel();
       await Promise.all([writer.stop(), reader.stop()]);
     },
   };
