@@ -1,12 +1,12 @@
 import type {Routes} from '@hrms/core';
 import {accountHandlers} from './accounts/routes';
-import {crewHandlers} from './crew-handlers';
+import {threadHandlers} from './thread-handlers';
 import {fileHandlers} from './files/routes';
 import {importHandlers} from './import/routes';
 import type {Handlers} from './platform/http/handlers';
 
 export const handlers: Handlers<Routes> = {
-  ...crewHandlers,
+  ...threadHandlers,
   ...accountHandlers,
   ...importHandlers,
   ...fileHandlers,

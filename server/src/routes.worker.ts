@@ -1,6 +1,7 @@
 import {parentPort, workerData} from 'node:worker_threads';
-import {crewHandlers} from './crew-handlers';
+import {threadHandlers} from './thread-handlers';
 import type {SharedFile} from './platform/database/store';
-import {runErrands} from './platform/threads/hand';
+import {serveCalls} from './platform/threads/serve-calls';
 
-if (parentPort) runErrands(parentPort, workerData as SharedFile, crewHandlers);
+if (parentPort)
+  serveCalls(parentPort, workerData as SharedFile, threadHandlers);

@@ -2,7 +2,7 @@ import type {AddressInfo} from 'node:net';
 import type {RouteName} from '@hrms/core';
 import type {FastifyInstance} from 'fastify';
 import {startBackgroundWork} from './background';
-import {crewHandlers} from './crew-handlers';
+import {threadHandlers} from './thread-handlers';
 import {settleDue} from './employees/due';
 import {handlers} from './handlers';
 import {createAuthenticator} from './platform/authenticate';
@@ -15,7 +15,7 @@ import {serveWebApp} from './platform/http/web-app';
 import {LiveHub} from './platform/live-hub';
 import {OperatorError} from './platform/refusal';
 import {type Settings, localAddress} from './platform/settings';
-import {startCrew} from './platform/threads/crew';
+import {startRouteThreads} from './platform/threads/route-threads';
 
 interface Parts {
   settings: Settings;
@@ -63,11 +63,11 @@ export async function assemble({
   void server.register(serveWebApp, {root: webRoot});
   const onError = (err: unknown) =>
     server.log.error({err}, 'background work failed');
-  const crew =
+  const threads =
     database.embedded &&
-    startCrew(database.embedded, {
+    startRouteThreads(database.embedded, {
       source: new URL('routes.worker.ts', import.meta.url),
-      known: Object.keys(crewHandlers) as RouteName[],
+      known: Object.keys(threadHandlers) as RouteName[],
       listener: hub,
       onError,
     });
@@ -77,14 +77,14 @@ export async function assemble({
     server,
     services,
     async start() {
-      registerRoutes(server, {...handlers, ...crew?.handlers}, authenticate);
+      registerRoutes(server, {...handlers, ...threads?.handlers}, authenticate);
       database.listen(hub);
       const address = await listen(server, settings);
       services.origin ||= address;
-      await crew?.ready();
+      await threads?.ready();
       stopBackgroundWork = startBackgroundWork(services, settings, {
         onError,
-        isRush: () => crew?.isRush() ?? false,
+        isRush: () => threads?.isRush() ?? false,
       });
       return address;
     },
@@ -98,7 +98,7 @@ export async function assemble({
       await server.close();
       clearInterval(reaper);
       await stopBackgroundWork?.();
-      await crew?.stop();
+      await threads?.stop();
       await database.close();
     },
   };

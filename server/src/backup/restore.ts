@@ -9,7 +9,7 @@ import {
   applyMigrations,
 } from '../platform/database/migrate';
 import type {Schema} from '../platform/database/schema';
-import type {Database, Store} from '../platform/database/store';
+import type {Database, Store, Transaction} from '../platform/database/store';
 import {OperatorError, reasonOf} from '../platform/refusal';
 import {batch, fromCell, header} from './format';
 
@@ -51,28 +51,32 @@ function readHeader(line: unknown) {
   return migrations;
 }
 
+async function fill(transaction: Transaction, file: string) {
+  const lines = readLines(file);
+  const migrations = readHeader((await lines.next()).value);
+  await refuseUsed(transaction.store, migrations);
+  // The rows go into the tables that they came from, and are then migrated.
+  await applyMigrations(transaction, migrations);
+  let count = 0;
+  for await (const line of lines) {
+    const {table, columns, rows} = batch.parse(line);
+    const records = rows.map((row) =>
+      Object.fromEntries(
+        columns.map((column, index) => [column, fromCell(row[index])]),
+      ),
+    );
+    await insertRows(transaction.store, table as keyof Schema, records);
+    count += rows.length;
+  }
+  await applyMigrations(transaction);
+  return count;
+}
+
 /** Fills an empty database, all or nothing, and counts the rows. */
 export async function restore(database: Database, file: string) {
   try {
-    return await database.write(async (transaction) => {
-      const lines = readLines(file);
-      const migrations = readHeader((await lines.next()).value);
-      await refuseUsed(transaction.store, migrations);
-      // The rows go into the tables that they came from, and are then migrated.
-      await applyMigrations(transaction, migrations);
-      let count = 0;
-      for await (const line of lines) {
-        const {table, columns, rows} = batch.parse(line);
-        const records = rows.map((row) =>
-          Object.fromEntries(
-            columns.map((column, index) => [column, fromCell(row[index])]),
-          ),
-        );
-        await insertRows(transaction.store, table as keyof Schema, records);
-        count += rows.length;
-      }
-      await applyMigrations(transaction);
-      return count;
+    return await database.write((transaction) => fill(transaction, file), {
+      alone: true,
     });
   } catch (error) {
     if (error instanceof OperatorError) throw error;

@@ -64,4 +64,5 @@ export async function applyMigrations(
 }
 
 /** Brings the database up to date, all or nothing. */
-export const migrate = (database: Database) => database.write(applyMigrations);
+export const migrate = (database: Database) =>
+  database.write(applyMigrations, {alone: true});

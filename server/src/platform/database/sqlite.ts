@@ -27,8 +27,9 @@ interface Write {
 }
 
 /**
- * The embedded database, in a file or else in memory. Writes that arrive together share one commit, each in
- * its own savepoint. Meanwhile reads use a second connection, and so see none early.
+ * The embedded database, in a file or else in memory. Writes that arrive together
+ * share one commit, each in its own savepoint. Meanwhile reads use a second
+ * connection, and so see none early.
  */
 export function openSqlite(shared?: SharedFile): Database {
   const {file = ':memory:', turns = newTurns()} = shared ?? {};

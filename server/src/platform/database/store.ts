@@ -126,7 +126,7 @@ export type ReadTable = (
 ) => AsyncIterable<object> | Iterable<object>;
 
 export interface WriteOptions {
-  /** For a very large write, which then shares its commit with no other. */
+  /** For a very large write, which then has its own commit and a larger cache. */
   alone?: boolean;
 }
 

@@ -9,6 +9,6 @@ export function startThread(source: URL, options: WorkerOptions) {
   }
   return new Worker(
     `import('tsx/esm/api').then((tsx) => tsx.register() && import(${JSON.stringify(source)}))`,
-    {...options, eval: true, execArgv: []},
+    {...options, eval: true, execArgv: [], env: process.env},
   );
 }

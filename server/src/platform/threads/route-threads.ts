@@ -5,7 +5,7 @@ import type {BroadcastListener, Embedded, SharedFile} from '../database/store';
 import {FailedElsewhere} from '../http/errors';
 import {type AnyHandler, Created} from '../http/handlers';
 import {repeat} from '../repeat';
-import {type Foreman, type Hand, errandFor} from './errand';
+import {type MainThread, type RouteThread, packCall} from './messages';
 import {link} from './link';
 import {startThread} from './start';
 
@@ -19,7 +19,7 @@ const LOG_PAUSE_MS = 100;
 // More than any number of calls, so that reads go round a checkpoint.
 const CHECKPOINT_LOAD = 1e6;
 
-interface Orders {
+interface Options {
   /** The thread's file, and the routes that it has handlers for. */
   source: URL;
   known: RouteName[];
@@ -27,7 +27,7 @@ interface Orders {
   onError(error: unknown): void;
 }
 
-function hire(shared: SharedFile, {source, listener}: Orders) {
+function startOne(shared: SharedFile, {source, listener}: Options) {
   // Nothing listens for its errors: one that it can't answer ends the process.
   const worker = startThread(source, {
     workerData: shared,
@@ -36,11 +36,11 @@ function hire(shared: SharedFile, {source, listener}: Orders) {
     execArgv: [],
     resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
   });
-  const ask = link<Hand>(worker, {
+  const ask = link<RouteThread>(worker, {
     deliver(broadcasts) {
       for (const broadcast of broadcasts) listener.deliver(broadcast);
     },
-  } satisfies Foreman);
+  } satisfies MainThread);
   let load = 0;
 
   function carry<Value>(weight: number, work: Promise<Value>) {
@@ -55,7 +55,7 @@ function hire(shared: SharedFile, {source, listener}: Orders) {
     async run(route: RouteName, call: Call, request: object) {
       const outcome = await carry(
         1,
-        ask('run', errandFor(route, call, request)),
+        ask('run', packCall(route, call, request)),
       );
       if ('failure' in outcome) throw new FailedElsewhere(outcome.failure);
       return outcome.created ? new Created(outcome.json) : outcome.json;
@@ -74,13 +74,13 @@ const isJsonRead = ({method, access, reply}: RouteSpec) =>
  * SQLite works on the thread that asks it. So two more threads share the reads,
  * one with the busy writes and one with the checkpoints, while this one serves HTTP.
  */
-export function startCrew({shared, log}: Embedded, orders: Orders) {
-  const writer = hire(shared, orders);
-  const reader = hire(shared, orders);
+export function startRouteThreads({shared, log}: Embedded, options: Options) {
+  const writer = startOne(shared, options);
+  const reader = startOne(shared, options);
   const leastBusy = () => (writer.load() < reader.load() ? writer : reader);
 
   const handlers: Partial<Record<RouteName, AnyHandler<Call>>> = {};
-  for (const route of orders.known) {
+  for (const route of options.known) {
     if (BUSY_WRITES.includes(route))
       handlers[route] = (call, request) => writer.run(route, call, request);
     else if (isJsonRead(routes[route]))
@@ -90,7 +90,7 @@ export function startCrew({shared, log}: Embedded, orders: Orders) {
 
   log.stopCheckpoints();
   // On a full disk, every try fails.
-  const report = throttle(orders.onError, MINUTE_MS);
+  const report = throttle(options.onError, MINUTE_MS);
   const stopWatching = repeat(
     LOG_PAUSE_MS,
     async () => log.isFull() && (await reader.checkpoint()),

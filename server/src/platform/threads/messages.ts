@@ -6,7 +6,7 @@ import type {Failure} from '../http/errors';
 import {organisationAt} from '../organisations';
 
 /** A call that has passed the checks of access and input, on its way to a thread. */
-export interface Errand extends Omit<Call, 'services' | 'db' | 'org'> {
+export interface PackedCall extends Omit<Call, 'services' | 'db' | 'org'> {
   route: RouteName;
   request: object;
   services: Omit<Services, 'database'>;
@@ -14,11 +14,11 @@ export interface Errand extends Omit<Call, 'services' | 'db' | 'org'> {
   orgVersion: number;
 }
 
-export function errandFor(
+export function packCall(
   route: RouteName,
   call: Call,
   request: object,
-): Errand {
+): PackedCall {
   const {now, address, language, me, signInId, org} = call;
   const {origin, trial, mailEnabled, signup} = call.services;
   const services = {origin, trial, mailEnabled, signup};
@@ -36,28 +36,28 @@ export function errandFor(
   };
 }
 
-export async function callFor(
-  errand: Errand,
+export async function unpackCall(
+  packed: PackedCall,
   database: Database,
 ): Promise<Call> {
-  const {now, address, language, me, signInId} = errand;
-  const db = new Db(database.reader, errand.orgId);
-  const org = await organisationAt(db, errand.orgVersion);
-  const services = {database, ...errand.services};
+  const {now, address, language, me, signInId} = packed;
+  const db = new Db(database.reader, packed.orgId);
+  const org = await organisationAt(db, packed.orgVersion);
+  const services = {database, ...packed.services};
   return {services, now, address, language, db, org, me, signInId};
 }
 
 export type Outcome = {json: string; created: boolean} | {failure: Failure};
 
-/** What the main thread asks of a hand. */
-export type Hand = {
+/** What the main thread asks of a route thread. */
+export type RouteThread = {
   ready(): void;
-  run(errand: Errand): Promise<Outcome>;
+  run(packed: PackedCall): Promise<Outcome>;
   checkpoint(): Promise<void>;
   close(): Promise<void>;
 };
 
-/** What a hand tells the main thread. */
-export type Foreman = {
+/** What a route thread tells the main thread. */
+export type MainThread = {
   deliver(broadcasts: Broadcast[]): void;
 };

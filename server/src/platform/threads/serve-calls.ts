@@ -6,11 +6,11 @@ import {openSqlite} from '../database/sqlite';
 import type {Broadcast, SharedFile} from '../database/store';
 import {failureOf} from '../http/errors';
 import {type AnyHandler, Created, type Handlers} from '../http/handlers';
-import {type Foreman, type Hand, callFor} from './errand';
+import {type MainThread, type RouteThread, unpackCall} from './messages';
 import {link} from './link';
 
-/** Makes this thread one of the crew, with connections of its own to the database. */
-export function runErrands(
+/** Makes this a route thread, with connections of its own to the database. */
+export function serveCalls(
   port: MessagePort,
   shared: SharedFile,
   handlers: Partial<Handlers<Routes>>,
@@ -19,24 +19,24 @@ export function runErrands(
   const log = database.embedded?.log;
   log?.stopCheckpoints();
 
-  const tell = link<Foreman>(port, {
+  const tell = link<MainThread>(port, {
     ready: noop,
-    async run(errand) {
+    async run(packed) {
       try {
-        const handle = handlers[errand.route] as AnyHandler<Call>;
+        const handle = handlers[packed.route] as AnyHandler<Call>;
         const result = await handle(
-          await callFor(errand, database),
-          errand.request,
+          await unpackCall(packed, database),
+          packed.request,
         );
         const created = result instanceof Created;
         return {json: JSON.stringify(created ? result.reply : result), created};
       } catch (error) {
-        return {failure: failureOf(error as Error, errand.language)};
+        return {failure: failureOf(error as Error, packed.language)};
       }
     },
     checkpoint: async () => log?.checkpoint(),
     close: () => database.close(),
-  } satisfies Hand);
+  } satisfies RouteThread);
 
   // All that one commit has to tell goes in one message.
   const outbox: Broadcast[] = [];

@@ -7,7 +7,7 @@ import {organisationHandlers} from './organisation/routes';
 import {payslipHandlers} from './payslips/routes';
 
 /** The features that every thread loads. The others need large libraries. */
-export const crewHandlers = {
+export const threadHandlers = {
   ...organisationHandlers,
   ...homeHandlers,
   ...employeeHandlers,
