@@ -1,7 +1,8 @@
 import {createReadStream} from 'node:fs';
-import {createInterface} from 'node:readline';
 import {pipeline} from 'node:stream';
 import {createGunzip} from 'node:zlib';
+import {MEGABYTE} from '@hrms/core';
+import split from 'split2';
 import {insertRows} from '../platform/database/insert';
 import {
   MIGRATION_NAMES,
@@ -13,14 +14,16 @@ import type {Database, Store, Transaction} from '../platform/database/store';
 import {OperatorError, reasonOf} from '../platform/refusal';
 import {batch, fromCell, header} from './format';
 
+/** Not readline, which runs a thousand lines ahead, where one can hold a whole file. */
 async function* readLines(file: string): AsyncGenerator<unknown> {
-  // A failure on the way reaches the loop below through `input`.
-  const input = pipeline(
+  // A failure on the way reaches the reader through the last stream.
+  const lines = pipeline(
     createReadStream(file),
-    createGunzip(),
+    createGunzip({chunkSize: MEGABYTE}),
+    split('\n'),
     () => undefined,
   );
-  for await (const line of createInterface({input})) yield JSON.parse(line);
+  for await (const line of lines) yield JSON.parse(line as string);
 }
 
 async function refuseUsed(store: Store, migrations: string[]) {
@@ -76,7 +79,7 @@ async function fill(transaction: Transaction, file: string) {
 export async function restore(database: Database, file: string) {
   try {
     return await database.write((transaction) => fill(transaction, file), {
-      alone: true,
+      size: 'huge',
     });
   } catch (error) {
     if (error instanceof OperatorError) throw error;

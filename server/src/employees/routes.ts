@@ -57,5 +57,5 @@ export const employeeHandlers: Handlers<typeof employeeRoutes> = {
     ),
   changeEmployees: (call, {body}) =>
     write(call, (context) => changeEmployees(context, body)),
-  inviteWaiting: (call) => write(call, inviteWaiting, {alone: true}),
+  inviteWaiting: (call) => write(call, inviteWaiting, {size: 'large'}),
 };

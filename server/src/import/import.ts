@@ -98,7 +98,7 @@ async function commit(
     const mailed = query.invite && context.services.mailEnabled;
     return {...report, committed: true, invited: mailed ? report.invitable : 0};
   }
-  return write(call, store, {alone: true});
+  return write(call, store, {size: 'huge'});
 }
 
 export const importEmployees = (call: Call, file: Upload, query: ImportQuery) =>

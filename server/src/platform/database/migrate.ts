@@ -65,4 +65,4 @@ export async function applyMigrations(
 
 /** Brings the database up to date, all or nothing. */
 export const migrate = (database: Database) =>
-  database.write(applyMigrations, {alone: true});
+  database.write(applyMigrations, {size: 'huge'});

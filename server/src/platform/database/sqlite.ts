@@ -11,6 +11,7 @@ import {
   type SharedFile,
   Store,
   type Transaction,
+  type WriteOptions,
 } from './store';
 import {newTurns, takeTurns} from './turns';
 
@@ -19,8 +20,7 @@ const MAX_WAITING = 20_000;
 const LOCK_RETRY_MS = 20;
 const LOCK_RETRIES = 500;
 
-interface Write {
-  alone: boolean;
+interface Write extends WriteOptions {
   /** Does the work, and gives what to do once it is committed. */
   run(transaction: Transaction): Promise<() => void>;
   fail(error: unknown): void;
@@ -67,7 +67,10 @@ export function openSqlite(shared?: SharedFile): Database {
       broadcasts: [],
     };
     // A savepoint's undo pages stay in memory, and alone it has nothing to protect.
-    if (write.alone) return writer.withLargeCache(() => write.run(transaction));
+    if (write.size) {
+      const run = () => write.run(transaction);
+      return write.size === 'huge' ? writer.withLargeCache(run) : run();
+    }
     writer.execute({sql: 'savepoint job'});
     let settle;
     try {
@@ -100,7 +103,7 @@ export function openSqlite(shared?: SharedFile): Database {
   }
 
   function nextBatch() {
-    const alone = waiting.findIndex((write) => write.alone);
+    const alone = waiting.findIndex((write) => write.size);
     const size = alone < 0 ? MAX_BATCH : Math.min(alone || 1, MAX_BATCH);
     return waiting.splice(0, size);
   }
@@ -125,12 +128,12 @@ export function openSqlite(shared?: SharedFile): Database {
       log: logOf(shared, writer.connection, reader.connection),
     },
     reader: new Store('sqlite', readCommitted),
-    write: (job, {alone = false} = {}) =>
+    write: (job, {size} = {}) =>
       new Promise((resolve, reject) => {
         if (waiting.length >= MAX_WAITING)
           throw new DatabaseUnavailable('Too many writes are waiting');
         waiting.push({
-          alone,
+          size,
           fail: reject,
           async run(transaction) {
             const value = await job(transaction);

@@ -126,8 +126,8 @@ export type ReadTable = (
 ) => AsyncIterable<object> | Iterable<object>;
 
 export interface WriteOptions {
-  /** For a very large write, which then has its own commit and a larger cache. */
-  alone?: boolean;
+  /** Such a write shares its commit with no other. A huge one also gets a larger cache. */
+  size?: 'large' | 'huge' | undefined;
 }
 
 /** What each thread of this process opens the embedded database with. */
