@@ -7,5 +7,8 @@ import {updateOrganisation} from './update';
 export const organisationHandlers: Handlers<typeof organisationRoutes> = {
   getOrganisation: describeOrganisation,
   updateOrganisation: (call, {body}) =>
-    write(call, (context) => updateOrganisation(context, body)),
+    write(call, (context) => updateOrganisation(context, body), {
+      // New work days have all coming leave counted again.
+      size: body.workDays && 'large',
+    }),
 };
