@@ -1,5 +1,6 @@
 import type {Employee, EmployeeFilters} from '@hrms/core';
 import {mdiAccountOutline, mdiAccountSearchOutline} from '@mdi/js';
+import {dotted} from 'lib/dotted';
 import {useDebounced} from 'lib/useDebounced';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -55,7 +56,7 @@ export function PersonSheet({title, filter, onPick, onClose}: SheetProps) {
         renderItem={(person) => (
           <ListRow
             title={person.name}
-            subtitle={`${person.code} · ${person.jobTitle ?? person.email}`}
+            subtitle={dotted(person.code, person.jobTitle ?? person.email)}
             leading={<Avatar name={person.name} />}
             onPress={() => {
               onClose();

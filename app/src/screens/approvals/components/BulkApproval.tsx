@@ -7,6 +7,7 @@ import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {chunk} from 'es-toolkit';
+import {dotted} from 'lib/dotted';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
@@ -80,7 +81,7 @@ export function BulkApproval({
           {report.skipped.map(({day, message}) => (
             <ListRow
               key={day.id}
-              title={`${day.employee.name} · ${format.day(day.date)}`}
+              title={dotted(day.employee.name, format.day(day.date))}
               subtitle={message}
             />
           ))}

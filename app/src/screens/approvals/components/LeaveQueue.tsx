@@ -1,5 +1,6 @@
 import {Avatar} from 'components/Avatar';
 import {ListRow} from 'components/ListRow';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import {useDaysText} from 'screens/leave/useDaysText';
 import {usePendingLeave} from 'store/leave';
@@ -15,7 +16,7 @@ export function LeaveQueue({managerId, selected, open}: QueueProps) {
         <ListRow
           chevron
           title={employee.name}
-          subtitle={`${leaveTypeName} · ${daysText(days)}`}
+          subtitle={dotted(leaveTypeName, daysText(days))}
           date={format.dateRange(startDate, endDate)}
           leading={<Avatar name={employee.name} />}
           selected={id === selected}

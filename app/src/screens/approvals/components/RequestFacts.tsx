@@ -1,5 +1,6 @@
 import type {Correction, LeaveRequest} from '@hrms/core';
 import {ValueRow} from 'components/ValueRow';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 
@@ -15,12 +16,15 @@ export function RequestFacts({request}: {request: Correction | LeaveRequest}) {
       ) : null}
       <ValueRow
         label={t('approvals.askedBy')}
-        value={`${request.requestedByName} · ${format.dateTime(request.createdAt)}`}
+        value={dotted(
+          request.requestedByName,
+          format.dateTime(request.createdAt),
+        )}
       />
       {status !== 'pending' && decidedByName && decidedAt ? (
         <ValueRow
           label={t(`approvals.closedBy.${status}`)}
-          value={`${decidedByName} · ${format.dateTime(decidedAt)}`}
+          value={dotted(decidedByName, format.dateTime(decidedAt))}
         />
       ) : null}
       {comment ? (

@@ -4,6 +4,7 @@ import {Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
+import {dotted} from 'lib/dotted';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StandingChip, standingOf} from './StandingChip';
@@ -30,7 +31,7 @@ export function PersonRow({person, ...row}: Props) {
       {...row}>
       <Row gap={2}>
         <Text grow color="muted" numberOfLines={1}>
-          {person.code} · {jobOf(person) || person.email}
+          {dotted(person.code, jobOf(person) || person.email)}
         </Text>
         {chip}
       </Row>

@@ -4,6 +4,7 @@ import {
   type HistoryEntry,
   type Schedule,
 } from '@hrms/core';
+import {dotted} from 'lib/dotted';
 import {languageNames} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
 import {employees} from 'locales/en/employees';
@@ -12,7 +13,7 @@ import {useTranslation} from 'react-i18next';
 type Change = HistoryEntry['changes'][number];
 
 export const jobOf = ({jobTitle, department}: Employee) =>
-  [jobTitle, department].filter(Boolean).join(' · ');
+  dotted(jobTitle, department);
 
 const isKnown = (field: string): field is keyof typeof employees.field =>
   field in employees.field;

@@ -3,6 +3,7 @@ import {mdiAlertOutline, mdiLogin, mdiLogout} from '@mdi/js';
 import {IconAvatar} from 'components/Avatar';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -69,7 +70,7 @@ function PunchStop({day, punch, last}: StopProps) {
           {format.time(at)}
         </Time>
       </Row>
-      {notes.length > 0 && <Text color="muted">{notes.join(' · ')}</Text>}
+      {notes.length > 0 && <Text color="muted">{dotted(...notes)}</Text>}
       {warnings.map((warning) => (
         <Text bold key={warning} tone="warning">
           {warning}

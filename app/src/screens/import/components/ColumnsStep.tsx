@@ -6,6 +6,7 @@ import {Notice} from 'components/Notice';
 import type {Option} from 'components/sheets/OptionSheet';
 import {Text} from 'components/Text';
 import {chunk, uniq} from 'es-toolkit';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {columnsWith, withUse} from 'store/import/reading';
@@ -56,7 +57,7 @@ export function ColumnsStep({flow, source}: Props) {
   const field = ({header, use, samples}: (typeof columns)[number]) => (
     <SelectField
       label={header}
-      hint={samples.join(' · ') || t('imports.columns.empty')}
+      hint={dotted(...samples) || t('imports.columns.empty')}
       // An ignored column shows its placeholder, in grey, so the used ones stand out.
       value={use === 'ignore' ? undefined : use}
       placeholder={t('imports.columns.ignore')}

@@ -7,6 +7,7 @@ import {Column} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {Tabs} from 'components/Tabs';
 import {Text} from 'components/Text';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -82,9 +83,7 @@ function ErrorRow({row, column, message}: RowError) {
   return (
     <ListRow
       leading={<IconAvatar icon={mdiAlertCircleOutline} tone="danger" />}
-      title={[t('imports.preview.row', {row}), column]
-        .filter(Boolean)
-        .join(' · ')}>
+      title={dotted(t('imports.preview.row', {row}), column)}>
       <Text>{message}</Text>
     </ListRow>
   );
@@ -100,13 +99,14 @@ function OutcomeRow({row, outcome, name, email, changes}: RowOutcome) {
   const lines =
     outcome === 'created'
       ? [
-          changes
-            .filter(({field}) => field !== 'name' && field !== 'email')
-            .map(
-              ({field, to}) =>
-                `${wording.label(field)}: ${wording.value(field, to)}`,
-            )
-            .join(' · '),
+          dotted(
+            ...changes
+              .filter(({field}) => field !== 'name' && field !== 'email')
+              .map(
+                ({field, to}) =>
+                  `${wording.label(field)}: ${wording.value(field, to)}`,
+              ),
+          ),
         ]
       : changes.map(wording.change);
   return (

@@ -2,6 +2,7 @@ import type {TeamMember} from '@hrms/core';
 import {Avatar} from 'components/Avatar';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
+import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {FlagChips} from 'screens/history/components/chips';
@@ -20,7 +21,7 @@ export function MemberRow({member, selected, onPress}: Props) {
   return (
     <ListRow
       title={name}
-      subtitle={[member.code, member.department].filter(Boolean).join(' · ')}
+      subtitle={dotted(member.code, member.department)}
       date={
         since
           ? t(state === 'in' ? 'attendance.inSince' : 'attendance.outSince', {
