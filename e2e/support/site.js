@@ -1,11 +1,12 @@
 import {execFileSync} from 'node:child_process';
 import {resolve} from 'node:path';
 import {chromium} from 'playwright-core';
-import {afterAll, afterEach, beforeAll, expect} from 'vitest';
+import {afterAll, afterEach, beforeAll, expect, onTestFinished} from 'vitest';
 import {spawnServer} from '../../server/test/support/child.cjs';
 import {createClient} from '../../server/test/support/client.js';
 import {PASSWORD} from '../../server/test/support/company.js';
 import {startMailbox} from '../../server/test/support/mailbox.js';
+import {startProxy} from '../../server/test/support/proxy.js';
 
 export const PHONE = 390;
 export const DESK = 1280;
@@ -29,7 +30,11 @@ export const findChromium = () =>
   ).trim();
 
 /** The browser's storage as it is after this person has signed in on it. */
-async function storageOf({url, employee, password = PASSWORD}, language) {
+async function storageOf(
+  {url, employee, password = PASSWORD},
+  language,
+  origin,
+) {
   const {email, orgId} = employee;
   const signIn = await createClient(url).ok.post('/auth/login', {
     email,
@@ -48,7 +53,7 @@ async function storageOf({url, employee, password = PASSWORD}, language) {
     name,
     value: JSON.stringify(value),
   }));
-  return {cookies: [], origins: [{origin: url, localStorage}]};
+  return {cookies: [], origins: [{origin, localStorage}]};
 }
 
 /** What a failed test left on screen. */
@@ -81,9 +86,16 @@ export function useSite({mail = true, env = {}} = {}) {
   let browser;
 
   const site = {
+    /** A bad network in front of the server, for this test. */
+    async proxy() {
+      const proxy = await startProxy(site.url);
+      onTestFinished(proxy.stop);
+      return proxy;
+    },
     /**
      * Opens a page in a browser of its own. `as` is a client from `company.js`,
      * and `position` is `{latitude, longitude, accuracy}`; without one, location is denied.
+     * `through` is a relay from `site.proxy()`.
      */
     async open(
       path = '',
@@ -94,16 +106,17 @@ export function useSite({mail = true, env = {}} = {}) {
         language,
         position,
         serviceWorkers = 'block',
+        through = site,
       } = {},
     ) {
       const context = await browser.newContext({
-        baseURL: `${site.url}/app/`,
+        baseURL: `${through.url}/app/`,
         viewport: {width, height: width < 768 ? 844 : 800},
         colorScheme: scheme,
         serviceWorkers,
         locale: language === 'es' ? 'es-ES' : 'en-GB',
         timezoneId: 'America/Los_Angeles',
-        storageState: as && (await storageOf(as, language)),
+        storageState: as && (await storageOf(as, language, through.url)),
         ...(position && {geolocation: position, permissions: ['geolocation']}),
       });
       contexts.push(context);
