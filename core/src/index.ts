@@ -8,6 +8,7 @@ export * from './contract/attendance-records';
 export * from './contract/employee-record';
 export * from './contract/employees';
 export * from './contract/files';
+export * from './contract/health';
 export * from './contract/home';
 export * from './contract/import';
 export * from './contract/leave';

@@ -23,18 +23,6 @@ const code = filled(z.string()).max(100);
 const byRefreshToken = z.object({refreshToken: z.string().max(200)});
 
 export const accountRoutes = {
-  getServer: {
-    method: 'GET',
-    path: '/health',
-    summary: 'Answers 200 when the server and its database are ready',
-    access: 'public',
-    reply: z.object({
-      product: z.literal('hrms'),
-      signupOpen: z.boolean(),
-      empty: z.boolean().describe('No organisation has been created yet'),
-      mailEnabled: z.boolean(),
-    }),
-  },
   createOrganisation: {
     method: 'POST',
     path: '/auth/organisations',

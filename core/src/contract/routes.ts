@@ -3,6 +3,7 @@ import {accountRoutes} from './accounts';
 import {attendanceRoutes, correctionRoutes} from './attendance';
 import {employeeRoutes} from './employees';
 import {fileRoutes} from './files';
+import {healthRoutes} from './health';
 import {homeRoutes} from './home';
 import {importRoutes} from './import';
 import {leaveRoutes} from './leave';
@@ -12,6 +13,7 @@ import {payslipRoutes} from './payslips';
 
 /** The one description of the API: validation, types and OpenAPI come from it. */
 export const routes = {
+  ...healthRoutes,
   ...accountRoutes,
   ...organisationRoutes,
   ...homeRoutes,

@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 import {chunk} from 'es-toolkit';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
-import type {CodeRow} from '../platform/database/tables/people';
+import type {CodeRow} from '../platform/database/tables/codes';
 
 // Without 0, 1, I, L, O and U, which are misread. 16 of them hold 78 bits.
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -6,7 +6,7 @@ import {
   message,
 } from '@hrms/core';
 import {escape} from 'es-toolkit';
-import type {MailRow} from '../platform/database/tables/people';
+import type {MailRow} from '../platform/database/tables/mail';
 import type {Letter} from '../platform/smtp';
 import {linkTo} from './codes';
 

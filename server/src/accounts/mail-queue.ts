@@ -1,6 +1,6 @@
 import {LRUCache} from 'lru-cache';
 import type {WriteScope} from '../platform/context';
-import type {MailRow} from '../platform/database/tables/people';
+import type {MailRow} from '../platform/database/tables/mail';
 import {newId} from '../platform/ids';
 
 type NewMail = Pick<

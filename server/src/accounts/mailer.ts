@@ -3,7 +3,7 @@ import {findRecord} from '../employees/record';
 import {now} from '../platform/clock';
 import type {Services} from '../platform/context';
 import {Tx} from '../platform/database/scope';
-import type {MailRow} from '../platform/database/tables/people';
+import type {MailRow} from '../platform/database/tables/mail';
 import {organisationClock, readOrganisation} from '../platform/organisations';
 import {reasonOf} from '../platform/refusal';
 import {SMTP_CONNECTIONS, type Smtp} from '../platform/smtp';

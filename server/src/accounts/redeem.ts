@@ -4,7 +4,7 @@ import {type RecordRow, findRecord} from '../employees/record';
 import {storeChange} from '../employees/store';
 import type {Visit} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
-import type {CodeRow} from '../platform/database/tables/people';
+import type {CodeRow} from '../platform/database/tables/codes';
 import {Refusal} from '../platform/refusal';
 import {lockAccount, writeAs} from './account';
 import {guessCode} from './attempts';

@@ -1,7 +1,7 @@
 import type {accountRoutes} from '@hrms/core';
 import {editOwnRecord} from '../employees/edit-own';
 import {readEmployee} from '../employees/record';
-import {createOrganisation, signupState} from '../organisation/create';
+import {createOrganisation} from '../organisation/create';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {changePassword, forgotPassword} from './change-password';
@@ -10,11 +10,6 @@ import {acceptInvite, resetPassword} from './redeem';
 import {logout, refresh} from './refresh';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
-  getServer: async ({services}) => ({
-    product: 'hrms',
-    ...(await signupState(services.database.reader, services.signup)),
-    mailEnabled: services.mailEnabled,
-  }),
   createOrganisation: (visit, {body}) => createOrganisation(visit, body),
   login: (visit, {body}) => login(visit, body),
   acceptInvite: (visit, {body}) => acceptInvite(visit, body),

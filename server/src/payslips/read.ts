@@ -8,7 +8,7 @@ import {
 import {readFile} from '../files/store';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {Context} from '../platform/context';
-import type {PayslipRow} from '../platform/database/tables/leave';
+import type {PayslipRow} from '../platform/database/tables/files';
 import {readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
 

@@ -5,6 +5,11 @@ import {createSearchIndex} from './migrations/003-search';
 import {createAttendance} from './migrations/004-attendance';
 import {createLeave} from './migrations/005-leave';
 import {createCountIndexes} from './migrations/006-counts';
+import {changeSignIns} from './migrations/007-sign-ins';
+import {changeCodes} from './migrations/008-codes';
+import {addVersions} from './migrations/009-versions';
+import {changeMail} from './migrations/010-mail';
+import {changeFiles} from './migrations/011-files';
 import type {Database, Store, Transaction} from './store';
 
 /** In order. One that has been released is never changed: add another. */
@@ -15,6 +20,11 @@ const MIGRATIONS = {
   '004-attendance': createAttendance,
   '005-leave': createLeave,
   '006-counts': createCountIndexes,
+  '007-sign-ins': changeSignIns,
+  '008-codes': changeCodes,
+  '009-versions': addVersions,
+  '010-mail': changeMail,
+  '011-files': changeFiles,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

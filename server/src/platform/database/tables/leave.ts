@@ -1,4 +1,4 @@
-import type {FileMime, Quotas, RequestStatus} from '@hrms/core';
+import type {Quotas, RequestStatus} from '@hrms/core';
 import type {Flag, Instant, Json, Owned} from './columns';
 
 /** The columns that correction and leave requests share. */
@@ -52,29 +52,7 @@ export interface LeaveDayRow extends Owned {
   approved: Flag;
 }
 
-export interface FileRow extends Owned {
-  id: string;
-  ownerId: string;
-  mime: FileMime;
-  sizeBytes: number;
-  /** How many requests and payslips it is attached to. */
-  uses: number;
-  createdAt: Instant;
-  data: Buffer;
-}
-
-export interface PayslipRow extends Owned {
-  id: string;
-  employeeId: string;
-  /** `YYYY-MM` */
-  period: string;
-  fileId: string;
-  uploadedAt: Instant;
-}
-
 export interface LeaveTables {
-  files: FileRow;
-  payslips: PayslipRow;
   holidays: HolidayRow;
   leaveTypes: LeaveTypeRow;
   leaveRequests: LeaveRequestRow;

@@ -5,11 +5,10 @@ import type {
   HoursHistory,
   Invite,
   Language,
-  NotificationKind,
   Office,
   Role,
 } from '@hrms/core';
-import type {Flag, Instant, Json, Owned} from './columns';
+import type {Instant, Json, Owned} from './columns';
 
 export interface OrganisationRow extends Owned {
   name: string;
@@ -65,53 +64,8 @@ export interface HistoryRow extends Owned {
   changes: Json<HistoryEntry['changes']>;
 }
 
-export interface TokenRow extends Owned {
-  hash: string;
-  kind: 'access' | 'refresh';
-  employeeId: string;
-  signInId: string;
-  /** With a refresh token itself, this yields the one that follows it. */
-  salt: string | null;
-  usedAt: Instant | null;
-  expiresAt: Instant;
-}
-
-export interface CodeRow extends Owned {
-  hash: string;
-  kind: 'invite' | 'reset';
-  employeeId: string;
-  expiresAt: Instant;
-}
-
-export interface MailRow extends Owned {
-  id: string;
-  employeeId: string;
-  kind: 'invite' | 'access_reset' | 'access_notice' | 'reset' | 'email_changed';
-  recipient: string;
-  attempts: number;
-  dueAt: Instant;
-  expiresAt: Instant;
-}
-
-export interface NotificationRow extends Owned {
-  employeeId: string;
-  id: string;
-  kind: NotificationKind;
-  refId: string;
-  actorName: string;
-  date: string;
-  read: Flag;
-  createdAt: Instant;
-}
-
 export interface PeopleTables {
   organisations: OrganisationRow;
   employees: EmployeeRow;
   history: HistoryRow;
-  tokens: TokenRow;
-  codes: CodeRow;
-  mails: MailRow;
-  notifications: NotificationRow;
-  devices: Owned & {employeeId: string; token: string; signInId: string};
-  attempts: {key: string; count: number; expiresAt: Instant};
 }

@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import type {RouteTable} from './route';
+
+export const healthRoutes = {
+  getServer: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Answers 200 when the server and its database are ready',
+    access: 'public',
+    reply: z.object({
+      product: z.literal('hrms'),
+      signupOpen: z.boolean(),
+      empty: z.boolean().describe('No organisation has been created yet'),
+      mailEnabled: z.boolean(),
+    }),
+  },
+} as const satisfies RouteTable;

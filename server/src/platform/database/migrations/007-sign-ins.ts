@@ -1,0 +1,3 @@
+import type {Store} from '../store';
+
+export async function changeSignIns(_store: Store) {}

@@ -1,0 +1,3 @@
+import type {Store} from '../store';
+
+export async function changeFiles(_store: Store) {}
