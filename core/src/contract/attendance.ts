@@ -17,6 +17,7 @@ import {
   date,
   filled,
   id,
+  instant,
   latitude,
   line,
   listOf,
@@ -39,6 +40,8 @@ const newPunch = z
     accuracyM: z.number().min(0).max(40_000_000).nullish(),
     mocked: z.boolean().optional(),
     requestId: filled(line(100)).optional(),
+    /** On the server's clock. A punch that comes later is not stored (P6). */
+    notAfter: instant.optional(),
   })
   .refine(({lat, lng}) => (lat == null) === (lng == null), {
     error: 'half_coordinates',
