@@ -106,7 +106,11 @@ export const accountRoutes = {
     path: '/me',
     summary: "Change the caller's phone, address or language",
     access: 'signed_in',
-    body: z.object({...contactFields, language: language.optional()}),
+    body: z.object({
+      ...contactFields,
+      language: language.optional(),
+      version: z.int().optional(),
+    }),
     reply: employee,
   },
 } as const satisfies RouteTable;
