@@ -1,61 +1,81 @@
+import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
-import {addDays} from '@hrms/core';
-import {sortBy} from 'es-toolkit';
-import {expect, onTestFinished, test} from 'vitest';
-import {backUp} from '../../src/backup/back-up.ts';
+import {gunzipSync} from 'node:zlib';
+import {expect, inject, onTestFinished, test} from 'vitest';
 import {restore} from '../../src/backup/restore.ts';
-import {fillDemo} from '../../src/demo/fill.ts';
-import {
-  MIGRATION_NAMES,
-  appliedMigrations,
-  applyMigrations,
-} from '../../src/platform/database/migrate.ts';
 import {openDatabase} from '../../src/platform/database/open.ts';
 import {readSettings} from '../../src/platform/settings.ts';
+import {createClient} from '../support/client.js';
+import {setClock} from '../support/clock.js';
+import {PASSWORD} from '../support/company.js';
+import {startServer} from '../support/server.js';
 import {emptyStorage} from '../support/storage.js';
 
-const FIRST_FORMAT = MIGRATION_NAMES.slice(0, 5);
-const TABLES = ['employees', 'days', 'leaveRequests', 'leaveDays', 'history'];
+const frozen = (name) => join(import.meta.dirname, '../fixtures/0.1.0', name);
+const {clock, invite, people} = JSON.parse(
+  readFileSync(frozen('answers.json')),
+);
 
-async function newPlace() {
-  const {env, folder, remove} = await emptyStorage();
-  onTestFinished(remove);
-  async function use(options, work) {
-    const database = await openDatabase(readSettings(env), options);
-    return work(database).finally(() => database.close());
-  }
-  return {folder, use};
+async function serve(fill) {
+  const {env, remove} = await emptyStorage();
+  setClock(clock);
+  await fill(env);
+  const server = await startServer(env);
+  onTestFinished(() => server.stop().finally(remove));
+  return server;
 }
 
-async function contentsOf({reader}) {
-  const tables = {};
-  for (const table of TABLES) {
-    const rows = await reader.kysely.selectFrom(table).selectAll().execute();
-    const texts = rows.map(({entry, ...row}) => ({text: JSON.stringify(row)}));
-    tables[table] = sortBy(texts, ['text']);
-  }
-  return {tables, migrations: await appliedMigrations(reader)};
+function copyDatabase({DATA_DIR}) {
+  mkdirSync(DATA_DIR);
+  writeFileSync(
+    join(DATA_DIR, 'hrms.sqlite'),
+    gunzipSync(readFileSync(frozen('hrms.sqlite.gz'))),
+  );
 }
 
-test('a database in the first format, and its backup, open whole', async () => {
-  const [old, fresh] = [await newPlace(), await newPlace()];
-  const backup = join(old.folder, 'backup');
-  const before = await old.use({asItIs: true}, async (database) => {
-    await database.write((write) => applyMigrations(write, FIRST_FORMAT));
-    await fillDemo(database, {
-      seed: 3,
-      employees: 40,
-      now: Date.now(),
-      datesUpTo: (today) => [4, 3, 2, 1].map((days) => addDays(today, -days)),
-    });
-    await backUp(database, backup);
-    return contentsOf(database);
+async function restoreBackup(env) {
+  const database = await openDatabase(readSettings(env), {asItIs: true});
+  await restore(database, frozen('backup.gz')).finally(() => database.close());
+}
+
+/** Every answer has at least what the release gave, and every way in still works. */
+async function expectWhole({url, guest}) {
+  for (const {email, refreshToken, replies, files} of Object.values(people)) {
+    const person = createClient(
+      url,
+      await guest.ok.post('/auth/refresh', {refreshToken}),
+    );
+    for (const [path, reply] of Object.entries(replies))
+      expect(await person.ok.get(path), path).toMatchObject(reply);
+    for (const [path, content] of Object.entries(files))
+      expect((await person.ok.get(path)).toString('latin1'), path).toBe(
+        content,
+      );
+    await guest.ok.post('/auth/login', {email, password: PASSWORD});
+  }
+  const {employee} = await guest.ok.post('/auth/invite/accept', {
+    code: invite.code,
+    password: PASSWORD,
   });
-  expect(before.migrations).toEqual(FIRST_FORMAT);
-  expect(before.tables.days).not.toEqual([]);
+  expect(employee.id).toBe(invite.employeeId);
+}
 
-  const after = {tables: before.tables, migrations: MIGRATION_NAMES};
-  expect(await old.use({}, contentsOf)).toEqual(after);
-  await fresh.use({asItIs: true}, (database) => restore(database, backup));
-  expect(await fresh.use({asItIs: true}, contentsOf)).toEqual(after);
+test.skipIf(inject('postgresUrl'))(
+  'a database that 0.1.0 wrote opens whole',
+  async () => expectWhole(await serve(copyDatabase)),
+);
+
+test('a backup that 0.1.0 wrote is restored whole', async () =>
+  expectWhole(await serve(restoreBackup)));
+
+test('a notice that 0.1.0 stored learns whom it is about', async () => {
+  const {url, guest} = await serve(restoreBackup);
+  const {refreshToken} = people.admin;
+  const admin = createClient(
+    url,
+    await guest.ok.post('/auth/refresh', {refreshToken}),
+  );
+  expect((await admin.ok.get('/notifications')).items).toMatchObject([
+    {kind: 'leave_rejected', aboutName: 'Eli Roth'},
+  ]);
 });
