@@ -3,6 +3,7 @@ import {createInstance} from 'i18next';
 import {accountMessages} from './accounts';
 import {attendanceMessages} from './attendance';
 import {employeeMessages} from './employees';
+import {fileMessages} from './files';
 import {generalMessages} from './general';
 import {importMessages} from './import';
 import {leaveMessages} from './leave';
@@ -20,6 +21,7 @@ const catalogue = {
   ...importMessages,
   ...attendanceMessages,
   ...leaveMessages,
+  ...fileMessages,
 } satisfies Record<string, Record<Language, string>>;
 
 export type MessageKey = keyof typeof catalogue;
@@ -43,8 +45,28 @@ const translate = translator.t as (key: MessageKey, options: object) => string;
 export const isMessageKey = (text: string): text is MessageKey =>
   Object.hasOwn(catalogue, text);
 
+const LOCALES = {en: 'en-GB', es: 'es-ES'};
+
+/** A `YYYY-MM-DD` as it stands in a sentence: 2 March 2027. */
+export const spellDate = (language: Language, date: string) =>
+  new Date(date).toLocaleDateString(LOCALES[language], {
+    day: 'numeric',
+    month: 'long',
+    year: 'numeric',
+    timeZone: 'UTC',
+  });
+
+/** The placeholders that hold a date. The others may quote what someone typed. */
+const DATE_PLACEHOLDER = /^(date|from|to|\w+Date|\w+Day)$/;
+
 export const message = (
   language: Language,
   key: MessageKey,
   params: MessageParams = {},
-) => translate(key, {lng: language, replace: params});
+) =>
+  translate(key, {
+    lng: language,
+    replace: mapValues(params, (value, name) =>
+      DATE_PLACEHOLDER.test(name) ? spellDate(language, `${value}`) : value,
+    ),
+  });
