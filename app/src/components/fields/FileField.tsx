@@ -60,7 +60,7 @@ export function FileField(
       {...props}
       error={problem ?? props.error}
       hint={t('files.limit', LIMIT)}>
-      {value ? (
+      {value && (
         <FieldBox $invalid={Boolean(props.error)}>
           <Row grow gap={3} paddingX={3}>
             <Icon path={mdiPaperclip} size="small" />
@@ -74,7 +74,8 @@ export function FileField(
             onPress={() => onChange(null)}
           />
         </FieldBox>
-      ) : (
+      )}
+      {(!value || props.error) && (
         <Row wrap gap={2}>
           {props.sources.map((source) => (
             <Button

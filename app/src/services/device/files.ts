@@ -1,4 +1,10 @@
 export {downloadAndShare, wipeDownloads} from './downloads';
 export {PickError} from './PickError';
-export {appendFile, pickPdf, pickPhoto, pickSpreadsheet} from './pickers';
+export {
+  appendFile,
+  hasChanged,
+  pickPdf,
+  pickPhoto,
+  pickSpreadsheet,
+} from './pickers';
 export type {Download, DownloadResult, PickedFile} from './types';

@@ -97,3 +97,6 @@ export function appendFile(form: FormData, field: string, file: PickedFile) {
   };
   form.append(field, part as unknown as Blob);
 }
+
+/** A phone keeps a copy of its own, which nothing else writes to. */
+export const hasChanged = async (_file: PickedFile) => false;

@@ -80,3 +80,13 @@ export function appendFile(form: FormData, field: string, file: PickedFile) {
   const bytes = new Blob([file.content], {type: file.mime});
   form.append(field, bytes, safeFileName(file.name));
 }
+
+/** A browser refuses to read a file that was saved again, moved or deleted since it was picked. */
+export const hasChanged = ({content}: PickedFile) =>
+  new Blob([content])
+    .slice(0, 1)
+    .arrayBuffer()
+    .then(
+      () => false,
+      () => true,
+    );

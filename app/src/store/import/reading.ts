@@ -9,6 +9,7 @@ import {
   type ImportReport,
   type ReadingOptions,
 } from '@hrms/core';
+import {pickBy} from 'es-toolkit';
 import type {ApiError} from 'services/api/errors';
 
 /** What the server made of a file: its layout, and a report or what it lacks for one. */
@@ -42,6 +43,14 @@ export const columnsWith = (layout: ImportLayout, {columns}: ReadingOptions) =>
     const chosen = new Map(Object.entries(columns ?? {})).get(column.header);
     return {...column, use: chosen ?? column.use};
   });
+
+export const stillIn = (
+  layout: ImportLayout,
+  choices: ReadingOptions['columns'] = {},
+) =>
+  pickBy(choices, (_, header) =>
+    layout.columns.some((column) => column.header === header),
+  ) as Record<string, ColumnUse>;
 
 /** Gives a column a use, and takes that use from any column that had it. */
 export function withUse(

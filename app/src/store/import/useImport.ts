@@ -15,7 +15,7 @@ import {
   type PickedFile,
 } from 'services/device/files';
 import {useApplyImport, usePreviewImport} from './calls';
-import {queryOf, readingIn, readingOf, type Reading} from './reading';
+import {queryOf, readingIn, readingOf, stillIn, type Reading} from './reading';
 
 /** A picked file, the admin's choices about it, and how it was last read. */
 export interface Source extends Reading {
@@ -35,6 +35,11 @@ export interface Work {
   sent: number;
 }
 
+interface Problem {
+  message: string;
+  code?: string;
+}
+
 /** The furthest step that a reading allows. */
 function stageAfter(source: Source): Stage {
   const {report, dateQuestion: example} = source;
@@ -50,7 +55,7 @@ export function useImport() {
   const commit = useApplyImport();
   const [stage, setStage] = useState<Stage>({step: 'pick'});
   const [work, setWork] = useState<Work>();
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useState<Problem>();
   const running = useRef(false);
 
   function show(next: Stage) {
@@ -82,20 +87,22 @@ export function useImport() {
         const error = asApiError(thrown);
         const reading = readingIn(error);
         if (reading) show(next({file, options, ...reading}));
-        else setProblem(error.message);
+        else setProblem(error);
       }
     });
 
-  async function pick() {
+  async function pickFor(use: (file: PickedFile) => Promise<void>) {
     const {megabytes} = IMPORT_LIMITS;
     try {
       const file = await pickSpreadsheet();
       if ((file?.sizeBytes ?? 0) > megabytes * MEGABYTE)
-        setProblem(message(currentLanguage(), 'file_too_large', {megabytes}));
-      else if (file) await read(file, {}, atColumns);
+        setProblem({
+          message: message(currentLanguage(), 'file_too_large', {megabytes}),
+        });
+      else if (file) await use(file);
     } catch (error) {
       if (!(error instanceof PickError)) throw error;
-      setProblem(i18n.t('files.unreadable'));
+      setProblem({message: i18n.t('files.unreadable')});
     }
   }
 
@@ -113,7 +120,7 @@ export function useImport() {
         // The records have changed since the preview, which is brought up to date.
         const reading = readingIn(error);
         if (reading) show(stageAfter({...source, ...reading}));
-        setProblem(error.offline ? i18n.t('imports.unsure') : error.message);
+        setProblem(error.offline ? {message: i18n.t('imports.unsure')} : error);
       }
     });
 
@@ -121,7 +128,21 @@ export function useImport() {
     stage,
     work,
     problem,
-    pick,
+    pick: () => pickFor((file) => read(file, {}, atColumns)),
+    /** For a file that has changed: the choices stay, as far as its columns do. */
+    pickAgain: ({options: {columns, ...others}}: Source) =>
+      pickFor((file) =>
+        read(file, others, (source) =>
+          atColumns(
+            unread(source, {
+              ...others,
+              columns: stillIn(source.layout, columns),
+            }),
+          ),
+        ),
+      ),
+    /** For a failure of something that a step does by itself with the file. */
+    report: setProblem,
     apply,
     restart: () => show({step: 'pick'}),
     backToColumns: (source: Source) =>

@@ -41,7 +41,7 @@ export function DoneStep({flow, source, report}: ReportProps) {
       {failed > 0 && (
         <Card gap={2}>
           <Text>{t('imports.done.skipped', counted(failed))}</Text>
-          <ErrorsButton source={source} />
+          <ErrorsButton flow={flow} source={source} />
         </Card>
       )}
     </Step>

@@ -70,7 +70,7 @@ export function PreviewStep({flow, source, report}: ReportProps) {
               onChange={setSkipErrors}
             />
           )}
-          <ErrorsButton source={source} />
+          <ErrorsButton flow={flow} source={source} />
         </Card>
       )}
       {invitable > 0 && mailEnabled && (

@@ -25,6 +25,11 @@ export function Step({flow, action, back, children}: Props) {
   const {t} = useTranslation();
   const {stage, work, problem} = flow;
   const number = NUMBERS[stage.step];
+  const pickAgain = problem?.code === 'file_changed' &&
+    'source' in stage && {
+      label: t('files.chooseAgain'),
+      onPress: () => flow.pickAgain(stage.source),
+    };
   useBackButton(work || stage.step === 'done' ? undefined : back?.onPress);
   return (
     <Screen
@@ -33,11 +38,11 @@ export function Step({flow, action, back, children}: Props) {
       subtitle={'source' in stage ? stage.source.file.name : undefined}
       footer={
         <>
-          {problem ? <Notice tone="danger" message={problem} /> : null}
+          {problem && <Notice tone="danger" message={problem.message} />}
           {work && <Progress {...work} />}
           <Row wrap gap={2}>
             {back && <Button {...back} variant="secondary" disabled={!!work} />}
-            <Button {...action} grow busy={!!work} />
+            <Button {...(pickAgain || action)} grow busy={!!work} />
           </Row>
         </>
       }>
