@@ -23,7 +23,8 @@ export type ChangeKind =
   | 'invite_changed'
   | 'organisation_changed'
   | 'holidays_changed'
-  | 'leave_changed';
+  | 'leave_changed'
+  | 'payslips_changed';
 
 /** What `GET /live` sends, after the client's first message `{accessToken}`. */
 export interface LiveMessage {
@@ -42,8 +43,14 @@ const notification = z.object({
   refId: id,
   /** Who asked, decided or uploaded. */
   actorName: z.string(),
+  /** Whose request it is, where that is not the reader. */
+  aboutId: id.nullable(),
+  aboutName: z.string().nullable(),
   /** The day that it is about, or the first of them. */
   date,
+  /** Where several days were approved at once: the last of them, and how many. */
+  lastDate: date.nullable(),
+  days: z.int().nullable(),
   read: z.boolean(),
   createdAt: instant,
 });

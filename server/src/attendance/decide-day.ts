@@ -1,6 +1,6 @@
 import {type Decision, type WorkDay, approvalOfDay} from '@hrms/core';
 import {chunk, groupBy, sortBy, uniqBy} from 'es-toolkit';
-import {notify} from '../notifications/notify';
+import {type Notice, notify} from '../notifications/notify';
 import {type Call, type WriteContext, write} from '../platform/context';
 import {type Person, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
@@ -63,32 +63,41 @@ export async function decideDay(
 /** Each day's refusal, or null where it was approved. */
 type Outcomes = [id: string, refusal: Refusal | null][];
 
-/** Approves what it can. A person gets one notice, for the first of their days. */
+function noticeOfApproved(first: DayRef, later: DayRef[]) {
+  const lastDate = later.at(-1)?.date;
+  return {
+    ...noticeOf(first, 'approved'),
+    ...(lastDate && {lastDate, days: 1 + later.length}),
+  };
+}
+
+/** Approves what it can. A person gets one notice for all their days. */
 async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
   await context.db.lockOrganisation('shared');
   const outcomes: Outcomes = [];
-  const firsts: (DayRef & {managerId: string | null})[] = [];
+  const told: {owner: Person; notice: Notice}[] = [];
   for (const [employeeId, refs] of people) {
     const owner = await lockPerson(context, employeeId);
+    const approved: DayRef[] = [];
     for (const ref of refs) {
       try {
         await decide(context, owner, ref.date, {status: 'approved'});
         outcomes.push([ref.id, null]);
-        if (firsts.at(-1)?.employeeId !== employeeId) {
-          firsts.push({...ref, managerId: owner.managerId});
-        }
+        approved.push(ref);
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         outcomes.push([ref.id, error]);
       }
     }
+    const [first, ...later] = approved;
+    if (first) told.push({owner, notice: noticeOfApproved(first, later)});
   }
   await notify(
     context,
-    firsts.map((ref) => noticeOf(ref, 'approved')),
+    told.map(({notice}) => notice),
   );
-  for (const first of uniqBy(firsts, ({managerId}) => managerId)) {
-    announceToDeciders(context, first, first.id);
+  for (const {owner, notice} of uniqBy(told, (each) => each.owner.managerId)) {
+    announceToDeciders(context, owner, notice.refId);
   }
   return outcomes;
 }

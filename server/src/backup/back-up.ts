@@ -27,6 +27,7 @@ const TABLES: Record<Exclude<keyof Schema, 'migrations'>, number> = {
   holidays: SMALL,
   leaveTypes: SMALL,
   files: 1,
+  uploadTotals: SMALL,
   leaveRequests: SMALL,
   leaveDays: SMALL,
   payslips: SMALL,

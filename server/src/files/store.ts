@@ -5,12 +5,13 @@ import type {WriteContext} from '../platform/context';
 import type {Db, Tx} from '../platform/database/scope';
 import type {Database} from '../platform/database/store';
 import {Refusal, found} from '../platform/refusal';
+import {chargeQuota, countsWhenUploaded} from './quota';
 
 /** A literal, so that both databases can use the partial index. */
 export const UNUSED = sql<boolean>`uses = 0`;
 
-/** F2: only its uploader can attach a file. Gives the file's type. */
-export async function attachFile(
+/** Only its uploader can put a file to use (F2). */
+export async function claimFile(
   {db, me}: WriteContext,
   id: string,
   field: string,
@@ -20,10 +21,21 @@ export async function attachFile(
     .set((row) => ({uses: row('uses', '+', 1)}))
     .where('id', '=', id)
     .where('ownerId', '=', me.id)
-    .returning('mime')
+    .returning(['mime', 'sizeBytes', 'uses'])
     .executeTakeFirst();
   if (!file) throw new Refusal(422, 'file_unknown', {field});
-  return file.mime;
+  return file;
+}
+
+/** Claims a file for a request, where it counts against its uploader's quota. */
+export async function attachFile(
+  context: WriteContext,
+  id: string,
+  field: string,
+) {
+  const {sizeBytes, uses} = await claimFile(context, id, field);
+  if (uses === 1 && !countsWhenUploaded(context))
+    await chargeQuota(context, sizeBytes, field);
 }
 
 /** Deletes the file once nothing is attached to it. */

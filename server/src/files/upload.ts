@@ -4,6 +4,7 @@ import {fileTypeFromBuffer} from 'file-type';
 import {type Call, type WriteContext, write} from '../platform/context';
 import {newId} from '../platform/ids';
 import {Refusal} from '../platform/refusal';
+import {chargeQuota, countsWhenUploaded} from './quota';
 import {UNUSED} from './store';
 
 const MAX_UNUSED_FILES = 200;
@@ -35,6 +36,8 @@ export async function uploadFile(call: Call, data: Buffer) {
   const file = {id: newId(), mime: await typeOf(data), sizeBytes: data.length};
   await write(call, async (context) => {
     await refuseHoarding(context, file.sizeBytes);
+    if (countsWhenUploaded(context))
+      await chargeQuota(context, file.sizeBytes, 'file');
     await context.db.insert('files', [
       {...file, ownerId: call.me.id, uses: 0, createdAt: call.now, data},
     ]);

@@ -1,27 +1,47 @@
-import {isoInstant} from '@hrms/core';
+import {type Notification, isoInstant} from '@hrms/core';
+import {type SqlBool, sql} from 'kysely';
 import type {Context, WriteContext} from '../platform/context';
+import type {Db} from '../platform/database/scope';
 import {type PageQuery, countRows, readPage} from '../platform/paging';
+import type {Person} from '../platform/people';
 
-export async function listNotifications({db, me}: Context, page: PageQuery) {
-  const inbox = db
-    .from('notifications')
-    .selectAll()
-    .where('employeeId', '=', me.id);
-  const {rows, nextCursor} = await readPage(inbox, page, {
-    by: ['id'],
-    keyOf: ({id}) => [id],
-    direction: 'desc',
-  });
+type Reader = {db: Db; me: Pick<Person, 'id' | 'role'>};
+
+const ofSubject = <Value>({orgId}: Db, column: keyof Person) =>
+  sql<Value>`(select ${sql.ref(column)} from employees
+    where "orgId" = ${orgId} and id = notifications."aboutId")`;
+
+/** A notice about someone else shows only while its reader oversees them (L4). */
+function inboxOf({db, me}: Reader) {
+  const own = sql<SqlBool>`"aboutId" is null`;
+  const inbox = db.from('notifications').where('employeeId', '=', me.id);
+  if (me.role === 'admin') return inbox;
+  return inbox.where(
+    me.role === 'manager'
+      ? sql<SqlBool>`(${own} or ${ofSubject(db, 'managerId')} = ${me.id})`
+      : own,
+  );
+}
+
+export const unreadNotices = (reader: Reader) =>
+  inboxOf(reader).where('read', '=', sql.lit(0 as const));
+
+export async function listNotifications(context: Context, page: PageQuery) {
+  const {rows, nextCursor} = await readPage(
+    inboxOf(context)
+      .selectAll()
+      .select(ofSubject<string | null>(context.db, 'name').as('aboutName')),
+    page,
+    {by: ['id'], keyOf: ({id}) => [id], direction: 'desc'},
+  );
   return {
-    items: rows.map(({orgId, read, createdAt, ...notice}) => ({
+    items: rows.map(({orgId, read, createdAt, ...notice}): Notification => ({
       ...notice,
       read: read === 1,
       createdAt: isoInstant(createdAt),
     })),
     nextCursor,
-    unread: await countRows(
-      inbox.where(({eb, lit}) => eb('read', '=', lit(0))),
-    ),
+    unread: await countRows(unreadNotices(context)),
   };
 }
 

@@ -8,20 +8,27 @@ export interface Notice {
   refId: string;
   /** The day that it is about, or the first of them. */
   date: string;
+  /** Whose request it is, who may be the recipient. */
+  aboutId?: string;
+  /** The caller's name, unless given. */
+  actorName?: string;
+  /** Where it is about several days. */
+  lastDate?: string;
+  days?: number;
 }
 
 /** Stores notices in their inboxes, and pushes them once the write is committed. */
-export async function notify(
-  {db, me, now}: WriteContext,
-  notices: Notice[],
-  actorName = me.name,
-) {
+export async function notify({db, me, now}: WriteContext, notices: Notice[]) {
   await db.insert(
     'notifications',
-    notices.map((notice) => ({
+    notices.map(({employeeId, aboutId = employeeId, ...notice}) => ({
+      actorName: me.name,
+      lastDate: null,
+      days: null,
       ...notice,
       id: newId(),
-      actorName,
+      employeeId,
+      aboutId: aboutId === employeeId ? null : aboutId,
       read: 0,
       createdAt: now,
     })),
@@ -29,3 +36,15 @@ export async function notify(
   for (const {employeeId, kind, refId} of notices)
     db.publish(employeeId, kind, refId);
 }
+
+/** Takes back what someone was told of a record that is gone. */
+export const retractNotices = (
+  {db}: WriteContext,
+  employeeId: string,
+  refId: string,
+) =>
+  db
+    .delete('notifications')
+    .where('employeeId', '=', employeeId)
+    .where('refId', '=', refId)
+    .execute();

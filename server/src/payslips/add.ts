@@ -1,5 +1,5 @@
 import {type RouteRequest, periodOf} from '@hrms/core';
-import {attachFile, detachFile} from '../files/store';
+import {claimFile, detachFile} from '../files/store';
 import {notify} from '../notifications/notify';
 import type {WriteContext} from '../platform/context';
 import {newId} from '../platform/ids';
@@ -17,7 +17,8 @@ export async function addPayslip(
   await db.lockOrganisation('shared');
   await db.lockEmployee(employeeId);
   const {name} = found(await findPerson(db, employeeId));
-  if ((await attachFile(context, fileId, 'fileId')) !== 'application/pdf') {
+  const {mime} = await claimFile(context, fileId, 'fileId');
+  if (mime !== 'application/pdf') {
     throw new Refusal(415, 'payslip_not_pdf', {field: 'fileId'});
   }
   const old = await db

@@ -12,7 +12,9 @@ import type {PayslipRow} from '../platform/database/tables/files';
 import {readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
 
-export const describePayslip = (row: Omit<PayslipRow, 'orgId'>): Payslip => ({
+export const describePayslip = (
+  row: Omit<PayslipRow, 'orgId' | 'version'>,
+): Payslip => ({
   id: row.id,
   employeeId: row.employeeId,
   year: yearOf(row.period),

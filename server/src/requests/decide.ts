@@ -13,6 +13,8 @@ import {Refusal, found} from '../platform/refusal';
 const TABLE = {correction: 'corrections', leave: 'leaveRequests'} as const;
 type Kind = keyof typeof TABLE;
 
+type RequestRef = {id: string; date: string};
+
 // Both tables have the columns that this file uses.
 const tableOf = (kind: Kind) => TABLE[kind] as 'leaveRequests';
 
@@ -52,25 +54,25 @@ async function availableManager({db, org, now}: Context, {managerId}: Person) {
   return away ? undefined : manager;
 }
 
-const notifyAll = (
-  context: WriteContext,
-  recipients: Set<string>,
-  kind: NotificationKind,
-  {id, date}: {id: string; date: string},
-  actorName?: string,
-) =>
-  notify(
-    context,
-    [...recipients].map((employeeId) => ({employeeId, kind, refId: id, date})),
-    actorName,
-  );
+const noticeOf =
+  (kind: NotificationKind, owner: Person, {id, date}: RequestRef) =>
+  (employeeId: string) => ({
+    employeeId,
+    kind,
+    refId: id,
+    date,
+    aboutId: owner.id,
+  });
 
-/** R1: tells the manager of a new request, and the admins if the manager is away. */
+/**
+ * Tells the manager of a new request, and the admins if the manager is away (R1).
+ * Its owner is told when someone else made it for them.
+ */
 export async function notifyDeciders(
   context: WriteContext,
   kind: Kind,
   owner: Person,
-  request: {id: string; date: string},
+  request: RequestRef,
 ) {
   const recipients = new Set(owner.managerId ? [owner.managerId] : []);
   if (!(await availableManager(context, owner))) {
@@ -83,13 +85,11 @@ export async function notifyDeciders(
     for (const {id} of admins) recipients.add(id);
   }
   recipients.delete(owner.id);
-  await notifyAll(
-    context,
-    recipients,
-    `${kind}_requested`,
-    request,
-    owner.name,
-  );
+  const notice = noticeOf(`${kind}_requested`, owner, request);
+  await notify(context, [
+    ...[...recipients].map((id) => ({...notice(id), actorName: owner.name})),
+    ...(owner.id === context.me.id ? [] : [notice(owner.id)]),
+  ]);
   announceToDeciders(context, owner, request.id);
 }
 
@@ -130,7 +130,7 @@ async function close(
 export async function decideRequest(
   context: WriteContext,
   kind: Kind,
-  request: {id: string; date: string},
+  request: RequestRef,
   {status, comment}: Decision,
 ) {
   const owner = await lockOwner(context, kind, request.id);
@@ -138,7 +138,10 @@ export async function decideRequest(
   const {requestedBy} = await close(context, kind, request.id, status, comment);
   const told = new Set([owner.id, requestedBy]);
   told.delete(context.me.id);
-  await notifyAll(context, told, `${kind}_${status}`, request);
+  await notify(
+    context,
+    [...told].map(noticeOf(`${kind}_${status}`, owner, request)),
+  );
   announceToDeciders(context, owner, request.id);
   return owner;
 }

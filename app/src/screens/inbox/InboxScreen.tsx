@@ -39,13 +39,21 @@ const looks: Record<NotificationKind, {icon: string; tone: Tone}> = {
 
 type Navigation = ScreenProps<'Inbox'>['navigation'];
 
-function openItem(navigation: Navigation, {kind, refId, date}: Notification) {
+function openItem(navigation: Navigation, item: Notification) {
+  const {kind, refId, date} = item;
   if (kind.startsWith('correction'))
     navigation.navigate('Correction', {id: refId});
   else if (kind.startsWith('leave'))
     navigation.navigate('LeaveRequest', {id: refId});
+  else if (item.days) navigation.navigate('History', {month: date.slice(0, 7)});
   else if (kind.startsWith('day')) navigation.navigate('Day', {date});
   else navigation.navigate('Payslips');
+}
+
+/** Which wording of a kind's text fits: see `locales/en/inbox.ts`. */
+function wordingOf({aboutId, days}: Notification) {
+  if (aboutId) return 'another';
+  return days ? 'several' : undefined;
 }
 
 export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
@@ -86,7 +94,11 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
           onPress={() => open(item)}>
           <Text color={item.read ? 'muted' : 'text'}>
             {t(`inbox.text.${item.kind}`, {
+              context: wordingOf(item),
               name: item.actorName,
+              owner: item.aboutName,
+              days: item.days,
+              dates: format.dateRange(item.date, item.lastDate ?? item.date),
               day: format.day(item.date),
               month: format.month(item.date.slice(0, 7)),
             })}

@@ -41,5 +41,6 @@ export const tagsByPush: Record<LiveMessage['kind'], readonly Tag[]> = {
   leave_rejected: leave,
   day_approved: [...inbox, ...day],
   day_rejected: [...inbox, ...day],
+  payslips_changed: [...inbox, 'Payslips'],
   payslip_uploaded: [...inbox, 'Payslips'],
 };

@@ -1,4 +1,5 @@
 import type {FileMime} from '@hrms/core';
+import type {Generated} from 'kysely';
 import type {Instant, Owned} from './columns';
 
 export interface FileRow extends Owned {
@@ -19,9 +20,11 @@ export interface PayslipRow extends Owned {
   period: string;
   fileId: string;
   uploadedAt: Instant;
+  version: Generated<number>;
 }
 
 export interface FileTables {
   files: FileRow;
+  uploadTotals: Owned & {ownerId: string; year: number; bytes: number};
   payslips: PayslipRow;
 }

@@ -7,7 +7,11 @@ export interface NotificationRow extends Owned {
   kind: NotificationKind;
   refId: string;
   actorName: string;
+  /** Whose request it is, where that is not the recipient. */
+  aboutId: string | null;
   date: string;
+  lastDate: string | null;
+  days: number | null;
   read: Flag;
   createdAt: Instant;
 }
