@@ -27,6 +27,7 @@ import {
   paragraph,
   personRef,
   queryFlag,
+  repeatable,
   sheetFormat,
 } from './fields';
 import {approvalsQuery, decision, requestsQuery} from './requests';
@@ -172,7 +173,7 @@ export const correctionRoutes = {
     path: '/corrections',
     summary: 'Ask for a missed punch to be added',
     access: 'signed_in',
-    body: missedPunch.extend({reason: filled(paragraph(1000))}),
+    body: missedPunch.extend({...repeatable, reason: filled(paragraph(1000))}),
     reply: correction,
     status: 201,
   },

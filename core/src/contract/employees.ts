@@ -10,6 +10,8 @@ import {
   byId,
   countedListOf,
   date,
+  guarded,
+  guardedQuery,
   id,
   line,
   listOf,
@@ -58,25 +60,39 @@ const leavingPreview = z.object({
 });
 export type LeavingPreview = z.infer<typeof leavingPreview>;
 
-const ids = z.array(id).min(1).max(MAX_BULK);
+const chosen = {
+  ids: z.array(id).min(1).max(MAX_BULK),
+  /** The version of each record as it was read; one changed since is skipped (E6). */
+  versions: z.record(id, z.int()).optional(),
+};
 
 const bulkChange = z.discriminatedUnion('action', [
-  z.object({action: z.literal('invite'), ids}),
-  z.object({action: z.literal('manager'), ids, managerId: id.nullable()}),
+  z.object({action: z.literal('invite'), ...chosen}),
+  z.object({action: z.literal('manager'), ...chosen, managerId: id.nullable()}),
   z.object({
     action: z.literal('department'),
-    ids,
+    ...chosen,
     department: employeeFields.department,
   }),
-  z.object({action: z.literal('schedule'), ids, schedule: schedule.nullable()}),
-  leaving.extend({action: z.literal('deactivate'), ids}),
+  z.object({
+    action: z.literal('schedule'),
+    ...chosen,
+    schedule: schedule.nullable(),
+  }),
+  leaving.extend({action: z.literal('deactivate'), ...chosen}),
 ]);
 export type BulkChange = z.infer<typeof bulkChange>;
 
 const bulkResult = z.object({
   done: z.array(id),
   skipped: z.array(
-    z.object({id, name: z.string().nullable(), message: z.string()}),
+    z.object({
+      id,
+      name: z.string().nullable(),
+      message: z.string(),
+      /** Given when it was skipped for having changed meanwhile. */
+      current: employee.optional(),
+    }),
   ),
   /** For `invite`: what the printed slips need. */
   invites: z.array(
@@ -136,6 +152,7 @@ export const employeeRoutes = {
     method: 'DELETE',
     path: '/employees/:id',
     summary: 'Delete a record that was never signed into or referred to',
+    query: guardedQuery,
   },
   inviteEmployee: {
     ...onRecord,
@@ -170,7 +187,7 @@ export const employeeRoutes = {
     method: 'POST',
     path: '/employees/:id/deactivate',
     summary: 'Deactivate now, or when the last day ends',
-    body: leaving,
+    body: leaving.extend(guarded),
     reply: employee,
   },
   reactivateEmployee: {
@@ -178,7 +195,12 @@ export const employeeRoutes = {
     method: 'POST',
     path: '/employees/:id/reactivate',
     summary: 'Rehire, or call off a scheduled deactivation',
-    body: z.object({joinDate: date.optional()}),
+    body: z.object({
+      ...guarded,
+      joinDate: date.optional(),
+      /** Only calls off: someone who has left is not rehired. */
+      callOff: z.boolean().optional(),
+    }),
     reply: employee,
   },
   listEmployeeHistory: {

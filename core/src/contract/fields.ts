@@ -88,6 +88,15 @@ export const queryYear = z.coerce.number<number>().pipe(year);
 export const queryFlag = z.union([z.boolean(), z.stringbool()]).default(false);
 export const sheetFormat = z.enum(['csv', 'xlsx']).default('csv');
 
+/** On an edit: the version that was read. Another's newer change is then kept (E6). */
+export const guarded = {version: z.int().optional()};
+export const guardedQuery = z.object({
+  version: z.coerce.number<number>().int().optional(),
+});
+
+/** On a create: an id made by the client, so that sending it again stores nothing. */
+export const repeatable = {id: id.optional()};
+
 export const paging = {
   limit: z.coerce.number<number>().int().min(1).max(200).default(50),
   cursor: z.string().max(4000).optional(),

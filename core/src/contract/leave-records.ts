@@ -14,6 +14,7 @@ export const leaveType = leaveTypeFields.extend({
   id,
   orgId: id,
   archived: z.boolean(),
+  version: z.int(),
 });
 export type LeaveType = z.infer<typeof leaveType>;
 
@@ -23,7 +24,7 @@ export const holidayFields = z.object({
   optional: z.boolean().default(false),
 });
 
-export const holiday = holidayFields.extend({id, orgId: id});
+export const holiday = holidayFields.extend({id, orgId: id, version: z.int()});
 export type Holiday = z.infer<typeof holiday>;
 
 export const leaveBalance = z.object({

@@ -4,12 +4,15 @@ import {
   byId,
   countedListOf,
   date,
+  guarded,
+  guardedQuery,
   id,
   listOf,
   paging,
   paragraph,
   queryFlag,
   queryYear,
+  repeatable,
 } from './fields';
 import {
   holiday,
@@ -85,6 +88,7 @@ export const leaveRoutes = {
     summary: 'Apply for leave; an admin can apply for anyone',
     access: 'signed_in',
     body: plannedLeave.safeExtend({
+      ...repeatable,
       reason: paragraph(1000).default(''),
       attachmentFileId: id.nullish(),
     }),
@@ -155,9 +159,17 @@ export const leaveRoutes = {
     path: '/leave-types',
     summary: 'Add a leave type',
     access: 'admin',
-    body: leaveTypeFields,
+    body: leaveTypeFields.extend(repeatable),
     reply: leaveType,
     status: 201,
+  },
+  getLeaveType: {
+    method: 'GET',
+    path: '/leave-types/:id',
+    summary: 'A leave type, archived or not',
+    access: 'signed_in',
+    params: byId,
+    reply: leaveType,
   },
   updateLeaveType: {
     method: 'PUT',
@@ -165,7 +177,10 @@ export const leaveRoutes = {
     summary: 'Change a leave type; a new quota holds from this year on',
     access: 'admin',
     params: byId,
-    body: leaveTypeFields.extend({archived: z.boolean().optional()}),
+    body: leaveTypeFields.extend({
+      ...guarded,
+      archived: z.boolean().optional(),
+    }),
     reply: leaveType,
   },
   removeLeaveType: {
@@ -174,6 +189,7 @@ export const leaveRoutes = {
     summary: 'Delete a leave type, or archive it if it has requests',
     access: 'admin',
     params: byId,
+    query: guardedQuery,
   },
 
   listHolidays: {
@@ -189,9 +205,17 @@ export const leaveRoutes = {
     path: '/holidays',
     summary: 'Add a holiday, and recount the leave that covers it',
     access: 'admin',
-    body: holidayFields,
+    body: holidayFields.extend(repeatable),
     reply: holiday,
     status: 201,
+  },
+  getHoliday: {
+    method: 'GET',
+    path: '/holidays/:id',
+    summary: 'A holiday',
+    access: 'signed_in',
+    params: byId,
+    reply: holiday,
   },
   updateHoliday: {
     method: 'PUT',
@@ -199,7 +223,7 @@ export const leaveRoutes = {
     summary: 'Change or move a holiday',
     access: 'admin',
     params: byId,
-    body: holidayFields,
+    body: holidayFields.extend(guarded),
     reply: holiday,
   },
   removeHoliday: {
@@ -208,5 +232,6 @@ export const leaveRoutes = {
     summary: 'Remove a holiday, and recount the leave that covers it',
     access: 'admin',
     params: byId,
+    query: guardedQuery,
   },
 } as const satisfies RouteTable;

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {
   date,
   filled,
+  guarded,
   id,
   instant,
   latitude,
@@ -20,8 +21,15 @@ export const geofence = z.object({
 });
 export type Geofence = z.infer<typeof geofence>;
 
-export const office = geofence.extend({name: filled(line(100))});
-export type Office = z.infer<typeof office>;
+/** One that is sent without an `id` keeps its id by its name (L7). */
+export const office = geofence.extend({
+  id: id.optional(),
+  name: filled(line(100)),
+});
+export type SentOffice = z.infer<typeof office>;
+
+const storedOffice = office.extend({id});
+export type Office = z.infer<typeof storedOffice>;
 
 export const organisationFields = {
   name: filled(line(200)),
@@ -34,7 +42,7 @@ const organisation = z.object({
   ...organisationFields,
   id,
   geofence: geofence.nullable(),
-  offices: z.array(office),
+  offices: z.array(storedOffice),
   /** Set while the zone and schedule shown here wait for that date (P13). */
   changesFrom: date.nullable(),
   /** The zone whose clocks the organisation follows today. */
@@ -42,6 +50,8 @@ const organisation = z.object({
   /** Whether the server has a mail server to send invites through. */
   mailEnabled: z.boolean(),
   createdAt: instant,
+  /** Rises when the name, hours or offices change. */
+  version: z.int(),
 });
 export type Organisation = z.infer<typeof organisation>;
 
@@ -61,6 +71,7 @@ export const organisationRoutes = {
     body: z
       .object({...organisationFields, offices: z.array(office).max(500)})
       .partial()
+      .extend(guarded)
       .check(shiftHasLength),
     reply: organisation,
   },

@@ -17,7 +17,15 @@ export const employeeMessages = {
   },
   stale_record: {
     en: 'This record has changed since you opened it. Look at what changed, then save again.',
-    es: 'Esta ficha ha cambiado desde que la abriste. Revisa los cambios y vuelve a guardar.',
+    es: 'Estos datos han cambiado desde que los abriste. Revisa los cambios y vuelve a guardar.',
+  },
+  already_saved: {
+    en: 'This has already been saved, with other details. Look at what was saved.',
+    es: 'Esto ya se ha guardado, con otros datos. Revisa lo que se guardó.',
+  },
+  id_taken: {
+    en: 'This id is in use. Send a new one.',
+    es: 'Este identificador ya está en uso. Envía uno nuevo.',
   },
 
   manager_unknown: {

@@ -19,6 +19,6 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   resetPassword: (visit, {body}) => resetPassword(visit, body),
   changePassword: (call, {body}) => changePassword(call, body),
   getMe: (call) => readEmployee(call, call.me.id),
-  updateMe: (call, {body: {version, ...edit}}) =>
-    write(call, (context) => editOwnRecord(context, edit)),
+  updateMe: (call, {body}) =>
+    write(call, (context) => editOwnRecord(context, body)),
 };

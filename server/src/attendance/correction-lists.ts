@@ -33,12 +33,11 @@ export const describeCorrection = (
   at: isoInstant(row.at),
 });
 
+export const findCorrection = (db: Db, id: string) =>
+  withNames(db.from('corrections')).where('id', '=', id).executeTakeFirst();
+
 export const readCorrection = async (db: Db, id: string) =>
-  found(
-    await withNames(db.from('corrections'))
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
+  found(await findCorrection(db, id));
 
 export async function listCorrections(
   context: Context,

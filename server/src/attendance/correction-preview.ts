@@ -92,9 +92,9 @@ async function refuseRepeat({db}: Scope, {id}: Person, missed: MissedPunch) {
 export async function tryCorrection(
   scope: Scope,
   owner: Person,
-  missed: MissedPunch,
+  missed: MissedPunch & {id?: string},
 ) {
-  const {date, type} = missed;
+  const {id = newId(), date, type} = missed;
   const before = await readNeighbours(scope, owner, date);
   const view = standpointAt(calendarOf(scope.org, owner), scope.now);
   const place = placeCorrection(view, before, missed);
@@ -105,7 +105,10 @@ export async function tryCorrection(
     });
   }
   await refuseRepeat(scope, owner, missed);
-  const addition = {id: newId(), date, type, at: place.at};
+  // Its punch takes its id, and must not be mistaken for one that is there.
+  if (before.some(({punches}) => punches.some((punch) => punch.id === id)))
+    throw new Refusal(409, 'id_taken', {field: 'id'});
+  const addition = {id, date, type, at: place.at};
   const after = withCorrection(scope, owner, before, addition);
   refuseOverlap(after, date, 422);
   return {...addition, nextDay: place.nextDay, before, after};

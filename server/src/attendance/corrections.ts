@@ -1,9 +1,16 @@
 import {type Decision, type RouteRequest, trackedAt} from '@hrms/core';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {WriteContext} from '../platform/context';
+import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
+import {newId} from '../platform/ids';
+import type {Person} from '../platform/people';
 import {cancelRequest, decideRequest, notifyDeciders} from '../requests/decide';
-import {describeCorrection, readCorrection} from './correction-lists';
+import {
+  describeCorrection,
+  findCorrection,
+  readCorrection,
+} from './correction-lists';
 import {
   readNeighbours,
   refuseOverlap,
@@ -16,15 +23,14 @@ import {announcePunch} from './punch';
 const replyFor = async ({db}: WriteContext, id: string) =>
   describeCorrection(await readCorrection(db, id));
 
-/** C1, C2, C5 */
-export async function requestCorrection(
+type NewCorrection = RouteRequest<'requestCorrection'>['body'];
+
+async function insertCorrection(
   context: WriteContext,
-  body: RouteRequest<'requestCorrection'>['body'],
+  owner: Person,
+  body: NewCorrection & {id: string},
 ) {
   const {db, me, now} = context;
-  await db.lockOrganisation('shared');
-  const owner = await selfOrAnyAsAdmin(context, body.employeeId);
-  await db.lockEmployee(owner.id);
   const {id, date, type, at, nextDay} = await tryCorrection(
     context,
     owner,
@@ -33,6 +39,7 @@ export async function requestCorrection(
   await db.insert('corrections', [
     {
       id,
+      serial: newId(),
       employeeId: owner.id,
       requestedBy: me.id,
       reason: body.reason,
@@ -47,6 +54,25 @@ export async function requestCorrection(
   ]);
   await notifyDeciders(context, 'correction', owner, {id, date});
   return replyFor(context, id);
+}
+
+/** Asks for a missed punch, for oneself or as an admin for anyone (C1, C2, C5). */
+export async function requestCorrection(
+  context: WriteContext,
+  body: NewCorrection,
+) {
+  const {db} = context;
+  await db.lockOrganisation('shared');
+  const owner = await selfOrAnyAsAdmin(context, body.employeeId);
+  await db.lockEmployee(owner.id);
+  return createOnce(context, {
+    sent: {...body, employeeId: owner.id},
+    async find(id) {
+      const row = await findCorrection(db, id);
+      return row && describeCorrection(row);
+    },
+    create: (id) => insertCorrection(context, owner, {...body, id}),
+  });
 }
 
 /** P13: from their first day on, a change of hours leaves a person's past alone. */

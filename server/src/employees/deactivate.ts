@@ -13,11 +13,12 @@ import {countPendingOf} from '../attendance/pending';
 import {endLeaveAfter, leaveAffectedBy} from '../leave/leaver';
 import type {Context, Scope, WriteScope} from '../platform/context';
 import type {Db} from '../platform/database/scope';
-import {toJson} from '../platform/database/tables/columns';
+import {fromJson, toJson} from '../platform/database/tables/columns';
 import {countRows} from '../platform/paging';
 import {calendarOf, toPerson} from '../platform/people';
 import {found} from '../platform/refusal';
 import {settleBy} from './alarm';
+import {todayOf} from './follow-edits';
 import {handOver} from './handover';
 import {voidInvite} from './invite';
 import {refuse} from './objection';
@@ -92,6 +93,27 @@ export async function endEmployment(
   await db.delete('devices').where('employeeId', '=', leaver.id).execute();
   if (leaver.managerId)
     db.publish(leaver.managerId, 'employee_changed', leaver.id);
+}
+
+/** Whether a record already shows this leaving, as it does when a call is sent again. */
+export async function leavesAsAsked(
+  context: Context,
+  record: RecordRow,
+  {lastDay = todayOf(context, record), reassignTo}: Leaving,
+) {
+  if (record.lastDay !== lastDay) return false;
+  if (record.handover)
+    return fromJson(record.handover).reassignTo === reassignTo;
+  // Who took over is not kept on a leaver, so only one's own call counts.
+  const ended = await context.db
+    .from('history')
+    .select('actorId')
+    .where('employeeId', '=', record.id)
+    .where('action', '=', 'deactivated')
+    .orderBy('id', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return ended?.actorId === context.me.id;
 }
 
 /** Deactivates a locked record, now or when its last day ends. */

@@ -1,4 +1,5 @@
 import {
+  type RouteRequest,
   objectToManager,
   objectToNewPeriod,
   objectToRejoining,
@@ -46,12 +47,14 @@ export async function rehire(
 export async function reactivate(
   scope: WriteScope,
   record: RecordRow,
-  joinDate: string | undefined,
+  {joinDate, callOff}: RouteRequest<'reactivateEmployee'>['body'],
 ) {
+  const params = {name: record.name};
+  if (record.status === 'inactive' && callOff)
+    refuse({code: 'already_deactivated', params});
   if (record.status === 'inactive')
     return rehire(scope, record, {joinDate, invite: true});
-  if (record.lastDay === null)
-    refuse({code: 'not_leaving', params: {name: record.name}});
+  if (record.lastDay === null) refuse({code: 'not_leaving', params});
   await storeChange(scope, record, 'deactivation_called_off', {
     lastDay: null,
     handover: null,

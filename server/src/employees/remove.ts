@@ -1,6 +1,8 @@
 import type {WriteContext} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {Refusal} from '../platform/refusal';
+import {refuseStale} from '../platform/versions';
+import {toEmployee} from './record';
 import {announce, lockRecord} from './store';
 
 // Someone who never signed in has days only by way of a correction.
@@ -27,9 +29,15 @@ export async function isReferredTo(db: Db, id: string) {
 }
 
 /** E11: only a record that was never signed into, and that nothing refers to. */
-export async function deleteEmployee(context: WriteContext, id: string) {
+export async function deleteEmployee(
+  context: WriteContext,
+  id: string,
+  version: number | undefined,
+) {
   const {db} = context;
-  const {name, acceptedAt} = await lockRecord(context, id);
+  const record = await lockRecord(context, id);
+  refuseStale(toEmployee(record, context), version);
+  const {name, acceptedAt} = record;
   const details = {params: {name}};
   if (acceptedAt !== null) throw new Refusal(409, 'delete_signed_in', details);
   if (await isReferredTo(db, id))

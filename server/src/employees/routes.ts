@@ -1,6 +1,7 @@
 import type {employeeRoutes} from '@hrms/core';
 import {type Call, type WriteContext, write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
+import {refuseStale} from '../platform/versions';
 import {changeEmployees} from './bulk';
 import {deactivate, previewDeactivation} from './deactivate';
 import {
@@ -11,7 +12,7 @@ import {
 } from './invite';
 import {reactivate} from './reactivate';
 import {getEmployee, getSuggestions, listHistory} from './read';
-import {type RecordRow, readEmployee} from './record';
+import {type RecordRow, readEmployee, toEmployee} from './record';
 import {deleteEmployee} from './remove';
 import {saveEmployee} from './save';
 import {listEmployees} from './search';
@@ -21,10 +22,13 @@ import {announce, lockRecord} from './store';
 const changeRecord = (
   call: Call,
   id: string,
+  version: number | undefined,
   job: (context: WriteContext, record: RecordRow) => Promise<void>,
 ) =>
   write(call, async (context) => {
-    await job(context, await lockRecord(context, id));
+    const record = await lockRecord(context, id);
+    refuseStale(toEmployee(record, context), version);
+    await job(context, record);
     announce(context.db, {id});
     return readEmployee(context, id);
   });
@@ -37,8 +41,8 @@ export const employeeHandlers: Handlers<typeof employeeRoutes> = {
     listHistory(call, params.id, query),
   saveEmployee: (call, {params, body}) =>
     write(call, (context) => saveEmployee(context, params.id, body)),
-  deleteEmployee: (call, {params}) =>
-    write(call, (context) => deleteEmployee(context, params.id)),
+  deleteEmployee: (call, {params, query}) =>
+    write(call, (context) => deleteEmployee(context, params.id, query.version)),
   inviteEmployee: (call, {params}) =>
     write(call, (context) => inviteEmployee(context, params.id)),
   revokeInvite: (call, {params}) =>
@@ -48,12 +52,12 @@ export const employeeHandlers: Handlers<typeof employeeRoutes> = {
   previewDeactivation: (call, {params, body}) =>
     previewDeactivation(call, params.id, body),
   deactivateEmployee: (call, {params, body}) =>
-    changeRecord(call, params.id, (context, record) =>
+    changeRecord(call, params.id, body.version, (context, record) =>
       deactivate(context, record, body),
     ),
   reactivateEmployee: (call, {params, body}) =>
-    changeRecord(call, params.id, (context, record) =>
-      reactivate(context, record, body.joinDate),
+    changeRecord(call, params.id, body.version, (context, record) =>
+      reactivate(context, record, body),
     ),
   changeEmployees: (call, {body}) =>
     write(call, (context) => changeEmployees(context, body)),

@@ -1,6 +1,7 @@
 import type {WriteContext} from '../platform/context';
 import {Created} from '../platform/http/handlers';
-import {Refusal, found} from '../platform/refusal';
+import {found} from '../platform/refusal';
+import {staleRecord} from '../platform/versions';
 import {type Edit, createEmployee} from './create';
 import {changesAnything, editRecord} from './edit';
 import {findRecord, readEmployee, toEmployee} from './record';
@@ -26,8 +27,7 @@ export async function saveEmployee(
   const record = found(existing);
   const current = toEmployee(record, context);
   if (!changesAnything(context, record, edit)) return current;
-  if (edit.version !== record.version)
-    throw new Refusal(409, 'stale_record', {extra: {current}});
+  if (edit.version !== record.version) throw staleRecord(current);
   await editRecord(context, record, edit);
   announce(db, record);
   return readEmployee(context, id);

@@ -1,19 +1,23 @@
-import type {PlannedLeave, RouteRequest} from '@hrms/core';
+import type {LeaveRequest, PlannedLeave, RouteRequest} from '@hrms/core';
 import {attachFile} from '../files/store';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {Context, WriteContext} from '../platform/context';
+import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
 import {readOrganisation} from '../platform/organisations';
 import {countRows} from '../platform/paging';
-import {findPerson} from '../platform/people';
+import {type Person, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
 import {notifyDeciders} from '../requests/decide';
 import {planLeave} from './plan';
 import {dayRows} from './queries';
-import {readLeave} from './read';
+import {findLeave, readLeave} from './read';
 
 const MAX_PENDING = 100;
+
+type NewLeave = PlannedLeave &
+  Pick<LeaveRequest, 'id' | 'reason' | 'attachmentFileId'>;
 
 export async function previewLeave(context: Context, leave: PlannedLeave) {
   const owner = await selfOrAnyAsAdmin(context, leave.employeeId);
@@ -22,14 +26,13 @@ export async function previewLeave(context: Context, leave: PlannedLeave) {
 }
 
 /** L1: the calendar and the balance hold still, and are read after the locks. */
-async function lockAndPlan(context: WriteContext, leave: PlannedLeave) {
+async function lockOwner(context: WriteContext, leave: PlannedLeave) {
   const {db} = context;
   const {id} = await selfOrAnyAsAdmin(context, leave.employeeId);
   await db.lockOrganisation('shared');
   await db.lockEmployee(id);
   const owner = found(await findPerson(db, id));
-  const org = await readOrganisation(db);
-  return {owner, ...(await planLeave({...context, org}, owner, leave))};
+  return {owner, org: await readOrganisation(db)};
 }
 
 async function refuseTooManyPending({db}: Context, employeeId: string) {
@@ -44,16 +47,13 @@ async function refuseTooManyPending({db}: Context, employeeId: string) {
   }
 }
 
-export async function requestLeave(
+async function insertLeave(
   context: WriteContext,
-  {
-    reason,
-    attachmentFileId = null,
-    ...leave
-  }: RouteRequest<'requestLeave'>['body'],
+  owner: Person,
+  {reason, attachmentFileId, ...leave}: NewLeave,
 ) {
   const {db, me, now} = context;
-  const {owner, type, charged, days, years} = await lockAndPlan(context, leave);
+  const {type, charged, days, years} = await planLeave(context, owner, leave);
   if (years.some(({remaining}) => remaining < 0)) {
     throw new Refusal(422, 'not_enough_balance');
   }
@@ -69,7 +69,7 @@ export async function requestLeave(
 
   const request = {
     ...leave,
-    id: newId(),
+    serial: newId(),
     employeeId: owner.id,
     requestedBy: me.id,
     halfDay: flag(leave.halfDay),
@@ -87,4 +87,17 @@ export async function requestLeave(
   });
   db.publish(owner.id, 'leave_changed', request.id);
   return readLeave(db, request.id);
+}
+
+export async function requestLeave(
+  context: WriteContext,
+  {attachmentFileId = null, ...body}: RouteRequest<'requestLeave'>['body'],
+) {
+  const {owner, org} = await lockOwner(context, body);
+  const sent = {...body, employeeId: owner.id, attachmentFileId};
+  return createOnce(context, {
+    sent,
+    find: (id) => findLeave(context.db, id),
+    create: (id) => insertLeave({...context, org}, owner, {...sent, id}),
+  });
 }

@@ -11,10 +11,16 @@ import {prepare} from '../platform/database/prepare';
 import {fromJson} from '../platform/database/tables/columns';
 import {cachedPerOrganisation} from '../platform/organisations';
 
+export type StoredType = LeaveType & Quotas & {serial: string};
+
 /** Every leave type, archived ones included, in the order they were added. */
 export const leaveTypesOf = cachedPerOrganisation(async (db) => {
-  const rows = await db.from('leaveTypes').selectAll().orderBy('id').execute();
-  return rows.map((row): LeaveType & Quotas => ({
+  const rows = await db
+    .from('leaveTypes')
+    .selectAll()
+    .orderBy('serial')
+    .execute();
+  return rows.map((row): StoredType => ({
     ...row,
     pastQuotas: row.pastQuotas ? fromJson(row.pastQuotas) : [],
     allowHalfDay: row.allowHalfDay === 1,

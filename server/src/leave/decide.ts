@@ -2,7 +2,7 @@ import type {Decision} from '@hrms/core';
 import type {WriteContext} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import {cancelRequest, decideRequest} from '../requests/decide';
-import {readLeave} from './read';
+import {readLeave, showLeave} from './read';
 
 /** Gives a request's days back to the balance. */
 const freeDays = (db: Tx, employeeId: string, id: string) =>
@@ -38,5 +38,5 @@ export async function cancelLeave(context: WriteContext, id: string) {
   const owner = await cancelRequest(context, 'leave', id);
   await freeDays(db, owner.id, id);
   db.publish(owner.id, 'leave_changed', id);
-  return readLeave(db, id);
+  return showLeave(context, await readLeave(db, id));
 }

@@ -1,15 +1,14 @@
 import type {Holiday, RouteRequest} from '@hrms/core';
 import type {WriteContext} from '../platform/context';
+import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
-import {newId} from '../platform/ids';
 import {touchOrganisation} from '../platform/organisations';
 import {Refusal, found} from '../platform/refusal';
+import {holdsAll, refuseStale} from '../platform/versions';
 import {holidaysOf} from './holidays';
 import {recountDate} from './recount';
 
 const MAX_HOLIDAYS = 2000;
-
-type Fields = RouteRequest<'addHoliday'>['body'];
 
 async function lockHolidays(context: WriteContext) {
   await context.db.lockOrganisation();
@@ -33,44 +32,65 @@ async function afterChange({db}: WriteContext, id: string, dates: string[]) {
   db.publish('everyone', 'holidays_changed', id);
 }
 
-export async function addHoliday(context: WriteContext, fields: Fields) {
+async function insertHoliday(
+  context: WriteContext,
+  holidays: Holiday[],
+  fields: Omit<Holiday, 'orgId' | 'version'>,
+) {
   const {db, org} = context;
-  const holidays = await lockHolidays(context);
   refuseTakenDate(holidays, fields.date);
   if (holidays.length >= MAX_HOLIDAYS) {
     throw new Refusal(422, 'too_many_holidays', {
       params: {limit: MAX_HOLIDAYS},
     });
   }
-  const id = newId();
-  await db.insert('holidays', [
-    {...fields, id, optional: flag(fields.optional)},
-  ]);
-  await afterChange(context, id, [fields.date]);
-  return {...fields, id, orgId: org.id};
+  const holiday = {...fields, orgId: org.id, version: 1};
+  await db.insert('holidays', [{...holiday, optional: flag(fields.optional)}]);
+  await afterChange(context, holiday.id, [fields.date]);
+  return holiday;
+}
+
+export async function addHoliday(
+  context: WriteContext,
+  sent: RouteRequest<'addHoliday'>['body'],
+) {
+  const holidays = await lockHolidays(context);
+  return createOnce(context, {
+    sent,
+    find: (id) => holidays.find((holiday) => holiday.id === id),
+    create: (id) => insertHoliday(context, holidays, {...sent, id}),
+  });
 }
 
 export async function updateHoliday(
   context: WriteContext,
   id: string,
-  fields: Fields,
+  {version, ...fields}: RouteRequest<'updateHoliday'>['body'],
 ) {
   const holidays = await lockHolidays(context);
   const before = found(holidays.find((holiday) => holiday.id === id));
+  if (holdsAll(before, fields)) return before;
+  refuseStale(before, version);
+  const changed = {...fields, version: before.version + 1};
   const moved = before.date !== fields.date;
   if (moved) refuseTakenDate(holidays, fields.date);
   await context.db
     .update('holidays')
-    .set({...fields, optional: flag(fields.optional)})
+    .set({...changed, optional: flag(fields.optional)})
     .where('id', '=', id)
     .execute();
   await afterChange(context, id, moved ? [before.date, fields.date] : []);
-  return {...before, ...fields};
+  return {...before, ...changed};
 }
 
-export async function removeHoliday(context: WriteContext, id: string) {
+export async function removeHoliday(
+  context: WriteContext,
+  id: string,
+  version: number | undefined,
+) {
   const holidays = await lockHolidays(context);
-  const {date} = found(holidays.find((holiday) => holiday.id === id));
+  const before = found(holidays.find((holiday) => holiday.id === id));
+  refuseStale(before, version);
   await context.db.delete('holidays').where('id', '=', id).execute();
-  await afterChange(context, id, [date]);
+  await afterChange(context, id, [before.date]);
 }

@@ -5,6 +5,7 @@ import {
   organisationClock,
 } from '../platform/organisations';
 import {slicePage} from '../platform/paging';
+import {found} from '../platform/refusal';
 
 /** Every holiday of the organisation by its date, earliest first. */
 export const holidaysOf = cachedPerOrganisation(async (db) => {
@@ -16,6 +17,11 @@ export const holidaysOf = cachedPerOrganisation(async (db) => {
 
 export const currentYear = ({org, now}: Context) =>
   yearOf(organisationClock(org, now).today);
+
+export async function getHoliday(context: Context, id: string) {
+  const holidays = [...(await holidaysOf(context)).values()];
+  return found(holidays.find((holiday) => holiday.id === id));
+}
 
 export async function listHolidays(
   context: Context,

@@ -10,7 +10,7 @@ import {visiblePerson} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {countRows} from '../platform/paging';
-import {found} from '../platform/refusal';
+import {Refusal, found} from '../platform/refusal';
 import {decidableBy, describeRequest, requestNames} from '../requests/describe';
 import {pageOfRequests} from '../requests/page';
 
@@ -46,16 +46,28 @@ const describeLeave = (row: Row): LeaveRequest => ({
 });
 
 /** With no check of access: for a job that has made its own. */
+export async function findLeave(db: Db, id: string) {
+  const row = await requests(db).where('id', '=', id).executeTakeFirst();
+  return row && describeLeave(row);
+}
+
 export const readLeave = async (db: Db, id: string) =>
-  describeLeave(
-    found(await requests(db).where('id', '=', id).executeTakeFirst()),
-  );
+  found(await findLeave(db, id));
+
+/** The attachment of a cancelled request is its owner's alone (F3). */
+const hidesAttachment = ({me}: Context, request: LeaveRequest) =>
+  request.status === 'cancelled' && request.employeeId !== me.id;
+
+export const showLeave = (context: Context, request: LeaveRequest) =>
+  hidesAttachment(context, request)
+    ? {...request, attachmentFileId: null, attachmentMime: null}
+    : request;
 
 /** L4: leave is seen by its owner, their manager and the admins. */
 export async function getLeaveRequest(context: Context, id: string) {
   const request = await readLeave(context.db, id);
   await visiblePerson(context, request.employeeId);
-  return request;
+  return showLeave(context, request);
 }
 
 export async function listLeaveRequests(
@@ -68,7 +80,7 @@ export async function listLeaveRequests(
     status ? own.where('status', '=', status) : own,
     page,
     'desc',
-    describeLeave,
+    (row) => showLeave(context, describeLeave(row)),
   );
 }
 
@@ -93,7 +105,9 @@ export async function listPendingLeave(
 
 /** F2: an attachment is read through its request, by those who see that. */
 export async function downloadAttachment(context: Context, id: string) {
-  const {attachmentFileId, startDate} = await getLeaveRequest(context, id);
+  const request = await getLeaveRequest(context, id);
+  if (hidesAttachment(context, request)) throw new Refusal(403, 'forbidden');
+  const {attachmentFileId, startDate} = request;
   const file = await readFile(context.db, found(attachmentFileId));
   return {
     ...file,

@@ -6,7 +6,7 @@ import {previewLeave, requestLeave} from './apply';
 import {balancesOf} from './balances';
 import {cancelLeave, decideLeave} from './decide';
 import {addHoliday, removeHoliday, updateHoliday} from './edit-holidays';
-import {currentYear, listHolidays} from './holidays';
+import {currentYear, getHoliday, listHolidays} from './holidays';
 import {
   downloadAttachment,
   getLeaveRequest,
@@ -15,6 +15,7 @@ import {
 } from './read';
 import {
   addLeaveType,
+  getLeaveType,
   listLeaveTypes,
   removeLeaveType,
   updateLeaveType,
@@ -42,16 +43,20 @@ export const leaveHandlers: Handlers<typeof leaveRoutes> = {
   listLeaveTypes: (call, {query}) => listLeaveTypes(call, query),
   addLeaveType: (call, {body}) =>
     write(call, (context) => addLeaveType(context, body)),
+  getLeaveType: (call, {params}) => getLeaveType(call, params.id),
   updateLeaveType: (call, {params, body}) =>
     write(call, (context) => updateLeaveType(context, params.id, body)),
-  removeLeaveType: (call, {params}) =>
-    write(call, (context) => removeLeaveType(context, params.id)),
+  removeLeaveType: (call, {params, query}) =>
+    write(call, (context) =>
+      removeLeaveType(context, params.id, query.version),
+    ),
 
   listHolidays: (call, {query}) => listHolidays(call, query),
   addHoliday: (call, {body}) =>
     write(call, (context) => addHoliday(context, body)),
+  getHoliday: (call, {params}) => getHoliday(call, params.id),
   updateHoliday: (call, {params, body}) =>
     write(call, (context) => updateHoliday(context, params.id, body)),
-  removeHoliday: (call, {params}) =>
-    write(call, (context) => removeHoliday(context, params.id)),
+  removeHoliday: (call, {params, query}) =>
+    write(call, (context) => removeHoliday(context, params.id, query.version)),
 };

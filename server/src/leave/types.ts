@@ -1,23 +1,19 @@
-import {
-  type LeaveType,
-  type Quotas,
-  type RouteRequest,
-  withQuota,
-} from '@hrms/core';
+import {type LeaveType, type RouteRequest, withQuota} from '@hrms/core';
 import type {Context, WriteContext} from '../platform/context';
+import {createOnce} from '../platform/create-once';
 import {flag, toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
 import {touchOrganisation} from '../platform/organisations';
 import {slicePage} from '../platform/paging';
 import {Refusal, found} from '../platform/refusal';
-import {leaveTypesOf} from './balances';
+import {holdsAll, refuseStale} from '../platform/versions';
+import {type StoredType, leaveTypesOf} from './balances';
 import {currentYear} from './holidays';
 
 const MAX_LEAVE_TYPES = 100;
 
-type StoredType = LeaveType & Quotas;
-
-const describeType = ({pastQuotas, ...type}: StoredType): LeaveType => type;
+const describeType = ({pastQuotas, serial, ...type}: StoredType): LeaveType =>
+  type;
 
 const toRow = ({orgId, ...type}: StoredType) => ({
   ...type,
@@ -33,7 +29,13 @@ export async function listLeaveTypes(
 ) {
   const types = await leaveTypesOf(context);
   const listed = types.filter((type) => archived || !type.archived);
-  return slicePage(listed.map(describeType), page, ({id}) => id);
+  const {items, nextCursor} = slicePage(listed, page, ({serial}) => serial);
+  return {items: items.map(describeType), nextCursor};
+}
+
+export async function getLeaveType(context: Context, id: string) {
+  const types = await leaveTypesOf(context);
+  return describeType(found(types.find((type) => type.id === id)));
 }
 
 async function lockTypes(context: WriteContext) {
@@ -53,17 +55,18 @@ async function announce({db}: WriteContext, id: string) {
   db.publish('everyone', 'leave_changed', id);
 }
 
-export async function addLeaveType(
+async function insertType(
   context: WriteContext,
-  fields: RouteRequest<'addLeaveType'>['body'],
+  types: StoredType[],
+  fields: Omit<LeaveType, 'orgId' | 'archived' | 'version'>,
 ) {
-  const types = await lockTypes(context);
   const type = {
     ...fields,
-    id: newId(),
+    serial: newId(),
     orgId: context.org.id,
     archived: false,
     pastQuotas: [],
+    version: 1,
   };
   refuseTakenName(types, type);
   if (types.length >= MAX_LEAVE_TYPES) {
@@ -76,17 +79,32 @@ export async function addLeaveType(
   return describeType(type);
 }
 
+export async function addLeaveType(
+  context: WriteContext,
+  sent: RouteRequest<'addLeaveType'>['body'],
+) {
+  const types = await lockTypes(context);
+  return createOnce(context, {
+    sent,
+    find: (id) => types.map(describeType).find((type) => type.id === id),
+    create: (id) => insertType(context, types, {...sent, id}),
+  });
+}
+
 export async function updateLeaveType(
   context: WriteContext,
   id: string,
-  fields: RouteRequest<'updateLeaveType'>['body'],
+  {version, ...fields}: RouteRequest<'updateLeaveType'>['body'],
 ) {
   const types = await lockTypes(context);
   const before = found(types.find((type) => type.id === id));
+  if (holdsAll(before, fields)) return describeType(before);
+  refuseStale(describeType(before), version);
   const type = {
     ...before,
     ...fields,
     ...withQuota(before, fields.yearlyQuota, currentYear(context)),
+    version: before.version + 1,
   };
   refuseTakenName(types, type);
   await context.db
@@ -99,9 +117,14 @@ export async function updateLeaveType(
 }
 
 /** L3: a type that has requests is archived, so that they keep their name. */
-export async function removeLeaveType(context: WriteContext, id: string) {
+export async function removeLeaveType(
+  context: WriteContext,
+  id: string,
+  version: number | undefined,
+) {
   const {db} = context;
-  found((await lockTypes(context)).find((type) => type.id === id));
+  const type = found((await lockTypes(context)).find((one) => one.id === id));
+  refuseStale(describeType(type), version);
   const used = await db
     .from('leaveRequests')
     .select('id')
@@ -111,7 +134,7 @@ export async function removeLeaveType(context: WriteContext, id: string) {
   if (used) {
     await db
       .update('leaveTypes')
-      .set({archived: 1})
+      .set({archived: 1, version: type.version + 1})
       .where('id', '=', id)
       .execute();
   } else {

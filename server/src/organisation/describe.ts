@@ -24,5 +24,6 @@ export function describeOrganisation({
     currentTimeZone: timeZone,
     mailEnabled: services.mailEnabled,
     createdAt: isoInstant(org.createdAt),
+    version: org.settingsVersion,
   };
 }

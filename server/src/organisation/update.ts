@@ -1,5 +1,5 @@
 import {type RouteRequest, objectToNewHours, withChange} from '@hrms/core';
-import {isEqual} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import {settleBy} from '../employees/alarm';
 import {refuse} from '../employees/objection';
 import {recountLeave} from '../leave/recount';
@@ -7,8 +7,9 @@ import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {organisationClock, readOrganisation} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
+import {refuseStale} from '../platform/versions';
 import {describeOrganisation, latestHours} from './describe';
-import {withGeofence} from './offices';
+import {withGeofence, withIds} from './offices';
 
 export async function updateOrganisation(
   context: WriteContext,
@@ -16,33 +17,44 @@ export async function updateOrganisation(
     name,
     geofence,
     offices,
+    version,
     ...changedHours
   }: RouteRequest<'updateOrganisation'>['body'],
 ) {
   const {db, now, language} = context;
   await db.lockOrganisation();
   const before = await readOrganisation(db);
+  const current = describeOrganisation({...context, org: before});
 
   const hours = {...latestHours(before), ...changedHours};
+  const listed = offices && withIds(offices, before.offices);
+  const edited = {
+    name: name ?? before.name,
+    // Of a record that is sent back whole, the part that was edited counts.
+    offices:
+      listed && !isEqual(listed, before.offices)
+        ? listed
+        : withGeofence(before.offices, geofence, language),
+  };
+  const sameHours = isEqual(hours, latestHours(before));
+  if (sameHours && isEqual(edited, pick(before, ['name', 'offices'])))
+    return current;
+  refuseStale(current, version);
+
   if (hours.shiftStart === hours.shiftEnd)
     throw new Refusal(422, 'empty_shift', {field: 'shiftEnd'});
   const {today} = organisationClock(before, now);
-  const changes = isEqual(hours, latestHours(before))
+  const changes = sameHours
     ? before.hours.changes
     : withChange(before.hours.changes, hours, {now, today});
-  if (changes !== before.hours.changes)
-    refuse(objectToNewHours(before.name, before.hours.changes));
+  if (!sameHours) refuse(objectToNewHours(before.name, before.hours.changes));
 
   const org = {
     ...before,
-    name: name ?? before.name,
+    ...edited,
     hours: {...before.hours, changes},
-    // Of a record that is sent back whole, the part that was edited counts.
-    offices:
-      offices && !isEqual(offices, before.offices)
-        ? offices
-        : withGeofence(before.offices, geofence, language),
     version: before.version + 1,
+    settingsVersion: before.settingsVersion + 1,
   };
   await db
     .update('organisations')
@@ -51,13 +63,14 @@ export async function updateOrganisation(
       hours: toJson(org.hours),
       offices: toJson(org.offices),
       version: org.version,
+      settingsVersion: org.settingsVersion,
     })
     .execute();
   if (!isEqual(hours.workDays, latestHours(before).workDays)) {
     await recountLeave(context, {from: today});
   }
   // E9: a leaver's last day may now end sooner.
-  if (changes !== before.hours.changes) await settleBy(db, now);
+  if (!sameHours) await settleBy(db, now);
   db.publish('everyone', 'organisation_changed', org.id);
   return describeOrganisation({...context, org});
 }

@@ -14,6 +14,7 @@ export interface Org {
   hours: HoursHistory;
   offices: Office[];
   version: number;
+  settingsVersion: number;
   createdAt: number;
 }
 
@@ -28,6 +29,7 @@ export async function readOrganisation(db: Db): Promise<Org> {
     hours: fromJson(row.hours),
     offices: fromJson(row.offices),
     version: row.version,
+    settingsVersion: row.settingsVersion,
     createdAt: row.createdAt,
   };
 }

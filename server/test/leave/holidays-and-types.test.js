@@ -141,7 +141,7 @@ test('L3 a type with requests is archived, and one without is deleted', async ()
 
   expect((await employee.ok.get('/leave-types')).items).toEqual([]);
   expect((await admin.ok.get('/leave-types?archived=true')).items).toEqual([
-    {...annual, archived: true},
+    {...annual, archived: true, version: 2},
   ]);
   expect(await team.apply('2027-03-02', '2027-03-02')).toMatchObject(
     refusal(422, 'leave_type_unknown'),

@@ -1,9 +1,15 @@
 import type {Quotas, RequestStatus} from '@hrms/core';
 import type {Flag, Instant, Json, Owned} from './columns';
 
-/** The columns that correction and leave requests share. */
-export interface RequestRow extends Owned {
+/** A row whose id a client may have made, and which therefore says nothing of its age. */
+interface Ordered extends Owned {
   id: string;
+  /** An id made by the server, which rises with time. Lists are in its order. */
+  serial: string;
+}
+
+/** The columns that correction and leave requests share. */
+export interface RequestRow extends Ordered {
   employeeId: string;
   requestedBy: string;
   reason: string;
@@ -19,10 +25,10 @@ export interface HolidayRow extends Owned {
   date: string;
   name: string;
   optional: Flag;
+  version: number;
 }
 
-export interface LeaveTypeRow extends Owned {
-  id: string;
+export interface LeaveTypeRow extends Ordered {
   name: string;
   yearlyQuota: number;
   /** Null until the quota is first changed. */
@@ -30,6 +36,7 @@ export interface LeaveTypeRow extends Owned {
   allowHalfDay: Flag;
   requiresAttachment: Flag;
   archived: Flag;
+  version: number;
 }
 
 export interface LeaveRequestRow extends RequestRow {

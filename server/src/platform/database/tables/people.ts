@@ -8,6 +8,7 @@ import type {
   Office,
   Role,
 } from '@hrms/core';
+import type {Generated} from 'kysely';
 import type {Instant, Json, Owned} from './columns';
 
 export interface OrganisationRow extends Owned {
@@ -16,6 +17,8 @@ export interface OrganisationRow extends Owned {
   offices: Json<Office[]>;
   /** Rises with every change to what nodes cache about the organisation. */
   version: number;
+  /** Rises only with the name, hours and offices. It is the API's `version`. */
+  settingsVersion: Generated<number>;
   /** The earliest instant at which a scheduled deactivation may be due. */
   dueAt: Instant | null;
   createdAt: Instant;
