@@ -1,8 +1,12 @@
+import {request} from 'services/api/client';
 import {defineList, defineRead, defineWrite} from './api/define';
 import {tagsByPush} from './refresh/tags';
 
 // A record decides who approves, who is expected at work, and whose leave stands.
 const people = [...tagsByPush.employee_changed, 'Leave' as const];
+
+export const readEmployee = (id: string) =>
+  request('getEmployee', {params: {id}});
 
 export const useEmployee = defineRead('getEmployee', ['Employees']);
 export const useSuggestions = defineRead('getEmployeeSuggestions', [

@@ -68,11 +68,13 @@ test('a save whose reply was lost can be corrected and repeated, and adds one pe
   await openAdd(admin);
   await fill({Name: 'Cy Dal', 'Work email': uniqueEmail()});
   const realFetch = globalThis.fetch;
+  let lost = false;
   const losing = jest
     .spyOn(globalThis, 'fetch')
     .mockImplementation(async (url, options) => {
       const response = await realFetch(url, options);
-      if (options.method !== 'PUT') return response;
+      lost ||= options.method === 'PUT';
+      if (!lost) return response;
       return new Response('', {status: 504});
     });
   await press('Save and invite');

@@ -16,7 +16,10 @@ interface Removal {
 
 interface Props {
   title: string;
-  form: ComponentProps<typeof SubmitButton>['form'] & {dirty: boolean};
+  form: ComponentProps<typeof SubmitButton>['form'] & {
+    dirty: boolean;
+    unsure: boolean;
+  };
   /** "Save" unless given. */
   submitLabel?: string;
   /** Adds "Delete", which asks first. */
@@ -41,7 +44,7 @@ export function FormSheet(props: Props) {
       }>
       {props.children}
       <ConfirmSheet
-        {...discardQuestion()}
+        {...discardQuestion(form.unsure)}
         visible={leaving}
         onConfirm={onClose}
         onClose={() => setLeaving(false)}

@@ -12,6 +12,10 @@ import {
 import {asApiError, type ApiError} from 'services/api/errors';
 import type {z} from 'zod';
 import {currentLanguage} from '../i18n';
+import {questionOf} from './question';
+import type {Saving, Versioned} from './saving';
+import {useEdit} from './useEdit';
+import {useOnce} from './useOnce';
 import {useLeaveGuard} from './useLeaveGuard';
 
 type Messages = Record<string, string | undefined>;
@@ -24,9 +28,10 @@ interface Options<Values, Schema extends z.ZodType, Result> {
   toInput?: (values: Values) => unknown;
   /** Rules beyond the schema, as a message by field name. */
   check?: (values: Values) => Messages;
-  submit: (body: z.output<Schema>, values: Values) => Promise<Result>;
+  saving?: Saving<Values, z.output<Schema>, Result>;
+  submit?: (body: z.output<Schema>, values: Values) => Promise<Result>;
   /** Navigate from here: by now, leaving asks no question. */
-  onSaved?: (result: Result, values: Values) => void;
+  onSaved?: (result: Result, values: Values) => unknown;
   /** False in a sheet, and where nothing is lost by leaving. */
   guard?: boolean;
 }
@@ -52,10 +57,20 @@ export function useForm<
   Result,
 >(options: Options<Values, Schema, Result>) {
   const {schema, toInput = (values) => values, guard = true} = options;
+  type Body = z.output<Schema>;
+  const saving: Saving<Values, Body, Result> = options.saving ?? {
+    kind: 'repeatable',
+    send: ({body, values}) => options.submit?.(body, values) as Promise<Result>,
+  };
+  const editing = saving.kind === 'edit' ? saving : undefined;
+  /** It is not known whether the last attempt was saved. */
+  const [unsure, setUnsure] = useState(false);
   const [refusal, setRefusal] = useState<ApiError>();
   const [faults, setFaults] = useState<Messages>({});
   const inputs = useRef(new Map<string, {focus(): void} | null>());
   const running = useRef(false);
+  // Not react-hook-form's `isSubmitting`, which ends at a reset in mid-save.
+  const [busy, setBusy] = useState(false);
 
   function faultsOf(values: Values): Messages {
     const input = toInput(values);
@@ -71,13 +86,41 @@ export function useForm<
     defaultValues: options.defaults as DefaultValues<Values>,
   });
   const values = form.watch();
-  const {isDirty, isSubmitting, isSubmitted} = form.formState;
-  const release = useLeaveGuard(guard && isDirty);
+  const {isDirty, isSubmitted} = form.formState;
+  const once = useOnce<Values, Body, Result>();
+  const edit = useEdit<Values, Body, Result & Versioned>(editing, {
+    untouched: !isDirty && !busy && !unsure,
+    meaningOf(some) {
+      const input = toInput(some);
+      return schema.safeParse(input).data ?? input;
+    },
+    show(saved, typed) {
+      form.reset(saved);
+      if (typed) form.reset(typed, {keepDefaultValues: true});
+    },
+  });
+  const dirty = isDirty || unsure || edit.conflict !== undefined;
+  const release = useLeaveGuard(guard && dirty, unsure);
 
   function show(found: Messages) {
     setFaults(found);
     const first = [...inputs.current].find(([name]) => found[name]);
     first?.[1]?.focus();
+  }
+
+  /** Gives nothing while a conflict waits for an answer. */
+  async function save(current: Values): Promise<{result: Result} | undefined> {
+    const body = schema.parse(toInput(current));
+    if (saving.kind === 'edit') {
+      const result = await edit.save(saving, body, current);
+      return result && {result};
+    }
+    const attempt = {body, values: current, id: once.id};
+    const result = await (saving.kind === 'once'
+      ? once.save(saving, attempt)
+      : saving.send(attempt));
+    form.reset(current);
+    return {result};
   }
 
   async function send(current: Values) {
@@ -86,13 +129,14 @@ export function useForm<
     show(found);
     if (Object.keys(found).length > 0) return;
     try {
-      const body = schema.parse(toInput(current));
-      const result = await options.submit(body, current);
+      const saved = await save(current);
+      setUnsure(false);
+      if (!saved) return;
       release();
-      form.reset(current);
-      options.onSaved?.(result, current);
+      await options.onSaved?.(saved.result, current);
     } catch (thrown) {
       const error = asApiError(thrown);
+      setUnsure(error.code === 'unknown');
       setRefusal(error);
       show(error.fields);
     }
@@ -101,7 +145,9 @@ export function useForm<
   async function submit() {
     if (running.current) return;
     running.current = true;
+    setBusy(true);
     await form.handleSubmit(send)();
+    setBusy(false);
     running.current = false;
   }
 
@@ -147,8 +193,22 @@ export function useForm<
     summary,
     /** The server's last refusal, until something is typed. */
     refusal,
-    dirty: isDirty,
-    busy: isSubmitting,
+    dirty,
+    unsure,
+    busy,
+    /** The id that a new record will get. */
+    id: once.id,
+    /** The record that an edit is made on. */
+    base: edit.base,
+    question:
+      editing &&
+      edit.conflict &&
+      questionOf(edit.conflict, {
+        values,
+        describe: editing.describe,
+        set: (name, value) => change(name as Path<Values>, value),
+        close: edit.closeConflict,
+      }),
     /** Starts again from these values. */
     reset(next: Values) {
       form.reset(next);

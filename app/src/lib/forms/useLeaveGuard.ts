@@ -4,16 +4,16 @@ import {useEffect, useRef} from 'react';
 import {guardPageExit} from 'services/page';
 import {i18n} from '../i18n';
 
-export const discardQuestion = () => ({
+export const discardQuestion = (unsure: boolean) => ({
   title: i18n.t('common.unsaved.title'),
-  message: i18n.t('common.unsaved.message'),
+  message: i18n.t(`common.unsaved.${unsure ? 'unsure' : 'message'}`),
   confirmLabel: i18n.t('common.unsaved.discard'),
   cancelLabel: i18n.t('common.unsaved.keep'),
   danger: true,
 });
 
 /** Asks before unsaved input is lost. The result lifts the guard at once, for after a save. */
-export function useLeaveGuard(unsaved: boolean) {
+export function useLeaveGuard(unsaved: boolean, unsure = false) {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const armed = useRef(false);
@@ -24,7 +24,7 @@ export function useLeaveGuard(unsaved: boolean) {
     const stopAsking = navigation.addListener('beforeRemove', (event) => {
       if (!armed.current) return;
       event.preventDefault();
-      void confirm(discardQuestion()).then(
+      void confirm(discardQuestion(unsure)).then(
         (yes) => yes && navigation.dispatch(event.data.action),
       );
     });
@@ -33,7 +33,7 @@ export function useLeaveGuard(unsaved: boolean) {
       stopAsking();
       stopGuarding();
     };
-  }, [unsaved, navigation, confirm]);
+  }, [unsaved, unsure, navigation, confirm]);
 
   return () => {
     armed.current = false;

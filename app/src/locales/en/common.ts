@@ -15,6 +15,10 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'This could not be loaded',
   lastUpdated: 'Last updated {{when}}',
+  cutShort:
+    'This list goes on, but the rest could not be loaded. Try again when you have a connection.',
+  yes: 'Yes',
+  no: 'No',
   notSet: 'Not set',
   optional: 'optional',
   previous: {month: 'Previous month', year: 'Previous year'},
@@ -34,9 +38,34 @@ export const common = {
     unexpected: 'Something went wrong. Try again.',
     crashed: 'This screen could not be shown',
   },
+  outcome: {
+    notSaved:
+      'The server did not answer, and so far this is not saved. Try again.',
+    unknown:
+      'The server cannot be reached, so it is not known whether this was saved. Check the connection; it is safe to try again.',
+    savedEarlier:
+      'An earlier try was saved after all, with what you had entered then. Check it before you send this as well.',
+  },
+  change: {
+    set: '{{field}} set to {{to}}',
+    changed: '{{field}} changed from {{from}} to {{to}}',
+    removed: '{{field}} removed (was {{from}})',
+  },
+  conflict: {
+    title: 'Someone else saved first',
+    intro:
+      'This record changed while you were editing. What you typed is still here, and is not saved yet.',
+    taken: 'Their changes, which stay',
+    both: '{{field}}: you both changed it. Which stays?',
+    mine: 'Yours',
+    theirs: 'Theirs, saved now',
+    review: 'Back to the form',
+    save: 'Save my changes',
+  },
   unsaved: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',
+    unsure: 'It is not known whether what you entered here was saved.',
     discard: 'Discard',
     keep: 'Keep editing',
   },

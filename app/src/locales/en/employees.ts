@@ -74,9 +74,6 @@ export const employees = {
     more: 'Show earlier changes',
     automatic: 'automatically',
     by: 'by {{name}}',
-    set: '{{field}} set to {{to}}',
-    changed: '{{field}} changed from {{from}} to {{to}}',
-    removed: '{{field}} removed (was {{from}})',
     action: {
       created: 'Added',
       updated: 'Edited',
@@ -130,17 +127,6 @@ export const employees = {
     addedAndInvited: '{{name}} was added. The invite is on its way.',
     openHolder: 'Open {{name}}',
     rehireHolder: 'Reactivate {{name}}',
-  },
-  conflict: {
-    title: 'Someone else saved first',
-    intro:
-      'This record changed while you were editing. What you typed is still here, and is not saved yet.',
-    theirs: 'Their changes, which stay',
-    both: '{{field}}: you both changed it. Which stays?',
-    mine: 'Yours',
-    saved: 'Theirs, saved now',
-    review: 'Back to the form',
-    save: 'Save my changes',
   },
   invite: {
     state: {

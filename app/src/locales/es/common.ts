@@ -17,6 +17,10 @@ export const common: typeof english = {
   loading: 'Cargando',
   loadFailed: 'No se pudo cargar',
   lastUpdated: 'Última actualización: {{when}}',
+  cutShort:
+    'Esta lista continúa, pero no se pudo cargar el resto. Inténtalo de nuevo cuando tengas conexión.',
+  yes: 'Sí',
+  no: 'No',
   notSet: 'Sin indicar',
   optional: 'opcional',
   previous: {month: 'Mes anterior', year: 'Año anterior'},
@@ -36,9 +40,34 @@ export const common: typeof english = {
     unexpected: 'Algo ha fallado. Vuelve a intentarlo.',
     crashed: 'No se pudo mostrar esta pantalla',
   },
+  outcome: {
+    notSaved:
+      'El servidor no ha respondido y, por ahora, esto no está guardado. Inténtalo de nuevo.',
+    unknown:
+      'No se puede conectar con el servidor, así que no se sabe si se ha guardado. Comprueba la conexión; puedes reintentarlo sin riesgo.',
+    savedEarlier:
+      'Al final se guardó un intento anterior, con lo que habías escrito entonces. Revísalo antes de enviar también este.',
+  },
+  change: {
+    set: '{{field}}: ahora es {{to}}',
+    changed: '{{field}}: pasó de {{from}} a {{to}}',
+    removed: '{{field}}: se quitó (era {{from}})',
+  },
+  conflict: {
+    title: 'Alguien ha guardado antes',
+    intro:
+      'Los datos han cambiado mientras los editabas. Lo que has escrito sigue aquí, aún sin guardar.',
+    taken: 'Sus cambios, que se mantienen',
+    both: '{{field}}: hay dos cambios. ¿Cuál se queda?',
+    mine: 'El tuyo',
+    theirs: 'El suyo, ya guardado',
+    review: 'Volver al formulario',
+    save: 'Guardar mis cambios',
+  },
   unsaved: {
     title: '¿Descartar los cambios?',
     message: 'Lo que has escrito aquí no se ha guardado.',
+    unsure: 'No se sabe si lo que has escrito aquí se ha guardado.',
     discard: 'Descartar',
     keep: 'Seguir editando',
   },

@@ -77,9 +77,6 @@ export const employees: typeof english = {
     more: 'Ver cambios anteriores',
     automatic: 'automáticamente',
     by: 'por {{name}}',
-    set: '{{field}}: ahora es {{to}}',
-    changed: '{{field}}: pasó de {{from}} a {{to}}',
-    removed: '{{field}}: se quitó (era {{from}})',
     action: {
       created: 'Ficha creada',
       updated: 'Ficha editada',
@@ -133,17 +130,6 @@ export const employees: typeof english = {
     addedAndInvited: 'Se ha añadido a {{name}}. La invitación está en camino.',
     openHolder: 'Ver a {{name}}',
     rehireHolder: 'Reactivar a {{name}}',
-  },
-  conflict: {
-    title: 'Alguien ha guardado antes',
-    intro:
-      'La ficha ha cambiado mientras la editabas. Lo que has escrito sigue aquí, aún sin guardar.',
-    theirs: 'Sus cambios, que se mantienen',
-    both: '{{field}}: hay dos cambios. ¿Cuál se queda?',
-    mine: 'El tuyo',
-    saved: 'El suyo, ya guardado',
-    review: 'Volver al formulario',
-    save: 'Guardar mis cambios',
   },
   invite: {
     state: {

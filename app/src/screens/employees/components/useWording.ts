@@ -4,6 +4,7 @@ import {
   type HistoryEntry,
   type Schedule,
 } from '@hrms/core';
+import {changeText} from 'lib/changeText';
 import {dotted} from 'lib/dotted';
 import {languageNames} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
@@ -52,14 +53,11 @@ export function useWording() {
     }
   }
 
-  function change({field, from, to}: Change) {
-    const kind = from === null ? 'set' : to === null ? 'removed' : 'changed';
-    return t(`employees.history.${kind}`, {
-      field: label(field),
-      from: value(field, from),
-      to: value(field, to),
-    });
-  }
+  const valueIfSet = (field: string, text: string | null) =>
+    text === null ? null : value(field, text);
 
-  return {label, value, schedule, change};
+  const change = ({field, from, to}: Change) =>
+    changeText(label(field), valueIfSet(field, from), valueIfSet(field, to));
+
+  return {label, value, valueIfSet, schedule, change};
 }

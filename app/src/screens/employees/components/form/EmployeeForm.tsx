@@ -18,7 +18,6 @@ import {useMailEnabled} from '../invite/useInviting';
 import {OwnScheduleField} from '../OwnScheduleField';
 import {SuggestField} from '../SuggestField';
 import {ActiveField} from './ActiveField';
-import {ConflictSheet} from './ConflictSheet';
 import type {DraftField} from './draft';
 import {HolderLinks} from './HolderLinks';
 import {useEmployeeForm, type FormStart} from './useEmployeeForm';
@@ -29,7 +28,7 @@ export function EmployeeForm({
 }: FormStart & {onRehired?: (id: string) => void}) {
   const {t} = useTranslation();
   const editing = useEmployeeForm(start);
-  const {id, base, form, conflict} = editing;
+  const {id, base, form} = editing;
   const suggestions = useSuggestions().data;
   const mailEnabled = useMailEnabled();
   const {narrow} = useWidth();
@@ -164,7 +163,6 @@ export function EmployeeForm({
           <ActiveField editing={editing} />
         </Card>
       </Section>
-      {conflict && <ConflictSheet conflict={conflict} editing={editing} />}
     </Screen>
   );
 }

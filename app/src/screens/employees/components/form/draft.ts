@@ -6,7 +6,7 @@ import {
   type Schedule,
 } from '@hrms/core';
 import type {Person} from 'components/fields/PersonField';
-import {isEqual, pick} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 
 /** What the form holds, under the contract's names. */
 export interface Draft {
@@ -80,45 +80,12 @@ export const inputOf = (draft: Draft) => ({
   managerId: draft.managerId?.id ?? null,
 });
 
-export function differences(one: Draft, other: Draft) {
-  const [first, second] = [inputOf(one), inputOf(other)];
-  return (Object.keys(one) as DraftField[]).filter(
-    (field) => !isEqual(first[field], second[field]),
-  );
-}
-
 /** A value as the history would hold it. */
 export function textOf(draft: Draft, field: DraftField) {
   if (field === 'managerId') return draft.managerId?.name ?? null;
   if (field === 'schedule')
     return draft.schedule && JSON.stringify(draft.schedule);
   return String(draft[field]) || null;
-}
-
-/** E6: an edit that someone else's save overtook. */
-export interface Conflict {
-  base: Draft;
-  mine: Draft;
-  theirs: Draft;
-  /** Changed only by them. */
-  taken: DraftField[];
-  /** Changed by both, to different values. */
-  contested: DraftField[];
-}
-
-export function conflictOf(base: Draft, mine: Draft, theirs: Draft): Conflict {
-  const edited = differences(base, mine);
-  const apart = differences(mine, theirs);
-  const changed = differences(base, theirs).filter((field) =>
-    apart.includes(field),
-  );
-  return {
-    base,
-    mine,
-    theirs,
-    taken: changed.filter((field) => !edited.includes(field)),
-    contested: changed.filter((field) => edited.includes(field)),
-  };
 }
 
 /** E10: today, unless the earlier employment reaches that far. */

@@ -1,0 +1,53 @@
+import {ApiError} from 'services/api/errors';
+import {i18n} from '../i18n';
+
+type Outcome = 'notSaved' | 'unknown' | 'savedEarlier';
+
+export const outcomeError = (code: Outcome) =>
+  new ApiError(0, {code, message: i18n.t(`common.outcome.${code}`)});
+
+/** No answer came, or one that leaves open whether the write was stored. */
+export const mayHaveArrived = (error: unknown) =>
+  error instanceof ApiError && (error.offline || error.status >= 500);
+
+export const isGone = (error: unknown) =>
+  error instanceof ApiError && error.status === 404;
+
+export const isStale = (error: unknown) =>
+  error instanceof ApiError && error.code === 'stale_record';
+
+/** A read that must tell what became of a write. If it fails, that stays unknown. */
+export const readTruth = <Truth>(read: () => Promise<Truth>) =>
+  read().catch((error: unknown) => {
+    if (isGone(error)) return undefined;
+    throw error instanceof ApiError ? outcomeError('unknown') : error;
+  });
+
+/**
+ * Sends a write, and if that fails, asks `findSaved` before anything is said. It asks
+ * after a refusal too, which may be the answer to a second press.
+ */
+export async function sendChecked<Result>(
+  send: () => Promise<Result>,
+  findSaved: () => Promise<Result | undefined>,
+) {
+  try {
+    return await send();
+  } catch (error) {
+    const saved = await readTruth(findSaved).catch((unknown: unknown) => {
+      throw mayHaveArrived(error) ? unknown : error;
+    });
+    if (saved !== undefined) return saved;
+    const silent = error instanceof ApiError && error.offline;
+    throw silent ? outcomeError('notSaved') : error;
+  }
+}
+
+/** Deletes a record. If it is gone, it does not matter which press removed it. */
+export const removeChecked = (
+  remove: () => Promise<unknown>,
+  read: () => Promise<unknown>,
+) =>
+  sendChecked(remove, async () =>
+    (await readTruth(read)) ? undefined : 'gone',
+  );
