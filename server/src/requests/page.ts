@@ -6,18 +6,18 @@ type Requests<Row> =
   | SelectQueryBuilder<Schema, 'corrections', Row>
   | SelectQueryBuilder<Schema, 'leaveRequests', Row>;
 
-/** A page of requests, oldest or newest first, since their ids rise with time. */
-export async function pageOfRequests<Row extends {id: string}, Item>(
+/** A page of requests, oldest or newest first, since their serials rise with time. */
+export async function pageOfRequests<Row extends {serial: string}, Item>(
   query: Requests<Row>,
   page: PageQuery,
   direction: 'asc' | 'desc',
   describe: (row: Row) => Item,
 ) {
-  // Both tables have an id, which is all that paging uses.
+  // Both tables have a serial, which is all that paging uses.
   const either = query as SelectQueryBuilder<Schema, 'corrections', Row>;
   const {rows, nextCursor} = await readPage(either, page, {
-    by: ['id'],
-    keyOf: ({id}) => [id],
+    by: ['serial'],
+    keyOf: ({serial}) => [serial],
     direction,
   });
   return {items: rows.map(describe), nextCursor};
