@@ -90,6 +90,10 @@ export const employeeMessages = {
     en: '{{name}} has been invited {{limit}} times within a day. Use the last invite, or try again tomorrow.',
     es: '{{name}} ha recibido {{limit}} invitaciones en un día. Usa la última o vuelve a intentarlo mañana.',
   },
+  too_many_own_edits: {
+    en: 'You have changed your details {{limit}} times within {{days}} days. Ask an admin to make this change.',
+    es: 'Has cambiado tus datos {{limit}} veces en {{days}} días. Pide a un administrador que haga este cambio.',
+  },
   too_many_schedules: {
     en: 'The working hours of {{name}} have been changed {{limit}} times, and no further change can be kept.',
     es: 'El horario de {{name}} se ha cambiado {{limit}} veces y no se pueden guardar más cambios.',

@@ -36,6 +36,10 @@ export const leaveMessages = {
     en: '{{limit}} leave requests are already pending. Wait for a decision, or cancel one.',
     es: 'Ya hay {{limit}} solicitudes de permiso pendientes. Espera una decisión o cancela alguna.',
   },
+  too_many_leave_requests: {
+    en: 'You have made {{limit}} leave requests within {{days}} days, cancelled ones included. Ask an admin to apply for you.',
+    es: 'Has hecho {{limit}} solicitudes de permiso en {{days}} días, incluidas las canceladas. Pide a un administrador que lo solicite por ti.',
+  },
 
   leave_type_unknown: {
     en: 'This leave type is not offered. Choose another.',

@@ -20,6 +20,7 @@ import {found} from '../platform/refusal';
 import {settleBy} from './alarm';
 import {todayOf} from './follow-edits';
 import {handOver} from './handover';
+import {timesOf} from './history';
 import {voidInvite} from './invite';
 import {refuse} from './objection';
 import {type RecordRow, findRecord} from './record';
@@ -105,12 +106,8 @@ export async function leavesAsAsked(
   if (record.handover)
     return fromJson(record.handover).reassignTo === reassignTo;
   // Who took over is not kept on a leaver, so only one's own call counts.
-  const ended = await context.db
-    .from('history')
+  const ended = await timesOf(context.db, record.id, 'deactivated')
     .select('actorId')
-    .where('employeeId', '=', record.id)
-    .where('action', '=', 'deactivated')
-    .orderBy('id', 'desc')
     .limit(1)
     .executeTakeFirst();
   return ended?.actorId === context.me.id;

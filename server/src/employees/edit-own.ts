@@ -1,9 +1,20 @@
 import type {RouteRequest} from '@hrms/core';
+import {isUsedUp} from '../platform/allowance';
 import type {WriteContext} from '../platform/context';
+import {Refusal} from '../platform/refusal';
 import {refuseStale} from '../platform/versions';
-import {changesBetween} from './history';
+import {changesBetween, timesOf} from './history';
 import {readEmployee, toEmployee} from './record';
 import {announce, lockRecord, storeChange} from './store';
+
+const OWN_EDITS = {limit: 200, days: 30};
+
+/** Each edit stays in the history for good (E11). */
+async function refuseEndlessEdits({db, me, now}: WriteContext) {
+  const edits = timesOf(db, me.id, 'updated').where('actorId', '=', me.id);
+  if (await isUsedUp(OWN_EDITS, edits, now))
+    throw new Refusal(429, 'too_many_own_edits', {params: OWN_EDITS});
+}
 
 /** E13: what an employee may change on their own record. */
 export async function editOwnRecord(
@@ -14,6 +25,7 @@ export async function editOwnRecord(
   const before = await lockRecord(context, me.id, 'shared');
   if (changesBetween(before, {...before, ...edit}).length > 0) {
     refuseStale(toEmployee(before, context), version);
+    await refuseEndlessEdits(context);
     await storeChange(context, before, 'updated', edit);
     announce(db, me);
   }

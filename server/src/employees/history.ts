@@ -1,5 +1,6 @@
 import type {HistoryEntry} from '@hrms/core';
 import type {WriteScope} from '../platform/context';
+import type {Db} from '../platform/database/scope';
 import {toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
 import {type RecordRow, scheduleOf} from './record';
@@ -50,6 +51,19 @@ export function changesBetween(before: Logged, after: Logged) {
     note('schedule', scheduleText(before), scheduleText(after));
   return changes;
 }
+
+/** When something was done to a record, newest first. */
+export const timesOf = (
+  db: Db,
+  employeeId: string,
+  action: HistoryEntry['action'],
+) =>
+  db
+    .from('history')
+    .select('at')
+    .where('employeeId', '=', employeeId)
+    .where('action', '=', action)
+    .orderBy('id', 'desc');
 
 /** E11: adds to the log, which nothing edits. */
 export const logHistory = ({db, me, now}: Author, happenings: Happening[]) =>

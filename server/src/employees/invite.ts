@@ -1,27 +1,21 @@
-import {DAY_MS, objectToAccessReset, objectToInvite} from '@hrms/core';
+import {objectToAccessReset, objectToInvite} from '@hrms/core';
 import {voidCodes} from '../accounts/codes';
 import {inviteColumns, issueInvite, mailInvites} from '../accounts/invites';
 import {endSignIns} from '../accounts/sign-ins';
+import {isUsedUp} from '../platform/allowance';
 import type {WriteContext, WriteScope} from '../platform/context';
-import {countRows} from '../platform/paging';
 import {Refusal} from '../platform/refusal';
-import {logHistory} from './history';
+import {logHistory, timesOf} from './history';
 import {refuse} from './objection';
 import type {RecordRow} from './record';
 import {announce, lockRecord, lockWorkforce, storeChange} from './store';
 import {loadWorkforce} from './workforce';
 
-const MAX_INVITES_A_DAY = 100;
+const INVITES = {limit: 100, days: 1};
 
 async function refuseFlooding({db, now}: WriteScope, {id, name}: RecordRow) {
-  const limit = MAX_INVITES_A_DAY;
-  const recent = db
-    .from('history')
-    .where('employeeId', '=', id)
-    .where('action', '=', 'invited')
-    .where('at', '>', now - DAY_MS);
-  if ((await countRows(recent)) >= limit)
-    throw new Refusal(429, 'too_many_invites', {params: {name, limit}});
+  if (await isUsedUp(INVITES, timesOf(db, id, 'invited'), now))
+    throw new Refusal(429, 'too_many_invites', {params: {name, ...INVITES}});
 }
 
 export async function inviteRecord(scope: WriteScope, record: RecordRow) {

@@ -1,6 +1,7 @@
 import type {LeaveRequest, PlannedLeave, RouteRequest} from '@hrms/core';
 import {attachFile} from '../files/store';
 import {selfOrAnyAsAdmin} from '../platform/access';
+import {isUsedUp} from '../platform/allowance';
 import type {Context, WriteContext} from '../platform/context';
 import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
@@ -15,6 +16,7 @@ import {dayRows} from './queries';
 import {findLeave, readLeave} from './read';
 
 const MAX_PENDING = 100;
+const OWN_REQUESTS = {limit: 1000, days: 365};
 
 type NewLeave = PlannedLeave &
   Pick<LeaveRequest, 'id' | 'reason' | 'attachmentFileId'>;
@@ -47,6 +49,17 @@ async function refuseTooManyPending({db}: Context, employeeId: string) {
   }
 }
 
+/** A cancelled request is kept, with its notices. An admin can still apply for the person. */
+async function refuseEndlessRequests({db, me, now}: Context) {
+  const requests = db
+    .from('leaveRequests')
+    .select('createdAt as at')
+    .where('employeeId', '=', me.id)
+    .orderBy('serial', 'desc');
+  if (await isUsedUp(OWN_REQUESTS, requests, now))
+    throw new Refusal(429, 'too_many_leave_requests', {params: OWN_REQUESTS});
+}
+
 async function insertLeave(
   context: WriteContext,
   owner: Person,
@@ -58,6 +71,7 @@ async function insertLeave(
     throw new Refusal(422, 'not_enough_balance');
   }
   await refuseTooManyPending(context, owner.id);
+  if (owner.id === me.id) await refuseEndlessRequests(context);
   if (attachmentFileId) {
     await attachFile(context, attachmentFileId, 'attachmentFileId');
   } else if (type.requiresAttachment) {

@@ -1,7 +1,17 @@
 import {expect, test} from 'vitest';
-import {addEmployee, foundCompany} from '../support/company.js';
+import {createClient} from '../support/client.js';
+import {addEmployee, foundCompany, hire} from '../support/company.js';
 import {useServer} from '../support/server.js';
-import {accept, act, edit, refused} from './support.js';
+import {
+  accept,
+  act,
+  edit,
+  historyOf,
+  login,
+  open,
+  refused,
+  statusesOf,
+} from './support.js';
 
 const server = useServer();
 const hours = (shiftEnd) => ({workDays: [1], shiftStart: '09:00', shiftEnd});
@@ -67,4 +77,33 @@ test('E10 a person is rehired at most 1,000 times', async () => {
   expect(await act(admin, bo, 'reactivate')).toMatchObject(
     refused(422, 'too_many_rehires'),
   );
+});
+
+test('E11 a person edits their own record at most 200 times in 30 days, also in a race', async () => {
+  server.setClock('2027-03-01T08:00:00Z');
+  const admin = await foundCompany(server);
+  const bo = await hire(admin);
+  const setPhone = (number) => bo.patch('/me', {phone: `+49 ${number}`});
+  for (let count = 0; count < 198; count++) await setPhone(count);
+  expect(await statusesOf([1001, 1002, 1003, 1004].map(setPhone))).toEqual([
+    200, 200, 429, 429,
+  ]);
+
+  const before = await open(admin, bo);
+  const history = await historyOf(admin, bo);
+  expect(await setPhone(2000)).toMatchObject(
+    refused(429, 'too_many_own_edits', {
+      message: expect.stringContaining('200 times within 30 days'),
+    }),
+  );
+  expect(await open(admin, bo)).toEqual(before);
+  expect(await historyOf(admin, bo)).toEqual(history);
+
+  expect((await edit(admin, bo, {phone: '+49 2001'})).status).toBe(200);
+  server.setClock('2027-03-31T09:00:00Z');
+  const later = createClient(
+    server.url,
+    (await login(server, bo.employee.email)).body,
+  );
+  expect((await later.patch('/me', {phone: '+49 2002'})).status).toBe(200);
 });

@@ -9,6 +9,7 @@ const daysOf = async (request) => (await reread(request)).days;
 const editType = (fields) =>
   team.admin.ok.put(`/leave-types/${team.annual.id}`, {
     ...team.annual,
+    version: undefined,
     ...fields,
   });
 
