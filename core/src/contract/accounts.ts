@@ -20,6 +20,21 @@ export type SignIn = z.infer<typeof signIn>;
 
 const password = filled(z.string()).max(256);
 const code = filled(z.string()).max(100);
+const redemption = z.object({
+  code,
+  password: newPassword,
+  language: language.optional().describe("Left out, the record's stays"),
+});
+
+const codeHolder = z.object({
+  kind: z.enum(['invite', 'reset']),
+  name: z.string(),
+  email: z.string(),
+  orgId: id,
+  organisation: z.string(),
+});
+export type CodeHolder = z.infer<typeof codeHolder>;
+
 const byRefreshToken = z.object({refreshToken: z.string().max(200)});
 
 export const accountRoutes = {
@@ -30,6 +45,14 @@ export const accountRoutes = {
     access: 'public',
     body: z
       .object({
+        id: id
+          .optional()
+          .describe(
+            'Made by the client, so that a repeat creates no second one',
+          ),
+        setupCode: code
+          .optional()
+          .describe("For a public server's first; it prints one at each start"),
         ...organisationFields,
         admin: z.object({name: personName, email, password: newPassword}),
       })
@@ -45,16 +68,20 @@ export const accountRoutes = {
     body: z.object({email, password, orgId: id.optional()}),
     reply: signIn,
   },
+  describeCode: {
+    method: 'POST',
+    path: '/auth/code',
+    summary: 'Whose invite or reset code this is; it is not used up',
+    access: 'public',
+    body: z.object({code}),
+    reply: codeHolder,
+  },
   acceptInvite: {
     method: 'POST',
     path: '/auth/invite/accept',
     summary: 'Use an invite code, choose a password and sign in',
     access: 'public',
-    body: z.object({
-      code,
-      password: newPassword,
-      language: language.optional(),
-    }),
+    body: redemption,
     reply: signIn,
   },
   refresh: {
@@ -75,7 +102,7 @@ export const accountRoutes = {
   forgotPassword: {
     method: 'POST',
     path: '/auth/password/forgot',
-    summary: 'Mail a reset code, if the email has an account',
+    summary: 'Mail a reset code or the invite again, if the email has either',
     access: 'public',
     body: z.object({email}),
   },
@@ -84,7 +111,7 @@ export const accountRoutes = {
     path: '/auth/password/reset',
     summary: 'Use a reset code, choose a password and sign in',
     access: 'public',
-    body: z.object({code, password: newPassword}),
+    body: redemption,
     reply: signIn,
   },
   changePassword: {

@@ -31,6 +31,18 @@ export const accountMessages = {
     en: 'This reset code is wrong, used or expired. Ask for a new one.',
     es: 'Este código es incorrecto, ya se usó o ha caducado. Pide uno nuevo.',
   },
+  bad_code: {
+    en: 'This code is wrong, used or expired. If you have chosen a password already, sign in with it. If not, ask for a new code.',
+    es: 'Este código es incorrecto, ya se usó o ha caducado. Si ya elegiste una contraseña, inicia sesión con ella. Si no, pide un código nuevo.',
+  },
+  bad_setup_code: {
+    en: 'Enter the set-up code from the link that the server printed when it started.',
+    es: 'Escribe el código de instalación del enlace que mostró el servidor al arrancar.',
+  },
+  organisation_exists: {
+    en: 'An earlier try created this organisation, with what was typed then. Sign in with that email and password, and change the rest in Settings.',
+    es: 'Un intento anterior creó esta organización con los datos de entonces. Inicia sesión con ese correo y esa contraseña, y cambia lo demás en Ajustes.',
+  },
   first_office: {en: 'Main office', es: 'Oficina principal'},
   signup_closed: {
     en: 'This server already has its organisation. Ask its admin for an invite.',

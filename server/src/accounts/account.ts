@@ -40,7 +40,7 @@ export async function writeAs<Value>(
 }
 
 // Bounds the hashing that one sign-in can ask for.
-const MAX_ACCOUNTS_PER_EMAIL = 20;
+export const MAX_ACCOUNTS_PER_EMAIL = 20;
 
 /** A2: the records, in any organisation, that have this email and a password. */
 export function accountsOf({services}: Visit, email: string, orgId?: string) {

@@ -1,40 +1,46 @@
 import {MINUTE_MS} from '@hrms/core';
 import {digest} from '../platform/authenticate';
-import type {Visit} from '../platform/context';
-import type {Transaction} from '../platform/database/store';
+import {now} from '../platform/clock';
+import type {Services} from '../platform/context';
+import type {Store, Transaction} from '../platform/database/store';
 import {Refusal} from '../platform/refusal';
 
-const WINDOW_MS = 15 * MINUTE_MS;
+const WINDOW_MINUTES = 15;
+const WINDOW_MS = WINDOW_MINUTES * MINUTE_MS;
+
+// Nodes' clocks differ a little, and a statement may wait for another's row.
+const CLOCK_SLACK_MS = 10_000;
 
 /** At most `max` attempts on one subject in 15 minutes. */
-interface Ceiling {
+export interface Ceiling {
   subject: string[];
   max: number;
 }
 
-type Attempt = Pick<Visit, 'services' | 'now' | 'address'>;
-
 const keyOf = ({subject}: Ceiling) => digest(subject.join('\n'));
 
-function tooOften(now: number, until: number) {
-  const minutes = Math.ceil((until - now) / MINUTE_MS);
+/** A count that ends later than this was made while the clock was ahead, and is void (P23). */
+const latestEnd = () => now() + WINDOW_MS + CLOCK_SLACK_MS;
+
+function tooOften(until: number) {
+  const left = Math.ceil((until - now()) / MINUTE_MS);
+  const minutes = Math.min(left, WINDOW_MINUTES);
   return new Refusal(429, 'too_often', {params: {minutes}});
 }
 
-async function refuseAboveCeiling(
-  {services, now}: Attempt,
-  ceilings: Ceiling[],
-) {
-  const rows = await services.database.reader.kysely
+const runningCount = ({kysely}: Store, ceiling: Ceiling) =>
+  kysely
     .selectFrom('attempts')
-    .selectAll()
-    .where('key', 'in', ceilings.map(keyOf))
-    .where('expiresAt', '>', now)
-    .execute();
-  const reached = rows.find(({key, count}) =>
-    ceilings.some((ceiling) => keyOf(ceiling) === key && count >= ceiling.max),
-  );
-  if (reached) throw tooOften(now, reached.expiresAt);
+    .select(['count', 'expiresAt'])
+    .where('key', '=', keyOf(ceiling))
+    .where('expiresAt', '>', now())
+    .where('expiresAt', '<=', latestEnd())
+    .executeTakeFirst();
+
+/** The refusal that one more attempt would earn, if any. Counts nothing. */
+export async function lockoutAt({database}: Services, ceiling: Ceiling) {
+  const row = await runningCount(database.reader, ceiling);
+  return row && row.count >= ceiling.max ? tooOften(row.expiresAt) : undefined;
 }
 
 /**
@@ -43,18 +49,19 @@ async function refuseAboveCeiling(
  */
 export async function spendAttempt(
   {store: {kysely}}: Transaction,
-  now: number,
   ceiling: Ceiling,
 ) {
   const key = keyOf(ceiling);
   await kysely
     .deleteFrom('attempts')
     .where('key', '=', key)
-    .where('expiresAt', '<=', now)
+    .where(({or, eb}) =>
+      or([eb('expiresAt', '<=', now()), eb('expiresAt', '>', latestEnd())]),
+    )
     .execute();
   const {count, expiresAt} = await kysely
     .insertInto('attempts')
-    .values({key, count: 1, expiresAt: now + WINDOW_MS})
+    .values({key, count: 1, expiresAt: now() + WINDOW_MS})
     .onConflict((conflict) =>
       conflict
         .column('key')
@@ -62,72 +69,41 @@ export async function spendAttempt(
     )
     .returning(['count', 'expiresAt'])
     .executeTakeFirstOrThrow();
-  return count > ceiling.max ? tooOften(now, expiresAt) : undefined;
+  return count > ceiling.max ? tooOften(expiresAt) : undefined;
 }
 
-/** Counts an attempt under each ceiling, and refuses it if it passes any. */
-export async function countAttempt(
-  {services, now}: Attempt,
-  ceilings: Ceiling[],
-) {
-  const refusal = await services.database.write(async (transaction) => {
-    const refusals = [];
-    for (const ceiling of ceilings)
-      refusals.push(await spendAttempt(transaction, now, ceiling));
-    return refusals.find(Boolean);
-  });
+/** Counts an attempt, and refuses it if it passes the ceiling. */
+export async function countAttempt({database}: Services, ceiling: Ceiling) {
+  const refusal = await database.write((transaction) =>
+    spendAttempt(transaction, ceiling),
+  );
   if (refusal) throw refusal;
 }
 
-const queues = new Map<string, Promise<unknown>>();
+/** Starts the 15 minutes of an allowance: attempts that nobody has until they are granted. */
+export const grantAllowance = (
+  {store: {kysely}}: Transaction,
+  allowance: Ceiling,
+) =>
+  kysely
+    .insertInto('attempts')
+    .values({key: keyOf(allowance), count: 0, expiresAt: now() + WINDOW_MS})
+    .execute();
 
-/** Guesses sent together take turns, so that each sees the count before it. */
-function inTurn<Value>(name: string, work: () => Promise<Value>) {
-  const result = (queues.get(name) ?? Promise.resolve()).then(work);
-  const leave = () => queues.get(name) === settled && queues.delete(name);
-  const settled: Promise<unknown> = result.then(leave, leave);
-  queues.set(name, settled);
-  return result;
-}
-
-/**
- * A8: tries a password, where `guess` gives nothing for a wrong one. The wide
- * ceilings are high: an office shares an address, and anyone can name an account.
- */
-export function guessPassword<Match>(
-  attempt: Attempt,
-  account: string,
-  guess: () => Promise<Match | undefined>,
+/** Takes one attempt from an allowance, and says whether there was one to take. */
+export async function drawOnAllowance(
+  {database}: Services,
+  allowance: Ceiling,
 ) {
-  const {address} = attempt;
-  const ceilings = [
-    {subject: ['password', account, address], max: 10},
-    {subject: ['password for', account], max: 1000},
-    {subject: ['password from', address], max: 5000},
-  ];
-  return inTurn(`${account}\n${address}`, async () => {
-    await refuseAboveCeiling(attempt, ceilings);
-    const match = await guess();
-    if (match === undefined) await countAttempt(attempt, ceilings);
-    return match;
-  });
-}
-
-/**
- * A8: tries a code. A wrong code names no account, so the low ceiling refuses
- * only further wrong ones, and a colleague's typing locks nobody out.
- */
-export function guessCode<Match>(
-  attempt: Attempt,
-  guess: () => Promise<Match | undefined>,
-) {
-  const low = {subject: ['code', attempt.address], max: 10};
-  const high = {subject: ['code from', attempt.address], max: 1000};
-  return inTurn(attempt.address, async () => {
-    await refuseAboveCeiling(attempt, [high]);
-    const match = await guess();
-    if (match !== undefined) return match;
-    await countAttempt(attempt, [low, high]);
-    return undefined;
-  });
+  const row = await runningCount(database.reader, allowance);
+  if (!row || row.count >= allowance.max) return false;
+  const {numUpdatedRows} = await database.write(({store}) =>
+    store.kysely
+      .updateTable('attempts')
+      .set((old) => ({count: old('count', '+', 1)}))
+      .where('key', '=', keyOf(allowance))
+      .where('count', '<', allowance.max)
+      .executeTakeFirstOrThrow(),
+  );
+  return numUpdatedRows > 0;
 }

@@ -1,63 +1,59 @@
-import {HOUR_MS, type RouteRequest} from '@hrms/core';
+import type {RouteRequest} from '@hrms/core';
 import {findRecord} from '../employees/record';
-import {type Call, type Visit, write} from '../platform/context';
-import {Tx} from '../platform/database/scope';
+import {type Call, write} from '../platform/context';
 import {Refusal, found} from '../platform/refusal';
-import {accountsOf, lockAccount} from './account';
-import {guessPassword, spendAttempt} from './attempts';
+import {drawOnAllowance, grantAllowance} from './attempts';
 import {voidCodes} from './codes';
-import {queueMail} from './mail-queue';
-import {hashNewPassword, isPassword} from './passwords';
+import {guessPassword, storePassword} from './guesses';
+import {fingerprint, hashNewPassword} from './passwords';
 import {endSignIns} from './sign-ins';
 
-export async function changePassword(
-  call: Call,
-  {current, password}: RouteRequest<'changePassword'>['body'],
-) {
-  const {id, passwordHash: before} = found(
-    await findRecord(call.db, call.me.id),
-  );
-  const wrong = new Refusal(401, 'wrong_password', {field: 'current'});
-  const right = await guessPassword(
-    call,
-    id,
-    async () => (await isPassword(current, before)) || undefined,
-  );
-  if (!right) throw wrong;
-  const passwordHash = await hashNewPassword(password);
+type Change = RouteRequest<'changePassword'>['body'];
 
-  await write(call, async ({db, signInId}) => {
+const MAX_REPEATS = 10;
+
+/** The very same change, from the same sign-in, while its password is still the stored one. */
+async function repeatsOf(
+  {signInId}: Call,
+  {current, password}: Change,
+  passwordHash: string | null,
+) {
+  const salt = `${signInId}\n${passwordHash}`;
+  const change = await fingerprint([current, password], salt);
+  return {subject: ['repeated change', change], max: MAX_REPEATS};
+}
+
+/** Whether the change has just been made, and its reply perhaps lost. */
+async function isRepeat(call: Call, change: Change) {
+  const {passwordHash} = found(await findRecord(call.db, call.me.id));
+  const repeats = await repeatsOf(call, change, passwordHash);
+  return drawOnAllowance(call.services, repeats);
+}
+
+/** False if `current` is not the password, or stops being it meanwhile (A12). */
+async function replacePassword(call: Call, change: Change) {
+  const record = found(await findRecord(call.db, call.me.id));
+  const {id} = record;
+  const [right] = await guessPassword(call, id, [record], change.current);
+  if (!right) return false;
+  const passwordHash = await hashNewPassword(change.password);
+  const repeats = await repeatsOf(call, change, passwordHash);
+
+  return write(call, async ({db, signInId}) => {
     await db.lockEmployee(id);
-    if ((await findRecord(db, id))?.passwordHash !== before) throw wrong;
+    const latest = await findRecord(db, id);
+    if (latest?.status === 'inactive') throw new Refusal(403, 'deactivated');
+    if (latest?.passwordHash !== record.passwordHash) return false;
     await voidCodes(db, [id]);
-    await db
-      .update('employees')
-      .set({passwordHash})
-      .where('id', '=', id)
-      .execute();
+    await storePassword(db, id, passwordHash);
+    await grantAllowance(db.transaction, repeats);
     await endSignIns(db, id, {except: signInId});
+    return true;
   });
 }
 
-/** A8: the same reply, after the same one write, whether or not the email has an account. */
-export async function forgotPassword(visit: Visit, email: string) {
-  const {services, now, address} = visit;
-  const fromHere = {subject: ['forgot from', address], max: 1000};
-  const forEmail = {subject: ['forgot for', email], max: 5};
-  const accounts = await accountsOf(visit, email);
-
-  await services.database.write(async (transaction) => {
-    const refusal = await spendAttempt(transaction, now, fromHere);
-    if (refusal) throw refusal;
-    if (await spendAttempt(transaction, now, forEmail)) return;
-    for (const {orgId, employeeId} of accounts) {
-      const db = new Tx(transaction, orgId);
-      await lockAccount(db, employeeId);
-      const record = await findRecord(db, employeeId);
-      if (record?.status !== 'active' || record.email !== email) continue;
-      await queueMail({db, now, services}, [
-        {employeeId, kind: 'reset', recipient: email, expiresAt: now + HOUR_MS},
-      ]);
-    }
-  });
+export async function changePassword(call: Call, change: Change) {
+  const done =
+    (await replacePassword(call, change)) || (await isRepeat(call, change));
+  if (!done) throw new Refusal(401, 'wrong_password', {field: 'current'});
 }

@@ -11,6 +11,8 @@ const IDS_PER_STATEMENT = 500;
 const randomGroup = () =>
   Array.from({length: 4}, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
+export const randomCode = () => Array.from({length: 4}, randomGroup).join('-');
+
 /** A4: case, spaces and dashes of any kind do not matter. */
 export const codeHash = (code: string) =>
   digest(code.toUpperCase().replace(/[\s\p{Pd}]/gu, ''));
@@ -19,15 +21,18 @@ export const codeHash = (code: string) =>
 export const withoutCodes = (text: string) =>
   text.replace(new RegExp(`[${ALPHABET}]{4}(-[${ALPHABET}]{4}){3}`, 'gi'), '…');
 
-export const linkTo = (origin: string, kind: CodeRow['kind'], code: string) =>
-  `${origin}/app/${kind}#code=${code}`;
+export const linkTo = (
+  origin: string,
+  screen: CodeRow['kind'] | 'create-organisation',
+  code: string,
+) => `${origin}/app/${screen}#code=${code}`;
 
 /** Makes a code, and stores only its hash. */
 export async function mintCode(
   db: Tx,
   row: Pick<CodeRow, 'kind' | 'employeeId' | 'expiresAt'>,
 ) {
-  const code = Array.from({length: 4}, randomGroup).join('-');
+  const code = randomCode();
   await db.insert('codes', [{...row, hash: codeHash(code)}]);
   return code;
 }

@@ -3,30 +3,18 @@ import {findRecord} from '../employees/record';
 import type {Visit} from '../platform/context';
 import {Refusal} from '../platform/refusal';
 import {accountsOf, writeAs} from './account';
-import {guessPassword} from './attempts';
-import {isPassword} from './passwords';
+import {guessPassword} from './guesses';
 import {startSignIn} from './sign-ins';
 
 type Credentials = RouteRequest<'login'>['body'];
 
-async function accountsThatFit(
+export async function login(
   visit: Visit,
   {email, password, orgId}: Credentials,
 ) {
   const accounts = await accountsOf(visit, email, orgId);
-  if (accounts.length === 0) await isPassword(password, null);
-  const fitting = [];
-  for (const account of accounts) {
-    if (await isPassword(password, account.passwordHash)) fitting.push(account);
-  }
-  return fitting.length > 0 ? fitting : undefined;
-}
-
-export async function login(visit: Visit, credentials: Credentials) {
-  const fitting = await guessPassword(visit, credentials.email, () =>
-    accountsThatFit(visit, credentials),
-  );
-  if (!fitting) throw new Refusal(401, 'wrong_sign_in');
+  const fitting = await guessPassword(visit, email, accounts, password);
+  if (fitting.length === 0) throw new Refusal(401, 'wrong_sign_in');
 
   const active = fitting.filter(({status}) => status === 'active');
   if (active.length > 1) {
@@ -42,7 +30,7 @@ export async function login(visit: Visit, credentials: Credentials) {
   return writeAs(visit, account, async (db) => {
     // The record may have changed while the password was being checked.
     const record = await findRecord(db, account.employeeId);
-    if (record?.passwordHash !== account.passwordHash)
+    if (record?.passwordHash !== account.passwordHash || record.email !== email)
       throw new Refusal(401, 'wrong_sign_in');
     if (record.status !== 'active') throw new Refusal(403, 'deactivated');
     return startSignIn({db, now: visit.now}, record.id);

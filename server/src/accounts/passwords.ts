@@ -1,24 +1,17 @@
 import {hash, verify} from '@node-rs/argon2';
 import {Semaphore, once} from 'es-toolkit';
 import commonPasswords from 'fxa-common-password-list';
+import {digest} from '../platform/authenticate';
 import {Refusal} from '../platform/refusal';
 
 // Argon2id is the library's default; these are OWASP's minimum costs for it.
 const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
-// Leaves cores and threads for punches during a burst of sign-ins.
+// Leaves cores and threads for punches. The HTTP layer bounds who waits here, and takes callers in turn.
 const hashers = new Semaphore(2);
 
-// More than this could not be answered before the app stops waiting.
-const MAX_WAITING = 1000;
-let waiting = 0;
-
 async function inTurn<Value>(work: () => Promise<Value>) {
-  if (waiting >= MAX_WAITING)
-    throw new Refusal(429, 'too_often', {params: {minutes: 1}});
-  waiting++;
   await hashers.acquire();
-  waiting--;
   try {
     return await work();
   } finally {
@@ -39,6 +32,12 @@ export async function hashNewPassword(password: string, field = 'password') {
   }
   return hashPassword(password);
 }
+
+/** Recognises passwords again, and gives them away no faster than their stored hashes would. */
+export const fingerprint = (passwords: string[], salt: string) =>
+  inTurn(() =>
+    hash(JSON.stringify(passwords), {...COST, salt: Buffer.from(digest(salt))}),
+  );
 
 const decoy = once(() => hash('no account has this password', COST));
 

@@ -4,19 +4,21 @@ import {readEmployee} from '../employees/record';
 import {createOrganisation} from '../organisation/create';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
-import {changePassword, forgotPassword} from './change-password';
+import {changePassword} from './change-password';
+import {forgotPassword} from './forgot-password';
 import {login} from './login';
-import {acceptInvite, resetPassword} from './redeem';
+import {describeCode, redeem} from './redeem';
 import {logout, refresh} from './refresh';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   createOrganisation: (visit, {body}) => createOrganisation(visit, body),
   login: (visit, {body}) => login(visit, body),
-  acceptInvite: (visit, {body}) => acceptInvite(visit, body),
+  describeCode: (visit, {body}) => describeCode(visit, body.code),
+  acceptInvite: (visit, {body}) => redeem(visit, 'invite', body),
   refresh: (visit, {body}) => refresh(visit, body.refreshToken),
   logout: (visit, {body}) => logout(visit, body.refreshToken),
   forgotPassword: (visit, {body}) => forgotPassword(visit, body.email),
-  resetPassword: (visit, {body}) => resetPassword(visit, body),
+  resetPassword: (visit, {body}) => redeem(visit, 'reset', body),
   changePassword: (call, {body}) => changePassword(call, body),
   getMe: (call) => readEmployee(call, call.me.id),
   updateMe: (call, {body}) =>

@@ -11,8 +11,11 @@ import {type batch, type header, toCell} from './format';
 
 const SMALL = 500;
 
-/** Every table, in an order that can be restored, with its rows to a batch. */
-const TABLES: Record<Exclude<keyof Schema, 'migrations'>, number> = {
+/** Every table but the set-up codes, which are this server's own, in an order that can be restored, with its rows to a batch. */
+const TABLES: Record<
+  Exclude<keyof Schema, 'migrations' | 'setupCodes'>,
+  number
+> = {
   organisations: SMALL,
   employees: SMALL,
   history: SMALL,

@@ -1,48 +1,58 @@
-import {type RouteRequest, localDate} from '@hrms/core';
+import {type RouteRequest, type SignIn, localDate} from '@hrms/core';
+import {isEqual} from 'es-toolkit';
 import {countAttempt} from '../accounts/attempts';
+import {login} from '../accounts/login';
 import {hashNewPassword} from '../accounts/passwords';
+import {hasOrganisation, maySetUp} from '../accounts/setup-codes';
 import {startSignIn} from '../accounts/sign-ins';
 import {changesBetween, logHistory} from '../employees/history';
 import {newEmployeeRow} from '../employees/row';
 import type {Services, Visit} from '../platform/context';
-import {Tx} from '../platform/database/scope';
+import {Db, Tx} from '../platform/database/scope';
 import type {Store} from '../platform/database/store';
 import {toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
+import {readOrganisation} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
-import {withGeofence} from './offices';
+import {geofenceOf, withGeofence} from './offices';
+
+type Form = RouteRequest<'createOrganisation'>['body'];
+type Founding = Omit<Form, 'id' | 'setupCode'>;
 
 const MAX_SIGNUPS_PER_ADDRESS = 20;
 
 /** Reads the database in either case, since the health check relies on that. */
 export async function signupState(store: Store, signup: Services['signup']) {
-  const any = await store.kysely
-    .selectFrom('organisations')
-    .select('orgId')
-    .limit(1)
-    .executeTakeFirst();
-  return {signupOpen: signup === 'open' || !any, empty: !any};
+  const empty = !(await hasOrganisation(store));
+  return {signupOpen: signup === 'open' || empty, empty};
 }
 
-async function refuseClosedSignup(store: Store, signup: Services['signup']) {
-  if (!(await signupState(store, signup)).signupOpen)
-    throw new Refusal(403, 'signup_closed');
+const exists = (db: Db) =>
+  db.from('organisations').select('orgId').executeTakeFirst();
+
+/** Whether `db`'s organisation is still to be made. Refuses one that may not be (A9). */
+async function isToBeMade(db: Db, signup: Services['signup']) {
+  // In this order, so that a repeat is never refused for what its first try has just made.
+  const {signupOpen} = await signupState(db.store, signup);
+  if (await exists(db)) return false;
+  if (!signupOpen) throw new Refusal(403, 'signup_closed');
+  return true;
 }
 
-async function limitPublicSignups(visit: Visit) {
-  if (visit.services.trial) return;
-  await countAttempt(visit, [
-    {subject: ['signup', visit.address], max: MAX_SIGNUPS_PER_ADDRESS},
-  ]);
+async function limitPublicSignups({services, address}: Visit) {
+  if (services.trial) return;
+  const max = MAX_SIGNUPS_PER_ADDRESS;
+  await countAttempt(services, {subject: ['signup', address], max});
 }
 
-/** A1: the organisation and its founder, and nothing else. */
-export async function createOrganisation(
+/** The organisation and its founder, and nothing else (A1). Gives nothing if it exists by now. */
+async function foundOrganisation(
   visit: Visit,
-  {name, geofence, admin, ...hours}: RouteRequest<'createOrganisation'>['body'],
+  orgId: string,
+  {name, geofence, admin, ...hours}: Founding,
 ) {
   const {services, now, language} = visit;
-  await refuseClosedSignup(services.database.reader, services.signup);
+  const passwordHash = await hashNewPassword(admin.password, 'admin.password');
   await limitPublicSignups(visit);
   const founder = newEmployeeRow(
     {
@@ -55,15 +65,15 @@ export async function createOrganisation(
       joinDate: localDate(now, hours.timeZone),
       language,
       acceptedAt: now,
-      passwordHash: await hashNewPassword(admin.password, 'admin.password'),
+      passwordHash,
     },
     now,
   );
 
   return services.database.write(async (transaction) => {
     await transaction.lock('signup');
-    await refuseClosedSignup(transaction.store, services.signup);
-    const db = new Tx(transaction, newId());
+    const db = new Tx(transaction, orgId);
+    if (!(await isToBeMade(db, services.signup))) return undefined;
     await db.insert('organisations', [
       {
         name,
@@ -84,4 +94,40 @@ export async function createOrganisation(
     ]);
     return startSignIn({db, now}, founder.id);
   });
+}
+
+/** A repeat signs the founder in, but only if all that it asks for is what was made. */
+async function signInAgain(
+  visit: Visit,
+  db: Db,
+  {name, geofence = null, admin, ...hours}: Founding,
+) {
+  const differs = new Refusal(409, 'organisation_exists');
+  const org = await readOrganisation(db);
+  const founder = await db
+    .from('employees')
+    .select('name')
+    .where('email', '=', admin.email)
+    .executeTakeFirst();
+  const made = [org.name, org.hours.initial, geofenceOf(org.offices)];
+  if (founder?.name !== admin.name || !isEqual(made, [name, hours, geofence]))
+    throw differs;
+  return login(visit, {...admin, orgId: org.id}).catch((error: unknown) => {
+    throw error instanceof Refusal && error.status === 401 ? differs : error;
+  });
+}
+
+export async function createOrganisation(
+  visit: Visit,
+  {id = newId(), setupCode, ...founding}: Form,
+): Promise<SignIn> {
+  const {database, signup} = visit.services;
+  const db = new Db(database.reader, id);
+  if (await isToBeMade(db, signup)) {
+    if (!(await maySetUp(visit, setupCode)))
+      throw new Refusal(403, 'bad_setup_code', {field: 'setupCode'});
+    const signIn = await foundOrganisation(visit, id, founding);
+    if (signIn) return signIn;
+  }
+  return signInAgain(visit, db, founding);
 }

@@ -42,6 +42,7 @@ const plannedLeave = ({employee, leaveType}) => ({
 const REQUESTS = {
   createOrganisation: () => ({body: organisationForm()}),
   login: (world) => ({body: credentials(world)}),
+  describeCode: () => ({body: {code: 'WRONG'}}),
   async acceptInvite({admin}) {
     const {code} = await admin.ok.post(
       `/employees/${(await addEmployee(admin)).id}/invite`,

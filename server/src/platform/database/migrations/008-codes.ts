@@ -1,3 +1,9 @@
 import type {Store} from '../store';
+import {createTable} from './define';
 
-export async function changeCodes(_store: Store) {}
+export async function changeCodes(store: Store) {
+  await createTable(store, 'setupCodes', {
+    columns: {hash: 'text'},
+    key: ['hash'],
+  });
+}

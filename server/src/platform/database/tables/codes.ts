@@ -9,5 +9,6 @@ export interface CodeRow extends Owned {
 
 export interface CodeTables {
   codes: CodeRow;
+  setupCodes: {hash: string};
   attempts: {key: string; count: number; expiresAt: Instant};
 }
