@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import {byId, id, instant, listOf, paging, year} from './fields';
+import {
+  byId,
+  guarded,
+  guardedQuery,
+  id,
+  instant,
+  listOf,
+  paging,
+  year,
+} from './fields';
 import type {RouteTable} from './route';
 
 const payslipFields = z.object({
@@ -9,7 +18,11 @@ const payslipFields = z.object({
   fileId: id,
 });
 
-const payslip = payslipFields.extend({id, uploadedAt: instant});
+const payslip = payslipFields.extend({
+  id,
+  uploadedAt: instant,
+  version: z.int(),
+});
 export type Payslip = z.infer<typeof payslip>;
 
 export const payslipRoutes = {
@@ -27,9 +40,20 @@ export const payslipRoutes = {
     summary:
       'Give someone a payslip; 409 if the month has one, unless `replace`',
     access: 'admin',
-    body: payslipFields.extend({replace: z.boolean().default(false)}),
+    body: payslipFields.extend({
+      replace: z.boolean().default(false),
+      ...guarded,
+    }),
     reply: payslip,
     status: 201,
+  },
+  removePayslip: {
+    method: 'DELETE',
+    path: '/payslips/:id',
+    summary: 'Delete a payslip and its file',
+    access: 'admin',
+    params: byId,
+    query: guardedQuery,
   },
   getPayslipFile: {
     method: 'GET',

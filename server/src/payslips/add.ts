@@ -5,31 +5,48 @@ import type {WriteContext} from '../platform/context';
 import {newId} from '../platform/ids';
 import {findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
+import {refuseStale} from '../platform/versions';
 import {describePayslip} from './read';
 
 /** One payslip a month. A replacement keeps the id, and the old file goes. */
 export async function addPayslip(
   context: WriteContext,
-  {employeeId, fileId, replace, ...month}: RouteRequest<'addPayslip'>['body'],
+  {
+    employeeId,
+    fileId,
+    replace,
+    version,
+    ...month
+  }: RouteRequest<'addPayslip'>['body'],
 ) {
   const {db, now} = context;
   const period = periodOf(month);
   await db.lockOrganisation('shared');
   await db.lockEmployee(employeeId);
   const {name} = found(await findPerson(db, employeeId));
-  const {mime} = await claimFile(context, fileId, 'fileId');
-  if (mime !== 'application/pdf') {
-    throw new Refusal(415, 'payslip_not_pdf', {field: 'fileId'});
-  }
   const old = await db
-    .delete('payslips')
+    .from('payslips')
+    .selectAll()
     .where('employeeId', '=', employeeId)
     .where('period', '=', period)
-    .returning(['id', 'fileId'])
     .executeTakeFirst();
-  if (old && !replace)
-    throw new Refusal(409, 'payslip_exists', {params: {name}});
-  if (old) await detachFile(db, old.fileId);
+  // The same call again, from a client whose reply was lost.
+  if (old?.fileId === fileId) return describePayslip(old);
+
+  const {mime} = await claimFile(context, fileId, 'fileId');
+  if (mime !== 'application/pdf')
+    throw new Refusal(415, 'payslip_not_pdf', {field: 'fileId'});
+  if (old) {
+    const current = describePayslip(old);
+    if (!replace)
+      throw new Refusal(409, 'payslip_exists', {
+        params: {name},
+        extra: {current},
+      });
+    refuseStale(current, version);
+    await db.delete('payslips').where('id', '=', old.id).execute();
+    await detachFile(db, old.fileId);
+  }
 
   const payslip = {
     id: old?.id ?? newId(),
@@ -37,6 +54,7 @@ export async function addPayslip(
     period,
     fileId,
     uploadedAt: now,
+    version: (old?.version ?? 0) + 1,
   };
   await db.insert('payslips', [payslip]);
   await notify(context, [

@@ -5,15 +5,17 @@ import {
   payslipFileName,
   yearOf,
 } from '@hrms/core';
+import type {Selectable} from 'kysely';
 import {readFile} from '../files/store';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {Context} from '../platform/context';
+import type {Db} from '../platform/database/scope';
 import type {PayslipRow} from '../platform/database/tables/files';
 import {readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
 
 export const describePayslip = (
-  row: Omit<PayslipRow, 'orgId' | 'version'>,
+  row: Omit<Selectable<PayslipRow>, 'orgId'>,
 ): Payslip => ({
   id: row.id,
   employeeId: row.employeeId,
@@ -21,7 +23,17 @@ export const describePayslip = (
   month: Number(row.period.slice(5)),
   fileId: row.fileId,
   uploadedAt: isoInstant(row.uploadedAt),
+  version: row.version,
 });
+
+export const readPayslip = async (db: Db, id: string) =>
+  found(
+    await db
+      .from('payslips')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
 
 export async function listPayslips(
   context: Context,
@@ -39,13 +51,7 @@ export async function listPayslips(
 /** F2: a payslip is read by its employee and the admins, and not by a manager. */
 export async function downloadPayslip(context: Context, id: string) {
   const {db, language} = context;
-  const {employeeId, period, fileId} = found(
-    await db
-      .from('payslips')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
+  const {employeeId, period, fileId} = await readPayslip(db, id);
   await selfOrAnyAsAdmin(context, employeeId);
   return {
     ...(await readFile(db, fileId)),

@@ -228,3 +228,98 @@ test('unattached uploads are limited to 100 MB a person, and are cleared after a
   expect(await storedFileIds()).toEqual([kept.attachmentFileId]);
   expect(await send(pdf())).toMatchObject({status: 201});
 });
+
+test('F3 the attachment of a cancelled request is its owner’s alone', async () => {
+  const {body: request} = await attach(await uploadBy(team.employee));
+  const path = `/leave-requests/${request.id}`;
+  await team.employee.ok.post(`${path}/cancel`);
+  expect(await whoCanRead(`${path}/attachment`)).toEqual([
+    200, 403, 403, 403, 404,
+  ]);
+  expect(await team.manager.ok.get(path)).toMatchObject({
+    attachmentFileId: null,
+  });
+});
+
+test('F3 one person uploads 250 MB a year, and payslips do not count', async () => {
+  const {admin, employee, server} = team;
+  const large = pdfOfSize(MAX_FILE_BYTES);
+  const spend = (person) =>
+    server.database.write(({store}) =>
+      store.kysely
+        .insertInto('uploadTotals')
+        .values({
+          orgId: person.employee.orgId,
+          ownerId: person.id,
+          year: 2026,
+          bytes: 48 * MAX_FILE_BYTES,
+        })
+        .execute(),
+    );
+  const attachAndCancel = async (by) => {
+    const reply = await team.apply('2027-03-01', '2027-03-01', {
+      by,
+      attachmentFileId: await uploadBy(by, large),
+    });
+    if (reply.status === 201)
+      await by.ok.post(`/leave-requests/${reply.body.id}/cancel`);
+    return reply;
+  };
+  const full = refusal(413, 'upload_quota');
+
+  await spend(employee);
+  await attachAndCancel(employee);
+  await uploadBy(employee, large);
+  expect(await send(pdf())).toMatchObject(full);
+  expect(await storedFileIds()).toHaveLength(2);
+
+  await spend(admin);
+  await attachAndCancel(admin);
+  expect(await attachAndCancel(admin)).toMatchObject({status: 201});
+  expect(await addPayslip(large)).toMatchObject({status: 201});
+  expect(await attachAndCancel(admin)).toMatchObject(full);
+
+  server.setClock('2027-01-01T09:00:00Z');
+  expect(await send(pdf())).toMatchObject({status: 201});
+});
+
+test('F3 an admin deletes a payslip, with its file and its notice', async () => {
+  const {admin, manager, employee} = team;
+  const {body: payslip} = await addPayslip(pdf('For someone else'));
+  const path = `/payslips/${payslip.id}`;
+  expect(
+    await statusesOf([employee.delete(path), manager.delete(path)]),
+  ).toEqual([403, 403]);
+  expect(await admin.delete(path)).toMatchObject({status: 204});
+
+  expect(await employee.get(`${path}/file`)).toMatchObject({status: 404});
+  expect((await employee.ok.get('/payslips')).items).toEqual([]);
+  expect((await employee.ok.get('/notifications')).items).toEqual([]);
+  expect(await storedFileIds()).toEqual([]);
+  expect(await admin.delete(path)).toMatchObject({status: 404});
+});
+
+test('a payslip that was replaced meanwhile is neither deleted nor replaced unseen', async () => {
+  const {body: seen} = await addPayslip(pdf('First'));
+  const {body: current} = await addPayslip(pdf('Second'), {replace: true});
+  const stale = {status: 409, body: {current}};
+  expect(
+    await team.admin.delete(`/payslips/${seen.id}?version=${seen.version}`),
+  ).toMatchObject(stale);
+  expect(
+    await addPayslip(pdf('Third'), {replace: true, version: seen.version}),
+  ).toMatchObject(stale);
+  expect(await team.employee.ok.get(`/payslips/${seen.id}/file`)).toEqual(
+    pdf('Second'),
+  );
+});
+
+test('a payslip that is sent again is stored and announced once', async () => {
+  const fileId = await uploadBy(team.admin);
+  const first = await addPayslip(pdf(), {fileId});
+  expect(await addPayslip(pdf(), {fileId})).toMatchObject({
+    status: 201,
+    body: first.body,
+  });
+  expect((await team.employee.ok.get('/notifications')).items).toHaveLength(1);
+});

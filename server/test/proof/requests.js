@@ -105,12 +105,14 @@ const REQUESTS = {
   decideLeave: ({leave}) => ({id: leave.id, body: approve}),
   cancelLeave: ({leave}) => ({id: leave.id}),
   listLeaveBalances: about,
+  getLeaveType: ({leaveType}) => ({id: leaveType.id}),
   addLeaveType: () => ({body: {name: 'Sick', yearlyQuota: 5}}),
   updateLeaveType: ({leaveType}) => ({
     id: leaveType.id,
     body: {name: 'Annual', yearlyQuota: 20},
   }),
   removeLeaveType: ({leaveType}) => ({id: leaveType.id}),
+  getHoliday: ({holiday}) => ({id: holiday.id}),
   addHoliday: () => ({body: {date: '2027-05-01', name: 'May Day'}}),
   updateHoliday: ({holiday}) => ({
     id: holiday.id,
@@ -128,6 +130,7 @@ const REQUESTS = {
       fileId: await uploadPdf(admin),
     },
   }),
+  removePayslip: ({payslip}) => ({id: payslip.id}),
   getPayslipFile: ({payslip}) => ({id: payslip.id}),
   addDevice: () => ({body: {token: 'device'}}),
   removeDevice: () => ({body: {token: 'device'}}),

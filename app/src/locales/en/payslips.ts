@@ -8,6 +8,14 @@ export const payslips = {
   month: 'Month',
   file: 'Payslip PDF',
   done: '{{month}}: payslip uploaded for {{name}}',
+  seeOf: 'See the payslips of {{name}}',
+  remove: {
+    label: 'Delete payslip: {{month}}',
+    title: 'Delete this payslip?',
+    message:
+      '{{month}}: {{name}} will not be able to open it any more. A copy that they have downloaded stays with them.',
+    done: '{{month}}: payslip deleted for {{name}}',
+  },
   replace: {
     title: 'Replace this payslip?',
     message:

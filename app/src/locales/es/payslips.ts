@@ -11,6 +11,14 @@ export const payslips: typeof english = {
   month: 'Mes',
   file: 'PDF de la nómina',
   done: '{{month}}: nómina de {{name}} subida',
+  seeOf: 'Ver las nóminas de {{name}}',
+  remove: {
+    label: 'Eliminar nómina: {{month}}',
+    title: '¿Eliminar esta nómina?',
+    message:
+      '{{month}}: {{name}} ya no podrá abrirla. Si descargó una copia, la conserva.',
+    done: '{{month}}: nómina de {{name}} eliminada',
+  },
   replace: {
     title: '¿Sustituir esta nómina?',
     message:

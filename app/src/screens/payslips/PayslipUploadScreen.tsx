@@ -1,62 +1,22 @@
-import {fields, message, yearOf} from '@hrms/core';
+import {message} from '@hrms/core';
+import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Field} from 'components/fields/Field';
 import {FileField} from 'components/fields/FileField';
 import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
-import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {MonthStepper} from 'components/Stepper';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {asApiError} from 'services/api/errors';
 import type {PickedFile} from 'services/device/files';
-import {useUpload} from 'store/files';
-import {useAddPayslip} from 'store/payslips';
 import {usePerson} from 'store/person';
 import {useLanguage} from 'store/session/hooks';
-import * as z from 'zod';
-
-const filledIn = z.object({
-  employee: z.object({id: fields.id, name: z.string()}),
-  month: fields.month,
-  file: z.custom<PickedFile>(Boolean),
-});
-
-/** Uploads the file, and asks before it takes the place of the month's payslip. */
-function useGivePayslip() {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const confirm = useConfirm();
-  const tell = useSnackbar();
-  const upload = useUpload();
-  const add = useAddPayslip();
-  return async ({employee, month, file}: z.infer<typeof filledIn>) => {
-    const words = {name: employee.name, month: format.month(month)};
-    const body = {
-      employeeId: employee.id,
-      year: yearOf(month),
-      month: Number(month.slice(5)),
-      fileId: await upload(file),
-    };
-    await add({body}).catch(async (error: unknown) => {
-      const replace =
-        asApiError(error).code === 'payslip_exists' &&
-        (await confirm({
-          title: t('payslips.replace.title'),
-          message: t('payslips.replace.message', words),
-          confirmLabel: t('payslips.replace.action'),
-          danger: true,
-        }));
-      if (!replace) throw error;
-      return add({body: {...body, replace}});
-    });
-    tell(t('payslips.done', words));
-  };
-}
+import {filledIn, useGivePayslip} from './useGivePayslip';
 
 export default function PayslipUploadScreen({
   route,
@@ -64,13 +24,16 @@ export default function PayslipUploadScreen({
 }: ScreenProps<'PayslipUpload'>) {
   const {t} = useTranslation();
   const language = useLanguage();
+  const format = useFormat();
+  const tell = useSnackbar();
+  const [last, setLast] = useState<Person>();
   const employeeId = route.params?.employeeId;
   const given = usePerson(employeeId);
   const form = useForm({
     schema: filledIn,
     defaults: {
       employee: null as Person | null,
-      month: useFormat().today().slice(0, 7),
+      month: format.today().slice(0, 7),
       file: null as PickedFile | null,
     },
     toInput: (values) => ({...values, employee: values.employee ?? given}),
@@ -78,12 +41,15 @@ export default function PayslipUploadScreen({
       employee: (employee ?? given) ? undefined : t('payslips.chooseEmployee'),
       file: file ? undefined : message(language, 'file_missing'),
     }),
-    submit: useGivePayslip(),
-    onSaved(_, {month, employee}) {
+    saving: useGivePayslip(),
+    onSaved(payslip, {month, employee}) {
+      const owner = employee ?? given;
+      tell(t('payslips.done', {name: owner?.name, month: format.month(month)}));
+      if (employeeId)
+        return navigation.popTo('Payslips', {employeeId: payslip.employeeId});
       // Payslips come in runs, so the month stays for the next person.
-      if (!employeeId) form.reset({month, employee: null, file: null});
-      else
-        navigation.popTo('Payslips', {employeeId: employee?.id ?? employeeId});
+      form.reset({month, employee: null, file: null});
+      setLast(owner ?? undefined);
     },
   });
   const employee = form.field('employee');
@@ -111,6 +77,13 @@ export default function PayslipUploadScreen({
           label={t('payslips.file')}
         />
       </Card>
+      {last && (
+        <Button
+          variant="secondary"
+          label={t('payslips.seeOf', {name: last.name})}
+          onPress={() => navigation.push('Payslips', {employeeId: last.id})}
+        />
+      )}
     </Screen>
   );
 }

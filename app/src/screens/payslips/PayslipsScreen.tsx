@@ -21,6 +21,7 @@ import {usePayslips} from 'store/payslips';
 import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
 import {useTheme} from 'styled-components/native';
+import {DeletePayslip} from './components/DeletePayslip';
 
 export default function PayslipsScreen({
   route,
@@ -29,7 +30,8 @@ export default function PayslipsScreen({
   const {t} = useTranslation();
   const format = useFormat();
   const theme = useTheme();
-  const admin = useMe().role === 'admin';
+  const me = useMe();
+  const admin = me.role === 'admin';
   const employeeId = route.params?.employeeId;
   const person = usePerson(employeeId);
   const payslips = usePayslips({query: {employeeId}});
@@ -78,6 +80,14 @@ export default function PayslipsScreen({
               />
             ) : (
               <Icon path={mdiTrayArrowDown} />
+            )
+          }
+          after={
+            admin && (
+              <DeletePayslip
+                payslip={payslip}
+                ownerName={(employeeId ? person : me)?.name ?? ''}
+              />
             )
           }
           onPress={() => open.run(payslip)}
