@@ -24,6 +24,10 @@ export const generalMessages = {
     en: 'Too many attempts. Try again in {{minutes}} min.',
     es: 'Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.',
   },
+  sign_ins_busy: {
+    en: 'Many people are signing in at once. Try again in a moment.',
+    es: 'Muchas personas están iniciando sesión a la vez. Vuelve a intentarlo en un momento.',
+  },
   unavailable: {
     en: 'The server cannot reach or write its database right now. Try again shortly.',
     es: 'El servidor no puede acceder a su base de datos o escribir en ella. Vuelve a intentarlo en un momento.',

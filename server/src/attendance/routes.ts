@@ -23,7 +23,8 @@ import {getUnresolved} from './unresolved';
 export const attendanceHandlers: Handlers<
   typeof attendanceRoutes & typeof correctionRoutes
 > = {
-  punch: (call, {body}) => write(call, (context) => recordPunch(context, body)),
+  punch: (call, {body}) =>
+    write(call, (context) => recordPunch(context, body), {lockCaller: true}),
   listPunches: (call, {query}) => listPunches(call, query),
   listDays: (call, {query}) => listDays(call, query),
   decideDay: (call, {params, body}) =>

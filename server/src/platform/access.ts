@@ -1,12 +1,7 @@
-import type {Access, Role} from '@hrms/core';
+import {requireRole} from './caller';
 import type {Context} from './context';
 import {type Person, findPerson} from './people';
 import {Refusal, found} from './refusal';
-
-export function requireRole(role: Role, access: Access) {
-  const allowed = access === 'signed_in' || role === 'admin' || role === access;
-  if (!allowed) throw new Refusal(403, 'forbidden');
-}
 
 /** E13: an admin oversees everyone, and a manager their direct reports. */
 export const oversees = (me: Person, person: Pick<Person, 'managerId'>) =>

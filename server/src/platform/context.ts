@@ -1,5 +1,6 @@
-import type {Language} from '@hrms/core';
-import {type Db, Tx} from './database/scope';
+import type {Access as RouteAccess, Language} from '@hrms/core';
+import {CallerTx} from './caller';
+import type {Db, Tx} from './database/scope';
 import type {Database, WriteOptions} from './database/store';
 import type {Org} from './organisations';
 import type {Person} from './people';
@@ -18,7 +19,7 @@ export interface Services {
 /** A call from someone who is not signed in. */
 export interface Visit {
   services: Services;
-  /** When the request arrived. */
+  /** When the request's last byte arrived (P6). */
   now: number;
   language: Language;
   address: string;
@@ -48,15 +49,26 @@ export type WriteContext = Context<Tx>;
 export interface Call extends Context {
   services: Services;
   address: string;
+  /** What the route asks of its caller, where that is more than a sign-in. */
+  access?: RouteAccess | undefined;
 }
 
-/** Runs a job all or nothing, and resolves once it is on disk. */
+interface CallerWriteOptions extends WriteOptions {
+  /** For a hot job whose only lock is the caller's own: it saves a query. */
+  lockCaller?: boolean;
+}
+
+/**
+ * Runs a job all or nothing, and resolves once it is on disk. The caller is judged
+ * inside the transaction, and the job gets them as they are then (A12).
+ */
 export const write = <Value>(
   call: Call,
   job: (context: WriteContext) => Promise<Value>,
-  options?: WriteOptions,
+  options?: CallerWriteOptions,
 ) =>
-  call.services.database.write(
-    (transaction) => job({...call, db: new Tx(transaction, call.org.id)}),
-    options,
-  );
+  call.services.database.write(async (transaction) => {
+    const db = new CallerTx(transaction, call);
+    await db.open(options?.lockCaller);
+    return job({...call, db, me: db.me});
+  }, options);

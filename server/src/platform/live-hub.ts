@@ -1,9 +1,10 @@
 import {LIVE_SIGNED_OUT, type LiveMessage} from '@hrms/core';
 import {throttle} from 'es-toolkit';
 import type {WebSocket} from 'ws';
+import {judgeCaller} from './caller';
 import type {Call} from './context';
-import type {Db} from './database/scope';
 import type {Broadcast, BroadcastListener} from './database/store';
+import {Refusal} from './refusal';
 
 export const TRY_AGAIN = 1013;
 const MAX_PER_PERSON = 20;
@@ -11,9 +12,7 @@ const PACE_MS = 1000;
 
 interface Member {
   socket: WebSocket;
-  db: Db;
-  employeeId: string;
-  signInId: string;
+  call: Pick<Call, 'db' | 'me' | 'signInId'>;
   admin: boolean;
   send(message: LiveMessage): void;
 }
@@ -30,28 +29,12 @@ function senderFor(socket: WebSocket): Member['send'] {
 }
 
 /** Ends the connection of a sign-in that has ended, or whose role has changed. */
-async function recheck({socket, db, employeeId, signInId, admin}: Member) {
-  const person = await db
-    .from('employees')
-    .select('role')
-    .where('id', '=', employeeId)
-    .where('status', '=', 'active')
-    .where(({exists}) =>
-      exists(
-        db
-          .from('tokens')
-          .select('hash')
-          .where('employeeId', '=', employeeId)
-          .where('signInId', '=', signInId),
-      ),
-    )
-    .executeTakeFirst();
-  if (!person) socket.close(LIVE_SIGNED_OUT);
-  else if (admin !== (person.role === 'admin')) socket.close(TRY_AGAIN);
-}
-
-const watch = (member: Member) =>
-  void recheck(member).catch(() => member.socket.close(TRY_AGAIN));
+const watch = ({socket, call, admin}: Member) =>
+  void judgeCaller(call.db, call).then(
+    ({role}) => admin !== (role === 'admin') && socket.close(TRY_AGAIN),
+    (error) =>
+      socket.close(error instanceof Refusal ? LIVE_SIGNED_OUT : TRY_AGAIN),
+  );
 
 /** This node's live connections, by the audiences that they belong to. */
 export class LiveHub implements BroadcastListener {
@@ -62,9 +45,7 @@ export class LiveHub implements BroadcastListener {
     const admin = me.role === 'admin';
     const member = {
       socket,
-      db,
-      employeeId: me.id,
-      signInId,
+      call: {db, me, signInId},
       admin,
       send: senderFor(socket),
     };
@@ -92,7 +73,7 @@ export class LiveHub implements BroadcastListener {
       member.send(broadcast);
       if (
         broadcast.kind === 'employee_changed' &&
-        broadcast.to === member.employeeId
+        broadcast.to === member.call.me.id
       ) {
         watch(member);
       }

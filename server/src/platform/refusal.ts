@@ -41,6 +41,13 @@ export class Refusal extends Error {
   }
 }
 
+/** Nothing was done, and the same call is worth sending again shortly. */
+export const busy = (
+  code: MessageKey,
+  params: MessageParams = {},
+  retryAfterSeconds = 2,
+) => new Refusal(429, code, {params, extra: {retryAfterSeconds}});
+
 export function found<Row>(row: Row | undefined | null): Row {
   if (row == null) throw new Refusal(404, 'not_found');
   return row;

@@ -93,9 +93,11 @@ export function failureOf(
   if (error instanceof FailedElsewhere) return error.failure;
   if (error instanceof Refusal) {
     const {status, code} = error;
-    const suspicious =
-      status === 403 || status === 429 || GUESSES.includes(code);
-    return {...refuse(error), suspicious};
+    const refusal = refuse(error);
+    // A flood of calls must not become a flood of log lines.
+    const lockedOut = status === 429 && !refusal.body.retryAfterSeconds;
+    const suspicious = status === 403 || lockedOut || GUESSES.includes(code);
+    return {...refusal, suspicious};
   }
   if (error instanceof InvalidInput)
     return {status: 422, body: describeInvalid(error, language)};
@@ -120,6 +122,8 @@ export function sendFailure(
   const route = request.routeOptions.url;
   if (suspicious) request.log.warn({route, code: body.code}, 'request refused');
   if (fault) request.log.error({err: fault, route}, 'request failed');
+  if (body.retryAfterSeconds)
+    reply.header('retry-after', body.retryAfterSeconds);
   // A download that failed before its first byte is still answered in JSON.
   return reply
     .removeHeader('content-disposition')

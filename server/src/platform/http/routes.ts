@@ -13,9 +13,11 @@ import type {
   FastifySchema,
 } from 'fastify';
 import * as z from 'zod';
-import {requireRole} from '../access';
+
 import type {Authenticate} from '../authenticate';
+import {requireRole} from '../caller';
 import {Refusal} from '../refusal';
+import {arrivalOf} from './arrival';
 import {
   type AnyHandler,
   Created,
@@ -96,6 +98,7 @@ export function registerRoutes(
     async function checkAccess(request: FastifyRequest) {
       const token = request.headers.authorization?.replace(/^bearer +/i, '');
       const call = await authenticate(request.caller, token ?? '');
+      call.access = route.access;
       request.caller = call;
       requireRole(call.me.role, route.access);
     }
@@ -110,6 +113,7 @@ export function registerRoutes(
         const file = route.upload
           ? await readUpload(request, route.upload)
           : undefined;
+        caller.now = arrivalOf(request);
         return send(
           reply,
           route,

@@ -10,6 +10,7 @@ import {now} from '../clock';
 import type {Services, Visit} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
+import {TimedMessage} from './arrival';
 import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
 import {networkOf, refuseUnsafeTransport, securityHeaders} from './transport';
 
@@ -21,6 +22,12 @@ declare module 'fastify' {
 
 const MAX_JSON_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+
+/**
+ * A proxy must be the one to close an idle connection, or a call that it sends just
+ * then gets a 502. Caddy keeps one for 2 minutes, and Google's balancer for 10.
+ */
+const IDLE_TIMEOUT_MS = 620_000;
 
 /** A failed call's error comes described already. */
 const loggable = (error: Error | ReturnType<typeof describeError>) =>
@@ -36,6 +43,11 @@ function readCertificate({cert, key}: {cert: string; key: string}) {
       `Cannot use the certificate (${reasonOf(error)}): point TLS_CERT and TLS_KEY at a matching pair of PEM files.`,
     );
   }
+}
+
+function transportOf({tls}: Settings) {
+  const http = {IncomingMessage: TimedMessage};
+  return {http, https: tls ? {...http, ...readCertificate(tls)} : null};
 }
 
 function useContract(server: FastifyInstance) {
@@ -68,10 +80,12 @@ export async function createHttpServer(
   logLevel: string,
 ) {
   const server = Fastify({
-    https: settings.tls ? readCertificate(settings.tls) : null,
+    ...transportOf(settings),
     trustProxy: settings.trustProxy ?? false,
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    keepAliveTimeout: IDLE_TIMEOUT_MS,
+    connectionTimeout: IDLE_TIMEOUT_MS,
     logger: {level: logLevel, serializers: {err: loggable}},
     return503OnClosing: false,
     logController: new LogController({disableRequestLogging: true}),

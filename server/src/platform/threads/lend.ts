@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import type {Worker} from 'node:worker_threads';
 import {Semaphore} from 'es-toolkit';
-import {Refusal} from '../refusal';
+import {Refusal, busy} from '../refusal';
 import {startThread} from './start';
 
 const HEAP_MB = 768;
@@ -79,7 +79,7 @@ export async function withWorker<Value>(
   source: URL,
   job: (thread: Thread) => Promise<Value>,
 ) {
-  if (admitted >= AT_ONCE + MAX_WAITING) throw new Refusal(429, 'sheets_busy');
+  if (admitted >= AT_ONCE + MAX_WAITING) throw busy('sheets_busy');
   admitted++;
   await turns.acquire();
   try {
