@@ -10,6 +10,7 @@ interface Admitted {
   org: {id: string};
   me: Person;
   signInId: string;
+  /** The least that they must still be. Left out, it is all that they were. */
   access?: Access | undefined;
 }
 
@@ -17,6 +18,8 @@ export function requireRole(role: Role, access: Access) {
   const allowed = access === 'signed_in' || role === 'admin' || role === access;
   if (!allowed) throw new Refusal(403, 'forbidden');
 }
+
+const accessOf = (role: Role) => (role === 'employee' ? 'signed_in' : role);
 
 const selectCaller = prepare(
   (db, {id, signInId}: {id: string; signInId: string}) =>
@@ -38,7 +41,7 @@ const selectCaller = prepare(
 /** Gives the caller as they are at this moment, or refuses one who has lost their access (A12). */
 export async function judgeCaller(
   db: Db,
-  {me, signInId, access = 'signed_in'}: Omit<Admitted, 'org'>,
+  {me, signInId, access = accessOf(me.role)}: Omit<Admitted, 'org'>,
 ) {
   const [row] = await selectCaller(db, {id: me.id, signInId});
   if (row?.status === 'inactive') throw new Refusal(403, 'deactivated');

@@ -49,7 +49,7 @@ export type WriteContext = Context<Tx>;
 export interface Call extends Context {
   services: Services;
   address: string;
-  /** What the route asks of its caller, where that is more than a sign-in. */
+  /** What the route asks of its caller. */
   access?: RouteAccess | undefined;
 }
 

@@ -30,7 +30,7 @@ function senderFor(socket: WebSocket): Member['send'] {
 
 /** Ends the connection of a sign-in that has ended, or whose role has changed. */
 const watch = ({socket, call, admin}: Member) =>
-  void judgeCaller(call.db, call).then(
+  void judgeCaller(call.db, {...call, access: 'signed_in'}).then(
     ({role}) => admin !== (role === 'admin') && socket.close(TRY_AGAIN),
     (error) =>
       socket.close(error instanceof Refusal ? LIVE_SIGNED_OUT : TRY_AGAIN),

@@ -1,5 +1,6 @@
 import {routes} from '@hrms/core';
 import {describe, expect, test} from 'vitest';
+import {issueSetupLink} from '../../src/accounts/setup-codes.ts';
 import {foundCompany, organisationForm} from '../support/company.js';
 import {postJson, rawRequest} from '../support/raw.js';
 import {useServer} from '../support/server.js';
@@ -115,10 +116,13 @@ describe('a public server behind a proxy', () => {
   const email = 'founder@example.com';
 
   test('A9 takes only the first organisation, also when two race', async () => {
+    const [, setupCode] = (await issueSetupLink(server.services)).split(
+      '#code=',
+    );
     const create = () =>
       post(
         '/auth/organisations',
-        organisationForm({admin: {email}}),
+        organisationForm({admin: {email}, setupCode}),
         via('203.0.113.1'),
       );
     const replies = await Promise.all([create(), create(), create()]);
