@@ -16,8 +16,8 @@ type Props = ComponentProps<typeof View> & {
 
 function Flex({
   direction,
-  gap = 0,
-  padding = 0,
+  gap,
+  padding,
   paddingX = padding,
   paddingY = padding,
   align,
@@ -28,15 +28,18 @@ function Flex({
   ...rest
 }: Props & {direction: 'row' | 'column'}) {
   const {space} = useTheme();
+  // What is not asked for stays unset: in a browser, a zero here would win over `style`.
+  const spaced = (steps?: number) =>
+    steps === undefined ? undefined : space(steps);
   return (
     <View
       {...rest}
       style={[
         {
           flexDirection: direction,
-          gap: space(gap),
-          paddingHorizontal: space(paddingX),
-          paddingVertical: space(paddingY),
+          gap: spaced(gap),
+          paddingHorizontal: spaced(paddingX),
+          paddingVertical: spaced(paddingY),
           alignItems: align,
           justifyContent: justify,
         },
