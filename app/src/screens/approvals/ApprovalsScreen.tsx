@@ -6,10 +6,11 @@ import {SplitView} from 'layouts/SplitView';
 import type {ScreenProps} from 'navigation/routes';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useHome} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
 import {ManagerFilter} from './components/ManagerFilter';
-import {tabNamed, tabs} from './tabs';
+import {tabs} from './tabs';
+import {useOpenTab} from './useOpenTab';
+import {useTabCounts} from './useTabCounts';
 
 export default function ApprovalsScreen({
   route,
@@ -17,13 +18,13 @@ export default function ApprovalsScreen({
 }: ScreenProps<'Approvals'>) {
   const {t} = useTranslation();
   const {desk} = useWidth();
-  const counts = useHome().data?.approvals;
   const [manager, setManager] = useState<Person | null>(null);
-  const {value: tab, List, Detail} = tabNamed(route.params?.tab);
+  const counts = useTabCounts(manager?.id);
+  const {value: tab, List, Detail} = useOpenTab({route, navigation});
   const selected = desk ? route.params?.selected : undefined;
   const open = (id: string) =>
     desk
-      ? navigation.setParams({selected: id})
+      ? navigation.setParams({tab, selected: id})
       : navigation.navigate('Approval', {tab, id});
 
   return (
