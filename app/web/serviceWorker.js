@@ -4,8 +4,11 @@
 // the build lists above as ASSETS, and leaves every other request to the browser.
 
 const CACHE = 'hrms.app';
-const PAGE = self.registration.scope;
+const PAGE = new URL('./', self.location).href;
 const FILES = [PAGE, ...ASSETS.map((name) => PAGE + name)];
+
+/** The server leads these to the page. `/app` is also Home's address. */
+const ENTRANCES = ['/', '/app'];
 
 const kept = (url) => caches.match(url, {cacheName: CACHE, ignoreVary: true});
 
@@ -22,10 +25,10 @@ async function dropOlderBuilds() {
 }
 
 /** The server's page whenever it answers. A proxy with no server behind it gives 502 to 504. */
-async function page(request) {
+async function page(request, standIn) {
   const reply = await fetch(request).catch(() => Response.error());
   const unreachable = reply.type === 'error' || reply.status >= 502;
-  return (unreachable && (await kept(PAGE))) || reply;
+  return (unreachable && (await standIn())) || reply;
 }
 
 /** An asset's name holds its hash, so a kept one is never out of date. */
@@ -37,7 +40,12 @@ self.addEventListener('activate', (event) =>
 );
 self.addEventListener('fetch', (event) => {
   const {request} = event;
-  if (request.mode === 'navigate') event.respondWith(page(request));
-  else if (request.url.startsWith(`${PAGE}assets/`))
-    event.respondWith(asset(request));
+  if (request.mode !== 'navigate') {
+    if (request.url.startsWith(`${PAGE}assets/`))
+      event.respondWith(asset(request));
+  } else if (request.url.startsWith(PAGE)) {
+    event.respondWith(page(request, () => kept(PAGE)));
+  } else if (ENTRANCES.includes(new URL(request.url).pathname)) {
+    event.respondWith(page(request, () => Response.redirect(PAGE)));
+  }
 });

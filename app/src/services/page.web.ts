@@ -13,7 +13,9 @@ export const reloadPage = (): void => window.location.reload();
 
 /** Lets the page load with no network. Browsers allow that only over HTTPS and on localhost. */
 export function keepAppOnDevice(): void {
-  navigator.serviceWorker?.register('/app/serviceWorker.js').catch(() => {});
+  navigator.serviceWorker
+    ?.register('/app/serviceWorker.js', {scope: '/'})
+    .catch(console.warn);
 }
 
 // Read at once, because navigation rewrites the address.

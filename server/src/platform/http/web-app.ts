@@ -42,6 +42,9 @@ export async function serveWebApp(
     const isFile = /\.\w+$/.test(path);
     if (isFile && !/^(assets\/)?[\w-][\w.-]*$/.test(path))
       throw new Refusal(404, 'not_found');
+    // The worker also answers `/` and `/app`, which lie outside its own folder.
+    if (path === 'serviceWorker.js')
+      reply.header('service-worker-allowed', '/');
     // Assets carry a hash in their names. Every other address is a screen.
     const lasting = isFile && path.startsWith('assets/');
     return reply
