@@ -44,3 +44,13 @@ test('one huge reply is left out, and pushes nothing else out', () => {
   ].reduce(keep, []);
   expect(cache.map(({key}) => key)).toEqual(['holidays']);
 });
+
+test.each(['previewLeave', 'getServer', 'aRouteOfTomorrow'])(
+  'a reply of %s, which is not listed, is neither kept nor taken from the device',
+  (name) => {
+    const entry = {key: name, name, at: 1, reply: {}};
+    const {kept, loaded} = cacheSlice.actions;
+    expect(cacheSlice.reducer([], kept(entry))).toEqual([]);
+    expect(cacheSlice.reducer([], loaded([entry]))).toEqual([]);
+  },
+);

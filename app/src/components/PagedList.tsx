@@ -1,4 +1,4 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {
   useCallback,
   useEffect,
@@ -9,8 +9,10 @@ import {
 import type {RowRange} from 'store/api/pages';
 import type {PagedQuery} from 'store/api/query';
 import {useTheme} from 'styled-components/native';
+import {CutShort} from './CutShort';
 import {Divider} from './Divider';
 import {Column} from './Flex';
+import {LongList} from './LongList';
 import {EmptyState, ErrorState, Loading, type EmptyStateProps} from './States';
 import {usePullToRefresh} from './usePullToRefresh';
 
@@ -26,6 +28,17 @@ export interface PagedListProps<Item> {
 }
 
 const idOf = (item: unknown) => (item as {id: string}).id;
+
+function ListEnd({list}: {list: PagedQuery<unknown>}) {
+  if (list.loadingMore) return <Loading />;
+  return (
+    list.cutShort && (
+      <Column padding={4}>
+        <CutShort />
+      </Column>
+    )
+  );
+}
 
 /** Mounts only the rows near the screen, and loads the next page as its end comes near. */
 export function PagedList<Item>(
@@ -51,7 +64,7 @@ export function PagedList<Item>(
     return <ErrorState error={list.error} onRetry={list.refetch} />;
   };
   return (
-    <FlashList
+    <LongList
       ref={rows}
       tabIndex={0}
       data={list.items}
@@ -62,9 +75,6 @@ export function PagedList<Item>(
           <Divider />
         </>
       )}
-      // A new first row or a new search must show from the top.
-      maintainVisibleContentPosition={{disabled: true}}
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onViewableItemsChanged={({viewableItems}) => {
         const places = viewableItems.map(({index}) => index ?? 0);
@@ -78,7 +88,7 @@ export function PagedList<Item>(
       contentContainerStyle={{paddingBottom: space(props.clearance ? 22 : 0)}}
       ListHeaderComponent={<Column>{header}</Column>}
       ListEmptyComponent={placeholder()}
-      ListFooterComponent={list.loadingMore ? <Loading /> : null}
+      ListFooterComponent={<ListEnd list={list} />}
     />
   );
 }

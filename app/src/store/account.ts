@@ -3,9 +3,7 @@ import {useAppDispatch} from './hooks';
 import {signedIn, type Arrival} from './session/slice';
 
 /** Whether sign-up is open, and whether mail can be sent. */
-export const useServerInfo = defineRead('getServer', ['Organisation'], {
-  keep: false,
-});
+export const useServerInfo = defineRead('getServer', ['Organisation']);
 
 /** Takes the reply of any route that signs someone in. */
 export function useEnter() {

@@ -11,9 +11,7 @@ export const useCorrection = defineRead('getCorrection', [
 export const usePendingCorrections = defineList('listPendingCorrections', [
   'Corrections',
 ]);
-export const useCorrectionPreview = defineRead('previewCorrection', ['Days'], {
-  keep: false,
-});
+export const useCorrectionPreview = defineRead('previewCorrection', ['Days']);
 export const useRequestCorrection = defineWrite('requestCorrection', changed);
 export const useDecideCorrection = defineWrite('decideCorrection', changed);
 export const useCancelCorrection = defineWrite('cancelCorrection', changed);

@@ -15,9 +15,7 @@ export const useSuggestions = defineRead('getEmployeeSuggestions', [
 export const useEmployeeHistory = defineList('listEmployeeHistory', [
   'Employees',
 ]);
-export const useLeavingPreview = defineRead('previewDeactivation', people, {
-  keep: false,
-});
+export const useLeavingPreview = defineRead('previewDeactivation', people);
 
 export const useSaveEmployee = defineWrite('saveEmployee', people);
 export const useDeleteEmployee = defineWrite('deleteEmployee', people);

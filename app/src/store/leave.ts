@@ -7,9 +7,7 @@ export const LEAVE_TAGS: Tag[] = ['Leave', 'Home', 'Approvals', 'Days', 'Team'];
 export const useLeaveRequests = defineList('listLeaveRequests', ['Leave']);
 export const useLeaveRequest = defineRead('getLeaveRequest', ['Leave']);
 export const useBalances = defineRead('listLeaveBalances', ['Leave']);
-export const useLeavePreview = defineRead('previewLeave', ['Leave'], {
-  keep: false,
-});
+export const useLeavePreview = defineRead('previewLeave', ['Leave']);
 export const useRequestLeave = defineWrite('requestLeave', LEAVE_TAGS);
 export const usePendingLeave = defineList('listPendingLeave', [
   'Leave',

@@ -10,6 +10,11 @@ export interface Reading {
   input: Call;
 }
 
+export function isSearch(reading: Reading | null) {
+  const {q}: {q?: string} = {...reading?.input.query};
+  return Boolean(q);
+}
+
 export const read = ({name, input}: Reading): Promise<unknown> =>
   request(name, input as Input<RouteName>);
 

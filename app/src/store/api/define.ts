@@ -6,7 +6,7 @@ import type {Call, CallOptions} from 'services/api/http';
 import {useAppDispatch} from '../hooks';
 import {refreshSlice} from '../refresh/slice';
 import type {Tag} from '../refresh/tags';
-import {api} from './api';
+import {api, isSearch} from './api';
 import type {Page} from './pages';
 import type {PagedQuery} from './query';
 import {usePages} from './usePages';
@@ -22,22 +22,12 @@ type ItemOf<Name extends RouteName> =
   RouteReply<Name> extends {items: (infer Item)[]} ? Item : never;
 
 interface ReadOptions {
-  /** False for a preview, which is of no use offline. */
-  keep?: boolean;
   /** A reply this young is not asked for again when a second reader appears. */
   shareForSeconds?: number;
 }
 
-function readingOf(
-  name: RouteName,
-  input: unknown,
-  {keep = true}: ReadOptions,
-) {
-  const reading = input === null ? null : {name, input: (input ?? {}) as Call};
-  const {q}: {q?: string} = {...reading?.input.query};
-  // Each keystroke of a search would push a useful list out of the cache.
-  return {reading, keep: keep && !q};
-}
+const readingOf = (name: RouteName, input: unknown) =>
+  input === null ? null : {name, input: (input ?? {}) as Call};
 
 /** A hook that reads a route, and reads it again when one of its tags goes stale. */
 export function defineRead<Name extends RouteName>(
@@ -47,13 +37,13 @@ export function defineRead<Name extends RouteName>(
 ) {
   return function useRead(...[input]: ReadArgs<Name>) {
     const dispatch = useAppDispatch();
-    const {reading, keep} = readingOf(name, input, options);
+    const reading = readingOf(name, input);
     const result = api.useReadQuery(reading ?? skipToken, {
       refetchOnMountOrArgChange: options.shareForSeconds ?? true,
     });
     const reply = result.currentData;
     return {
-      ...useQueryState<RouteReply<Name>>({reading, keep, tags, reply, result}),
+      ...useQueryState<RouteReply<Name>>({reading, tags, reply, result}),
       /** Shows what a write has answered, without waiting for another read. */
       replace(data: RouteReply<Name>) {
         if (!reading) return;
@@ -64,29 +54,28 @@ export function defineRead<Name extends RouteName>(
 }
 
 /** The same for a route that gives `{items, nextCursor?}`, page by page. */
-export function defineList<Name extends RouteName>(
-  name: Name,
-  tags: Tag[],
-  options: ReadOptions = {},
-) {
+export function defineList<Name extends RouteName>(name: Name, tags: Tag[]) {
   return function useList(
     ...[input]: ReadArgs<Name>
   ): PagedQuery<ItemOf<Name>, RouteReply<Name>> {
-    const {reading, keep} = readingOf(name, input, options);
+    const reading = readingOf(name, input);
     const result = api.useReadQuery(reading ?? skipToken);
     const reply = result.currentData;
-    const query = useQueryState<Page>({reading, keep, tags, reply, result});
+    const query = useQueryState<Page>({reading, tags, reply, result});
     // While a search is on its way, the last one's rows stay in place.
-    const searching = !keep && result.isFetching;
+    const searching = isSearch(reading) && result.isFetching;
     const earlier = searching ? (result.data as Page | undefined) : undefined;
     const data = query.data ?? earlier;
     const key = JSON.stringify(reading);
     const round = reply === undefined ? 0 : (result.fulfilledTimeStamp ?? 0);
-    const {items, failure, ...paging} = usePages(key, data, round);
+    const {items, failure, hasMore, ...paging} = usePages(key, data, round);
+    const outdatedSince = failure?.since ?? query.outdatedSince;
     return {
       ...query,
       ...paging,
-      ...(failure && {error: failure.error, outdatedSince: failure.since}),
+      error: failure?.error ?? query.error,
+      outdatedSince,
+      cutShort: hasMore && outdatedSince !== undefined,
       data: data as RouteReply<Name> | undefined,
       items: items as ItemOf<Name>[],
       key,

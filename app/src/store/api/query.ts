@@ -23,6 +23,8 @@ export interface PagedQuery<
   /** Differs for each search or filter. */
   key: string;
   loadingMore: boolean;
+  /** More rows follow, but cannot be read. */
+  cutShort: boolean;
   loadMore: () => void;
   /** Says which rows a refresh must bring up to date; null for all of them. */
   showing: (rows: RowRange | null) => void;

@@ -54,6 +54,7 @@ export function usePages(key: string, first: Page | undefined, round: number) {
   const error = failure?.round === round ? failure.error : undefined;
   const place = (round && !error && nextToRead(pages, range, wantedCount)) || 0;
   const cursor = pages[place - 1]?.nextCursor;
+  const hasMore = Boolean(pages.at(-1)?.nextCursor);
 
   useEffect(() => {
     if (!cursor) return;
@@ -83,9 +84,10 @@ export function usePages(key: string, first: Page | undefined, round: number) {
     /** Why a page could not be read, and when the oldest one on hand was. */
     failure: error && {error, since: Math.min(...pages.map((p) => p.round))},
     showing,
+    hasMore,
     loadingMore: Boolean(cursor) && place === pages.length,
     loadMore() {
-      if (!pages.at(-1)?.nextCursor) return;
+      if (!hasMore) return;
       const more = {wantedCount: pages.length + 1, failure: undefined};
       setState((state) => ({...state, ...more}));
     },

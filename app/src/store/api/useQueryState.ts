@@ -5,14 +5,13 @@ import {cacheSlice} from '../cache/slice';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {stalenessOf} from '../refresh/slice';
 import type {Tag} from '../refresh/tags';
-import type {Reading} from './api';
+import {isSearch, type Reading} from './api';
 import type {Query} from './query';
 
 interface Source {
   /** Null while the read is skipped. */
   reading: Reading | null;
   tags: Tag[];
-  keep: boolean;
   reply: unknown;
   result: {
     error?: unknown;
@@ -35,10 +34,12 @@ function useRefetchWhenStale({reading, tags, result}: Source) {
   }, [ready, staleness, refetch]);
 }
 
-/** Keeps each reply on the device, and gives back the last one kept. */
-function useKeptReply(key: string, {reading, keep, reply, result}: Source) {
+/** Offers each reply to the device's cache, and gives back the last one kept. */
+function useKeptReply(key: string, {reading, reply, result}: Source) {
   const dispatch = useAppDispatch();
   const name = reading?.name;
+  // Each keystroke of a search would push a useful list out of the cache.
+  const keep = !isSearch(reading);
   const at = result.fulfilledTimeStamp;
   useEffect(() => {
     if (keep && name && at && reply !== undefined) {

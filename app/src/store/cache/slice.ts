@@ -1,5 +1,6 @@
 import type {RouteName} from '@hrms/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {isKeptOffline} from './keptOffline';
 
 const MAX_ENTRIES = 80;
 
@@ -20,10 +21,12 @@ export const cacheSlice = createSlice({
   name: 'cache',
   initialState: [] as CacheEntry[],
   reducers: {
-    loaded: (_entries, {payload}: PayloadAction<CacheEntry[]>) => payload,
+    loaded: (_entries, {payload}: PayloadAction<CacheEntry[]>) =>
+      payload.filter(isKeptOffline),
     withdrawn: (entries, {payload}: PayloadAction<string>) =>
       entries.filter(({key}) => key !== payload),
     kept(entries, {payload}: PayloadAction<Reply>) {
+      if (!isKeptOffline(payload)) return entries;
       const size = JSON.stringify(payload).length;
       const others = entries.filter(({key}) => key !== payload.key);
       // One huge reply must not push out everything else.
