@@ -50,7 +50,7 @@ describe.each([
     await picture(page, 'create');
 
     await button(page, /^Time zone/).click();
-    await fill(page, {'Search by city or region': 'ber'});
+    await fill(page, {'Search by city or country': 'ber'});
     await picture(page, 'zone');
     await button(page, /^Berlin/).click();
     await page.getByRole('checkbox', {name: 'Saturday'}).press('Space');

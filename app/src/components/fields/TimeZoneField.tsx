@@ -1,11 +1,12 @@
 import {mdiEarth} from '@mdi/js';
-import {FlashList} from '@shopify/flash-list';
-import {deburr} from 'es-toolkit';
+import {dotted} from 'lib/dotted';
+import {cityOf, searchZones, spaced} from 'lib/zoneSearch';
 import moment from 'moment-timezone';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column} from '../Flex';
 import {ListRow} from '../ListRow';
+import {LongList} from '../LongList';
 import {Sheet} from '../sheets/Sheet';
 import {EmptyState} from '../States';
 import {Text} from '../Text';
@@ -13,25 +14,18 @@ import type {FieldProps} from './Field';
 import {PickerRow} from './PickerRow';
 import {SearchField} from './SearchField';
 
-const PLACE =
-  /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\/|^UTC$/;
-
-const spaced = (zone: string) => zone.replace(/_/g, ' ');
-const cityOf = (zone: string) => spaced(zone.slice(zone.lastIndexOf('/') + 1));
 const offsetOf = (zone: string) => moment.tz(zone).format('[UTC]Z');
 
-function zonesMatching(search: string) {
-  const wanted = deburr(spaced(search)).trim().toLowerCase();
-  return moment.tz
-    .names()
-    .filter((zone) => PLACE.test(zone))
-    .filter((zone) => spaced(zone).toLowerCase().includes(wanted));
-}
-
 function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
-  const {t} = useTranslation();
+  const {
+    t,
+    i18n: {language},
+  } = useTranslation();
   const [search, setSearch] = useState('');
-  const zones = useMemo(() => zonesMatching(search), [search]);
+  const zones = useMemo(
+    () => searchZones(search, language),
+    [search, language],
+  );
   return (
     <Sheet tall title={props.label} onClose={props.onClose}>
       <Column paddingX={4} paddingY={2}>
@@ -42,11 +36,11 @@ function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
           onChange={setSearch}
         />
       </Column>
-      <FlashList
+      <LongList
+        // Each search shows from its closest match.
+        key={search}
         data={zones}
-        keyExtractor={(zone) => zone}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{disabled: true}}
+        keyExtractor={({zone}) => zone}
         ListEmptyComponent={
           <EmptyState
             icon={mdiEarth}
@@ -54,10 +48,10 @@ function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
             message={t('workplace.noZoneHint')}
           />
         }
-        renderItem={({item: zone}) => (
+        renderItem={({item: {zone, city, country}}) => (
           <ListRow
-            title={cityOf(zone)}
-            subtitle={spaced(zone)}
+            title={city}
+            subtitle={dotted(country, spaced(zone))}
             selected={zone === props.value}
             trailing={<Text color="muted">{offsetOf(zone)}</Text>}
             onPress={() => {

@@ -4,9 +4,10 @@ export const workplace = {
   shiftEnd: 'Shift ends',
   overnight: 'This shift ends on the next morning.',
   timeZone: 'Time zone',
-  zoneSearch: 'Search by city or region',
+  zoneSearch: 'Search by city or country',
   noZone: 'No time zone found',
-  noZoneHint: 'Try the English name of the nearest large city.',
+  noZoneHint:
+    'Try your country, or the English name of the nearest large city.',
   officeHint:
     'A punch from outside this circle is still recorded, and flagged as off-site.',
   officeName: 'Office name',

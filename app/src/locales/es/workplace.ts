@@ -6,9 +6,10 @@ export const workplace: typeof english = {
   shiftEnd: 'Fin del turno',
   overnight: 'Este turno termina a la mañana siguiente.',
   timeZone: 'Zona horaria',
-  zoneSearch: 'Buscar por ciudad o región',
+  zoneSearch: 'Buscar por ciudad o país',
   noZone: 'No se ha encontrado esa zona',
-  noZoneHint: 'Prueba con el nombre en inglés de la ciudad grande más cercana.',
+  noZoneHint:
+    'Prueba con tu país o con el nombre en inglés de la ciudad grande más cercana.',
   officeHint:
     'Un fichaje fuera de este círculo se registra igualmente y se marca como fuera de la oficina.',
   officeName: 'Nombre de la oficina',
