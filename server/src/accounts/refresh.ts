@@ -1,10 +1,14 @@
 import {MINUTE_MS} from '@hrms/core';
 import {digest} from '../platform/authenticate';
 import type {Visit} from '../platform/context';
+import type {Tx} from '../platform/database/scope';
+import type {TokenRow} from '../platform/database/tables/sign-ins';
 import {findPerson} from '../platform/people';
 import {Refusal} from '../platform/refusal';
+import {spendReplaced} from '../platform/tokens';
 import {writeAs} from './account';
 import {
+  REFRESH_MS,
   dropOldTokens,
   endSignIns,
   storeRefreshToken,
@@ -12,7 +16,8 @@ import {
   withAccessToken,
 } from './sign-ins';
 
-const REPEAT_MS = MINUTE_MS;
+/** Within this time, a spent token is taken for a call that another tab's has overtaken. */
+const OVERTAKEN_MS = MINUTE_MS;
 
 const findRefreshToken = ({services}: Visit, refreshToken: string) =>
   services.database.reader.kysely
@@ -22,13 +27,34 @@ const findRefreshToken = ({services}: Visit, refreshToken: string) =>
     .where('kind', '=', 'refresh')
     .executeTakeFirst();
 
-/** A5: rotates the token. A refresh whose reply was lost can be repeated. */
+/** Gives the same successor each time, for as long as a reply may have been lost (A5). */
+async function rotate(
+  moment: {db: Tx; now: number},
+  token: TokenRow & {salt: string},
+  refreshToken: string,
+) {
+  const {db, now} = moment;
+  const {hash, replaces, employeeId, signInId} = token;
+  const holder = {employeeId, signInId, replaces: hash};
+  const next = tokenAfter(refreshToken, token.salt);
+  if (replaces) await spendReplaced(db, {hash, replaces}, now);
+  const prolong = db.update('tokens').set({expiresAt: now + REFRESH_MS});
+  if (token.usedAt === null) {
+    await prolong.set({usedAt: now}).where('hash', '=', hash).execute();
+    await storeRefreshToken(moment, holder, next);
+  } else {
+    await prolong.where('hash', 'in', [hash, digest(next)]).execute();
+  }
+  await dropOldTokens(moment, holder);
+  return withAccessToken(moment, holder, next);
+}
+
 export async function refresh(visit: Visit, refreshToken: string) {
   const {now} = visit;
   const holder = await findRefreshToken(visit, refreshToken);
   if (!holder) throw new Refusal(401, 'not_signed_in');
 
-  return writeAs(visit, holder, async (db) => {
+  const signIn = await writeAs(visit, holder, async (db) => {
     if ((await findPerson(db, holder.employeeId))?.status === 'inactive') {
       throw new Refusal(403, 'deactivated');
     }
@@ -37,21 +63,19 @@ export async function refresh(visit: Visit, refreshToken: string) {
       .selectAll()
       .where('hash', '=', holder.hash)
       .executeTakeFirst();
-    if (!token?.salt || token.expiresAt <= now)
-      throw new Refusal(401, 'not_signed_in');
-
-    const next = tokenAfter(refreshToken, token.salt);
-    if (token.usedAt === null) {
-      await db
-        .update('tokens')
-        .set({usedAt: now, expiresAt: now + REPEAT_MS})
-        .where('hash', '=', token.hash)
-        .execute();
-      await storeRefreshToken({db, now}, holder, next);
+    if (!token?.salt || token.expiresAt <= now) return null;
+    if (token.spentAt === null) {
+      return rotate({db, now}, {...token, salt: token.salt}, refreshToken);
     }
-    await dropOldTokens({db, now}, holder);
-    return withAccessToken({db, now}, holder, next);
+    // Two parties hold this sign-in, and there is no telling which is the thief (A5).
+    if (Math.abs(now - token.spentAt) > OVERTAKEN_MS) {
+      await endSignIns(db, token.employeeId, {only: token.signInId});
+    }
+    return null;
   });
+  // Thrown inside the write, this would undo the end of the sign-in.
+  if (!signIn) throw new Refusal(401, 'not_signed_in');
+  return signIn;
 }
 
 export async function logout(visit: Visit, refreshToken: string) {

@@ -1,15 +1,18 @@
 import {createHmac, randomBytes} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, type SignIn} from '@hrms/core';
-import {groupBy, minBy, orderBy} from 'es-toolkit';
+import {minBy, orderBy} from 'es-toolkit';
 import {readEmployee} from '../employees/record';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
 import {newId} from '../platform/ids';
 
 const ACCESS_MS = 15 * MINUTE_MS;
-const REFRESH_MS = 60 * DAY_MS;
+export const REFRESH_MS = 60 * DAY_MS;
 const MAX_SIGN_INS = 100;
-const MAX_TOKENS_OF_A_KIND = 100;
+const MAX_ACCESS_TOKENS = 100;
+
+/** Spent tokens are kept to recognise a stolen one (A5). */
+const MAX_SPENT_TOKENS = 20;
 
 interface Moment {
   db: Tx;
@@ -19,6 +22,8 @@ interface Moment {
 interface Holder {
   employeeId: string;
   signInId: string;
+  /** The hash of the refresh token that they have shown. */
+  replaces?: string;
 }
 
 const randomToken = () => randomBytes(32).toString('base64url');
@@ -29,7 +34,7 @@ export const tokenAfter = (refreshToken: string, salt: string) =>
 
 function storeToken(
   {db, now}: Moment,
-  {employeeId, signInId}: Holder,
+  {employeeId, signInId, replaces}: Holder,
   kind: 'access' | 'refresh',
   token: string,
 ) {
@@ -40,7 +45,10 @@ function storeToken(
       employeeId,
       signInId,
       salt: kind === 'refresh' ? randomToken() : null,
+      issuedAt: now,
       usedAt: null,
+      spentAt: null,
+      replaces: replaces ?? null,
       expiresAt: now + (kind === 'refresh' ? REFRESH_MS : ACCESS_MS),
     },
   ]);
@@ -73,15 +81,22 @@ export async function dropOldTokens(
 ) {
   const tokens = await db
     .from('tokens')
-    .select(['hash', 'kind', 'expiresAt'])
+    .select(['hash', 'kind', 'spentAt', 'expiresAt'])
     .where('employeeId', '=', employeeId)
     .where('signInId', '=', signInId)
     .execute();
-  const old = Object.values(groupBy(tokens, ({kind}) => kind))
-    .flatMap((alike) =>
-      orderBy(alike, ['expiresAt'], ['desc']).slice(MAX_TOKENS_OF_A_KIND),
-    )
-    .map(({hash}) => hash);
+  const beyond = (limit: number, alike: typeof tokens) =>
+    orderBy(alike, ['expiresAt'], ['desc']).slice(limit);
+  const old = [
+    ...beyond(
+      MAX_ACCESS_TOKENS,
+      tokens.filter(({kind}) => kind === 'access'),
+    ),
+    ...beyond(
+      MAX_SPENT_TOKENS,
+      tokens.filter(({spentAt}) => spentAt !== null),
+    ),
+  ].map(({hash}) => hash);
   if (old.length > 0)
     await db.delete('tokens').where('hash', 'in', old).execute();
 }
@@ -90,7 +105,7 @@ export async function dropOldTokens(
 async function retireOldestSignIn({db, now}: Moment, employeeId: string) {
   const signIns = await db
     .from('tokens')
-    .select(['hash', 'expiresAt'])
+    .select(['signInId', 'expiresAt'])
     .where('employeeId', '=', employeeId)
     .where('kind', '=', 'refresh')
     .where('usedAt', 'is', null)
@@ -101,7 +116,9 @@ async function retireOldestSignIn({db, now}: Moment, employeeId: string) {
   await db
     .update('tokens')
     .set({expiresAt: now})
-    .where('hash', '=', oldest.hash)
+    .where('employeeId', '=', employeeId)
+    .where('signInId', '=', oldest.signInId)
+    .where('kind', '=', 'refresh')
     .execute();
 }
 

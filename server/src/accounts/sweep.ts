@@ -1,4 +1,4 @@
-import {DAY_MS} from '@hrms/core';
+import {CLOCK_SLACK_MS, DAY_MS} from '@hrms/core';
 import {now} from '../platform/clock';
 import type {Database, Store} from '../platform/database/store';
 
@@ -38,5 +38,10 @@ export const sweepExpired = (database: Database) =>
         .deleteFrom(table)
         .where('expiresAt', '<', before)
         .execute();
+    // Counted while the clock was ahead, these would lock someone out when their time came (P23).
+    await store.kysely
+      .deleteFrom('attempts')
+      .where('expiresAt', '>', now() + CLOCK_SLACK_MS)
+      .execute();
     return false;
   });

@@ -1,10 +1,12 @@
 import {hash} from 'node:crypto';
 import type {Call, Services, Visit} from './context';
 import {prepareUnscoped} from './database/prepare';
-import {Db} from './database/scope';
+import {Db, Tx} from './database/scope';
+import {DatabaseUnavailable} from './database/store';
 import {organisationAt} from './organisations';
 import {PERSON_COLUMNS, toPerson} from './people';
 import {Refusal} from './refusal';
+import {isLiveAccess, spendReplaced} from './tokens';
 
 /** Tokens and codes are long and random, so a fast hash keeps them safe. */
 export const digest = (secret: string) => hash('sha256', secret, 'base64url');
@@ -22,13 +24,29 @@ const selectCaller = prepareUnscoped(({kysely}, params: {hash: string}) =>
     .select([
       'tokens.orgId',
       'signInId',
+      'issuedAt',
       'expiresAt',
+      'replaces',
       'organisations.version',
       'dueAt',
     ])
     .where('hash', '=', params.hash)
     .where('kind', '=', 'access'),
 );
+
+/** One write for each refresh. While nothing can be written, reads go on, and the next call tries again. */
+const noteFirstUse = (
+  {services, now}: Visit,
+  orgId: string,
+  token: {hash: string; replaces: string},
+) =>
+  services.database
+    .write((transaction) =>
+      spendReplaced(new Tx(transaction, orgId), token, now),
+    )
+    .catch((error: unknown) => {
+      if (!(error instanceof DatabaseUnavailable)) throw error;
+    });
 
 /** Carries out what an organisation has scheduled, if that is due. */
 export type SettleDue = (services: Services, orgId: string) => Promise<void>;
@@ -48,9 +66,12 @@ export const createAuthenticator = (settleDue: SettleDue) =>
       [row] = await selectCaller(reader, token);
     }
     if (row?.status === 'inactive') throw new Refusal(403, 'deactivated');
-    if (!row || row.expiresAt <= now) throw new Refusal(401, 'not_signed_in');
+    if (!row || !isLiveAccess(row, now))
+      throw new Refusal(401, 'not_signed_in');
+    const {orgId, replaces} = row;
+    if (replaces) await noteFirstUse(visit, orgId, {...token, replaces});
 
-    const db = new Db(reader, row.orgId);
+    const db = new Db(reader, orgId);
     const org = await organisationAt(db, row.version);
     const {language, signInId} = row;
     return {

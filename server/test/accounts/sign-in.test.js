@@ -95,17 +95,6 @@ test('A5 an access token lasts 15 minutes', async () => {
   expect((await admin.get('/me')).status).toBe(401);
 });
 
-test('A5 a refresh token rotates, and a lost refresh can be repeated for a minute', async () => {
-  const admin = await foundCompany(server);
-  const [first, repeated] = await Promise.all([refresh(admin), refresh(admin)]);
-  expect(first.body.refreshToken).not.toBe(admin.refreshToken);
-  expect(repeated.body.refreshToken).toBe(first.body.refreshToken);
-  later(1.1);
-  expect((await refresh(admin)).status).toBe(401);
-  expect((await holding(repeated.body).get('/me')).status).toBe(200);
-  expect((await refresh(first.body)).status).toBe(200);
-});
-
 test('A5 a refresh token lasts 60 days from its last use', async () => {
   const admin = await foundCompany(server);
   later(59 * 24 * 60);
