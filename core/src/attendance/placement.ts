@@ -1,7 +1,19 @@
 import {isoInstant} from '../calendar/dates';
-import {type Employment, isEmployedOn} from '../calendar/work-calendar';
+import {
+  type Employment,
+  type WorkCalendar,
+  endOfWorkDate,
+  isEmployedOn,
+} from '../calendar/work-calendar';
 import type {PunchType, Today} from '../contract/attendance-records';
-import {type WorkDay, breakEndsAt, dayOn, flagsOfDay} from './work-day';
+import {
+  CLOCK_SLACK_MS,
+  type WorkDay,
+  breakEndsAt,
+  dayOn,
+  flagsOfDay,
+  withoutFuturePunches,
+} from './work-day';
 
 export const MAX_PUNCHES_A_DAY = 500;
 
@@ -23,11 +35,18 @@ export type PunchRefusal =
   | 'employment_over'
   | 'too_many_punches';
 
+/** A punch that is over an hour ahead never decides where today's punches go (P23). */
+const believed = (situation: PunchSituation): PunchSituation => ({
+  ...situation,
+  days: withoutFuturePunches(situation.days, situation.now),
+});
+
 const lastStarted = (days: WorkDay[]) =>
   days.findLast(({tally}) => tally.firstIn !== null);
 
 /** P3: the day whose "in" an "out" would close now. */
-export function closableDay({days, now}: PunchSituation) {
+export function closableDay(stored: PunchSituation) {
+  const {days, now} = believed(stored);
   const day = lastStarted(days);
   return day && day.tally.openIn !== null && now < day.closesAt
     ? day
@@ -78,9 +97,10 @@ function stampOf({days, now}: PunchSituation) {
 
 /** P1 to P4, P11: the work date and time of a punch, or why it is refused. */
 export function placePunch(
-  situation: PunchSituation,
+  stored: PunchSituation,
   type: PunchType,
 ): {date: string; at: number} | {refusal: PunchRefusal} {
+  const situation = believed(stored);
   const date =
     type === 'in' ? dateOfNextIn(situation) : closableDay(situation)?.date;
   if (!date) return {refusal: 'nothing_to_close'};
@@ -89,7 +109,8 @@ export function placePunch(
 }
 
 /** The date that a person is working on, or would be with their next "in". */
-export function currentDay(situation: PunchSituation) {
+export function currentDay(stored: PunchSituation) {
+  const situation = believed(stored);
   const date = closableDay(situation)?.date ?? dateOfNextIn(situation);
   const day = dayOn(situation.days, date);
   const state = day?.tally.counted.at(-1)?.type ?? ('not_punched' as const);
@@ -108,8 +129,26 @@ const BLOCKED: Partial<Record<PunchRefusal, Today['blocked']>> = {
   employment_over: 'left',
 };
 
+/** The next of these: a date ends, an "in" reaches its limit, a break runs out, a punch comes to be believed. */
+function nextChange({days, now}: PunchSituation, todayEndsAt: number) {
+  const instants = [
+    ...withoutFuturePunches(days, now).flatMap((day) => [
+      day.endsAt,
+      day.closesAt,
+      breakEndsAt(day.tally),
+    ]),
+    ...days.flatMap(({punches}) => punches.map(({at}) => at - CLOCK_SLACK_MS)),
+  ];
+  return Math.min(todayEndsAt, ...instants.filter((instant) => instant > now));
+}
+
 /** What Home says, and which punches it offers. */
-export function describeToday(situation: PunchSituation): Today {
+export function describeToday(
+  stored: PunchSituation,
+  calendar: WorkCalendar,
+): Today {
+  const situation = believed(stored);
+  const todayEndsAt = endOfWorkDate(calendar, stored.today);
   const {date, day, state} = currentDay(situation);
   const refusal = refusalOfIn(situation, dateOfNextIn(situation));
   return {
@@ -120,5 +159,6 @@ export function describeToday(situation: PunchSituation): Today {
     flags: day ? flagsOfDay(day, situation.now) : [],
     canStartNewDay: state === 'in' && !refusal,
     blocked: (state !== 'in' && refusal && BLOCKED[refusal]) || null,
+    changesAt: isoInstant(nextChange(stored, todayEndsAt)),
   };
 }

@@ -34,8 +34,8 @@ export const minuteOf = (instant: number) => Math.floor(instant / MINUTE_MS);
 
 /** The sort is stable, so within a minute a correction follows what it corrects. */
 const inTimeOrder = (punches: KeptPunch[]) =>
-  // Without a correction, they were stored in order.
-  punches.some(({source}) => source === 'correction')
+  // They were stored in order, but for a correction or a clock that was far ahead (P23).
+  punches.some(({at}, index) => at < (punches[index - 1]?.at ?? at))
     ? [...punches].sort((a, b) => minuteOf(a.at) - minuteOf(b.at))
     : punches;
 

@@ -6,6 +6,12 @@ export const FULL_DAY_MIN = 480;
 export const LONGEST_SHIFT_MS = 16 * HOUR_MS;
 export const LONGEST_BREAK_MS = 2 * HOUR_MS;
 
+/** How far a clock may step back before what it stamped is no longer believed (P23). */
+export const CLOCK_SLACK_MS = HOUR_MS;
+
+export const isAhead = (instant: number, now: number) =>
+  instant > now + CLOCK_SLACK_MS;
+
 export interface DayVerdict {
   decision: 'approved' | 'rejected' | null;
   decidedBy: string | null;
@@ -60,6 +66,17 @@ export function buildWorkDay(
   const closesAt = closingOf(tally, verdict, endsAt);
   return {date, punches, tally, verdict, endsAt, closesAt};
 }
+
+/** The days as they would be without the punches of a clock that was far ahead (P23). */
+export const withoutFuturePunches = (days: WorkDay[], now: number) =>
+  days.flatMap((day): WorkDay | [] => {
+    const punches = day.punches.filter(({at}) => !isAhead(at, now));
+    if (punches.length === day.punches.length) return day;
+    if (punches.length === 0) return [];
+    const tally = tallyPunches(punches);
+    const closesAt = closingOf(tally, day.verdict, day.endsAt);
+    return {...day, punches, tally, closesAt};
+  });
 
 /** P3: once an "in" has started a later date, no punch can join this one. */
 function closedByLater(day: WorkDay, days: WorkDay[]) {

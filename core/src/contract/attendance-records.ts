@@ -103,6 +103,8 @@ export const today = z.object({
   canStartNewDay: z.boolean(),
   /** Why an "in" would be refused. */
   blocked: z.enum(['approved', 'not_joined', 'left']).nullable(),
+  /** When time alone may next change any of this, so that it should be read again. */
+  changesAt: instant,
 });
 export type Today = z.infer<typeof today>;
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {punchType, today} from './attendance-records';
-import {date, id, instant, role} from './fields';
+import {date, id, instant, language, role} from './fields';
 import {holiday, leaveBalance} from './leave-records';
 import type {RouteTable} from './route';
 
@@ -9,7 +9,7 @@ const home = z.object({
   now: instant,
   timeZone: z.string(),
   organisationName: z.string(),
-  me: z.object({id, name: z.string(), role}),
+  me: z.object({id, name: z.string(), role, language}),
   today,
   /** P14: incomplete days of the last 30 with no correction pending. */
   incompleteDays: z.array(z.object({date, missing: punchType})),

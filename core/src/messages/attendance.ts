@@ -19,6 +19,10 @@ export const attendanceMessages = {
     en: 'Your last working day has passed, so you cannot start a new day.',
     es: 'Tu último día de trabajo ya ha pasado, así que no puedes empezar otra jornada.',
   },
+  too_late: {
+    en: 'The punch took too long to arrive, and was not recorded. Try again.',
+    es: 'El fichaje tardó demasiado en llegar y no se registró. Inténtalo de nuevo.',
+  },
   too_many_punches: {
     en: 'A day holds at most {{limit}} punches.',
     es: 'Un día admite como máximo {{limit}} fichajes.',

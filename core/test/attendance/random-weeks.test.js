@@ -83,7 +83,7 @@ const ACTS = {
     const {calendar, days, now} = world;
     const situation = {person: calendar.person, days, today, now};
     const place = placePunch(situation, type);
-    const {state, canStartNewDay, blocked} = describeToday(situation);
+    const {state, canStartNewDay, blocked} = describeToday(situation, calendar);
     const offered =
       type === 'out'
         ? state === 'in'

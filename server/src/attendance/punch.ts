@@ -7,12 +7,14 @@ import {
   type WorkDay,
   addDays,
   describeToday,
+  isoInstant,
   placePunch,
   withPunch,
   workDateAt,
 } from '@hrms/core';
 import {sql} from 'kysely';
 import {settleBy} from '../employees/alarm';
+import * as clock from '../platform/clock';
 import type {WriteContext} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import {contains} from '../platform/database/search';
@@ -78,10 +80,18 @@ function replyWith(
     const punch = day.punches.find(({id}) => id === punchId);
     if (punch) {
       const described = describePunch(org.id, me.id, day, punch);
-      return Object.assign(described, {today: describeToday(situation)});
+      const today = describeToday(situation, calendarOf(org, me));
+      return Object.assign(described, {today});
     }
   }
   throw new Error('The punch is on none of the days');
+}
+
+/** Goes by the clock and not the arrival, since the wait for a lock is the sender's wait too (P6). */
+function requireInTime(notAfter: string) {
+  const now = clock.now();
+  if (now <= Date.parse(notAfter)) return;
+  throw new Refusal(422, 'too_late', {extra: {now: isoInstant(now)}});
 }
 
 /** Tells everyone who sees a person's day that it has changed. */
@@ -108,6 +118,7 @@ export async function recordPunch(
   const situation = {person: me, days, today, now};
   const first = findRepeated(days, requestKey);
   if (first) return replyWith(context, situation, first.id);
+  if (body.notAfter) requireInTime(body.notAfter);
 
   const place = placePunch(situation, body.type);
   if ('refusal' in place) {

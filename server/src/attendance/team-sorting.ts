@@ -1,4 +1,10 @@
-import {DAY_MS, LONGEST_BREAK_MS, addDays, utcDate} from '@hrms/core';
+import {
+  CLOCK_SLACK_MS,
+  DAY_MS,
+  LONGEST_BREAK_MS,
+  addDays,
+  utcDate,
+} from '@hrms/core';
 import {type SqlBool, sql} from 'kysely';
 import {datesAround} from './day-store';
 
@@ -27,11 +33,13 @@ const OWN_ROWS = sql`"orgId" = employees."orgId" and "employeeId" = employees.id
 
 /**
  * What the latest running day says. Until its date ends, `incompleteAt` tells
- * whether an "in" is open, or is 0 where the day starts with an "out".
+ * whether an "in" is open, or is 0 where the day starts with an "out". One that
+ * starts in the future says nothing (P23).
  */
 export const punchedAt = (now: number) =>
   sql<'in' | 'out' | 'unclear' | 'none'>`coalesce((
-    select case when "endsAt" <= ${now} or "incompleteAt" = 0 then 'unclear'
+    select case when "endsAt" <= ${now} or "incompleteAt" = 0
+      or "startedAt" > ${now + CLOCK_SLACK_MS} then 'unclear'
       when "incompleteAt" is null then 'out' else 'in' end
     from days where ${OWN_ROWS} and ${isRunning(now)}
     order by date desc limit 1), 'none')`;

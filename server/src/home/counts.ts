@@ -1,6 +1,7 @@
 import type {Role} from '@hrms/core';
 import {type Expression, sql} from 'kysely';
 import {decidableCorrections, decidableDays} from '../attendance/pending';
+import {unreadNotices} from '../notifications/inbox';
 import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import type {Db} from '../platform/database/scope';
@@ -42,13 +43,7 @@ const countsFor = (role: Role) =>
         .where('employeeId', '=', id)
         .$asScalar()
         .as('ownLeave'),
-      countUpTo(
-        BADGE_LIMIT,
-        db
-          .from('notifications')
-          .where('employeeId', '=', id)
-          .where('read', '=', sql.lit(0 as const)),
-      ).as('unread'),
+      countUpTo(BADGE_LIMIT, unreadNotices({db, me})).as('unread'),
       badge(decidableDays(db, me, now).orderBy(by('startedAt'))).as(
         'attendance',
       ),

@@ -60,13 +60,14 @@ export async function getHome(context: Context): Promise<Home> {
     balancesOf(context, me, yearOf(today)),
   ]);
   const counts = found(counted);
+  const calendar = calendarOf(org, me);
   const admin = me.role === 'admin';
   return {
     now: isoInstant(now),
-    timeZone: hoursOn(calendarOf(org, me), situation.today).timeZone,
+    timeZone: hoursOn(calendar, situation.today).timeZone,
     organisationName: org.name,
-    me: {id: me.id, name: me.name, role: me.role},
-    today: describeToday(situation),
+    me: {id: me.id, name: me.name, role: me.role, language: me.language},
+    today: describeToday(situation, calendar),
     incompleteDays: daysToCorrect(situation, corrections),
     balances,
     nextHoliday: await nextHoliday(context, today),
