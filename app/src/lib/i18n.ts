@@ -3,6 +3,7 @@ import {createInstance} from 'i18next';
 import * as en from 'locales/en/index';
 import * as es from 'locales/es/index';
 import {initReactI18next} from 'react-i18next';
+import {storedValue} from 'services/storage';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -28,6 +29,18 @@ void i18n.init({
 i18n.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
 
 export const currentLanguage = () => languageOf(i18n.language);
+
+const chosen = storedValue<Language>('language');
+
+/** For the screens before the sign-in. Behind it, the person's record has the language. */
+export async function chooseLanguage(language: Language) {
+  await Promise.all([i18n.changeLanguage(language), chosen.write(language)]);
+}
+
+export async function loadChosenLanguage() {
+  const language = await chosen.read();
+  if (language) await i18n.changeLanguage(languageOf(language));
+}
 
 /** Each in its own words, so that anyone can find theirs. */
 export const languageNames: Record<Language, string> = {

@@ -4,12 +4,15 @@ export const home = {
   step: {locating: 'Finding your location…', sending: 'Recording your punch…'},
   offline: 'No connection — punch not recorded, try again',
   arrived: 'The connection was lost, but your punch did arrive.',
+  unconfirmed:
+    'If it reached the server after all, it will show here once the connection is back.',
   noFix: {
     denied: 'Allow location next time to avoid this flag.',
     blocked: 'Allow location in the settings to avoid this flag.',
     off: 'Switch location on to avoid this flag.',
     timeout: 'Your position was not found in time.',
   },
+  partMissing: 'Part of this screen could not be loaded',
   openSettings: 'Open settings',
   stillIn: 'You have been punched in since {{day}}.',
   startNewDay: 'I forgot: start a new day',

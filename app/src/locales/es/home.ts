@@ -12,12 +12,15 @@ export const home: typeof english = {
   },
   offline: 'Sin conexión: el fichaje no se ha registrado, inténtalo de nuevo',
   arrived: 'Se perdió la conexión, pero tu fichaje sí llegó.',
+  unconfirmed:
+    'Si aun así llegó al servidor, aparecerá aquí cuando vuelva la conexión.',
   noFix: {
     denied: 'Permite la ubicación la próxima vez para evitar esta marca.',
     blocked: 'Permite la ubicación en los ajustes para evitar esta marca.',
     off: 'Activa la ubicación para evitar esta marca.',
     timeout: 'No se encontró tu posición a tiempo.',
   },
+  partMissing: 'No se pudo cargar una parte de esta pantalla',
   openSettings: 'Abrir ajustes',
   stillIn: 'Tu entrada del {{day, lowercase}} sigue abierta.',
   startNewDay: 'Lo olvidé: empezar otro día',

@@ -1,8 +1,6 @@
 import {BalanceTiles} from 'components/BalanceTiles';
 import {Section} from 'components/Section';
 import {Screen} from 'layouts/Screen';
-import {useFormat} from 'lib/useFormat';
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {usePunch} from 'store/punch';
 import {useHome} from 'store/session/hooks';
@@ -14,24 +12,12 @@ import {PunchBar} from './components/PunchBar';
 import {TodayCard} from './components/TodayCard';
 import {useNow} from './useNow';
 
-/** A screen left open overnight must not greet the morning with yesterday. */
-function useRefetchOnNewDate(date: string, refetch: () => unknown) {
-  const seen = useRef(date);
-  useEffect(() => {
-    if (seen.current === date) return;
-    seen.current = date;
-    refetch();
-  }, [date, refetch]);
-}
-
 export default function HomeScreen() {
   const {t} = useTranslation();
-  const format = useFormat();
   const now = useNow();
   const query = useHome();
   const punching = usePunch(query);
   const {today} = punching;
-  useRefetchOnNewDate(format.dateOf(now), query.refetch);
 
   return (
     <Screen

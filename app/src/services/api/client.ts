@@ -16,21 +16,31 @@ import {
   type CallOptions,
 } from './http';
 import {withAccess} from './tokens';
+import {requireUnchanged} from './unchanged';
 
 /** A route's `params`, `query` and `body`, and its `file` where it takes one. */
 export type Input<Name extends RouteName> = RouteInput<Name> &
   (Routes[Name] extends {upload: number} ? {file: PickedFile} : unknown);
 
+export interface RequestOptions extends CallOptions {
+  /** Who asked for it, where someone else may have signed in since (A10). */
+  signedInAs?: string;
+}
+
 /** Calls a route of the contract, signed in unless it is public. Throws an `ApiError`. */
 export function request<Name extends RouteName>(
   name: Name,
   input: Input<Name>,
-  options?: CallOptions,
+  {signedInAs, ...options}: RequestOptions = {},
 ) {
-  const attempt = (accessToken?: string) =>
-    send(name, input as Call, {...options, accessToken});
+  async function attempt(accessToken?: string) {
+    await requireUnchanged((input as Call).file);
+    return send(name, input as Call, {...options, accessToken});
+  }
   const reply =
-    routes[name].access === 'public' ? attempt() : withAccess(attempt);
+    routes[name].access === 'public'
+      ? attempt()
+      : withAccess(attempt, signedInAs);
   return reply as Promise<RouteReply<Name>>;
 }
 
@@ -41,6 +51,7 @@ export function download<Name extends RouteName>(
   file: {fileName: string; mime: string; timeoutMs?: number},
 ) {
   return withAccess(async (accessToken) => {
+    await requireUnchanged((input as Call).file);
     const result = await downloadAndShare({
       timeoutMs: TIMEOUT_MS,
       ...file,

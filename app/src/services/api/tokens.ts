@@ -1,100 +1,143 @@
 import type {SignIn} from '@hrms/core';
 import {storedValue} from '../storage';
+import {hasTabs, watchOtherTabs} from '../tabs';
 import {ApiError, refusalOf} from './errors';
 import {send} from './http';
 
-interface Tokens {
+export interface Tokens {
   employeeId: string;
   accessToken: string;
   refreshToken: string;
 }
 
+/** `elsewhere`: another browser tab has signed out, or signed someone in. */
+export type SignInChange = 'expired' | 'deactivated' | 'elsewhere';
+
 const stored = storedValue<Tokens>('tokens');
+
+/** Whom this tab acts for. In a browser the storage has the last word (A10). */
 let tokens: Tokens | null = null;
-let refreshing: Promise<Tokens> | undefined;
-let onEnded: ((code: string) => void) | undefined;
+/** The storage refused them, so its lack of them is no sign-out. */
+let unstored = false;
+let onChange: ((change: SignInChange) => void) | undefined;
+const refreshes = new Map<string, Promise<Tokens>>();
 
 export const currentTokens = () => tokens;
+export const storedTokens = stored.read;
 
-export async function loadTokens() {
-  tokens = await stored.read();
-  return tokens;
+/** Acts with tokens that the storage holds already, or for nobody. */
+export function adoptTokens(found: Tokens | null) {
+  tokens = found;
+  unstored = false;
 }
 
 export async function keepTokens(signIn: SignIn) {
   const {accessToken, refreshToken, employee} = signIn;
   const kept = {employeeId: employee.id, accessToken, refreshToken};
   tokens = kept;
-  await stored.write(kept);
+  unstored = !(await stored.write(kept));
+  if (unstored) await stored.remove();
   return kept;
 }
 
-/** False once another browser tab has signed out, or signed in as someone else. */
-export const holdsDevice = async (employeeId: string) =>
-  (await stored.read())?.employeeId === employeeId;
-
-/** False where the storage was left alone, as someone else has signed in from another browser tab. */
+/** Takes the sign-in off this device, and gives what it was. */
 export async function dropTokens() {
-  const own = tokens?.employeeId;
+  const dropped = tokens ?? (await stored.read());
   tokens = null;
-  const latest = await stored.read();
-  if (latest && latest.employeeId !== own) return false;
   await stored.remove();
-  return true;
+  return dropped;
 }
 
-/** Tells when the server no longer accepts this sign-in, until the result is called. */
-export function watchSignInEnd(listener: (code: string) => void) {
-  onEnded = listener;
+async function followOtherTabs() {
+  if (!hasTabs) return;
+  const latest = await stored.read();
+  if (!latest && unstored) return;
+  const same = latest?.employeeId === tokens?.employeeId;
+  adoptTokens(same ? latest : null);
+  if (!same) onChange?.('elsewhere');
+}
+
+/** Whether this is still the person who is signed in, as of now and in every tab (A10). */
+export async function isSignedIn(employeeId: string | undefined) {
+  await followOtherTabs();
+  return tokens !== null && tokens.employeeId === employeeId;
+}
+
+/** Tells when the sign-in has changed unasked, until the result is called. */
+export function watchSignIn(listener: (change: SignInChange) => void) {
+  onChange = listener;
+  const stopWatching = watchOtherTabs(followOtherTabs);
   return () => {
-    if (onEnded === listener) onEnded = undefined;
+    stopWatching();
+    if (onChange === listener) onChange = undefined;
   };
 }
 
-const notSignedIn = () => refusalOf(401, null);
+async function tokensOf(employeeId: string | undefined) {
+  if (!(await isSignedIn(employeeId)) || !tokens) throw refusalOf(401, null);
+  return tokens;
+}
 
 const isTokenRefusal = (error: unknown) =>
   error instanceof ApiError &&
   error.status === 401 &&
   error.code !== 'wrong_password';
 
-/** A5, A6: no other failure signs anybody out. */
+/** No other failure signs anybody out (A5, A6). */
 const endsSignIn = (error: unknown): error is ApiError =>
   isTokenRefusal(error) ||
   (error instanceof ApiError && error.code === 'deactivated');
 
-async function refresh(own: Tokens) {
-  // Another browser tab may have rotated the refresh token since it was read.
-  const latest = await stored.read();
-  const {refreshToken} = latest?.employeeId === own.employeeId ? latest : own;
-  const signIn = (await send('refresh', {body: {refreshToken}})) as SignIn;
-  if (tokens !== own) throw notSignedIn();
-  return keepTokens(signIn);
+/** Whatever the reply, it is void if the tokens were replaced while it was on its way. */
+async function refresh({employeeId, refreshToken}: Tokens) {
+  const [reply] = await Promise.allSettled([
+    send('refresh', {body: {refreshToken}}),
+  ]);
+  const latest = await tokensOf(employeeId);
+  if (latest.refreshToken !== refreshToken) return latest;
+  if (reply.status === 'rejected') throw reply.reason;
+  return keepTokens(reply.value as SignIn);
 }
 
-/** A5: calls that were refused together share one refresh. */
-function renewed(used: Tokens) {
-  if (tokens?.employeeId !== used.employeeId) throw notSignedIn();
-  if (tokens !== used) return tokens;
-  refreshing ??= refresh(used).finally(() => (refreshing = undefined));
+/** Calls that were refused together share one refresh (A5). */
+async function renewed(used: Tokens) {
+  const latest = await tokensOf(used.employeeId);
+  const {accessToken, refreshToken} = latest;
+  if (accessToken !== used.accessToken) return latest;
+  const refreshing =
+    refreshes.get(refreshToken) ??
+    refresh(latest).finally(() => refreshes.delete(refreshToken));
+  refreshes.set(refreshToken, refreshing);
   return refreshing;
 }
 
-/** Runs a call with the access token, and once more with a new one if that was refused. */
+/** A refusal of tokens that have since been replaced ends nothing. */
+async function endSignIn(refused: Tokens, {code}: ApiError) {
+  await followOtherTabs();
+  if (tokens?.refreshToken !== refused.refreshToken) return;
+  await dropTokens();
+  onChange?.(code === 'deactivated' ? code : 'expired');
+}
+
+/**
+ * Runs a call with a person's access token, and once more with a new one if that was
+ * refused. Once they are not signed in, nothing is sent and no reply is handed on (A10).
+ */
 export async function withAccess<Result>(
   attempt: (accessToken: string) => Promise<Result>,
+  employeeId = tokens?.employeeId,
 ) {
-  const used = tokens;
-  if (!used) throw notSignedIn();
-  try {
-    return await attempt(used.accessToken).catch(async (error: unknown) => {
+  let used = await tokensOf(employeeId);
+  const result = await attempt(used.accessToken)
+    .catch(async (error: unknown) => {
       if (!isTokenRefusal(error)) throw error;
-      return attempt((await renewed(used)).accessToken);
+      used = await renewed(used);
+      return attempt(used.accessToken);
+    })
+    .catch(async (error: unknown) => {
+      if (endsSignIn(error)) await endSignIn(used, error);
+      throw error;
     });
-  } catch (error) {
-    if (endsSignIn(error) && tokens?.employeeId === used.employeeId) {
-      onEnded?.(error.code);
-    }
-    throw error;
-  }
+  await tokensOf(employeeId);
+  return result;
 }

@@ -14,6 +14,7 @@ import {
   takeEvery,
 } from 'redux-saga/effects';
 import {request} from 'services/api/client';
+import {asApiError} from 'services/api/errors';
 import {watchForeground} from 'services/device/foreground';
 import {watchConnection} from 'services/device/network';
 import type {PushChannel} from 'services/push/PushChannel';
@@ -72,12 +73,15 @@ export function* refreshSaga(): SagaIterator {
   ]);
 }
 
-/** Tries again at each refresh. Meanwhile, lists still refresh on focus. */
-function* untilDone<Result>(work: () => Promise<Result>): SagaIterator<Result> {
+/** Tries again at each refresh, such as when the network is back. */
+export function* untilDone<Result>(
+  work: () => Promise<Result>,
+): SagaIterator<Result> {
   while (true) {
     try {
       return yield call(work);
-    } catch {
+    } catch (error) {
+      if (!asApiError(error).offline) console.warn('Will try again', error);
       yield take(wentStale.match);
     }
   }

@@ -37,14 +37,16 @@ export function useLanguage() {
   return currentLanguage();
 }
 
-const useWriteMe = defineWrite('updateMe', ['Me', 'Employees']);
+const useWriteMe = defineWrite('updateMe', ['Me', 'Home', 'Employees']);
 
 /** Changes phone, address or language. The app follows a new language by itself. */
 export function useUpdateMe() {
   const dispatch = useAppDispatch();
   const write = useWriteMe();
   return async (body: RouteInput<'updateMe'>['body']) => {
-    dispatch(sessionSlice.actions.meChanged(await write({body})));
+    const me = await write({body});
+    dispatch(sessionSlice.actions.meChanged(me));
+    return me;
   };
 }
 

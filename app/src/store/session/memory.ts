@@ -21,6 +21,8 @@ function stillFits({name, reply}: CacheEntry) {
 
 export async function recall(employeeId: string | undefined) {
   const found = await memory.read();
+  // The app may have been closed halfway through a sign-out (A7).
+  if (found && !employeeId) await memory.remove();
   if (!employeeId || found?.account.me.id !== employeeId) return null;
   return {account: found.account, cache: found.cache.filter(stillFits)};
 }

@@ -1,15 +1,34 @@
-import {i18n} from 'lib/i18n';
-import type {SagaIterator} from 'redux-saga';
-import {all, call, delay, put, race, select, take} from 'redux-saga/effects';
-import {request} from 'services/api/client';
-import {chooseServer, loadServerAddress} from 'services/api/server';
+import {createAction, type Action} from '@reduxjs/toolkit';
+import {i18n, loadChosenLanguage} from 'lib/i18n';
+import {buffers, type SagaIterator, type Task} from 'redux-saga';
 import {
+  actionChannel,
+  all,
+  call,
+  cancel,
+  delay,
+  fork,
+  put,
+  select,
+  spawn,
+  take,
+} from 'redux-saga/effects';
+import {request} from 'services/api/client';
+import {
+  chooseServer,
+  loadServerAddress,
+  serverAddress,
+} from 'services/api/server';
+import {
+  adoptTokens,
   currentTokens,
   dropTokens,
-  holdsDevice,
+  isSignedIn,
   keepTokens,
-  loadTokens,
-  watchSignInEnd,
+  storedTokens,
+  watchSignIn,
+  type SignInChange,
+  type Tokens,
 } from 'services/api/tokens';
 import {wipeDownloads} from 'services/device/files';
 import type {PushChannel} from 'services/push/PushChannel';
@@ -17,7 +36,9 @@ import {api} from '../api/api';
 import {cacheSlice, type CacheEntry} from '../cache/slice';
 import {listen} from '../listen';
 import type {RootState} from '../reducer';
-import {pushSaga} from '../refresh/sagas';
+import {followClock} from '../refresh/clock';
+import {pushSaga, untilDone} from '../refresh/sagas';
+import {selectKeptHome} from './home';
 import {memory, recall} from './memory';
 import {
   sessionSlice,
@@ -28,6 +49,8 @@ import {
 } from './slice';
 
 const {began, ended, homeRecalled} = sessionSlice.actions;
+
+const changedUnasked = createAction<SignInChange>('session/changedUnasked');
 
 const REMEMBER_EVERY_MS = 200;
 
@@ -50,81 +73,103 @@ function* remember(): SagaIterator {
       void i18n.changeLanguage(account.me.language);
     }
     last = {account, cache};
-    if (yield call(holdsDevice, account.me.id)) {
+    if (yield call(isSignedIn, account.me.id)) {
       yield call(memory.write, {account, cache});
     }
     yield delay(REMEMBER_EVERY_MS);
   }
 }
 
-function* endOnRefusal(code: string): SagaIterator {
-  yield put(ended(code === 'deactivated' ? 'deactivated' : 'expired'));
+function* staySignedIn(account: Account, push: PushChannel): SagaIterator {
+  void i18n.changeLanguage(account.me.language);
+  yield put(began(account));
+  const home: CacheEntry | undefined = yield select(selectKeptHome);
+  if (home) yield put(homeRecalled(home));
+  yield all([call(remember), call(pushSaga, push), call(followClock)]);
 }
 
-/** A7: nothing of the person stays on the device, whether or not the server hears of it. */
-function* forget(): SagaIterator {
-  const refreshToken = currentTokens()?.refreshToken;
-  if (refreshToken) request('logout', {body: {refreshToken}}).catch(() => {});
-  yield put(api.util.resetApiState());
-  yield put(cacheSlice.actions.loaded([]));
-  if (yield call(dropTokens)) yield call(memory.remove);
-  yield call(wipeDownloads);
-}
-
+/** Gives whoever is signed in on this device, with the replies that it has kept for them. */
 function* restore(): SagaIterator<Account | null> {
-  yield call(loadServerAddress);
-  const tokens: ReturnType<typeof currentTokens> = yield call(loadTokens);
+  const tokens: Tokens | null = yield call(storedTokens);
   const found: Awaited<ReturnType<typeof recall>> = yield call(
     recall,
     tokens?.employeeId,
   );
-  // A7: the app may have been closed halfway through a sign-out.
-  if (!tokens) yield call(memory.remove);
+  adoptTokens(found && tokens);
   yield put(cacheSlice.actions.loaded(found?.cache ?? []));
   return found?.account ?? null;
 }
 
+/** After a sign-out with no network, the server hears of it when that is back. */
+function* tellServer({refreshToken}: Tokens): SagaIterator {
+  const origin = serverAddress() ?? undefined;
+  yield call(untilDone, () =>
+    request('logout', {body: {refreshToken}}, {origin}),
+  );
+}
+
+/** Nothing of the person stays on the device, whether or not the server hears of it (A7). */
+function* leaveDevice(): SagaIterator {
+  const dropped: Tokens | null = yield call(dropTokens);
+  yield call(memory.remove);
+  if (dropped) yield spawn(tellServer, dropped);
+}
+
 function* begin(signIn: Arrival): SagaIterator<Account> {
+  yield call(leaveDevice);
   if (signIn.server) yield call(chooseServer, signIn.server);
   yield call(keepTokens, signIn);
-  // A7: a screen on its way out may have kept a reply after the last sign-out.
+  // A screen on its way out may have kept a reply after the last sign-out (A7).
   yield put(cacheSlice.actions.loaded([]));
   return {me: signIn.employee};
 }
 
-/** Lasts until the sign-in ends. Gives the next one, where someone signed in over it. */
-function* staySignedIn(
-  account: Account,
-  push: PushChannel,
-): SagaIterator<Arrival | undefined> {
-  void i18n.changeLanguage(account.me.language);
-  yield put(began(account));
-  const home: CacheEntry | undefined = yield select(({cache}: RootState) =>
-    cache.find(({name}) => name === 'getHome'),
-  );
-  if (home) yield put(homeRecalled(home));
-  const {asked, next} = yield race({
-    asked: take(signOutAsked.match),
-    refused: take(ended.match),
-    next: take(signedIn.match),
-    running: all([
-      call(remember),
-      call(pushSaga, push),
-      call(listen<string>, watchSignInEnd, endOnRefusal),
-    ]),
-  });
-  if (asked || next) yield put(ended(null));
-  yield call(forget);
-  return next?.payload;
+/** Gives the account that is signed in after a change. */
+function* carryOut(
+  change: Action,
+  leaver?: Account,
+): SagaIterator<Account | null> {
+  if (signedIn.match(change)) return yield call(begin, change.payload);
+  // A tab that is behind must not sign out whoever has taken over (A10).
+  if (signOutAsked.match(change) && (yield call(isSignedIn, leaver?.me.id))) {
+    yield call(leaveDevice);
+  }
+  return yield call(restore);
 }
 
+function* clearTab(change: Action): SagaIterator {
+  const cause = changedUnasked.match(change) ? change.payload : null;
+  yield put(ended(cause === 'elsewhere' ? null : cause));
+  yield put(api.util.resetApiState());
+  yield put(cacheSlice.actions.loaded([]));
+  yield call(wipeDownloads);
+}
+
+function* announce(change: SignInChange): SagaIterator {
+  yield put(changedUnasked(change));
+}
+
+/** Handles one change of sign-in at a time, in the order in which they came. */
 export function* sessionSaga(push: PushChannel): SagaIterator {
-  const account: Account | null = yield call(restore);
-  let next: Arrival | undefined;
-  if (account) next = yield call(staySignedIn, account, push);
-  else yield put(ended(null));
+  const changes = yield actionChannel(
+    [signedIn.match, signOutAsked.match, changedUnasked.match],
+    buffers.expanding(),
+  );
+  yield fork(listen<SignInChange>, watchSignIn, announce);
+  yield all([call(loadServerAddress), call(loadChosenLanguage)]);
+  let account: Account | null = yield call(restore);
+  if (!account) yield put(ended(null));
   while (true) {
-    const signIn: Arrival = next ?? (yield take(signedIn.match)).payload;
-    next = yield call(staySignedIn, yield call(begin, signIn), push);
+    const session: Task | null =
+      account && (yield fork(staySignedIn, account, push));
+    let change: Action;
+    // With tokens in hand, such news is of a change that has been followed already.
+    do change = yield take(changes);
+    while (changedUnasked.match(change) && currentTokens());
+    if (session) {
+      yield cancel(session);
+      yield call(clearTab, change);
+    }
+    account = yield call(carryOut, change, account ?? undefined);
   }
 }

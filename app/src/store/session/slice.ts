@@ -27,7 +27,7 @@ const initialState: SessionState = {
 };
 
 /** Below this, a difference between the clocks is only the reply's time on the way. */
-const CLOCK_TOLERANCE_MS = 2000;
+export const CLOCK_TOLERANCE_MS = 2000;
 
 function learnFromHome(state: SessionState, home: Home, receivedAt: number) {
   if (state.account?.me.id !== home.me.id) return;

@@ -42,13 +42,23 @@ function Recorded({punch, noFix}: Extract<PunchOutcome, {punch: unknown}>) {
 
 type FailedProps = Extract<PunchOutcome, {error: unknown}> & {today: Today};
 
-function Failed({error, type, before, today}: FailedProps) {
+function Failed({error, type, before, unconfirmed, today}: FailedProps) {
   const {t} = useTranslation();
   const format = useFormat();
-  if (!error.offline) return <Notice tone="danger" message={error.message} />;
+  if (!error.offline && error.code !== 'too_late') {
+    return <Notice tone="danger" message={error.message} />;
+  }
 
   if (!today.since || today.since === before.since) {
-    return <Notice tone="danger" message={t('home.offline')} />;
+    return unconfirmed ? (
+      <Notice
+        tone="danger"
+        title={t('home.offline')}
+        message={t('home.unconfirmed')}
+      />
+    ) : (
+      <Notice tone="danger" message={t('home.offline')} />
+    );
   }
   if (today.state !== type) return null;
   // P6: only the reply was lost, as the next read of Home has shown.
