@@ -1,6 +1,7 @@
-import {defineConfig} from 'vitest/config';
+import {configDefaults, defineConfig} from 'vitest/config';
 
 const API_TESTS = ['server/test/**/*.test.js'];
+const OPERATIONS = 'e2e/operations/**/*.test.js';
 
 const project = (name, test) => ({
   test: {
@@ -25,9 +26,12 @@ export default defineConfig({
       }),
       project('e2e', {
         include: ['e2e/**/*.test.js'],
+        exclude: [...configDefaults.exclude, OPERATIONS],
         // A browser can stall on a shared machine. The report names each retry.
         retry: process.env.CI ? 1 : 0,
       }),
+      // Never retried, since a second try could hide a lost write.
+      project('operations', {include: [OPERATIONS], retry: 0}),
     ],
   },
 });

@@ -11,7 +11,8 @@ import {
 } from '@hrms/core';
 import {countBy} from 'es-toolkit';
 import {leaveTypesOf} from '../leave/balances';
-import type {Context} from '../platform/context';
+import type {Call, Context} from '../platform/context';
+import {ofOneMoment} from '../platform/one-moment';
 import {calendarOf, toEmployment} from '../platform/people';
 import {sheetDownload} from '../platform/sheets';
 import {factFinder} from './facts';
@@ -98,10 +99,9 @@ function tableOf<Line>(
   return {header: columns.map(({header}) => header), rows: rows()};
 }
 
-export async function exportTimesheet(
-  context: Context,
-  {month, format, detail}: RouteRequest<'exportTimesheet'>['query'],
-) {
+type Query = RouteRequest<'exportTimesheet'>['query'];
+
+async function timesheetOf(context: Context, {month, format, detail}: Query) {
   const {language} = context;
   if (detail) {
     return sheetDownload({
@@ -118,3 +118,6 @@ export async function exportTimesheet(
     ...tableOf(columns, monthLines(context, month)),
   });
 }
+
+export const exportTimesheet = (call: Call, query: Query) =>
+  ofOneMoment(call, (context) => timesheetOf(context, query));

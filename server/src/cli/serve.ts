@@ -7,7 +7,7 @@ import {assemble} from '../start';
 
 export async function serve(settings: Settings) {
   tuneHeaps();
-  const database = await openDatabase(settings);
+  const database = await openDatabase(settings, {toServe: true});
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const node = await assemble({settings, database, webRoot});
   await node.start();

@@ -8,8 +8,9 @@ import {
 import {compact, difference, uniq} from 'es-toolkit';
 import {type ShownRow, scheduleOf} from '../employees/record';
 import {findEmployees} from '../employees/search';
-import type {Context} from '../platform/context';
+import type {Call, Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
+import {ofOneMoment} from '../platform/one-moment';
 import {organisationClock} from '../platform/organisations';
 import {type Cell, sheetDownload} from '../platform/sheets';
 import {workDaysText} from './values/schedule';
@@ -62,7 +63,7 @@ async function managerEmails(db: Db, records: ShownRow[]) {
 }
 
 /** I7: the people that the list shows for a filter, in its order. */
-export async function exportEmployees(
+async function employeeSheet(
   context: Context,
   {format, ...filters}: Query<'exportEmployees'>,
 ) {
@@ -90,6 +91,9 @@ export async function exportEmployees(
     rows: batches(),
   });
 }
+
+export const exportEmployees = (call: Call, query: Query<'exportEmployees'>) =>
+  ofOneMoment(call, (context) => employeeSheet(context, query));
 
 export const downloadTemplate = (
   {language}: Context,

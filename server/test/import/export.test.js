@@ -149,3 +149,19 @@ test('I7 any workforce, exported and imported again, changes nothing', async () 
     },
   );
 });
+
+test('I7 a CSV export whose zeros a spreadsheet has dropped changes no code', async () => {
+  const admin = await foundCompany(server);
+  await apply(
+    admin,
+    'Code,Name,Email\n007,Bo,bo@example.com\n7,Cy,cy@example.com',
+  );
+  await apply(
+    admin,
+    'Code,Email,Job title\n7,bo@example.com,Cook\n7,cy@example.com,Chef',
+  );
+  expect(await people(admin)).toMatchObject({
+    bo: {code: '007', jobTitle: 'Cook'},
+    cy: {code: '7', jobTitle: 'Chef'},
+  });
+});

@@ -52,6 +52,14 @@ function requireFields(draft: Draft, fail: Fail) {
   }
 }
 
+/** A spreadsheet that opens a CSV export turns 007 into 7, which is no new code (I7). */
+function withZerosBack(values: Values, record: RecordRow | undefined): Values {
+  const bare = record?.code.match(/^0+(\d+)$/)?.[1];
+  return record && bare && values.code === bare
+    ? {...values, code: record.code}
+    : values;
+}
+
 /** I4: finds each row's record, by code and else by email. */
 export async function matchRows(
   rows: SheetRow[],
@@ -67,9 +75,10 @@ export async function matchRows(
 
   const objectToRepeat = firstClaims();
   const drafts: Draft[] = [];
-  await pacedEach(rows, ({row, values, problems}) => {
+  await pacedEach(rows, ({row, values: written, problems}) => {
+    const byEmail = emails.get(written.email);
+    const values = withZerosBack(written, byEmail);
     const byCode = codes.get(values.code && codeKeyOf(values.code));
-    const byEmail = emails.get(values.email);
     const before = byCode ?? byEmail;
     const id = before?.id ?? newId();
     const draft = {row, values, problems, id, before, clashes: false};

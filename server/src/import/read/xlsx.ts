@@ -6,6 +6,7 @@ import {fromBufferPromise} from 'yauzl';
 import {Refusal} from '../../platform/refusal';
 import {type Grid, hasText} from './grid';
 import {paddedStyles, showPadded} from './number-formats';
+import {respellCells, respellWorkbook} from './spellings';
 
 const MAX_UNPACKED = IMPORT_LIMITS.unpackedMegabytes * MEGABYTE;
 const MAX_PARTS = 2000;
@@ -57,10 +58,13 @@ async function checkedWorkbook(bytes: Buffer) {
   const parts = await unpack(bytes);
   const styles = paddedStyles(parts['xl/styles.xml']?.toString() ?? '');
   for (const [path, part] of Object.entries(parts)) {
+    if (path === 'xl/workbook.xml')
+      parts[path] = Buffer.from(respellWorkbook(part.toString()));
     if (!path.startsWith('xl/worksheets/')) continue;
     const xml = part.toString();
     checkExtent(xml);
-    if (styles.size > 0) parts[path] = Buffer.from(showPadded(xml, styles));
+    const shown = respellCells(styles.size > 0 ? showPadded(xml, styles) : xml);
+    if (shown !== xml) parts[path] = Buffer.from(shown);
   }
   return Buffer.from(zipSync(parts, {level: 0}).buffer);
 }

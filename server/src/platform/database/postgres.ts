@@ -1,14 +1,24 @@
 import pg from 'pg';
 import {openFanOut} from './postgres-fan-out';
 import {
+  PATIENCE,
+  configure,
+  createPool,
+  linkConfig,
+  settingsFor,
+  silenceAfter,
+} from './postgres-link';
+import {
   type Database,
   DatabaseUnavailable,
   type Execute,
   Store,
   type Transaction,
+  type WriteOptions,
 } from './store';
 
 const POOL_SIZE = 10;
+const SNAPSHOTS = 6;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
 const LOCKS = {
@@ -26,36 +36,42 @@ const LOCKS = {
   },
 };
 
-// Counts and instants are far below 2^53, so they are read as numbers.
-const types = new pg.TypeOverrides();
-types.setTypeParser(pg.types.builtins.INT8, Number);
-types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
 /** Anything but the server's own complaint about a statement is an outage. */
 const classify = (error: unknown) =>
   error instanceof pg.DatabaseError &&
-  !/^(08|25006|28|3D|53|57|58)/.test(error.code ?? '')
+  !/^(08|25006|25P03|28|3D|53|57|58)/.test(error.code ?? '')
     ? error
     : new DatabaseUnavailable(error);
 
 const executeOn =
-  (target: pg.Pool | pg.PoolClient): Execute =>
+  (target: pg.Pool | pg.PoolClient, patience = PATIENCE.usual): Execute =>
   async ({sql, name}, values) => {
+    const query = {
+      text: sql,
+      name,
+      values: [...values],
+      query_timeout: silenceAfter(patience),
+    };
     try {
-      const result = await target.query({text: sql, name, values: [...values]});
+      const result = await target.query(query);
       return {rows: result.rows, changes: result.rowCount ?? 0};
     } catch (error) {
       throw classify(error);
     }
   };
 
-function createPool(config: pg.ClientConfig) {
-  const pool = new pg.Pool({...config, max: POOL_SIZE});
-  // A lost connection fails its query, and the pool opens a new one.
-  const ignore = () => undefined;
-  return pool
-    .on('error', ignore)
-    .on('connect', (client) => client.on('error', ignore));
+const connect = (pool: pg.Pool) =>
+  pool.connect().catch((error: unknown) => {
+    throw classify(error);
+  });
+
+/** Ends a failed transaction. A link that may be silent is dropped, which ends it too. */
+async function abandon(client: pg.PoolClient, error: unknown) {
+  if (error instanceof DatabaseUnavailable) return client.release(true);
+  await client.query('rollback').then(
+    () => client.release(),
+    () => client.release(true),
+  );
 }
 
 async function* readByCursor(
@@ -74,24 +90,20 @@ async function* readByCursor(
 }
 
 export function openPostgres(connectionString: string): Database {
-  const config = {
-    connectionString,
-    types,
-    keepAlive: true,
-    connectionTimeoutMillis: 12_000,
-  };
-  // Apart, so that writes which wait for a lock never hold up reads.
-  const readers = createPool(config);
-  const writers = createPool(config);
+  const config = linkConfig(connectionString);
+  // Apart, so that neither writes which wait for a lock nor exports hold up reads.
+  const readers = createPool(config, POOL_SIZE, PATIENCE.usual);
+  const writers = createPool(config, POOL_SIZE, PATIENCE.usual);
+  const snapshots = createPool(config, SNAPSHOTS, PATIENCE.snapshot);
   const fanOut = openFanOut(config, readers);
 
   async function transact<Value>(
     job: (transaction: Transaction) => Promise<Value>,
+    {size}: WriteOptions = {},
   ) {
-    const client = await writers.connect().catch((error: unknown) => {
-      throw classify(error);
-    });
-    const execute = executeOn(client);
+    const client = await connect(writers);
+    const patience = size === 'huge' ? PATIENCE.huge : PATIENCE.usual;
+    const execute = executeOn(client, patience);
     const transaction: Transaction = {
       store: new Store('postgres', execute),
       lock: async (name, mode) => execute(LOCKS[mode ?? 'exclusive'], [name]),
@@ -100,13 +112,12 @@ export function openPostgres(connectionString: string): Database {
     let value;
     try {
       await execute({sql: 'begin isolation level read committed'}, []);
+      if (size === 'huge')
+        await configure(client, settingsFor(patience), 'commit');
       value = await job(transaction);
       await execute({sql: 'commit'}, []);
     } catch (error) {
-      await client.query('rollback').then(
-        () => client.release(),
-        () => client.release(true),
-      );
+      await abandon(client, error);
       throw error;
     }
     client.release();
@@ -116,10 +127,10 @@ export function openPostgres(connectionString: string): Database {
 
   return {
     reader: new Store('postgres', executeOn(readers)),
-    async write(job) {
+    async write(job, options) {
       for (let tries = 1; ; tries++) {
         try {
-          return await transact(job);
+          return await transact(job, options);
         } catch (error) {
           const deadlock =
             error instanceof pg.DatabaseError && error.code === DEADLOCK;
@@ -128,19 +139,27 @@ export function openPostgres(connectionString: string): Database {
       }
     },
     async snapshot(job) {
-      const client = await readers.connect();
+      const client = await connect(snapshots);
+      const execute = executeOn(client);
       try {
-        await client.query('begin isolation level repeatable read read only');
-        await job((table, batch) => readByCursor(client, table, batch));
+        await execute(
+          {sql: 'begin isolation level repeatable read read only'},
+          [],
+        );
+        await job(
+          (table, batch) => readByCursor(client, table, batch),
+          new Store('postgres', execute),
+        );
       } finally {
         client.release(true);
       }
     },
     listen: fanOut.listen,
+    leads: fanOut.leads,
     async close() {
       await writers.end();
       await fanOut.close();
-      await readers.end();
+      await Promise.all([readers.end(), snapshots.end()]);
     },
   };
 }

@@ -33,7 +33,7 @@ function runnerFor(statement: Sqlite.Statement) {
   };
 }
 
-export function connect(file: string) {
+export function connect(file: string | Buffer) {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');

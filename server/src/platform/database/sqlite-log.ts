@@ -6,6 +6,8 @@ import {takeTurns} from './turns';
 
 // In pages. A checkpoint writes a busy page once, so rarer ones write less.
 const FULL = 8000;
+// After this, the database's own file holds everything.
+const IDLE_MS = 1000;
 
 /** `idle` is a connection that never writes. */
 export function logOf(
@@ -18,11 +20,16 @@ export function logOf(
     idle.pragma(`wal_checkpoint(${mode})`) as [
       {log: number; checkpointed: number},
     ];
+  let seen = {log: 0, since: 0};
   return {
     stopCheckpoints: () => void writer.pragma('wal_autocheckpoint = 0'),
-    isFull() {
+    needsCheckpoint() {
       const [{log, checkpointed}] = run('noop');
-      return log >= FULL && checkpointed < log;
+      const time = performance.now();
+      const rested = log === seen.log && time - seen.since >= IDLE_MS;
+      // A snapshot can keep a checkpoint from finishing, so the wait starts again.
+      if (rested || log !== seen.log) seen = {log, since: time};
+      return checkpointed < log && (log >= FULL || rested);
     },
     // SQLite syncs the file only in a pass that catches up, for which writes must
     // wait. So most of its copying and syncing is done first, while they go on.

@@ -1,5 +1,4 @@
 import {setImmediate, setTimeout} from 'node:timers/promises';
-import Sqlite from 'better-sqlite3';
 import {attempt} from 'es-toolkit';
 import {codeOf, connect} from './sqlite-connection';
 import {logOf} from './sqlite-log';
@@ -146,17 +145,25 @@ export function openSqlite(shared?: SharedFile): Database {
         draining ??= drain();
       }),
     async snapshot(job) {
-      const connection = new Sqlite(file, {readonly: true});
+      // A database in memory has no second way in, so it is copied.
+      const {connection, store} = connect(
+        shared ? file : await inTurn(() => writer.connection.serialize()),
+      );
       try {
-        connection.exec('begin');
-        await job((table) =>
-          connection.prepare<[], object>(`select * from "${table}"`).iterate(),
+        connection.exec('pragma query_only = on; begin');
+        await job(
+          (table) =>
+            connection
+              .prepare<[], object>(`select * from "${table}"`)
+              .iterate(),
+          store,
         );
       } finally {
         connection.close();
       }
     },
     listen: (listener) => void listeners.push(listener),
+    leads: () => true,
     async close() {
       await draining;
       reader.connection.close();

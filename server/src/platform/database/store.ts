@@ -142,7 +142,8 @@ export interface SharedFile {
 export interface Log {
   /** Leaves the checkpoints that this thread's commits would make to another. */
   stopCheckpoints(): void;
-  isFull(): boolean;
+  /** Whether it is full, or holds changes and has lain idle. Ask often. */
+  needsCheckpoint(): boolean;
   /** Copies the log into the database, so that the next commit can start it anew. */
   checkpoint(): Promise<void>;
 }
@@ -165,8 +166,13 @@ export interface Database {
     job: (transaction: Transaction) => Promise<Value>,
     options?: WriteOptions,
   ): Promise<Value>;
-  /** Reads tables as they were at one moment, while writes go on. */
-  snapshot(job: (read: ReadTable) => Promise<void>): Promise<void>;
-  listen(listener: BroadcastListener): void;
+  /** Reads whole tables, or queries them, as they were at one moment, while writes go on. */
+  snapshot(
+    job: (read: ReadTable, store: Store) => Promise<void>,
+  ): Promise<void>;
+  /** `onError` hears of each outage of the link that brings other nodes' broadcasts. */
+  listen(listener: BroadcastListener, onError?: (error: unknown) => void): void;
+  /** Of the nodes that listen, one leads, and does the work that only one may. */
+  leads(): boolean;
   close(): Promise<void>;
 }

@@ -10,13 +10,13 @@ export const newTurns = () =>
  */
 export function takeTurns(turns: SharedArrayBuffer) {
   const tickets = new Int32Array(turns);
-  return async function inTurn(work: () => unknown) {
+  return async function inTurn<Value>(work: () => Value) {
     const mine = Atomics.add(tickets, NEXT, 1);
     let served;
     while ((served = Atomics.load(tickets, SERVED)) !== mine)
       await Atomics.waitAsync(tickets, SERVED, served).value;
     try {
-      await work();
+      return await work();
     } finally {
       Atomics.add(tickets, SERVED, 1);
       Atomics.notify(tickets, SERVED);

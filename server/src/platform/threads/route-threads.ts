@@ -93,7 +93,7 @@ export function startRouteThreads({shared, log}: Embedded, options: Options) {
   const report = throttle(options.onError, MINUTE_MS);
   const stopWatching = repeat(
     LOG_PAUSE_MS,
-    async () => log.isFull() && (await reader.checkpoint()),
+    async () => log.needsCheckpoint() && (await reader.checkpoint()),
     report,
   );
 
