@@ -2,7 +2,9 @@ import {once} from 'node:events';
 import {existsSync, mkdirSync, statSync, writeFileSync} from 'node:fs';
 import {request} from 'node:http';
 import {join} from 'node:path';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
+import {DAY_MS} from '@hrms/core';
+import {spawnServer} from '../../server/test/support/child.cjs';
 import {createClient} from '../../server/test/support/client.js';
 import {
   PASSWORD,
@@ -10,6 +12,7 @@ import {
   hire,
 } from '../../server/test/support/company.js';
 import {openLive} from '../../server/test/support/live.js';
+import {startMailbox} from '../../server/test/support/mailbox.js';
 import {freePort} from '../../server/test/support/ports.js';
 import {operator} from './support/command.js';
 
@@ -32,7 +35,7 @@ test('a start that cannot work ends with one sentence that says what to do', asy
 
   await expectOneSentence(serve({PORT: 'eighty'}), /^PORT must be a number/);
   await expectOneSentence(
-    serve({PORT: new URL(running.url).port}),
+    serve({PORT: new URL(running.url).port, DATA_DIR: 'other'}),
     /is in use: .* set PORT/,
   );
   await expectOneSentence(
@@ -121,6 +124,32 @@ test('the log is JSON lines, with no secret and no personal detail', async () =>
   ]) {
     expect(node.log.toLowerCase()).not.toContain(secret.toLowerCase());
   }
+});
+
+test('a refused reset mail is logged, without its address', async () => {
+  const mailbox = await startMailbox();
+  onTestFinished(mailbox.stop);
+  const node = await operator().serve({SMTP_URL: mailbox.url});
+  const {email} = (await foundCompany(node)).employee;
+  mailbox.refusal = `550 No such user as ${email}`;
+  await createClient(node.url).ok.post('/auth/password/forgot', {email});
+  await expect
+    .poll(() => node.log)
+    .toContain(
+      '"kind":"reset","reply":550,"givenUp":true,"msg":"mail not sent"',
+    );
+  expect(node.log).not.toContain(email);
+});
+
+test('P23 a server that starts behind its newest record says so in its log', async () => {
+  const hrms = operator();
+  const ahead = await spawnServer({
+    DATA_DIR: join(hrms.cwd, 'data'),
+    START_CLOCK: new Date(Date.now() + DAY_MS).toISOString(),
+  });
+  await foundCompany(ahead).finally(ahead.stop);
+  const node = await hrms.serve();
+  await expect.poll(() => node.log).toContain('behind the newest record');
 });
 
 test('reset-password lets a locked-out admin back in, while the server runs', async () => {

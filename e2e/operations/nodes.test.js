@@ -82,6 +82,7 @@ test('each mail is sent by one node', async () => {
   expect(mailbox.mails.map(({recipient}) => recipient).sort()).toEqual(
     people.map(({email}) => email).sort(),
   );
+  expect(mailbox.mostConnections).toBeLessThanOrEqual(3);
 });
 
 test('a scheduled deactivation is carried out by one node', async () => {

@@ -1,9 +1,10 @@
-import {execFileSync, spawn} from 'node:child_process';
+import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync, readFileSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 import WebSocket from 'ws';
+import {selfSigned} from '../../server/test/support/certificate.js';
 import {organisationForm} from '../../server/test/support/company.js';
 import {freePort} from '../../server/test/support/ports.js';
 import {postJson, rawRequest} from '../../server/test/support/raw.js';
@@ -35,14 +36,15 @@ async function expectWorkingOverTls(url, ca) {
   socket.close();
 }
 
-test('with its own certificate the server speaks TLS, and nothing else', async () => {
+test('with its own certificate the server speaks only TLS, and follows a renewal', async () => {
   const hrms = operator();
-  const selfSigned =
-    'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -addext subjectAltName=DNS:localhost -keyout key.pem -out cert.pem';
-  execFileSync('openssl', selfSigned.split(' '), {
-    cwd: hrms.cwd,
-    stdio: 'ignore',
-  });
+  function renew() {
+    const {cert, key} = selfSigned('localhost');
+    writeFileSync(join(hrms.cwd, 'cert.pem'), cert);
+    writeFileSync(join(hrms.cwd, 'key.pem'), key);
+    return cert;
+  }
+  const first = renew();
   const PORT = await freePort();
   const {url} = await hrms.serve({
     PORT,
@@ -51,8 +53,13 @@ test('with its own certificate the server speaks TLS, and nothing else', async (
     TLS_KEY: 'key.pem',
   });
 
-  await expectWorkingOverTls(url, readFileSync(join(hrms.cwd, 'cert.pem')));
+  await expectWorkingOverTls(url, first);
   await expect(rawRequest(`http://127.0.0.1:${PORT}/health`)).rejects.toThrow();
+
+  const renewed = {ca: renew(), family: 4};
+  await expect
+    .poll(() => rawRequest(`${url}/health`, renewed))
+    .toMatchObject({status: 200});
 });
 
 test('the Caddyfile puts the app and its live connection behind TLS', async () => {

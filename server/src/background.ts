@@ -1,8 +1,10 @@
 import {HOUR_MS} from '@hrms/core';
-import {sendDueMail} from './accounts/mailer';
+import type {FastifyBaseLogger} from 'fastify';
+import {createMailer} from './accounts/mailer';
 import {sweepExpired} from './accounts/sweep';
 import {settleDue} from './employees/due';
 import {sweepUploads} from './files/store';
+import {watchClock} from './health/clock-watch';
 import {now} from './platform/clock';
 import type {Services} from './platform/context';
 import {repeat} from './platform/repeat';
@@ -10,7 +12,7 @@ import type {Settings} from './platform/settings';
 import {connectSmtp} from './platform/smtp';
 
 const MAIL_PAUSE_MS = 250;
-const DUE_PAUSE_MS = 5000;
+const CHECK_PAUSE_MS = 5000;
 
 /** A call settles its own organisation first; this reaches the idle ones. */
 async function settleEveryDue(services: Services) {
@@ -23,34 +25,48 @@ async function settleEveryDue(services: Services) {
 }
 
 interface Surroundings {
+  log: FastifyBaseLogger;
   onError(error: unknown): void;
   /** Whether people's writes are queueing, and mail should give way to them. */
   isRush(): boolean;
 }
 
-/** Starts the work that no request asks for, and gives the way to stop it. */
+/** Starts the work that no request asks for. */
 export function startBackgroundWork(
   services: Services,
-  {smtpUrl, mailFrom}: Settings,
-  {onError, isRush}: Surroundings,
+  {smtpUrl, ...sender}: Settings,
+  {log, onError, isRush}: Surroundings,
 ) {
-  const smtp = smtpUrl ? connectSmtp(smtpUrl, mailFrom) : undefined;
+  const {database} = services;
+  const every = (pauseMs: number, task: () => Promise<unknown>) =>
+    repeat(pauseMs, task, onError);
+  const smtp = smtpUrl ? connectSmtp(smtpUrl, sender) : undefined;
+  const mailer = smtp && createMailer(services, smtp, log);
+  const clock = watchClock(database.reader, log);
   const stops = [
-    repeat(DUE_PAUSE_MS, () => settleEveryDue(services), onError),
-    repeat(HOUR_MS, () => sweepExpired(services.database), onError),
-    repeat(HOUR_MS, () => sweepUploads(services.database), onError),
-    ...(smtp
+    every(CHECK_PAUSE_MS, clock.check),
+    every(CHECK_PAUSE_MS, () => settleEveryDue(services)),
+    every(HOUR_MS, () => sweepExpired(database)),
+    every(HOUR_MS, () => sweepUploads(database)),
+    ...(mailer
       ? [
-          repeat(
+          every(
             MAIL_PAUSE_MS,
-            async () => (await sendDueMail(services, smtp)) && !isRush(),
-            onError,
+            async () => (await mailer.sendDue()) && !isRush(),
           ),
+          every(CHECK_PAUSE_MS, mailer.showPause),
         ]
       : []),
   ];
-  return async () => {
-    await Promise.all(stops.map((stop) => stop()));
-    smtp?.close();
+  return {
+    /** What the operator should look into, though the node still serves. */
+    warnings: () => [
+      ...(clock.isBehind() ? ['clock_behind'] : []),
+      ...(mailer?.isPaused() ? ['mail_paused'] : []),
+    ],
+    async stop() {
+      await Promise.all(stops.map((stop) => stop()));
+      smtp?.close();
+    },
   };
 }

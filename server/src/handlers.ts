@@ -2,13 +2,12 @@ import type {Routes} from '@hrms/core';
 import {accountHandlers} from './accounts/routes';
 import {threadHandlers} from './thread-handlers';
 import {fileHandlers} from './files/routes';
-import {healthHandlers} from './health/routes';
 import {importHandlers} from './import/routes';
 import type {Handlers} from './platform/http/handlers';
 
-export const handlers: Handlers<Routes> = {
+/** All but the health check, which is about the node that serves it. */
+export const handlers: Handlers<Omit<Routes, 'getServer'>> = {
   ...threadHandlers,
-  ...healthHandlers,
   ...accountHandlers,
   ...importHandlers,
   ...fileHandlers,

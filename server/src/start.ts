@@ -1,11 +1,14 @@
 import type {AddressInfo} from 'node:net';
+import {Server as TlsServer} from 'node:tls';
 import type {RouteName} from '@hrms/core';
 import type {FastifyInstance} from 'fastify';
 import {startBackgroundWork} from './background';
 import {threadHandlers} from './thread-handlers';
 import {settleDue} from './employees/due';
 import {handlers} from './handlers';
+import {healthHandlers} from './health/routes';
 import {createAuthenticator} from './platform/authenticate';
+import {followCertificate} from './platform/certificate';
 import type {Services} from './platform/context';
 import type {Database} from './platform/database/store';
 import {serveLive} from './platform/http/live';
@@ -16,6 +19,8 @@ import {LiveHub} from './platform/live-hub';
 import {OperatorError} from './platform/refusal';
 import {type Settings, localAddress} from './platform/settings';
 import {startRouteThreads} from './platform/threads/route-threads';
+
+const FINISH_MS = 6000;
 
 interface Parts {
   settings: Settings;
@@ -40,6 +45,20 @@ async function listen(server: FastifyInstance, settings: Settings) {
   }
   const bound = (server.server.address() as AddressInfo).port;
   return localAddress({...settings, port: bound});
+}
+
+/** Lets the running requests finish for a while, and then cuts what is left. */
+async function closeConnections(server: FastifyInstance) {
+  // A kept-alive connection would otherwise outlast its last request.
+  const reaper = setInterval(() => server.server.closeIdleConnections(), 100);
+  const deadline = setTimeout(() => {
+    server.log.warn('cutting the connections that are still open');
+    server.server.closeAllConnections();
+    for (const socket of server.websocketServer.clients) socket.terminate();
+  }, FINISH_MS);
+  await server.close();
+  clearInterval(reaper);
+  clearTimeout(deadline);
 }
 
 /** Puts a node together. `start` makes it listen, and gives its own address. */
@@ -71,18 +90,32 @@ export async function assemble({
       listener: hub,
       onError,
     });
-  let stopBackgroundWork: (() => Promise<void>) | undefined;
+  let background: ReturnType<typeof startBackgroundWork> | undefined;
+  const health = healthHandlers({
+    isWhole: () => threads?.isWhole() ?? true,
+    warnings: () => background?.warnings() ?? [],
+  });
+  if (settings.tls && server.server instanceof TlsServer) {
+    const stop = followCertificate(server.server, settings.tls, server.log);
+    server.addHook('onClose', async () => stop());
+  }
 
   return {
     server,
     services,
+    threadEnded: threads?.ended,
     async start() {
-      registerRoutes(server, {...handlers, ...threads?.handlers}, authenticate);
-      database.listen(hub);
+      registerRoutes(
+        server,
+        {...handlers, ...health, ...threads?.handlers},
+        authenticate,
+      );
+      database.listen(hub, onError);
       const address = await listen(server, settings);
       services.origin ||= address;
       await threads?.ready();
-      stopBackgroundWork = startBackgroundWork(services, settings, {
+      background = startBackgroundWork(services, settings, {
+        log: server.log,
         onError,
         isRush: () => threads?.isRush() ?? false,
       });
@@ -90,14 +123,7 @@ export async function assemble({
     },
     /** Finishes the running requests first. */
     async stop() {
-      // A kept-alive connection would otherwise outlast its last request.
-      const reaper = setInterval(
-        () => server.server.closeIdleConnections(),
-        100,
-      );
-      await server.close();
-      clearInterval(reaper);
-      await stopBackgroundWork?.();
+      await Promise.all([closeConnections(server), background?.stop()]);
       await threads?.stop();
       await database.close();
     },

@@ -12,6 +12,11 @@ export const healthRoutes = {
       signupOpen: z.boolean(),
       empty: z.boolean().describe('No organisation has been created yet'),
       mailEnabled: z.boolean(),
+      // Optional, since the app also connects to older servers.
+      warnings: z
+        .array(z.string())
+        .optional()
+        .describe('For the operator: `clock_behind`, `mail_paused`'),
     }),
   },
 } as const satisfies RouteTable;

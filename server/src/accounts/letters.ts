@@ -4,6 +4,7 @@ import {
   localDate,
   localTime,
   message,
+  spellDate,
 } from '@hrms/core';
 import {escape} from 'es-toolkit';
 import type {MailRow} from '../platform/database/tables/mail';
@@ -55,7 +56,7 @@ export function composeLetter({
   code,
 }: Facts): Letter {
   const {name, email, language} = person;
-  const until = `${localDate(mail.expiresAt, timeZone)} ${localTime(mail.expiresAt, timeZone)} (${timeZone})`;
+  const until = `${spellDate(language, localDate(mail.expiresAt, timeZone))}, ${localTime(mail.expiresAt, timeZone)} (${timeZone})`;
   const say = (key: MessageKey) =>
     message(language, key, {name, email, organisation, until, server: origin});
 

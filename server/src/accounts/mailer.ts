@@ -1,128 +1,103 @@
-import {MINUTE_MS, fields} from '@hrms/core';
-import {findRecord} from '../employees/record';
+import {MINUTE_MS} from '@hrms/core';
+import type {FastifyBaseLogger} from 'fastify';
 import {now} from '../platform/clock';
 import type {Services} from '../platform/context';
 import {Tx} from '../platform/database/scope';
+import type {Database, Store} from '../platform/database/store';
 import type {MailRow} from '../platform/database/tables/mail';
-import {organisationClock, readOrganisation} from '../platform/organisations';
-import {reasonOf} from '../platform/refusal';
 import {SMTP_CONNECTIONS, type Smtp} from '../platform/smtp';
-import {lockAccount} from './account';
-import {codeHash, mintCode, withoutCodes} from './codes';
-import {CODE_KIND, composeLetter} from './letters';
-import {knownCodes} from './mail-queue';
+import {type Failure, LONGEST_DELAY_MS, deliver} from './mail-delivery';
 
-// Longer than a send can take. A node that dies mid-send leaves the mail to another.
-const LEASE_MS = 2 * MINUTE_MS;
+/** A wait that ends further ahead than any is made to was set by a wrong clock. */
+const horizon = () => now() + LONGEST_DELAY_MS + MINUTE_MS;
 
-// Until then a mail that seemed to fail may have arrived, so its code stays good.
-const DOUBTFUL_ATTEMPTS = 5;
-
-const retryDelay = (attempts: number) =>
-  Math.min(2000 * 2 ** attempts, 30 * MINUTE_MS);
-
-const isThis = ({employeeId, id}: MailRow) => ({employeeId, id});
-
-/** Takes a mail for this node alone, and puts it into words. */
-async function claim(db: Tx, due: MailRow, origin: string) {
-  const mail = await db
-    .update('mails')
-    .set({dueAt: now() + LEASE_MS})
-    .where(({and}) => and({...isThis(due), dueAt: due.dueAt}))
-    .returningAll()
-    .executeTakeFirst();
-  const person = await findRecord(db, due.employeeId);
-  if (!mail || !person) return undefined;
-
-  const {employeeId, expiresAt} = mail;
-  const kind = CODE_KIND[mail.kind];
-  const known = kind ? knownCodes.get(mail.id) : undefined;
-  const minted =
-    kind && !known
-      ? await mintCode(db, {kind, employeeId, expiresAt})
-      : undefined;
-  const org = await readOrganisation(db);
-  const {timeZone} = organisationClock(org, now());
-  const letter = composeLetter({
-    mail,
-    person,
-    organisation: org.name,
-    timeZone,
-    origin,
-    code: known ?? minted,
-  });
-  return {letter, minted};
-}
-
-async function recordOutcome(db: Tx, mail: MailRow, failure: string | null) {
-  // Edits reach the mail and the record in either order, and would deadlock with this.
-  await lockAccount(db, mail.employeeId);
-  const attempts = mail.attempts + 1;
-  const outcome =
-    failure === null
-      ? db
-          .delete('mails')
-          .where(({and}) => and(isThis(mail)))
-          .returning('kind')
-      : db
-          .update('mails')
-          .set({attempts, dueAt: now() + retryDelay(attempts)})
-          .where(({and}) => and(isThis(mail)))
-          .returning('kind');
-  // A mail that was voided meanwhile says nothing of the new invite.
-  const stored = await outcome.executeTakeFirst();
-  if (!stored || CODE_KIND[stored.kind] !== 'invite') return;
-  await db
-    .update('employees')
-    .set({
-      inviteState: failure === null ? 'sent' : 'failed',
-      inviteError: failure,
-    })
-    .where('id', '=', mail.employeeId)
-    .execute();
-  db.publish('admins', 'invite_changed', mail.employeeId);
-}
-
-/** What the mail server said, fit to store and to show to an admin. */
-const describeFailure = (error: unknown) =>
-  fields
-    .line(300)
-    .catch('')
-    .parse(withoutCodes(reasonOf(error)).slice(0, 300)) || 'No reply';
-
-async function deliver(
-  {database, origin}: Services,
-  smtp: Smtp,
-  mail: MailRow,
-) {
-  const inOrganisation = <Value>(job: (db: Tx) => Promise<Value>) =>
-    database.write((transaction) => job(new Tx(transaction, mail.orgId)));
-  const claimed = await inOrganisation((db) => claim(db, mail, origin));
-  if (!claimed) return;
-  const {letter, minted} = claimed;
-  const failure = await smtp.send(letter).then(() => null, describeFailure);
-
-  // Else a long outage would pile up a code for every try of every mail.
-  const wasted = failure && mail.attempts >= DOUBTFUL_ATTEMPTS && minted;
-  if (failure === null) knownCodes.delete(mail.id);
-  else if (minted && !wasted) knownCodes.set(mail.id, minted);
-  await inOrganisation(async (db) => {
-    await recordOutcome(db, mail, failure);
-    if (wasted)
-      await db.delete('codes').where('hash', '=', codeHash(wasted)).execute();
-  });
-}
-
-/** Sends some of the mail that is due, and says whether there was any. */
-export async function sendDueMail(services: Services, smtp: Smtp) {
-  const due = await services.database.reader.kysely
+async function dueMail({kysely}: Store, limit: number) {
+  const waiting = kysely
     .selectFrom('mails')
     .selectAll()
-    .where('dueAt', '<=', now())
     .where('expiresAt', '>', now())
     .orderBy('dueAt')
-    .limit(SMTP_CONNECTIONS)
+    .limit(limit);
+  const due = await waiting.where('dueAt', '<=', now()).execute();
+  return due.length > 0
+    ? due
+    : waiting.where('dueAt', '>', horizon()).execute();
+}
+
+/** Shows admins why the invites that wait their turn are not going out. */
+async function failQueuedInvites(database: Database, {words}: Failure) {
+  const queued = {status: 'invited', inviteState: 'queued'} as const;
+  const organisations = await database.reader.kysely
+    .selectFrom('employees')
+    .select('orgId')
+    .distinct()
+    .where(({and}) => and(queued))
     .execute();
-  await Promise.all(due.map((mail) => deliver(services, smtp, mail)));
-  return due.length > 0;
+  for (const {orgId} of organisations) {
+    await database.write(async (transaction) => {
+      const db = new Tx(transaction, orgId);
+      await db.lockOrganisation();
+      await db
+        .update('employees')
+        .set({inviteState: 'failed', inviteError: words})
+        .where(({and}) => and(queued))
+        .execute();
+      db.publish('admins', 'employee_changed', orgId);
+    });
+  }
+}
+
+/**
+ * Works through the queue on the leading node alone, since a mail server counts the
+ * connections and the wrong passwords of all nodes together (E8).
+ */
+export function createMailer(
+  services: Services,
+  smtp: Smtp,
+  log: FastifyBaseLogger,
+) {
+  const {database} = services;
+  let pause: {cause: Failure; length: number; until: number} | undefined;
+  // Until a mail has gone out they go one by one, so a wrong password is tried once.
+  let proven = false;
+
+  function pauseFor(cause: Failure) {
+    const length = Math.min(2 * (pause?.length ?? 30_000), LONGEST_DELAY_MS);
+    pause = {cause, length, until: now() + length};
+    proven = false;
+    log.error(
+      {reply: cause.reply, minutes: length / MINUTE_MS},
+      'mail is paused, since the mail server refuses the sign-in or the sender: check SMTP_URL and MAIL_FROM',
+    );
+  }
+
+  async function send(mail: MailRow) {
+    const failure = await deliver(services, smtp, mail);
+    if (failure === null) proven = true;
+    else if (failure && (mail.attempts === 0 || failure.givenUp)) {
+      // Not the server's words, which can quote the address.
+      const {reply, givenUp} = failure;
+      log.warn({kind: mail.kind, reply, givenUp}, 'mail not sent');
+    }
+    return failure;
+  }
+
+  return {
+    isPaused: () => pause !== undefined,
+    /** Sends some of the mail that is due, and says whether there was any. */
+    async sendDue() {
+      const resting = pause && now() < pause.until && pause.until <= horizon();
+      if (resting || !database.leads()) return false;
+      const due = await dueMail(database.reader, proven ? SMTP_CONNECTIONS : 1);
+      const failures = await Promise.all(due.map(send));
+      const refusal = failures.find((each) => each?.refused === 'sender');
+      if (refusal) pauseFor(refusal);
+      else if (due.length > 0) pause = undefined;
+      return due.length > 0;
+    },
+    async showPause() {
+      if (pause && now() < pause.until)
+        await failQueuedInvites(database, pause.cause);
+    },
+  };
 }

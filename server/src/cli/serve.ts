@@ -1,9 +1,9 @@
 import {fileURLToPath} from 'node:url';
-import {once} from 'es-toolkit';
 import {openDatabase} from '../platform/database/open';
 import {tuneHeaps} from '../platform/heap';
 import type {Settings} from '../platform/settings';
 import {assemble} from '../start';
+import {stopInTime} from './shutdown';
 
 export async function serve(settings: Settings) {
   tuneHeaps();
@@ -11,7 +11,6 @@ export async function serve(settings: Settings) {
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const node = await assemble({settings, database, webRoot});
   await node.start();
-  const stop = once(() => void node.stop());
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, stop);
+  stopInTime(node);
   console.log(`Hrms is ready at ${node.services.origin}/app/`);
 }

@@ -1,11 +1,24 @@
 import type {healthRoutes} from '@hrms/core';
 import {signupState} from '../organisation/create';
 import type {Handlers} from '../platform/http/handlers';
+import {Refusal} from '../platform/refusal';
 
-export const healthHandlers: Handlers<typeof healthRoutes> = {
-  getServer: async ({services}) => ({
-    product: 'hrms',
-    ...(await signupState(services.database.reader, services.signup)),
-    mailEnabled: services.mailEnabled,
-  }),
-};
+interface Vitals {
+  isWhole(): boolean;
+  warnings(): string[];
+}
+
+/** A warning leaves the status at 200, or a proxy would drop a node that works. */
+export const healthHandlers = (
+  vitals: Vitals,
+): Handlers<typeof healthRoutes> => ({
+  async getServer({services}) {
+    if (!vitals.isWhole()) throw new Refusal(503, 'unavailable');
+    return {
+      product: 'hrms',
+      ...(await signupState(services.database.reader, services.signup)),
+      mailEnabled: services.mailEnabled,
+      warnings: vitals.warnings(),
+    };
+  },
+});

@@ -33,7 +33,7 @@ test.each([
   ['smtps://mail.example.com', false],
 ])('a mail server without TLS at %s gets mail: %s', async (start, gets) => {
   const {port} = new URL(server.mailbox.url);
-  const smtp = connectSmtp(`${start}:${port}`, 'hr@example.com');
+  const smtp = connectSmtp(`${start}:${port}`, {mailFrom: 'hr@example.com'});
   onTestFinished(() => smtp.close());
   const to = {name: 'Bo', address: 'bo@example.com'};
   const [{status}] = await Promise.allSettled([
@@ -57,7 +57,7 @@ test("A4 a code that the mail server's refusal quotes is not stored", async () =
 test('E7 a person is told of a reset access, even if someone uses its code before the mail is out', async () => {
   const admin = await foundCompany(server);
   const bo = await hire(admin);
-  refuseMail('Try later');
+  refuseMail('451 Try later');
   const {code} = (await act(admin, bo, 'reset-access')).body;
   expect((await accept(server, code)).status).toBe(200);
   expect(await rowsOf('mails', bo)).toHaveLength(1);
@@ -73,7 +73,7 @@ test('E7 a person is told of a reset access, even if someone uses its code befor
 });
 
 test('E8 a long outage does not pile up codes', async () => {
-  refuseMail('Try later');
+  refuseMail('451 Try later');
   const bo = await addEmployee(await foundCompany(server));
   const attempts = async () => (await rowsOf('mails', bo))[0].attempts;
   await expect.poll(attempts).toBeGreaterThan(0);

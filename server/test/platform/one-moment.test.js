@@ -38,7 +38,7 @@ function interruptExport(meanwhile) {
       const {execute} = store;
       let pages = 0;
       store.execute = async (statement, values) => {
-        if (/order by .*sortKey/.test(statement.sql) && ++pages === 2) {
+        if (/order by "(sort|hit)Key"/.test(statement.sql) && ++pages === 2) {
           seen.interrupted++;
           await meanwhile();
         }

@@ -17,7 +17,9 @@ import {
   type WriteOptions,
 } from './store';
 
-const POOL_SIZE = 10;
+const READERS = 10;
+// More than the shares let other writes hold, so that a punch always finds one.
+const WRITERS = 16;
 const SNAPSHOTS = 6;
 const DEADLOCK = '40P01';
 const DEADLOCK_RETRIES = 3;
@@ -92,8 +94,8 @@ async function* readByCursor(
 export function openPostgres(connectionString: string): Database {
   const config = linkConfig(connectionString);
   // Apart, so that neither writes which wait for a lock nor exports hold up reads.
-  const readers = createPool(config, POOL_SIZE, PATIENCE.usual);
-  const writers = createPool(config, POOL_SIZE, PATIENCE.usual);
+  const readers = createPool(config, READERS, PATIENCE.usual);
+  const writers = createPool(config, WRITERS, PATIENCE.usual);
   const snapshots = createPool(config, SNAPSHOTS, PATIENCE.snapshot);
   const fanOut = openFanOut(config, readers);
 

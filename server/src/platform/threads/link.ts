@@ -12,9 +12,16 @@ type Offer = Record<string, (input: never) => unknown>;
 export function link<Theirs extends Offer>(
   port: MessagePort | Worker,
   ours: Offer,
+  /** Gives the error that every call fails with, once the other end is gone. */
+  ended?: Promise<Error>,
 ) {
   const waiting: (((answer: Answer) => void) | undefined)[] = [];
   const free: number[] = [];
+  let gone: Error | undefined;
+  void ended?.then((error) => {
+    gone = error;
+    waiting.forEach((settle, slot) => settle?.({slot, error}));
+  });
 
   async function answer({slot, name, input}: Question) {
     try {
@@ -37,6 +44,7 @@ export function link<Theirs extends Offer>(
     ...[input]: Parameters<Theirs[Name]>
   ) =>
     new Promise<Awaited<ReturnType<Theirs[Name]>>>((resolve, reject) => {
+      if (gone) return reject(gone);
       const slot = free.pop() ?? waiting.length;
       waiting[slot] = (reply) =>
         'error' in reply ? reject(reply.error) : resolve(reply.output as never);

@@ -1,7 +1,12 @@
 import {MINUTE_MS, type RouteName, type RouteSpec, routes} from '@hrms/core';
 import {throttle} from 'es-toolkit';
 import type {Call} from '../context';
-import type {BroadcastListener, Embedded, SharedFile} from '../database/store';
+import {
+  type BroadcastListener,
+  DatabaseUnavailable,
+  type Embedded,
+  type SharedFile,
+} from '../database/store';
 import {FailedElsewhere} from '../http/errors';
 import {type AnyHandler, Created} from '../http/handlers';
 import {repeat} from '../repeat';
@@ -28,7 +33,6 @@ interface Options {
 }
 
 function startOne(shared: SharedFile, {source, listener}: Options) {
-  // Nothing listens for its errors: one that it can't answer ends the process.
   const worker = startThread(source, {
     workerData: shared,
     // It needs no setting, and none of what the operator preloads.
@@ -36,11 +40,27 @@ function startOne(shared: SharedFile, {source, listener}: Options) {
     execArgv: [],
     resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
   });
-  const ask = link<RouteThread>(worker, {
-    deliver(broadcasts) {
-      for (const broadcast of broadcasts) listener.deliver(broadcast);
-    },
-  } satisfies MainThread);
+  let alive = true;
+  let stopping = false;
+  const ended = new Promise<Error>((resolve) => {
+    const end = (cause: Error) => {
+      alive = false;
+      if (!stopping) resolve(new DatabaseUnavailable(cause));
+    };
+    worker.on('error', end);
+    worker.on('exit', (code) =>
+      end(new Error(`A route thread ended with ${code}`)),
+    );
+  });
+  const ask = link<RouteThread>(
+    worker,
+    {
+      deliver(broadcasts) {
+        for (const broadcast of broadcasts) listener.deliver(broadcast);
+      },
+    } satisfies MainThread,
+    ended,
+  );
   let load = 0;
 
   function carry<Value>(weight: number, work: Promise<Value>) {
@@ -49,6 +69,8 @@ function startOne(shared: SharedFile, {source, listener}: Options) {
   }
 
   return {
+    ended,
+    isAlive: () => alive,
     load: () => load,
     ready: () => ask('ready'),
     checkpoint: () => carry(CHECKPOINT_LOAD, ask('checkpoint')),
@@ -61,7 +83,8 @@ function startOne(shared: SharedFile, {source, listener}: Options) {
       return outcome.created ? new Created(outcome.json) : outcome.json;
     },
     async stop() {
-      await ask('close');
+      if (alive) await ask('close');
+      stopping = true;
       await worker.terminate();
     },
   };
@@ -100,6 +123,9 @@ export function startRouteThreads({shared, log}: Embedded, options: Options) {
   return {
     /** To take the place of those that would run on this thread. */
     handlers,
+    /** Gives the fault, if a thread ends before it is stopped. */
+    ended: Promise.race([writer.ended, reader.ended]),
+    isWhole: () => writer.isAlive() && reader.isAlive(),
     isRush: () => writer.load() >= RUSH_LOAD,
     ready: () => Promise.all([writer.ready(), reader.ready()]),
     async stop() {

@@ -1,0 +1,54 @@
+import {HOUR_MS, isoInstant} from '@hrms/core';
+import type {FastifyBaseLogger} from 'fastify';
+import {sql} from 'kysely';
+import {REFRESH_MS} from '../accounts/sign-ins';
+import {now} from '../platform/clock';
+import {prepareUnscoped} from '../platform/database/prepare';
+import type {Store} from '../platform/database/store';
+
+/**
+ * Each comes from the end of an index. Whoever changes anything has renewed their
+ * sign-in minutes before, so the newest token stands for records of every other kind.
+ */
+const selectNewest = prepareUnscoped(({kysely}) =>
+  kysely.selectFrom('organisations').select(({fn, selectFrom}) => [
+    fn.max('createdAt').as('founded'),
+    fn
+      .max(
+        selectFrom('days')
+          .select(sql<number | null>`max("startedAt")`.as('at'))
+          .whereRef('days.orgId', '=', 'organisations.orgId')
+          .where('decision', 'is', null),
+      )
+      .as('punched'),
+    selectFrom('tokens')
+      .select(sql<number | null>`max("expiresAt")`.as('at'))
+      .as('signedInUntil'),
+  ]),
+);
+
+/** Notices a clock that is over an hour behind the newest record (P23). */
+export function watchClock(store: Store, log: FastifyBaseLogger) {
+  let newest = 0;
+  let logged = false;
+  const isBehind = () => newest - now() > HOUR_MS;
+
+  return {
+    isBehind,
+    async check() {
+      const [row] = await selectNewest(store, {});
+      newest = Math.max(
+        row?.founded ?? 0,
+        row?.punched ?? 0,
+        (row?.signedInUntil ?? 0) - REFRESH_MS,
+      );
+      if (isBehind() && !logged) {
+        log.warn(
+          {clock: isoInstant(now()), newestRecord: isoInstant(newest)},
+          'the clock is over an hour behind the newest record: it is wrong now, or was ahead before',
+        );
+      }
+      logged = isBehind();
+    },
+  };
+}
