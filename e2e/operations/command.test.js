@@ -25,7 +25,7 @@ async function expectOneSentence(result, words) {
 test('a start that cannot work ends with one sentence that says what to do', async () => {
   const hrms = operator();
   const serve = (env) => hrms.run(['serve'], env);
-  const running = await hrms.serve();
+  const running = await operator().serve();
   writeFileSync(join(hrms.cwd, 'a-file'), '');
   mkdirSync(join(hrms.cwd, 'damaged'));
   writeFileSync(
@@ -35,7 +35,7 @@ test('a start that cannot work ends with one sentence that says what to do', asy
 
   await expectOneSentence(serve({PORT: 'eighty'}), /^PORT must be a number/);
   await expectOneSentence(
-    serve({PORT: new URL(running.url).port, DATA_DIR: 'other'}),
+    serve({PORT: new URL(running.url).port}),
     /is in use: .* set PORT/,
   );
   await expectOneSentence(

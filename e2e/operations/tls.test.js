@@ -10,8 +10,10 @@ import {freePort} from '../../server/test/support/ports.js';
 import {postJson, rawRequest} from '../../server/test/support/raw.js';
 import {ROOT, operator, scratchFolder} from './support/command.js';
 
+const setupCodeOf = ({log}) => /#code=([\w-]+)/.exec(log)[1];
+
 /** What the app does, over TLS that only `ca` vouches for. */
-async function expectWorkingOverTls(url, ca) {
+async function expectWorkingOverTls(url, ca, setupCode) {
   const trust = {ca, family: 4};
   const page = await rawRequest(`${url}/app/`, trust);
   expect(page.status).toBe(200);
@@ -20,10 +22,13 @@ async function expectWorkingOverTls(url, ca) {
     "default-src 'self'",
   );
 
-  const created = await rawRequest(`${url}/auth/organisations`, {
-    ...postJson(organisationForm()),
-    ...trust,
-  });
+  const create = (form) =>
+    rawRequest(`${url}/auth/organisations`, {
+      ...postJson(organisationForm(form)),
+      ...trust,
+    });
+  expect((await create()).status).toBe(403);
+  const created = await create({setupCode});
   expect(created.status).toBe(201);
   const socket = new WebSocket(`${url.replace('https', 'wss')}/live`, trust);
   await once(socket, 'open');
@@ -46,14 +51,20 @@ test('with its own certificate the server speaks only TLS, and follows a renewal
   }
   const first = renew();
   const PORT = await freePort();
-  const {url} = await hrms.serve({
+  const env = {
     PORT,
     PUBLIC_URL: `https://localhost:${PORT}`,
     TLS_CERT: 'cert.pem',
     TLS_KEY: 'key.pem',
-  });
+  };
+  // The link of an earlier start still works (A9).
+  const earlier = await hrms.serve(env);
+  await earlier.stop('SIGTERM');
+  const node = await hrms.serve(env);
+  const {url} = node;
+  expect(setupCodeOf(node)).not.toBe(setupCodeOf(earlier));
 
-  await expectWorkingOverTls(url, first);
+  await expectWorkingOverTls(url, first, setupCodeOf(earlier));
   await expect(rawRequest(`http://127.0.0.1:${PORT}/health`)).rejects.toThrow();
 
   const renewed = {ca: renew(), family: 4};
@@ -65,7 +76,11 @@ test('with its own certificate the server speaks only TLS, and follows a renewal
 test('the Caddyfile puts the app and its live connection behind TLS', async () => {
   const [port, PORT] = [await freePort(), await freePort()];
   const url = `https://localhost:${port}`;
-  await operator().serve({PORT, PUBLIC_URL: url, TRUST_PROXY: '127.0.0.1'});
+  const node = await operator().serve({
+    PORT,
+    PUBLIC_URL: url,
+    TRUST_PROXY: '127.0.0.1',
+  });
 
   const home = scratchFolder();
   const onLoopbackOnly = [
@@ -97,5 +112,6 @@ test('the Caddyfile puts the app and its live connection behind TLS', async () =
   const health = () =>
     rawRequest(`${url}/health`, {ca: readFileSync(authority), family: 4});
   await expect.poll(async () => (await health()).status).toBe(200);
-  await expectWorkingOverTls(url, readFileSync(authority));
+  expect(JSON.parse((await health()).text).setupCodeNeeded).toBe(true);
+  await expectWorkingOverTls(url, readFileSync(authority), setupCodeOf(node));
 });

@@ -12,7 +12,13 @@ export const healthRoutes = {
       signupOpen: z.boolean(),
       empty: z.boolean().describe('No organisation has been created yet'),
       mailEnabled: z.boolean(),
-      // Optional, since the app also connects to older servers.
+      // These are optional, since the app also connects to older servers.
+      setupCodeNeeded: z
+        .boolean()
+        .optional()
+        .describe(
+          'Creating the first organisation needs the code that the server printed',
+        ),
       warnings: z
         .array(z.string())
         .optional()

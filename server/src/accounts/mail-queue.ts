@@ -1,3 +1,4 @@
+import {HOUR_MS} from '@hrms/core';
 import {LRUCache} from 'lru-cache';
 import type {WriteScope} from '../platform/context';
 import type {MailRow} from '../platform/database/tables/mail';
@@ -26,8 +27,13 @@ export async function queueMail(
   const rows = mails.map(({code, ...mail}) => {
     const id = newId();
     if (code) knownCodes.set(id, code);
-    // Someone is waiting for a reset code, so it goes ahead of a mass of invites.
-    return {...mail, id, attempts: 0, dueAt: mail.kind === 'reset' ? 0 : now};
+    // Someone is waiting for a short-lived code, so it goes ahead of a mass of invites.
+    return {
+      ...mail,
+      id,
+      attempts: 0,
+      dueAt: mail.expiresAt <= now + HOUR_MS ? 0 : now,
+    };
   });
   await db.insert('mails', rows);
 }

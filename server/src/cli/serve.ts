@@ -1,4 +1,5 @@
 import {fileURLToPath} from 'node:url';
+import {issueSetupLink} from '../accounts/setup-codes';
 import {openDatabase} from '../platform/database/open';
 import {tuneHeaps} from '../platform/heap';
 import type {Settings} from '../platform/settings';
@@ -12,5 +13,7 @@ export async function serve(settings: Settings) {
   const node = await assemble({settings, database, webRoot});
   await node.start();
   stopInTime(node);
+  const setupLink = await issueSetupLink(node.services);
+  if (setupLink) console.log(`Create your organisation at ${setupLink}`);
   console.log(`Hrms is ready at ${node.services.origin}/app/`);
 }

@@ -1,4 +1,4 @@
-import {HOUR_MS, isoInstant} from '@hrms/core';
+import {isAhead, isoInstant} from '@hrms/core';
 import type {FastifyBaseLogger} from 'fastify';
 import {sql} from 'kysely';
 import {REFRESH_MS} from '../accounts/sign-ins';
@@ -31,7 +31,7 @@ const selectNewest = prepareUnscoped(({kysely}) =>
 export function watchClock(store: Store, log: FastifyBaseLogger) {
   let newest = 0;
   let logged = false;
-  const isBehind = () => newest - now() > HOUR_MS;
+  const isBehind = () => isAhead(newest, now());
 
   return {
     isBehind,

@@ -1,4 +1,5 @@
 import type {healthRoutes} from '@hrms/core';
+import {asksForSetupCode} from '../accounts/setup-codes';
 import {signupState} from '../organisation/create';
 import type {Handlers} from '../platform/http/handlers';
 import {Refusal} from '../platform/refusal';
@@ -14,9 +15,11 @@ export const healthHandlers = (
 ): Handlers<typeof healthRoutes> => ({
   async getServer({services}) {
     if (!vitals.isWhole()) throw new Refusal(503, 'unavailable');
+    const signup = await signupState(services.database.reader, services.signup);
     return {
       product: 'hrms',
-      ...(await signupState(services.database.reader, services.signup)),
+      ...signup,
+      setupCodeNeeded: signup.empty && asksForSetupCode(services),
       mailEnabled: services.mailEnabled,
       warnings: vitals.warnings(),
     };

@@ -1,4 +1,5 @@
 import type {RouteName} from '@hrms/core';
+import {clockOrigin, followClock} from '../clock';
 import type {Call, Services} from '../context';
 import {Db} from '../database/scope';
 import type {Broadcast, Database} from '../database/store';
@@ -12,6 +13,7 @@ export interface PackedCall extends Omit<Call, 'services' | 'db' | 'org'> {
   services: Omit<Services, 'database'>;
   orgId: string;
   orgVersion: number;
+  clockOrigin: number;
 }
 
 export function packCall(
@@ -19,7 +21,7 @@ export function packCall(
   call: Call,
   request: object,
 ): PackedCall {
-  const {now, address, language, me, signInId, org} = call;
+  const {now, address, language, me, signInId, access, org} = call;
   const {origin, trial, mailEnabled, signup} = call.services;
   const services = {origin, trial, mailEnabled, signup};
   return {
@@ -30,9 +32,11 @@ export function packCall(
     language,
     me,
     signInId,
+    access,
     services,
     orgId: org.id,
     orgVersion: org.version,
+    clockOrigin: clockOrigin(),
   };
 }
 
@@ -40,11 +44,12 @@ export async function unpackCall(
   packed: PackedCall,
   database: Database,
 ): Promise<Call> {
-  const {now, address, language, me, signInId} = packed;
+  followClock(packed.clockOrigin);
+  const {now, address, language, me, signInId, access} = packed;
   const db = new Db(database.reader, packed.orgId);
   const org = await organisationAt(db, packed.orgVersion);
   const services = {database, ...packed.services};
-  return {services, now, address, language, db, org, me, signInId};
+  return {services, now, address, language, db, org, me, signInId, access};
 }
 
 export type Outcome = {json: string; created: boolean} | {failure: Failure};
