@@ -150,7 +150,7 @@ test('a payslip is replaced only after the admin confirms', async () => {
 
   await button(page, 'Upload payslip').click();
   await button(page, 'Replace').click();
-  await button(page, /March 2027/).waitFor();
+  await button(page, /^March 2027/).waitFor();
   expect(await stored()).toEqual(pdf('second'));
 });
 

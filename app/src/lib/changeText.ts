@@ -9,3 +9,5 @@ export function changeText(
   const kind = !from ? 'set' : !to ? 'removed' : 'changed';
   return i18n.t(`common.change.${kind}`, {field, from, to});
 }
+
+export const yesOrNo = (on: boolean) => i18n.t(on ? 'common.yes' : 'common.no');

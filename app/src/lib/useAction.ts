@@ -1,6 +1,7 @@
 import {useSnackbar} from 'components/Snackbar';
 import {useRef, useState} from 'react';
 import {asApiError} from 'services/api/errors';
+import {shieldLastTap} from './lastTap';
 
 /** For work behind a button that has no form: one run at a time, and a failure in the snackbar. */
 export function useAction<Args extends unknown[]>(
@@ -16,6 +17,7 @@ export function useAction<Args extends unknown[]>(
     setBusy(true);
     try {
       await work(...args);
+      shieldLastTap();
     } catch (error) {
       tell(asApiError(error).message);
     } finally {

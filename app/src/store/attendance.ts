@@ -1,4 +1,5 @@
-import {fields} from '@hrms/core';
+import {fields, type AttendanceDay} from '@hrms/core';
+import {request} from 'services/api/client';
 import {defineList, defineRead, defineWrite} from './api/define';
 import type {Tag} from './refresh/tags';
 
@@ -22,4 +23,13 @@ export function useDay(employeeId: string | undefined, date: string) {
     month,
     day: month.data?.items.find((day) => day.date === date),
   };
+}
+
+/** How a day's approval stands on the server. */
+export async function readApproval({employeeId, date}: AttendanceDay) {
+  const {items} = await request('listDays', {
+    query: {month: date.slice(0, 7), employeeId},
+  });
+  const day = items.find((each) => each.date === date);
+  return {status: day?.approval, decidedBy: day?.approvedBy};
 }

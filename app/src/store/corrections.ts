@@ -1,3 +1,4 @@
+import {request} from 'services/api/client';
 import {defineList, defineRead, defineWrite} from './api/define';
 import type {Tag} from './refresh/tags';
 
@@ -15,3 +16,6 @@ export const useCorrectionPreview = defineRead('previewCorrection', ['Days']);
 export const useRequestCorrection = defineWrite('requestCorrection', changed);
 export const useDecideCorrection = defineWrite('decideCorrection', changed);
 export const useCancelCorrection = defineWrite('cancelCorrection', changed);
+
+export const readCorrection = (id: string) =>
+  request('getCorrection', {params: {id}});

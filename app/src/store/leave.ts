@@ -1,3 +1,4 @@
+import {request} from 'services/api/client';
 import {defineList, defineRead, defineWrite} from './api/define';
 import type {Tag} from './refresh/tags';
 
@@ -22,3 +23,9 @@ export const useLeaveTypes = defineList('listLeaveTypes', ['LeaveTypes']);
 export const useAddLeaveType = defineWrite('addLeaveType', TYPE_TAGS);
 export const useUpdateLeaveType = defineWrite('updateLeaveType', TYPE_TAGS);
 export const useRemoveLeaveType = defineWrite('removeLeaveType', TYPE_TAGS);
+
+export const readLeaveType = (id: string) =>
+  request('getLeaveType', {params: {id}});
+
+export const readLeaveRequest = (id: string) =>
+  request('getLeaveRequest', {params: {id}});

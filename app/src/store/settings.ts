@@ -1,3 +1,4 @@
+import {request} from 'services/api/client';
 import {defineWrite} from './api/define';
 import {TAGS} from './refresh/tags';
 
@@ -5,3 +6,5 @@ import {TAGS} from './refresh/tags';
 export const useUpdateOrganisation = defineWrite('updateOrganisation', [
   ...TAGS,
 ]);
+
+export const readOrganisation = () => request('getOrganisation', {});

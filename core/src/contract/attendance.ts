@@ -92,7 +92,14 @@ export const attendanceRoutes = {
     body: z.object({ids: z.array(id).min(1).max(1000)}),
     reply: z.object({
       approved: z.array(id),
-      skipped: z.array(z.object({id, message: z.string()})),
+      skipped: z.array(
+        z.object({
+          id,
+          message: z.string(),
+          /** Set where the caller approved it before, as in a call whose reply was lost. */
+          approvedByCaller: z.boolean().optional(),
+        }),
+      ),
     }),
   },
   getUnresolved: {

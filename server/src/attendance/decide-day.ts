@@ -29,7 +29,10 @@ async function decide(
   if (!day) throw new Refusal(409, 'day_without_punches');
   const approval = approvalOfDay(day, now);
   if (approval !== 'pending') {
-    throw new Refusal(409, approval ? 'not_pending' : 'day_still_open');
+    const own = approval === 'approved' && day.verdict?.decidedBy === me.id;
+    throw new Refusal(409, approval ? 'not_pending' : 'day_still_open', {
+      extra: own ? {approvedByCaller: true} : undefined,
+    });
   }
   const verdict = {
     decision: status,
@@ -118,9 +121,13 @@ export async function approveDays(call: Call, givenIds: string[]) {
     approved: ids.filter((id) => refusals.get(id) === null),
     skipped: ids
       .filter((id) => refusals.get(id) !== null)
-      .map((id) => ({
-        id,
-        message: (refusals.get(id) ?? unknown).explain(call.language),
-      })),
+      .map((id) => {
+        const refusal = refusals.get(id) ?? unknown;
+        return {
+          id,
+          message: refusal.explain(call.language),
+          ...refusal.details.extra,
+        };
+      }),
   };
 }

@@ -108,7 +108,7 @@ test('P12 bulk approve says what it approved, and what it skipped and why', asyn
   ).toEqual({
     approved: [other, full, incomplete],
     skipped: [
-      {id: done, message: 'This is no longer pending.'},
+      {id: done, message: 'This is no longer pending.', approvedByCaller: true},
       {id: open, message: expect.stringContaining('still open')},
       {id: own, message: expect.stringContaining('your own')},
       ...unknown.map((id) => ({

@@ -1,8 +1,8 @@
-import {discardQuestion} from 'lib/forms/useLeaveGuard';
+import {discardQuestion, useLeaveGuard} from 'lib/forms/useLeaveGuard';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asApiError} from 'services/api/errors';
-import {Button} from '../Button';
+import {Button, type ButtonProps} from '../Button';
 import {SubmitButton} from '../fields/SubmitButton';
 import {Notice} from '../Notice';
 import {ConfirmSheet} from './ConfirmSheet';
@@ -14,7 +14,7 @@ interface Removal {
   run: () => Promise<unknown>;
 }
 
-interface Props {
+interface Props extends Pick<ButtonProps, 'variant' | 'disabled'> {
   title: string;
   form: ComponentProps<typeof SubmitButton>['form'] & {
     dirty: boolean;
@@ -28,17 +28,23 @@ interface Props {
   children: ReactNode;
 }
 
-/** A short form in a sheet. Render it only while it is open. */
+/** Every form in a sheet, which asks before it drops what was typed. Render it only while it is open. */
 export function FormSheet(props: Props) {
   const {t} = useTranslation();
   const {form, submitLabel = t('common.save'), removal, onClose} = props;
   const [leaving, setLeaving] = useState(false);
+  // A browser's Back and reload pass the sheet by.
+  useLeaveGuard(form.dirty, form.unsure);
   return (
     <Sheet
       title={props.title}
       onClose={form.dirty ? () => setLeaving(true) : onClose}
       footer={
-        <SubmitButton form={form} label={submitLabel}>
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          variant={props.variant}
+          disabled={props.disabled}>
           {removal && <DeleteButton {...removal} onDeleted={onClose} />}
         </SubmitButton>
       }>

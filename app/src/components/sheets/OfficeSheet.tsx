@@ -1,20 +1,24 @@
-import {geofence, office, type Office} from '@hrms/core';
+import {
+  geofence,
+  type Geofence,
+  type Office,
+  type SentOffice,
+} from '@hrms/core';
 import {mdiCrosshairsGps} from '@mdi/js';
-import {useForm} from 'lib/forms/useForm';
+import {useForm, type Form} from 'lib/forms/useForm';
 import {useAction} from 'lib/useAction';
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {readLocation} from 'services/device/location';
 import type {LocationReading} from 'services/device/types';
 import {Button} from '../Button';
 import {NumberField} from '../fields/NumberField';
 import {Slider} from '../fields/Slider';
-import {SubmitButton} from '../fields/SubmitButton';
 import {TextField} from '../fields/TextField';
 import {Column, Row} from '../Flex';
 import {Notice} from '../Notice';
 import {Text} from '../Text';
-import {Sheet} from './Sheet';
+import {FormSheet} from './FormSheet';
 
 /** The slider's reach. A larger site's radius is typed. */
 const RADIUS = {min: 50, max: 1000, step: 10};
@@ -23,36 +27,50 @@ const USUAL_RADIUS_M = 200;
 /** Six decimals are a tenth of a metre. */
 const rounded = (degrees: number) => Number(degrees.toFixed(6));
 
-interface Props {
+export const officeValues = (office?: Partial<Office> | null) => ({
+  name: office?.name ?? '',
+  lat: office?.lat ?? null,
+  lng: office?.lng ?? null,
+  radiusM: (office?.radiusM ?? USUAL_RADIUS_M) as number | null,
+});
+
+export type OfficeValues = ReturnType<typeof officeValues>;
+
+interface SheetProps {
   title: string;
-  /** The office to edit; left out, a new one. */
-  value?: Partial<Office> | null;
+  onClose: () => void;
+}
+
+interface Props extends SheetProps {
+  value?: Geofence | null;
+  onSave: (office: SentOffice) => void;
+}
+
+/** Picks a place for a form that saves it later. */
+export function OfficeSheet({value, onSave, ...sheet}: Props) {
+  const form = useForm({
+    schema: geofence,
+    defaults: officeValues(value),
+    guard: false,
+    saving: {
+      kind: 'repeatable',
+      send: async ({body}) => onSave({name: '', ...body}),
+    },
+    onSaved: sheet.onClose,
+  });
+  return <OfficeFormSheet {...sheet} form={form} />;
+}
+
+interface FormProps extends SheetProps {
+  form: Form<OfficeValues>;
   /** Asks for a name too, as where there are several offices. */
   named?: boolean;
-  /** A refusal that it throws is shown in the sheet, which otherwise closes. */
-  onSave: (office: Office) => unknown;
-  onClose: () => void;
-  /** More buttons, such as "Remove". */
-  children?: ReactNode;
 }
 
 /** An office's place and radius, from the current position or typed. Render it only while open. */
-export function OfficeSheet(props: Props) {
+export function OfficeFormSheet({form, named, ...sheet}: FormProps) {
   const {t} = useTranslation();
-  const {value, named} = props;
   const [reading, setReading] = useState<LocationReading>();
-  const form = useForm({
-    schema: named ? office : geofence,
-    defaults: {
-      name: value?.name ?? '',
-      lat: value?.lat ?? null,
-      lng: value?.lng ?? null,
-      radiusM: (value?.radiusM ?? USUAL_RADIUS_M) as number | null,
-    },
-    guard: false,
-    submit: async (place) => props.onSave({name: '', ...place}),
-    onSaved: props.onClose,
-  });
   const locate = useAction(async () => {
     const found = await readLocation();
     setReading(found);
@@ -63,14 +81,7 @@ export function OfficeSheet(props: Props) {
   const radiusM = form.values.radiusM || RADIUS.min;
 
   return (
-    <Sheet
-      title={props.title}
-      onClose={props.onClose}
-      footer={
-        <SubmitButton form={form} label={t('workplace.saveOffice')}>
-          {props.children}
-        </SubmitButton>
-      }>
+    <FormSheet {...sheet} form={form} submitLabel={t('workplace.saveOffice')}>
       <Text color="muted">{t('workplace.officeHint')}</Text>
       {named && (
         <TextField {...form.field('name')} label={t('workplace.officeName')} />
@@ -104,7 +115,7 @@ export function OfficeSheet(props: Props) {
           onChange={(metres) => form.change('radiusM', metres)}
         />
       </Column>
-    </Sheet>
+    </FormSheet>
   );
 }
 

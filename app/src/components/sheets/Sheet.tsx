@@ -1,4 +1,5 @@
 import {mdiClose} from '@mdi/js';
+import {useShieldOnOpenAndClose} from 'lib/lastTap';
 import {useKeyboardOpen} from 'lib/useKeyboardOpen';
 import {useLayoutEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -21,6 +22,7 @@ import {useWidth} from 'theme/useWidth';
 import {Column, Row} from '../Flex';
 import {FormScroll} from '../FormScroll';
 import {IconButton, IconButtonColor} from '../IconButton';
+import {TapShield} from '../TapShield';
 import {Text} from '../Text';
 
 interface Props {
@@ -48,6 +50,7 @@ function OpenSheet(props: Props) {
   const [shown, setShown] = useState(false);
   // While a sheet fades out, iOS neither opens another nor closes the one under it.
   const fades = !(shown && Platform.OS === 'ios');
+  useShieldOnOpenAndClose();
   useLayoutEffect(() => {
     // A sheet makes room only for a keyboard that opens after it.
     if (Platform.OS !== 'web') Keyboard.dismiss();
@@ -66,7 +69,9 @@ function OpenSheet(props: Props) {
       onRequestClose={props.onClose}>
       <SafeAreaProvider>
         <IconButtonColor value="muted">
-          <SheetPanel {...props} />
+          <TapShield>
+            <SheetPanel {...props} />
+          </TapShield>
         </IconButtonColor>
       </SafeAreaProvider>
     </Modal>

@@ -6,11 +6,14 @@ type Outcome = 'notSaved' | 'unknown' | 'savedEarlier';
 export const outcomeError = (code: Outcome) =>
   new ApiError(0, {code, message: i18n.t(`common.outcome.${code}`)});
 
+const isSilence = (error: unknown) =>
+  error instanceof ApiError && error.offline;
+
 /** No answer came, or one that leaves open whether the write was stored. */
 export const mayHaveArrived = (error: unknown) =>
   error instanceof ApiError && (error.offline || error.status >= 500);
 
-export const isGone = (error: unknown) =>
+const isGone = (error: unknown) =>
   error instanceof ApiError && error.status === 404;
 
 export const isStale = (error: unknown) =>
@@ -38,8 +41,7 @@ export async function sendChecked<Result>(
       throw mayHaveArrived(error) ? unknown : error;
     });
     if (saved !== undefined) return saved;
-    const silent = error instanceof ApiError && error.offline;
-    throw silent ? outcomeError('notSaved') : error;
+    throw isSilence(error) ? outcomeError('notSaved') : error;
   }
 }
 
@@ -51,3 +53,17 @@ export const removeChecked = (
   sendChecked(remove, async () =>
     (await readTruth(read)) ? undefined : 'gone',
   );
+
+/** For a write that does no harm twice, and whose reply is the only way to its outcome. */
+export async function sendRepeatable<Result>(
+  send: (repeated: boolean) => Promise<Result>,
+) {
+  try {
+    return await send(false);
+  } catch (error) {
+    if (!isSilence(error)) throw error;
+    return send(true).catch((again: unknown) => {
+      throw mayHaveArrived(again) ? outcomeError('unknown') : again;
+    });
+  }
+}

@@ -46,6 +46,8 @@ export interface Edit<Values, Body, Stored> {
   valuesOf: (record: Stored) => Values;
   read: () => Promise<Stored>;
   send: (change: Change<Values, Body, Stored>) => Promise<Stored>;
+  /** Whether a record shows the edit as made, where its fields alone don't tell. */
+  holds?: (record: Stored, body: Body) => boolean;
   /** Each field's name and value in words, for the question of whose change stays. */
   describe: (values: Values) => Record<keyof Values, Described>;
 }

@@ -1,4 +1,4 @@
-import {intersection, isEqual, pick} from 'es-toolkit';
+import {isEqual, pick} from 'es-toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {conflictOf, type Conflict} from './conflict';
 import {isStale, mayHaveArrived, readTruth, sendChecked} from './outcome';
@@ -55,24 +55,6 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
     return clear;
   }
 
-  function send(saving: Saving, on: Stored, body: Body, mine: Values) {
-    const changed = differences(saving.valuesOf(on), mine);
-    return sendChecked(
-      () =>
-        saving.send({body, base: on, changed}).catch((error: unknown) => {
-          if (mayHaveArrived(error)) unanswered.current.push(mine);
-          throw error;
-        }),
-      async () => {
-        if (unanswered.current.length === 0) return undefined;
-        const current = await saving.read();
-        const apart = differences(saving.valuesOf(current), mine);
-        const holds = intersection(changed, apart).length === 0;
-        return current.version > on.version && holds ? current : undefined;
-      },
-    );
-  }
-
   /** Gives the saved record, or nothing while a conflict waits for an answer. */
   async function save(
     saving: Saving,
@@ -80,19 +62,46 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
     mine: Values,
     on = base ?? saving.record,
   ): Promise<Stored | undefined> {
+    const changed = differences(saving.valuesOf(on), mine);
+    const repeated = unanswered.current.every((sent) => isEqual(sent, mine));
+    const holds = (record: Stored) =>
+      saving.holds?.(record, body) ??
+      !differences(saving.valuesOf(record), mine).some((field) =>
+        changed.includes(field),
+      );
+
+    /** The record, if an attempt with no answer may have changed it. */
+    async function readIfNewer() {
+      if (unanswered.current.length === 0) return undefined;
+      const current = await saving.read();
+      return current.version > on.version ? current : undefined;
+    }
+
+    const send = () =>
+      saving.send({body, base: on, changed}).catch((error: unknown) => {
+        if (mayHaveArrived(error)) unanswered.current.push(mine);
+        throw error;
+      });
+
+    function finish(saved: Stored) {
+      moveTo(saving, saved);
+      return saved;
+    }
+
     const saveOn = (newer: Stored) =>
       merge(saving, on, newer, mine)
         ? save(saving, body, mine, newer)
         : undefined;
 
-    if (unanswered.current.length > 0) {
-      const current = await readTruth(saving.read);
-      if (current && current.version > on.version) return saveOn(current);
-    }
+    const newer = await readTruth(readIfNewer);
+    if (newer) return repeated && holds(newer) ? finish(newer) : saveOn(newer);
     try {
-      const saved = await send(saving, on, body, mine);
-      moveTo(saving, saved);
-      return saved;
+      return finish(
+        await sendChecked(send, async () => {
+          const current = await readIfNewer();
+          return current && holds(current) ? current : undefined;
+        }),
+      );
     } catch (error) {
       const current = isStale(error) ? await saving.read() : on;
       if (current.version <= on.version) throw error;

@@ -12,6 +12,7 @@ import {
 import {asApiError, type ApiError} from 'services/api/errors';
 import type {z} from 'zod';
 import {currentLanguage} from '../i18n';
+import {shieldLastTap} from '../lastTap';
 import {questionOf} from './question';
 import type {Saving, Versioned} from './saving';
 import {useEdit} from './useEdit';
@@ -92,7 +93,8 @@ export function useForm<
     untouched: !isDirty && !busy && !unsure,
     meaningOf(some) {
       const input = toInput(some);
-      return schema.safeParse(input).data ?? input;
+      // A field that the schema leaves out still counts.
+      return Object.assign({}, input, schema.safeParse(input).data);
     },
     show(saved, typed) {
       form.reset(saved);
@@ -133,6 +135,7 @@ export function useForm<
       setUnsure(false);
       if (!saved) return;
       release();
+      shieldLastTap();
       await options.onSaved?.(saved.result, current);
     } catch (thrown) {
       const error = asApiError(thrown);
@@ -217,3 +220,8 @@ export function useForm<
     },
   };
 }
+
+/** For a part that draws a form's fields, whatever it saves. */
+export type Form<Values extends FieldValues> = ReturnType<
+  typeof useForm<Values, z.ZodType, unknown>
+>;

@@ -173,6 +173,7 @@ export const employees = {
       until: 'Works once, until {{until}}. Keep it to yourself.',
     },
     waiting: {
+      all: 'Everyone who was waiting has been invited.',
       action: 'Invite everyone waiting',
       hint: 'Those never invited, or whose invite has expired',
       title: 'Invite everyone waiting?',
@@ -278,6 +279,9 @@ export const employees = {
     others_other: '{{names}} and {{count}} others',
     inviteHint:
       'Each gets a new invite, which replaces the one before. Those who have already signed in are skipped.',
+    overwrite_one: 'Change this person too',
+    overwrite_other: 'Change these {{count}} too',
+    changedMeanwhile: 'This record has changed since you chose it.',
     self: 'You are among them, and would lose your own access.',
     deactivateHint:
       'They are signed out and cannot sign in. Leave after the last day is cancelled, and leave across it is cut short. Their days, leave and payslips are kept.',

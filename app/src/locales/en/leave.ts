@@ -39,6 +39,8 @@ export const leave = {
     allowHalfDay: 'Half days allowed',
     requiresAttachment: 'Attachment required',
     archived: 'Archived',
+    archivedMeanwhile:
+      'Someone has archived this leave type. Saving does not restore it.',
     restore: 'Restore',
     removeTitle: 'Delete {{name}}?',
     removeMessage:

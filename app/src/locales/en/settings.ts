@@ -10,6 +10,7 @@ export const settings = {
     none: 'With no office, no punch is flagged as off-site.',
     add: 'Add office',
     edit: 'Edit office',
+    gone: 'Someone has removed this office. Add it again if it is still needed.',
     remove: 'Remove',
     removeNamed: 'Remove {{name}}',
     removeQuestion: 'Remove {{name}}?',

@@ -177,6 +177,7 @@ export const employees: typeof english = {
       until: 'Vale una vez, hasta el {{until}}. No la compartas.',
     },
     waiting: {
+      all: 'Se ha invitado a todas las personas pendientes.',
       action: 'Invitar a quienes esperan',
       hint: 'Personas sin invitar o con la invitación caducada',
       title: '¿Invitar a quienes esperan?',
@@ -284,6 +285,9 @@ export const employees: typeof english = {
     inviteHint:
       'Cada una recibe una nueva invitación, que sustituye a la anterior. Se omite a quienes ya han iniciado sesión.',
     self: 'Estás entre ellas y perderías tu propio acceso.',
+    overwrite_one: 'Cambiar también a esta persona',
+    overwrite_other: 'Cambiar también a estas {{count}}',
+    changedMeanwhile: 'Esta ficha ha cambiado desde que la elegiste.',
     deactivateHint:
       'Se cierran sus sesiones y no podrán entrar. Los permisos posteriores al último día se cancelan, y los que lo abarcan se acortan. Sus jornadas, permisos y nóminas se conservan.',
     submit: {

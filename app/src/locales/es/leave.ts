@@ -42,6 +42,8 @@ export const leave: typeof english = {
     allowHalfDay: 'Admite medios días',
     requiresAttachment: 'Requiere justificante',
     archived: 'Archivado',
+    archivedMeanwhile:
+      'Alguien ha archivado este tipo de permiso. Guardar no lo restaura.',
     restore: 'Restaurar',
     removeTitle: '¿Eliminar «{{name}}»?',
     removeMessage:

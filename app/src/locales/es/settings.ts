@@ -12,6 +12,7 @@ export const settings: typeof english = {
     none: 'Sin oficinas, ningún fichaje se marca como fuera de la oficina.',
     add: 'Añadir oficina',
     edit: 'Editar oficina',
+    gone: 'Alguien ha quitado esta oficina. Añádela de nuevo si aún hace falta.',
     remove: 'Quitar',
     removeNamed: 'Quitar {{name}}',
     removeQuestion: '¿Quitar {{name}}?',

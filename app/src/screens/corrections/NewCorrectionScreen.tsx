@@ -1,4 +1,11 @@
-import {addDays, CORRECTABLE_DAYS, fields, punchType, routes} from '@hrms/core';
+import {
+  addDays,
+  CORRECTABLE_DAYS,
+  fields,
+  punchType,
+  routes,
+  type Correction,
+} from '@hrms/core';
 import {Card} from 'components/Card';
 import {RadioGroup, SwitchField} from 'components/fields/Choice';
 import {DateField, TimeField} from 'components/fields/DateField';
@@ -11,7 +18,7 @@ import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
-import {useRequestCorrection} from 'store/corrections';
+import {readCorrection, useRequestCorrection} from 'store/corrections';
 import {useMe} from 'store/session/hooks';
 import {Preview, PreviewLine} from './components/Preview';
 import {useLivePreview} from './useLivePreview';
@@ -46,7 +53,11 @@ export default function NewCorrectionScreen({
     schema: routes.requestCorrection.body,
     defaults,
     toInput,
-    submit: (body) => send({body}),
+    saving: {
+      kind: 'once',
+      send: ({id, body}) => send({body: {...body, id}}),
+      findSaved: ({id}): Promise<Correction> => readCorrection(id),
+    },
     onSaved({id, employeeId}) {
       tell(t('corrections.form.sent'));
       navigation.popTo('Corrections', {

@@ -55,7 +55,10 @@ export default function HolidaysScreen() {
       />
       {editing && (
         <HolidaySheet
-          {...editing}
+          holiday={
+            holidays.items.find(({id}) => id === editing.holiday?.id) ??
+            editing.holiday
+          }
           onSaved={({date}) => setYear(yearOf(date))}
           onClose={() => setEditing(undefined)}
         />

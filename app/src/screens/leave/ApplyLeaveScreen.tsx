@@ -16,7 +16,12 @@ import {useAppNavigation, type ScreenProps} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
 import type {PickedFile} from 'services/device/files';
 import {useUpload} from 'store/files';
-import {useBalances, useLeaveTypes, useRequestLeave} from 'store/leave';
+import {
+  readLeaveRequest,
+  useBalances,
+  useLeaveTypes,
+  useRequestLeave,
+} from 'store/leave';
 import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
 import {DateRangeField} from './components/DateRangeField';
@@ -53,10 +58,14 @@ function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
       leaveTypeId: plan(values).leaveTypeId ? undefined : t('leave.chooseType'),
       startDate: values.dates ? undefined : t('leave.chooseDates'),
     }),
-    submit: async (body, {file}) =>
-      requestLeave({
-        body: {...body, attachmentFileId: file && (await upload(file))},
-      }),
+    saving: {
+      kind: 'once',
+      send: async ({id, body, values: {file}}) =>
+        requestLeave({
+          body: {...body, id, attachmentFileId: file && (await upload(file))},
+        }),
+      findSaved: ({id}) => readLeaveRequest(id),
+    },
     onSaved() {
       tell(t('leave.sent'));
       navigation.popTo('Leave', {employeeId});

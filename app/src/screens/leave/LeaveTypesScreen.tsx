@@ -43,7 +43,12 @@ export default function LeaveTypesScreen() {
         )}
       />
       {editing && (
-        <LeaveTypeSheet {...editing} onClose={() => setEditing(undefined)} />
+        <LeaveTypeSheet
+          type={
+            types.items.find(({id}) => id === editing.type?.id) ?? editing.type
+          }
+          onClose={() => setEditing(undefined)}
+        />
       )}
     </>
   );

@@ -10,11 +10,13 @@ import {Section} from 'components/Section';
 import {SignOutButton} from 'components/SignOutButton';
 import {ValueRow} from 'components/ValueRow';
 import {Screen} from 'layouts/Screen';
+import {sendChecked} from 'lib/forms/outcome';
 import {languageNames} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {readMe} from 'store/profile';
 import {useMe, useMyRecord, useUpdateMe} from 'store/session/hooks';
 import {ContactSheet} from './components/ContactSheet';
 import {PasswordSheet} from './components/PasswordSheet';
@@ -33,7 +35,13 @@ export default function ProfileScreen() {
   const [sheet, setSheet] = useState<'contact' | 'password'>();
   const close = () => setSheet(undefined);
   const chooseLanguage = useAction((language: Language) =>
-    updateMe({language}),
+    sendChecked(
+      () => updateMe({language, version: me.version}),
+      async () => {
+        const saved = await readMe();
+        return saved.language === language ? saved : undefined;
+      },
+    ),
   );
 
   return (

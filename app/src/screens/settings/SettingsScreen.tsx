@@ -11,25 +11,27 @@ import {Notice} from 'components/Notice';
 import {useSnackbar} from 'components/Snackbar';
 import {Loading} from 'components/States';
 import {Text} from 'components/Text';
-import {isEqual, pick, pickBy} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
+import {workDaysText} from 'lib/workDaysText';
 import {useAppNavigation} from 'navigation/routes';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Query} from 'store/api/query';
 import {useOrganisation} from 'store/session/hooks';
-import {useUpdateOrganisation} from 'store/settings';
+import {readOrganisation, useUpdateOrganisation} from 'store/settings';
 import {Offices} from './components/Offices';
 
-const FIELDS = [
-  'name',
-  'timeZone',
-  'workDays',
-  'shiftStart',
-  'shiftEnd',
-] as const;
+const valuesOf = (organisation: Organisation) =>
+  pick(organisation, [
+    'name',
+    'timeZone',
+    'workDays',
+    'shiftStart',
+    'shiftEnd',
+  ]);
 
 const links = [
   {screen: 'LeaveTypes', icon: mdiBeach},
@@ -64,22 +66,28 @@ function Settings({
   const navigation = useAppNavigation();
   const tell = useSnackbar();
   const update = useUpdateOrganisation();
-  const start = useRef(pick(organisation, FIELDS));
   const form = useForm({
     schema: routes.updateOrganisation.body,
-    defaults: start.current,
-    // Only what was edited, so that another admin's change is not undone.
-    submit: (_body, values) =>
-      update({
-        body: pickBy(
-          values,
-          (value, name) => !isEqual(value, start.current[name]),
-        ),
+    defaults: valuesOf(organisation),
+    saving: {
+      kind: 'edit',
+      record: organisation,
+      valuesOf,
+      read: readOrganisation,
+      send: ({body, base, changed}) =>
+        update({body: {...pick(body, changed), version: base.version}}),
+      describe: (values) => ({
+        name: [t('account.create.name'), values.name],
+        timeZone: [t('workplace.timeZone'), values.timeZone],
+        workDays: [
+          t('workplace.workDays'),
+          workDaysText(values.workDays, format),
+        ],
+        shiftStart: [t('workplace.shiftStart'), values.shiftStart],
+        shiftEnd: [t('workplace.shiftEnd'), values.shiftEnd],
       }),
-    onSaved(_saved, values) {
-      start.current = values;
-      tell(t('common.saved'));
     },
+    onSaved: () => tell(t('common.saved')),
   });
   const {changesFrom} = organisation;
 
@@ -112,7 +120,7 @@ function Settings({
           <Text color="muted">{t('settings.whenItHolds')}</Text>
         )}
       </Card>
-      <Offices offices={organisation.offices} />
+      <Offices organisation={organisation} />
       <Card flush>
         {links.map(({screen, icon}) => (
           <ListRow

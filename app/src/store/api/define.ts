@@ -3,7 +3,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useCallback} from 'react';
 import {request, type Input} from 'services/api/client';
 import type {Call, CallOptions} from 'services/api/http';
-import {useAppDispatch} from '../hooks';
+import {useAppDispatch, useAppSelector} from '../hooks';
 import {refreshSlice} from '../refresh/slice';
 import type {Tag} from '../refresh/tags';
 import {api, isSearch} from './api';
@@ -91,14 +91,16 @@ export function defineWrite<Name extends RouteName>(
 ) {
   return function useWrite() {
     const dispatch = useAppDispatch();
+    // What began under one person is never sent as the next (A10).
+    const signedInAs = useAppSelector(({session}) => session.account?.me.id);
     return useCallback(
       (input: Input<Name>, options?: CallOptions) =>
         // Also after a failure: a conflict means that the screen is behind, and
         // a write that timed out may have arrived.
-        request(name, input, {...defaults, ...options}).finally(() =>
-          dispatch(refreshSlice.actions.wentStale(tags)),
+        request(name, input, {signedInAs, ...defaults, ...options}).finally(
+          () => dispatch(refreshSlice.actions.wentStale(tags)),
         ),
-      [dispatch],
+      [dispatch, signedInAs],
     );
   };
 }

@@ -8,6 +8,7 @@ import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {chunk} from 'es-toolkit';
 import {dotted} from 'lib/dotted';
+import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
@@ -41,10 +42,12 @@ export function BulkApproval({
   const approval = useAction(async () => {
     const skipped: Report['skipped'] = [];
     for (const part of chunk(days, DAYS_A_CALL)) {
-      const reply = await approveDays({body: {ids: part.map(({id}) => id)}});
-      for (const {id, message} of reply.skipped) {
+      const reply = await sendRepeatable(() =>
+        approveDays({body: {ids: part.map(({id}) => id)}}),
+      );
+      for (const {id, message, approvedByCaller} of reply.skipped) {
         const day = part.find((each) => each.id === id);
-        if (day) skipped.push({day, message});
+        if (day && !approvedByCaller) skipped.push({day, message});
       }
     }
     const approved = days.length - skipped.length;

@@ -1,46 +1,54 @@
 import {decision, type Decision} from '@hrms/core';
 import {Button} from 'components/Button';
-import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
 import {Row} from 'components/Flex';
-import {Sheet} from 'components/sheets/Sheet';
+import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
+import {sendChecked} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useMe} from 'store/session/hooks';
 
 interface Props {
   /** Whose item it is. */
   name: string;
   decide: (body: Decision) => Promise<unknown>;
+  /** How the item stands on the server. */
+  read: () => Promise<{status?: string | null; decidedBy?: string | null}>;
   onDecided?: () => void;
 }
 
 /** Approve, or reject with a comment: the footer of a day, a correction and a leave request. */
-export function DecisionBar({name, decide, onDecided}: Props) {
+export function DecisionBar({name, decide, read, onDecided}: Props) {
   const {t} = useTranslation();
   const tell = useSnackbar();
+  const me = useMe();
   const [rejecting, setRejecting] = useState(false);
   // The item counts as pending until it has been read again.
   const [done, setDone] = useState(false);
 
-  async function send(body: Decision) {
-    await decide(body);
+  async function findOwn(status: Decision['status']) {
+    const item = await read();
+    return item.status === status && item.decidedBy === me.id
+      ? item
+      : undefined;
+  }
+
+  function finish(status: Decision['status']) {
     setRejecting(false);
     setDone(true);
-    tell(t(`approvals.told.${body.status}`, {name}));
+    tell(t(`approvals.told.${status}`, {name}));
     onDecided?.();
   }
 
-  const approval = useAction(() => send({status: 'approved'}));
-  // Held here, so that closing the sheet by accident loses no comment.
-  const rejection = useForm({
-    schema: decision,
-    defaults: {comment: ''},
-    toInput: ({comment}) => ({status: 'rejected', comment: comment || null}),
-    guard: false,
-    submit: send,
+  const approval = useAction(async () => {
+    await sendChecked(
+      () => decide({status: 'approved'}),
+      () => findOwn('approved'),
+    );
+    finish('approved');
   });
 
   return (
@@ -59,25 +67,49 @@ export function DecisionBar({name, decide, onDecided}: Props) {
         busy={approval.busy}
         onPress={approval.run}
       />
-      <Sheet
-        visible={rejecting}
-        title={t('approvals.rejectTitle')}
-        onClose={() => setRejecting(false)}
-        footer={
-          <SubmitButton
-            form={rejection}
-            variant="danger"
-            label={t('approvals.confirmReject')}
-          />
-        }>
-        <TextField
-          multiline
-          autoFocus
-          {...rejection.field('comment')}
-          label={t('approvals.comment')}
-          hint={t('approvals.commentHint', {name})}
+      {rejecting && (
+        <RejectSheet
+          name={name}
+          decide={decide}
+          findSaved={() => findOwn('rejected')}
+          onSaved={() => finish('rejected')}
+          onClose={() => setRejecting(false)}
         />
-      </Sheet>
+      )}
     </Row>
+  );
+}
+
+interface RejectProps extends Pick<Props, 'name' | 'decide'> {
+  findSaved: () => Promise<unknown>;
+  onSaved: () => void;
+  onClose: () => void;
+}
+
+function RejectSheet({name, decide, findSaved, onSaved, onClose}: RejectProps) {
+  const {t} = useTranslation();
+  const form = useForm({
+    schema: decision,
+    defaults: {comment: ''},
+    toInput: ({comment}) => ({status: 'rejected', comment: comment || null}),
+    guard: false,
+    saving: {kind: 'once', send: ({body}) => decide(body), findSaved},
+    onSaved,
+  });
+  return (
+    <FormSheet
+      title={t('approvals.rejectTitle')}
+      form={form}
+      submitLabel={t('approvals.confirmReject')}
+      variant="danger"
+      onClose={onClose}>
+      <TextField
+        multiline
+        autoFocus
+        {...form.field('comment')}
+        label={t('approvals.comment')}
+        hint={t('approvals.commentHint', {name})}
+      />
+    </FormSheet>
   );
 }

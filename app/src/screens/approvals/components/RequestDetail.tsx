@@ -3,6 +3,7 @@ import {Button} from 'components/Button';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Screen} from 'layouts/Screen';
+import {sendChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,6 +15,7 @@ interface Props<Request> {
   /** For one's own request. Someone else's is headed by their name. */
   title: string;
   query: Query<Request>;
+  read: () => Promise<Request>;
   decide: (body: Decision) => Promise<unknown>;
   cancel: () => Promise<unknown>;
   onDecided?: () => void;
@@ -24,6 +26,7 @@ interface Props<Request> {
 export function RequestDetail<Request extends Correction | LeaveRequest>({
   title,
   query,
+  read,
   decide,
   cancel,
   onDecided,
@@ -32,10 +35,17 @@ export function RequestDetail<Request extends Correction | LeaveRequest>({
   const me = useMe();
   const other = query.data?.employeeId === me.id ? undefined : query.data;
   const pending = query.data?.status === 'pending';
-  const cancelButton = <CancelButton cancel={cancel} />;
+  async function findCancelled() {
+    const request = await read();
+    return request.status === 'cancelled' ? request : undefined;
+  }
+  const cancelButton = (
+    <CancelButton cancel={() => sendChecked(cancel, findCancelled)} />
+  );
   const footer = other ? (
     <DecisionBar
       name={other.employee.name}
+      read={read}
       decide={decide}
       onDecided={onDecided}
     />

@@ -9,6 +9,7 @@ import {RequestDetail} from 'screens/approvals/components/RequestDetail';
 import {RequestFacts} from 'screens/approvals/components/RequestFacts';
 import {RequestHeading} from 'screens/approvals/components/RequestHeading';
 import {
+  readCorrection,
   useCancelCorrection,
   useCorrection,
   useDecideCorrection,
@@ -25,6 +26,7 @@ export function CorrectionDetail({id, onDecided}: DetailProps) {
     <RequestDetail
       title={t('corrections.one')}
       query={useCorrection({params})}
+      read={() => readCorrection(id)}
       decide={(body) => decide({params, body})}
       cancel={() => cancel({params})}
       onDecided={onDecided}>

@@ -8,6 +8,7 @@ import {changeText} from 'lib/changeText';
 import {dotted} from 'lib/dotted';
 import {languageNames} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
+import {workDaysText} from 'lib/workDaysText';
 import {employees} from 'locales/en/employees';
 import {useTranslation} from 'react-i18next';
 
@@ -27,12 +28,8 @@ export function useWording() {
   const label = (field: string) =>
     isKnown(field) ? t(`employees.field.${field}`) : field;
 
-  function schedule({workDays, shiftStart, shiftEnd}: Schedule) {
-    const mondayFirst = [1, 2, 3, 4, 5, 6, 0].filter((day) =>
-      workDays.includes(day),
-    );
-    return `${mondayFirst.map(format.shortWeekday).join(', ')} · ${shiftStart}–${shiftEnd}`;
-  }
+  const schedule = ({workDays, shiftStart, shiftEnd}: Schedule) =>
+    `${workDaysText(workDays, format)} · ${shiftStart}–${shiftEnd}`;
 
   function value(field: string, text: string | null) {
     if (text === null) return t('common.notSet');

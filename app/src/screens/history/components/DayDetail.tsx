@@ -12,7 +12,7 @@ import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
 import {DecisionBar} from 'screens/approvals/components/DecisionBar';
-import {useDay, useDecideDay} from 'store/attendance';
+import {readApproval, useDay, useDecideDay} from 'store/attendance';
 import {useMe} from 'store/session/hooks';
 import {DayCorrections} from './DayCorrections';
 import {DayFacts} from './DayFacts';
@@ -50,6 +50,7 @@ export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
   const decision = !own && day?.approval === 'pending' && (
     <DecisionBar
       name={name}
+      read={() => readApproval(day)}
       decide={(body) => decideDay({params: {id: day.id}, body})}
       onDecided={onDecided}
     />

@@ -3,9 +3,14 @@ import {SwitchField} from 'components/fields/Choice';
 import {DateField} from 'components/fields/DateField';
 import {TextField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
+import {yesOrNo} from 'lib/changeText';
+import {removeChecked} from 'lib/forms/outcome';
+import type {Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
+import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {
+  readHoliday,
   useAddHoliday,
   useRemoveHoliday,
   useUpdateHoliday,
@@ -18,21 +23,51 @@ interface Props {
   onClose: () => void;
 }
 
-export function HolidaySheet({holiday, onSaved, onClose}: Props) {
+const valuesOf = (holiday?: Holiday) => ({
+  name: holiday?.name ?? '',
+  date: holiday?.date ?? '',
+  optional: holiday?.optional ?? false,
+});
+
+type Values = ReturnType<typeof valuesOf>;
+
+function useSaving(holiday?: Holiday): Saving<Values, Values, Holiday> {
   const {t} = useTranslation();
+  const format = useFormat();
   const add = useAddHoliday();
   const update = useUpdateHoliday();
+  const put = ({id, version}: Holiday, body: Values) =>
+    update({params: {id}, body: {...body, version}});
+  if (!holiday) {
+    return {
+      kind: 'once',
+      send: ({id, body}) => add({body: {...body, id}}),
+      findSaved: ({id}) => readHoliday(id),
+      amend: (saved, {body}) => put(saved, body),
+    };
+  }
+  return {
+    kind: 'edit',
+    record: holiday,
+    valuesOf,
+    read: () => readHoliday(holiday.id),
+    send: ({base, body}) => put(base, body),
+    describe: ({name, date, optional}) => ({
+      name: [t('holidays.name'), name],
+      date: [t('holidays.date'), format.date(date)],
+      optional: [t('holidays.optional'), yesOrNo(optional)],
+    }),
+  };
+}
+
+export function HolidaySheet({holiday, onSaved, onClose}: Props) {
+  const {t} = useTranslation();
   const remove = useRemoveHoliday();
   const form = useForm({
     schema: holidayFields,
-    defaults: {
-      name: holiday?.name ?? '',
-      date: holiday?.date ?? '',
-      optional: holiday?.optional ?? false,
-    },
+    defaults: valuesOf(holiday),
     guard: false,
-    submit: (body) =>
-      holiday ? update({params: {id: holiday.id}, body}) : add({body}),
+    saving: useSaving(holiday),
     onSaved(saved) {
       onSaved(saved);
       onClose();
@@ -47,7 +82,15 @@ export function HolidaySheet({holiday, onSaved, onClose}: Props) {
         holiday && {
           title: t('holidays.removeTitle', {name: holiday.name}),
           message: t('holidays.removeMessage'),
-          run: () => remove({params: {id: holiday.id}}),
+          run: () =>
+            removeChecked(
+              () =>
+                remove({
+                  params: {id: holiday.id},
+                  query: {version: holiday.version},
+                }),
+              () => readHoliday(holiday.id),
+            ),
         }
       }>
       <TextField {...form.field('name')} label={t('holidays.name')} />

@@ -19,6 +19,7 @@ import {RequestHeading} from 'screens/approvals/components/RequestHeading';
 import {download} from 'services/api/client';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {
+  readLeaveRequest,
   useBalances,
   useCancelLeave,
   useDecideLeave,
@@ -35,6 +36,7 @@ export function LeaveDetail({id, onDecided}: DetailProps) {
     <RequestDetail
       title={t('leave.request')}
       query={useLeaveRequest({params})}
+      read={() => readLeaveRequest(id)}
       decide={(body) => decide({params, body})}
       cancel={() => cancel({params})}
       onDecided={onDecided}>

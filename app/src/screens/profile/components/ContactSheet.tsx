@@ -1,11 +1,16 @@
 import {routes, type Employee} from '@hrms/core';
 import {TextField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
-import {pickBy} from 'es-toolkit';
+import {pick} from 'es-toolkit';
 import {useForm} from 'lib/forms/useForm';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {readMe} from 'store/profile';
 import {useUpdateMe} from 'store/session/hooks';
+
+const valuesOf = ({phone, address}: Employee) => ({
+  phone: phone ?? '',
+  address: address ?? '',
+});
 
 export function ContactSheet({
   me,
@@ -15,17 +20,23 @@ export function ContactSheet({
   onClose: () => void;
 }) {
   const {t} = useTranslation();
-  const [defaults] = useState({
-    phone: me.phone ?? '',
-    address: me.address ?? '',
-  });
+  const updateMe = useUpdateMe();
   const form = useForm({
     schema: routes.updateMe.body,
-    defaults,
-    // Only what was edited, so that an admin's change to the rest stands.
-    toInput: (values) => pickBy(values, (text, key) => text !== defaults[key]),
+    defaults: valuesOf(me),
     guard: false,
-    submit: useUpdateMe(),
+    saving: {
+      kind: 'edit',
+      record: me,
+      valuesOf,
+      read: readMe,
+      send: ({body, base, changed}) =>
+        updateMe({...pick(body, changed), version: base.version}),
+      describe: ({phone, address}) => ({
+        phone: [t('profile.phone'), phone],
+        address: [t('profile.address'), address],
+      }),
+    },
     onSaved: onClose,
   });
   return (

@@ -1,8 +1,9 @@
-import {routes} from '@hrms/core';
+import {routes, type RouteInput} from '@hrms/core';
 import {PasswordField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
+import {mayHaveArrived} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useTranslation} from 'react-i18next';
 import {useChangePassword} from 'store/profile';
@@ -10,12 +11,25 @@ import {useChangePassword} from 'store/profile';
 export function PasswordSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
   const tell = useSnackbar();
-  const change = useChangePassword();
+  const changePassword = useChangePassword();
+  const change = (body: RouteInput<'changePassword'>['body']) =>
+    changePassword({body}).then(() => true);
   const form = useForm({
     schema: routes.changePassword.body,
     defaults: {current: '', password: ''},
     guard: false,
-    submit: (body) => change({body}),
+    saving: {
+      kind: 'once',
+      send: ({body}) => change(body),
+      // A password can't be read, but the server accepts a repeat of one's own change.
+      findSaved: ({body}) =>
+        change(body).catch((error: unknown) => {
+          if (mayHaveArrived(error)) throw error;
+          return undefined;
+        }),
+      amend: (_saved, {body}, earlier) =>
+        change({current: earlier.body.password, password: body.password}),
+    },
     onSaved() {
       onClose();
       tell(t('profile.passwordChanged'));

@@ -1,4 +1,4 @@
-import type {Office} from '@hrms/core';
+import type {Office, Organisation} from '@hrms/core';
 import {mdiMapMarkerRadiusOutline, mdiPlus, mdiTrashCanOutline} from '@mdi/js';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -7,35 +7,21 @@ import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
-import {OfficeSheet} from 'components/sheets/OfficeSheet';
 import {useSnackbar} from 'components/Snackbar';
-import {isEqual} from 'es-toolkit';
+import {removeChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {request} from 'services/api/client';
-import {useUpdateOrganisation} from 'store/settings';
+import {readOrganisation, useUpdateOrganisation} from 'store/settings';
+import {StoredOfficeSheet} from './StoredOfficeSheet';
 
-/** Replaces, adds or removes one office. Null stands for none. */
-function useChangeOffice() {
+export function Offices({organisation}: {organisation: Organisation}) {
   const {t} = useTranslation();
   const tell = useSnackbar();
-  const update = useUpdateOrganisation();
-  return async (from: Office | null, to: Office | null) => {
-    // The list is saved whole, so it starts from the server's, not the screen's.
-    const {offices} = await request('getOrganisation', {});
-    const index = offices.findIndex((each) => isEqual(each, from ?? to));
-    offices.splice(index < 0 ? offices.length : index, 1, ...(to ? [to] : []));
-    await update({body: {offices}});
-    tell(t('common.saved'));
-  };
-}
-
-export function Offices({offices}: {offices: Office[]}) {
-  const {t} = useTranslation();
   const confirm = useConfirm();
-  const change = useChangeOffice();
-  const [editing, setEditing] = useState<{office: Office | null}>();
+  const update = useUpdateOrganisation();
+  const [editing, setEditing] = useState<{opened?: Office}>();
+  const {offices, version} = organisation;
   const removal = useAction(async (office: Office) => {
     const sure = await confirm({
       title: t('settings.office.removeQuestion', {name: office.name}),
@@ -43,7 +29,16 @@ export function Offices({offices}: {offices: Office[]}) {
       confirmLabel: t('settings.office.remove'),
       danger: true,
     });
-    if (sure) await change(office, null);
+    if (!sure) return;
+    const isIt = ({id}: Office) => id === office.id;
+    await removeChecked(
+      () =>
+        update({
+          body: {offices: offices.filter((each) => !isIt(each)), version},
+        }),
+      async () => (await readOrganisation()).offices.find(isIt),
+    );
+    tell(t('common.saved'));
   });
 
   return (
@@ -53,9 +48,9 @@ export function Offices({offices}: {offices: Office[]}) {
         offices.length > 0 ? 'settings.office.hint' : 'settings.office.none',
       )}>
       <Card flush>
-        {offices.map((office, index) => (
+        {offices.map((office) => (
           <ListRow
-            key={index}
+            key={office.id}
             title={office.name}
             subtitle={t('account.create.officeSummary', {
               radiusM: office.radiusM,
@@ -69,24 +64,20 @@ export function Offices({offices}: {offices: Office[]}) {
                 onPress={() => removal.run(office)}
               />
             }
-            onPress={() => setEditing({office})}
+            onPress={() => setEditing({opened: office})}
           />
         ))}
         <Button
           variant="link"
           icon={mdiPlus}
           label={t('settings.office.add')}
-          onPress={() => setEditing({office: null})}
+          onPress={() => setEditing({})}
         />
       </Card>
       {editing && (
-        <OfficeSheet
-          named
-          title={t(
-            editing.office ? 'settings.office.edit' : 'settings.office.add',
-          )}
-          value={editing.office}
-          onSave={(office) => change(editing.office, office)}
+        <StoredOfficeSheet
+          {...editing}
+          organisation={organisation}
           onClose={() => setEditing(undefined)}
         />
       )}

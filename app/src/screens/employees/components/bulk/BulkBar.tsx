@@ -1,4 +1,4 @@
-import type {BulkChange} from '@hrms/core';
+import type {BulkChange, Employee} from '@hrms/core';
 import {
   mdiAccountOffOutline,
   mdiAccountTieOutline,
@@ -6,7 +6,6 @@ import {
   mdiDomain,
   mdiEmailFastOutline,
 } from '@mdi/js';
-import type {Person} from 'components/fields/PersonField';
 import {Column} from 'components/Flex';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -28,7 +27,7 @@ export function BulkBar({
   people,
   onDone,
 }: {
-  people: Person[];
+  people: Employee[];
   onDone: () => void;
 }) {
   const {t} = useTranslation();

@@ -1,4 +1,4 @@
-import type {BulkResult} from '@hrms/core';
+import type {BulkChange, BulkResult, Employee} from '@hrms/core';
 import {mdiCheck, mdiShareVariantOutline} from '@mdi/js';
 import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
@@ -8,9 +8,11 @@ import {Notice} from 'components/Notice';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useTranslation} from 'react-i18next';
+import {draftOf, textOf} from '../form/draft';
 import {PrintSlips} from '../invite/PrintSlips';
 import type {Slip} from '../invite/PrintSlips.types';
 import {useMailEnabled, useSharing} from '../invite/useInviting';
+import {useWording} from '../useWording';
 
 function InviteRow({invite}: {invite: Slip}) {
   const {t} = useTranslation();
@@ -33,10 +35,39 @@ function InviteRow({invite}: {invite: Slip}) {
   );
 }
 
+const FIELD = {
+  manager: 'managerId',
+  department: 'department',
+  schedule: 'schedule',
+  deactivate: 'lastDay',
+} as const;
+
+/** What a record that changed meanwhile holds, in the field that was to be set (E6). */
+function Overtaken({
+  action,
+  record,
+}: {
+  action: keyof typeof FIELD;
+  record: Employee;
+}) {
+  const {t} = useTranslation();
+  const wording = useWording();
+  const field = FIELD[action];
+  const text = textOf(draftOf(record), field);
+  return (
+    <>
+      <Text color="muted">{t('employees.bulk.changedMeanwhile')}</Text>
+      <Text>{`${wording.label(field)}: ${wording.value(field, text)}`}</Text>
+    </>
+  );
+}
+
 /** How many were changed, who was skipped and why, and the invites to hand over. */
 export function BulkOutcome({
+  action,
   result: {done, skipped, invites},
 }: {
+  action: BulkChange['action'];
   result: BulkResult;
 }) {
   const {t} = useTranslation();
@@ -52,10 +83,14 @@ export function BulkOutcome({
       {skipped.length > 0 && (
         <Section title={t('employees.bulk.skipped', {count: skipped.length})}>
           <Card gap={3}>
-            {skipped.map(({id, name, message}) => (
+            {skipped.map(({id, name, message, current}) => (
               <Column key={id}>
                 <Text bold>{name ?? t('employees.bulk.unknown')}</Text>
-                <Text color="muted">{message}</Text>
+                {current && action !== 'invite' ? (
+                  <Overtaken action={action} record={current} />
+                ) : (
+                  <Text color="muted">{message}</Text>
+                )}
               </Column>
             ))}
           </Card>

@@ -2,15 +2,18 @@ import {
   routes,
   type BulkChange,
   type BulkResult,
+  type Employee,
   type Schedule,
 } from '@hrms/core';
 import {Button} from 'components/Button';
 import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {Notice} from 'components/Notice';
+import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
+import {sendRepeatable} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -39,7 +42,7 @@ const defaults = {
 
 interface Props {
   action: BulkChange['action'];
-  people: Person[];
+  people: Employee[];
   onClose: () => void;
   onDone: () => void;
 }
@@ -52,6 +55,16 @@ function submitKind(action: Props['action'], values: typeof defaults) {
   return action === 'schedule' && !values.schedule ? 'noSchedule' : action;
 }
 
+/** The outcome after a second round, for those whom the first skipped as changed. */
+const together = (first: BulkResult, second: BulkResult): BulkResult => ({
+  ...second,
+  done: [...first.done, ...second.done],
+  skipped: [
+    ...first.skipped.filter(({current}) => !current),
+    ...second.skipped,
+  ],
+});
+
 /** Asks what to set for several people, and then says how it went. */
 export function BulkSheet({action, people, onClose, onDone}: Props) {
   const {t} = useTranslation();
@@ -60,6 +73,9 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
   const change = useChangeEmployees();
   const departments = useSuggestions().data?.departments;
   const [result, setResult] = useState<BulkResult>();
+  /** Those who were skipped for a newer change, which the outcome has shown. */
+  const overtaken = result?.skipped.flatMap(({current}) => current ?? []) ?? [];
+  const chosen = overtaken.length > 0 ? overtaken : people;
   const form = useForm({
     schema: routes.changeEmployees.body,
     defaults,
@@ -69,11 +85,21 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
       ...values,
       ...leavingInput(values),
       action,
-      ids: people.map(({id}) => id),
+      ids: chosen.map(({id}) => id),
+      // An invite overwrites nobody's edit.
+      versions:
+        action === 'invite'
+          ? undefined
+          : Object.fromEntries(chosen.map(({id, version}) => [id, version])),
       managerId: values.manager?.id ?? null,
     }),
-    submit: (body) => change({body}, {timeoutMs: LONG_TIMEOUT_MS}),
-    onSaved(reply) {
+    saving: {
+      kind: 'repeatable',
+      send: ({body}) =>
+        sendRepeatable(() => change({body}, {timeoutMs: LONG_TIMEOUT_MS})),
+    },
+    onSaved(latest) {
+      const reply = result ? together(result, latest) : latest;
       if (reply.skipped.length + reply.invites.length > 0)
         return setResult(reply);
       tell(t('employees.bulk.done', {count: reply.done.length}));
@@ -83,12 +109,24 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
 
   const title = t(`employees.bulk.title.${action}`, {count: people.length});
   if (result) {
+    const done = <Button grow label={t('common.done')} onPress={onDone} />;
     return (
       <Sheet
         title={title}
         onClose={onDone}
-        footer={<Button label={t('common.done')} onPress={onDone} />}>
-        <BulkOutcome result={result} />
+        footer={
+          overtaken.length > 0 ? (
+            <SubmitButton
+              form={form}
+              variant="dangerOutline"
+              label={t('employees.bulk.overwrite', {count: overtaken.length})}>
+              {done}
+            </SubmitButton>
+          ) : (
+            done
+          )
+        }>
+        <BulkOutcome action={action} result={result} />
       </Sheet>
     );
   }
@@ -100,22 +138,18 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
   const count = people.length - NAMES_SHOWN;
   const kind = submitKind(action, form.values);
   return (
-    <Sheet
+    <FormSheet
       title={title}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant={
-            action === 'deactivate'
-              ? 'danger'
-              : kind === action
-                ? 'main'
-                : 'dangerOutline'
-          }
-          label={t(`employees.bulk.submit.${kind}`)}
-        />
-      }>
+      form={form}
+      variant={
+        action === 'deactivate'
+          ? 'danger'
+          : kind === action
+            ? 'main'
+            : 'dangerOutline'
+      }
+      submitLabel={t(`employees.bulk.submit.${kind}`)}
+      onClose={onClose}>
       <Text color="muted">
         {count > 0 ? t('employees.bulk.others', {names, count}) : names}
       </Text>
@@ -156,6 +190,6 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
           />
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

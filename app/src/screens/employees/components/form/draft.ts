@@ -23,6 +23,8 @@ export interface Draft {
   language: Language;
   schedule: Schedule | null;
   active: boolean;
+  /** Not edited here. It is held so that one set meanwhile is shown before a save (E6). */
+  lastDay: string | null;
 }
 
 export type DraftField = keyof Draft;
@@ -41,6 +43,7 @@ export const blankDraft = (joinDate: string, language: Language): Draft => ({
   language,
   schedule: null,
   active: true,
+  lastDay: null,
 });
 
 export const draftOf = (record: Employee): Draft => ({
@@ -53,6 +56,7 @@ export const draftOf = (record: Employee): Draft => ({
     'language',
     'schedule',
     'active',
+    'lastDay',
   ]),
   managerId: record.managerId
     ? {id: record.managerId, name: record.managerName ?? ''}
@@ -85,7 +89,7 @@ export function textOf(draft: Draft, field: DraftField) {
   if (field === 'managerId') return draft.managerId?.name ?? null;
   if (field === 'schedule')
     return draft.schedule && JSON.stringify(draft.schedule);
-  return String(draft[field]) || null;
+  return String(draft[field] ?? '') || null;
 }
 
 /** E10: today, unless the earlier employment reaches that far. */

@@ -5,7 +5,7 @@ import {
   type IssuedInvite,
   type RouteInput,
 } from '@hrms/core';
-import {mapValues, pick} from 'es-toolkit';
+import {mapValues, pickBy} from 'es-toolkit';
 import type {Described, Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
 import {currentLanguage} from 'lib/i18n';
@@ -13,7 +13,7 @@ import {useRef} from 'react';
 import {readEmployee, useSaveEmployee} from 'store/employees';
 import {useUnmailedInvite} from '../invite/useInviting';
 import {useWording} from '../useWording';
-import {draftOf, inputOf, textOf, type Draft} from './draft';
+import {draftOf, inputOf, textOf, type Draft, type DraftField} from './draft';
 
 type Body = RouteInput<'saveEmployee'>['body'];
 
@@ -56,7 +56,11 @@ function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
     valuesOf: draftOf,
     read: () => readEmployee(record.id),
     send: ({body, base, changed}) =>
-      put(base.id, pick(body, changed), base.version),
+      put(
+        base.id,
+        pickBy(body, (_value, field) => changed.includes(field as DraftField)),
+        base.version,
+      ),
     describe: (draft) =>
       mapValues(draft, (_value, field): Described => [
         wording.label(field),

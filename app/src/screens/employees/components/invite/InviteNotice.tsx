@@ -4,11 +4,12 @@ import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {useSnackbar} from 'components/Snackbar';
+import {sendChecked, sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useInvite, useRevokeInvite} from 'store/employees';
+import {readEmployee, useInvite, useRevokeInvite} from 'store/employees';
 import {HandOverSheet} from './HandOver';
 import {useMailEnabled} from './useInviting';
 
@@ -30,11 +31,22 @@ export function InviteNotice({
   const [issued, setIssued] = useState<IssuedInvite>();
   const {id, name, email} = person;
 
+  /** The stored invite, if it is as a write meant to leave it. */
+  const findInvite = (wanted: (stored: Invite) => boolean) => async () => {
+    const stored = (await readEmployee(id)).invite;
+    return stored && wanted(stored) ? stored : undefined;
+  };
+
   const handOver = useAction(async () =>
-    setIssued(await issue({params: {id}})),
+    setIssued(await sendRepeatable(() => issue({params: {id}}))),
   );
   const resend = useAction(async () => {
-    await issue({params: {id}});
+    await sendChecked<unknown>(
+      () => issue({params: {id}}),
+      findInvite(
+        (stored) => (stored.expiresAt ?? '') > (invite.expiresAt ?? ''),
+      ),
+    );
     tell(t('employees.invite.sending', {email}));
   });
   const revoke = useAction(async () => {
@@ -44,7 +56,11 @@ export function InviteNotice({
       confirmLabel: t('employees.invite.revoke'),
       danger: true,
     });
-    if (yes) await revokeInvite({params: {id}});
+    if (!yes) return;
+    await sendChecked<unknown>(
+      () => revokeInvite({params: {id}}),
+      findInvite((stored) => stored.state === 'revoked'),
+    );
   });
 
   const {state, expiresAt, error} = invite;

@@ -1,11 +1,11 @@
 import {routes, type Employee, type IssuedInvite} from '@hrms/core';
-import {SubmitButton} from 'components/fields/SubmitButton';
+import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useResetAccess} from 'store/employees';
+import {readEmployee, useInvite, useResetAccess} from 'store/employees';
 import {handOverContent} from './HandOver';
 
 /** E7: asks first, and then shows the new invite. */
@@ -18,28 +18,33 @@ export function ResetAccessSheet({
 }) {
   const {t} = useTranslation();
   const resetAccess = useResetAccess();
+  const issue = useInvite();
   const [invite, setInvite] = useState<IssuedInvite>();
   const form = useForm({
     schema: routes.resetAccess.params,
     defaults: {id: person.id},
     guard: false,
-    submit: (params) => resetAccess({params}),
+    saving: {
+      kind: 'once',
+      send: ({body: params}) => resetAccess({params}),
+      // The code was in the lost reply, so there has to be a new one.
+      findSaved: async ({body: params}) =>
+        (await readEmployee(params.id)).status === 'invited'
+          ? issue({params})
+          : undefined,
+    },
     onSaved: setInvite,
   });
   if (invite)
     return <Sheet {...handOverContent({person, invite})} onClose={onClose} />;
   return (
-    <Sheet
+    <FormSheet
       title={t('employees.reset.title', {name: person.name})}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          label={t('employees.reset.action')}
-        />
-      }>
+      form={form}
+      variant="danger"
+      submitLabel={t('employees.reset.action')}
+      onClose={onClose}>
       <Text variant="large">{t('employees.reset.message')}</Text>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type {Employee, IssuedInvite} from '@hrms/core';
+import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
@@ -20,7 +21,10 @@ export function useUnmailedInvite() {
   const invite = useInvite();
   return async ({id, invite: made}: Employee) =>
     made?.state === 'not_sent'
-      ? invite({params: {id}}).catch(() => undefined)
+      ? sendRepeatable(() => invite({params: {id}})).catch((error: unknown) => {
+          console.warn(error);
+          return undefined;
+        })
       : undefined;
 }
 

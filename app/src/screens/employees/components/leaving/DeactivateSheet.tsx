@@ -1,11 +1,11 @@
-import {routes, type RouteReply} from '@hrms/core';
-import {SubmitButton} from 'components/fields/SubmitButton';
+import {routes, type Employee, type RouteReply} from '@hrms/core';
 import {Divider} from 'components/Divider';
-import {Sheet} from 'components/sheets/Sheet';
+import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {useForm} from 'lib/forms/useForm';
+import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
-import {useDeactivate, useLeavingPreview} from 'store/employees';
+import {readEmployee, useDeactivate, useLeavingPreview} from 'store/employees';
 import {Consequences} from './Consequences';
 import {
   LastDayField,
@@ -16,6 +16,8 @@ import {
 
 const schema = routes.deactivateEmployee.body;
 
+const valuesOf = ({lastDay}: Employee) => ({...LEAVING_NOW, lastDay});
+
 interface Props {
   person: RouteReply<'getEmployee'>;
   onClose: () => void;
@@ -25,14 +27,32 @@ interface Props {
 export function DeactivateSheet({person, onClose}: Props) {
   const {t} = useTranslation();
   const tell = useSnackbar();
+  const format = useFormat();
   const deactivate = useDeactivate();
   const {id, name} = person;
   const form = useForm({
     schema,
-    defaults: {...LEAVING_NOW, lastDay: person.lastDay},
+    defaults: valuesOf(person),
     guard: false,
     toInput: leavingInput,
-    submit: (body) => deactivate({params: {id}, body}),
+    saving: {
+      kind: 'edit',
+      record: person as Employee,
+      valuesOf,
+      read: (): Promise<Employee> => readEmployee(id),
+      send: ({body, base}) =>
+        deactivate({params: {id}, body: {...body, version: base.version}}),
+      holds: (record, {lastDay}) =>
+        lastDay ? record.lastDay === lastDay : !record.active,
+      describe: ({lastDay}) => ({
+        lastDay: [
+          t('employees.field.lastDay'),
+          lastDay && format.date(lastDay),
+        ],
+        // The record does not show it, so it is never in conflict.
+        successor: [t('employees.leaving.successor'), null],
+      }),
+    },
     onSaved({active}) {
       onClose();
       tell(
@@ -46,21 +66,17 @@ export function DeactivateSheet({person, onClose}: Props) {
   const preview = useLeavingPreview(body ? {params: {id}, body} : null);
   const known = preview.error ? undefined : preview.data;
   return (
-    <Sheet
+    <FormSheet
       title={t('employees.leaving.title', {name})}
-      onClose={onClose}
-      footer={
-        <SubmitButton
-          form={form}
-          variant="danger"
-          disabled={body && !known}
-          label={t(
-            known?.immediate === false
-              ? 'employees.leaving.schedule'
-              : 'employees.leaving.action',
-          )}
-        />
-      }>
+      form={form}
+      variant="danger"
+      disabled={body && !known && !form.unsure}
+      submitLabel={t(
+        known?.immediate === false
+          ? 'employees.leaving.schedule'
+          : 'employees.leaving.action',
+      )}
+      onClose={onClose}>
       <LastDayField {...form.field('lastDay')} onSubmit={undefined} />
       {person.reportCount > 0 && (
         <SuccessorField
@@ -71,6 +87,6 @@ export function DeactivateSheet({person, onClose}: Props) {
       )}
       <Divider />
       <Consequences employeeId={id} preview={preview} onLeave={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,10 +3,11 @@ import {mdiAccountOffOutline, mdiCalendarClockOutline} from '@mdi/js';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {useSnackbar} from 'components/Snackbar';
+import {sendChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
-import {useReactivate} from 'store/employees';
+import {readEmployee, useReactivate} from 'store/employees';
 
 interface Props {
   person: Employee;
@@ -22,7 +23,14 @@ export function LeavingNotice({person, lastDay, onChange, onRehire}: Props) {
   const reactivate = useReactivate();
   const date = useFormat().date(lastDay);
   const callOff = useAction(async () => {
-    await reactivate({params: {id: person.id}, body: {}});
+    const {id, version} = person;
+    await sendChecked<Employee>(
+      () => reactivate({params: {id}, body: {callOff: true, version}}),
+      async () => {
+        const record = await readEmployee(id);
+        return record.lastDay ? undefined : record;
+      },
+    );
     tell(t('employees.leaving.calledOff', {name: person.name}));
   });
   if (!person.active) {

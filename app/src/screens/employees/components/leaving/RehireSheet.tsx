@@ -1,6 +1,6 @@
 import {routes, type Employee, type IssuedInvite} from '@hrms/core';
 import {DateField} from 'components/fields/DateField';
-import {SubmitButton} from 'components/fields/SubmitButton';
+import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
@@ -8,7 +8,7 @@ import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useReactivate} from 'store/employees';
+import {readEmployee, useReactivate} from 'store/employees';
 import {rejoinDate} from '../form/draft';
 import {handOverContent} from '../invite/HandOver';
 import {useUnmailedInvite} from '../invite/useInviting';
@@ -27,13 +27,25 @@ export function RehireSheet({person, onClose, onDone}: Props) {
   const unmailedInvite = useUnmailedInvite();
   const [invite, setInvite] = useState<IssuedInvite>();
   const {id, name} = person;
+  const [opened] = useState(person);
+  // Once someone else has rehired them, this would call off a new last day.
+  const {version} = person.active ? opened : person;
   const form = useForm({
     schema: routes.reactivateEmployee.body,
     defaults: {joinDate: rejoinDate(person, useFormat().today())},
     guard: false,
-    submit: async (body) =>
-      unmailedInvite(await reactivate({params: {id}, body})),
-    onSaved(issued) {
+    saving: {
+      kind: 'once',
+      send: ({body}) => reactivate({params: {id}, body: {...body, version}}),
+      async findSaved({body}) {
+        const record = await readEmployee(id);
+        return record.active && record.joinDate === body.joinDate
+          ? record
+          : undefined;
+      },
+    },
+    async onSaved(rehired: Employee) {
+      const issued = await unmailedInvite(rehired);
       if (issued) return setInvite(issued);
       tell(t('employees.rehire.done', {name}));
       onDone();
@@ -42,17 +54,16 @@ export function RehireSheet({person, onClose, onDone}: Props) {
   if (invite)
     return <Sheet {...handOverContent({person, invite})} onClose={onDone} />;
   return (
-    <Sheet
+    <FormSheet
       title={t('employees.rehire.title', {name})}
-      onClose={onClose}
-      footer={
-        <SubmitButton form={form} label={t('employees.rehire.action')} />
-      }>
+      form={form}
+      submitLabel={t('employees.rehire.action')}
+      onClose={onClose}>
       <Text variant="large">{t('employees.rehire.message')}</Text>
       <DateField
         {...form.field('joinDate')}
         label={t('employees.rehire.joinDate')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -7,6 +7,7 @@ import {IconButton} from 'components/IconButton';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
 import {useSnackbar} from 'components/Snackbar';
+import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -77,14 +78,17 @@ function useInviteEveryone({view, onSelect}: Props) {
       confirmLabel: t('employees.invite.waiting.confirm'),
     });
     if (!yes) return;
-    const {invited: count} = await inviteWaiting(
-      {},
-      {timeoutMs: LONG_TIMEOUT_MS},
-    );
-    tell(
-      count
+    const outcome = await sendRepeatable(async (repeated) => {
+      const {invited: count} = await inviteWaiting(
+        {},
+        {timeoutMs: LONG_TIMEOUT_MS},
+      );
+      // The first call may have invited some or all, so the count says nothing.
+      if (repeated) return t('employees.invite.waiting.all');
+      return count
         ? t('employees.invite.waiting.done', {count})
-        : t('employees.invite.waiting.none'),
-    );
+        : t('employees.invite.waiting.none');
+    });
+    tell(outcome);
   });
 }

@@ -1,5 +1,4 @@
-import {MAX_BULK, type EmployeeFilters} from '@hrms/core';
-import type {Person} from 'components/fields/PersonField';
+import {MAX_BULK, type Employee, type EmployeeFilters} from '@hrms/core';
 import {useSnackbar} from 'components/Snackbar';
 import {unionBy} from 'es-toolkit';
 import {useAction} from 'lib/useAction';
@@ -11,11 +10,11 @@ import {request} from 'services/api/client';
 export function useSelection() {
   const {t} = useTranslation();
   const tell = useSnackbar();
-  const [ticked, setTicked] = useState<Person[]>();
+  const [ticked, setTicked] = useState<Employee[]>();
   const people = ticked ?? [];
   const has = (id: string) => people.some((person) => person.id === id);
 
-  function add(more: Person[]) {
+  function add(more: Employee[]) {
     const all = unionBy(people, more, ({id}) => id);
     if (all.length > MAX_BULK)
       tell(t('employees.bulk.limit', {limit: MAX_BULK}));
@@ -35,7 +34,7 @@ export function useSelection() {
     people,
     has,
     addAll,
-    toggle: (person: Person) =>
+    toggle: (person: Employee) =>
       has(person.id)
         ? setTicked(people.filter(({id}) => id !== person.id))
         : add([person]),

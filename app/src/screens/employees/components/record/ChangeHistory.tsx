@@ -1,6 +1,7 @@
 import type {HistoryEntry} from '@hrms/core';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {CutShort} from 'components/CutShort';
 import {Column} from 'components/Flex';
 import {Section} from 'components/Section';
 import {ErrorState, Loading} from 'components/States';
@@ -56,7 +57,8 @@ export function ChangeHistory({id}: {id: string}) {
         {items.map((entry) => (
           <Entry key={entry.id} entry={entry} />
         ))}
-        {more && (
+        {history.cutShort && <CutShort />}
+        {more && !history.cutShort && (
           <Button
             variant="link"
             label={t('employees.history.more')}

@@ -6,9 +6,10 @@ import {ListRow} from 'components/ListRow';
 import {Section} from 'components/Section';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {useSnackbar} from 'components/Snackbar';
+import {removeChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useTranslation} from 'react-i18next';
-import {useDeleteEmployee} from 'store/employees';
+import {readEmployee, useDeleteEmployee} from 'store/employees';
 
 interface Props {
   person: RouteReply<'getEmployee'>;
@@ -23,7 +24,7 @@ export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
   const tell = useSnackbar();
   const confirm = useConfirm();
   const deleteEmployee = useDeleteEmployee();
-  const {id, name} = person;
+  const {id, name, version} = person;
   const remove = useAction(async () => {
     const yes = await confirm({
       title: t('employees.record.deleteTitle', {name}),
@@ -32,7 +33,10 @@ export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
       danger: true,
     });
     if (!yes) return;
-    await deleteEmployee({params: {id}});
+    await removeChecked(
+      () => deleteEmployee({params: {id}, query: {version}}),
+      () => readEmployee(id),
+    );
     tell(t('employees.record.deleted', {name}));
     onDeleted();
   });
