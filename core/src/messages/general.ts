@@ -24,9 +24,29 @@ export const generalMessages = {
     en: 'Too many attempts. Try again in {{minutes}} min.',
     es: 'Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.',
   },
-  sign_ins_busy: {
-    en: 'Many people are signing in at once. Try again in a moment.',
-    es: 'Muchas personas están iniciando sesión a la vez. Vuelve a intentarlo en un momento.',
+  caller_busy: {
+    en: 'You already have {{limit}} requests like this one waiting. Try again in a moment.',
+    es: 'Ya tienes {{limit}} solicitudes como esta en espera. Vuelve a intentarlo en un momento.',
+  },
+  organisation_busy: {
+    en: 'Your organisation already has {{limit}} requests like this one waiting. Try again in a moment.',
+    es: 'Tu organización ya tiene {{limit}} solicitudes como esta en espera. Vuelve a intentarlo en un momento.',
+  },
+  address_busy: {
+    en: 'Your network already has {{limit}} requests like this one waiting. Try again in a moment.',
+    es: 'Tu red ya tiene {{limit}} solicitudes como esta en espera. Vuelve a intentarlo en un momento.',
+  },
+  server_busy: {
+    en: 'The server already has {{limit}} requests like this one waiting. Try again in a moment.',
+    es: 'El servidor ya tiene {{limit}} solicitudes como esta en espera. Vuelve a intentarlo en un momento.',
+  },
+  connection_busy: {
+    en: 'A connection can have {{limit}} unanswered requests. Read their replies before you send more.',
+    es: 'Una conexión puede tener {{limit}} solicitudes sin responder. Lee sus respuestas antes de enviar más.',
+  },
+  waited_too_long: {
+    en: 'The server is busy, and did not get to this within {{limit}} seconds. Try again in a moment.',
+    es: 'El servidor está ocupado y no ha podido atender esto en {{limit}} segundos. Vuelve a intentarlo en un momento.',
   },
   unavailable: {
     en: 'The server cannot reach or write its database right now. Try again shortly.',

@@ -22,6 +22,14 @@ export class ApiError extends Error {
   get offline() {
     return this.code === 'offline';
   }
+
+  /** Set where the server was only busy and did nothing, unlike a lockout or a quota. */
+  get retryAfterMs() {
+    const seconds = this.body.retryAfterSeconds;
+    return this.status === 429 && typeof seconds === 'number'
+      ? seconds * 1000
+      : undefined;
+  }
 }
 
 export const unreachable = () =>

@@ -1,14 +1,26 @@
-import {routes, type RouteName, type RouteSpec} from '@hrms/core';
+import {MINUTE_MS, routes, type RouteName, type RouteSpec} from '@hrms/core';
 import axios from 'axios';
+import {delay} from 'es-toolkit';
 import {currentLanguage} from 'lib/i18n';
 import {appendFile, type PickedFile} from '../device/files';
-import {refusalOf, unreachable} from './errors';
+import {ApiError, refusalOf, unreachable} from './errors';
 import {serverAddress} from './server';
 
 export const TIMEOUT_MS = 15_000;
 
 /** For an import, an export or an upload. */
 export const LONG_TIMEOUT_MS = 120_000;
+
+const BUSY_FOR_MS = 30_000;
+
+/** On a first morning thousands sign in at once, and each password takes its time. */
+const SIGN_IN_BUSY_FOR_MS = 5 * MINUTE_MS;
+const SIGN_INS: RouteName[] = [
+  'login',
+  'describeCode',
+  'acceptInvite',
+  'resetPassword',
+];
 
 export interface Call {
   params?: object;
@@ -19,6 +31,8 @@ export interface Call {
 
 export interface CallOptions {
   timeoutMs?: number;
+  /** For how long a busy server is tried again. */
+  busyForMs?: number;
   /** From 0 to 1. */
   onUploadProgress?: (share: number) => void;
   /** A server other than the chosen one. */
@@ -46,11 +60,45 @@ function formWith(file: PickedFile) {
   return form;
 }
 
-/** One attempt at a route of the contract. */
-export async function send(
+type SendOptions = CallOptions & {accessToken?: string};
+
+/** Tries again for as long as the server says that it is busy, within a time. */
+export async function whileBusy<Value>(
+  attempt: () => Promise<Value>,
+  busyForMs = BUSY_FOR_MS,
+) {
+  const endsAt = Date.now() + busyForMs;
+  for (;;) {
+    try {
+      return await attempt();
+    } catch (error) {
+      const asked = error instanceof ApiError && error.retryAfterMs;
+      if (!asked) throw error;
+      // Those who were refused together must not come back together.
+      const waitMs = asked * (1 + Math.random());
+      if (Date.now() + waitMs > endsAt) throw error;
+      await delay(waitMs);
+    }
+  }
+}
+
+function patienceFor(name: RouteName, {body}: Call) {
+  // Only the caller knows how far off a deadline on the server's clock is (P6).
+  if ((body as {notAfter?: unknown} | undefined)?.notAfter) return 0;
+  return SIGN_INS.includes(name) ? SIGN_IN_BUSY_FOR_MS : BUSY_FOR_MS;
+}
+
+/** Calls a route of the contract with one token, and waits out a busy server. */
+export const send = (name: RouteName, call: Call, options: SendOptions = {}) =>
+  whileBusy(
+    () => sendOnce(name, call, options),
+    options.busyForMs ?? patienceFor(name, call),
+  );
+
+async function sendOnce(
   name: RouteName,
   call: Call,
-  options: CallOptions & {accessToken?: string} = {},
+  options: SendOptions,
 ): Promise<unknown> {
   const route: RouteSpec = routes[name];
   const {timeoutMs = TIMEOUT_MS, onUploadProgress} = options;

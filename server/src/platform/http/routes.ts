@@ -5,7 +5,6 @@ import {
   fields,
   routes,
 } from '@hrms/core';
-import {create as attachment} from 'content-disposition';
 import type {
   FastifyInstance,
   FastifyReply,
@@ -15,9 +14,14 @@ import type {
 import * as z from 'zod';
 
 import type {Authenticate} from '../authenticate';
-import {requireRole} from '../caller';
+import {judgeCaller, requireRole} from '../caller';
+import {now} from '../clock';
+import type {Call, Visit} from '../context';
 import {Refusal} from '../refusal';
 import {arrivalOf} from './arrival';
+import {whenOver} from './connections';
+import {sendDownload} from './download';
+import {sendFailure} from './errors';
 import {
   type AnyHandler,
   Created,
@@ -25,6 +29,12 @@ import {
   type Download,
   type Upload,
 } from './handlers';
+import {connectionOf, personOf, strangerAt, workOf} from './shares';
+
+/** A call whose body or turn took longer has its caller judged again (A12). */
+const HELD_MS = 250;
+
+const isCall = (caller: Visit): caller is Call => 'me' in caller;
 
 function schemaOf(name: string, route: RouteSpec): FastifySchema {
   const {params, query, body, reply, upload} = route;
@@ -71,33 +81,54 @@ async function readUpload(
   return {name: part.filename ?? '', data};
 }
 
-function send(reply: FastifyReply, route: RouteSpec, result: unknown) {
+function sendJson(reply: FastifyReply, route: RouteSpec, result: unknown) {
   if (!route.reply) return reply.code(204).send();
-  if (route.reply === 'file') {
-    const {name, mime, content} = result as Download;
-    return reply
-      .type(mime)
-      .header('content-disposition', attachment(name))
-      .send(content);
-  }
   reply.type(JSON_TYPE);
   if (result instanceof Created) return reply.code(201).send(result.reply);
   return reply.code(route.status ?? 200).send(result);
 }
 
-/** Serves the contract: access first, then the input's shape, then the handler. */
+/** Reads the upload, runs the handler and starts the reply. A file is sent to its end. */
+async function answer(
+  route: RouteSpec,
+  handle: AnyHandler,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const {caller, params, query, body, socket} = request;
+  const file = route.upload
+    ? await Promise.race([readUpload(request, route.upload), whenOver(reply)])
+    : undefined;
+  // Whoever has hung up is not waiting for this to be done.
+  if (socket.destroyed) return void reply.hijack();
+
+  const held = now() - caller.now > HELD_MS;
+  if (held && isCall(caller)) caller.me = await judgeCaller(caller.db, caller);
+  caller.now = arrivalOf(request);
+  const result = await handle(caller, {params, query, body, file});
+  if (route.reply === 'file')
+    await sendDownload(reply, caller as Call, result as Download);
+  else sendJson(reply, route, result);
+}
+
+/** Serves the contract: access first, then the input's shape, a turn, and the handler. */
 export function registerRoutes(
   server: FastifyInstance,
   handlers: Record<RouteName, (caller: never, request: never) => unknown>,
   authenticate: Authenticate,
 ) {
+  const {queues} = server;
   for (const name of Object.keys(handlers) as RouteName[]) {
     const route: RouteSpec = routes[name];
     const handle = handlers[name] as AnyHandler;
+    const queue = queues[workOf(name)];
 
     async function checkAccess(request: FastifyRequest) {
-      const token = request.headers.authorization?.replace(/^bearer +/i, '');
-      const call = await authenticate(request.caller, token ?? '');
+      const {caller, headers} = request;
+      const token = headers.authorization?.replace(/^bearer +/i, '') ?? '';
+      const call = await queues.token.run(strangerAt(caller, token), () =>
+        authenticate(caller, token),
+      );
       call.access = route.access;
       request.caller = call;
       requireRole(call.me.role, route.access);
@@ -108,17 +139,13 @@ export function registerRoutes(
       url: route.path,
       schema: schemaOf(name, route),
       onRequest: route.access === 'public' ? [] : [checkAccess],
-      async handler(request, reply) {
-        const {caller, params, query, body} = request;
-        const file = route.upload
-          ? await readUpload(request, route.upload)
-          : undefined;
-        caller.now = arrivalOf(request);
-        return send(
-          reply,
-          route,
-          await handle(caller, {params, query, body, file}),
-        );
+      handler(request, reply) {
+        const {caller} = request;
+        queue
+          .run(isCall(caller) ? personOf(caller) : connectionOf(request), () =>
+            answer(route, handle, request, reply),
+          )
+          .catch((error: Error) => sendFailure(error, request, reply));
       },
     });
   }

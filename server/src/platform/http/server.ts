@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 import {createSecureContext} from 'node:tls';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
+import {once} from 'es-toolkit';
 import Fastify, {type FastifyInstance, LogController} from 'fastify';
 import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
@@ -11,12 +12,18 @@ import type {Services, Visit} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {TimedMessage} from './arrival';
+import {limitPipelining} from './connections';
 import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
+import {JSON_TYPE} from './handlers';
+import {createQueues} from './shares';
 import {networkOf, refuseUnsafeTransport, securityHeaders} from './transport';
 
 declare module 'fastify' {
   interface FastifyRequest {
     caller: Visit;
+  }
+  interface FastifyInstance {
+    queues: ReturnType<typeof createQueues>;
   }
 }
 
@@ -93,7 +100,11 @@ export async function createHttpServer(
   }) as unknown as FastifyInstance;
 
   const headers = securityHeaders(settings);
+  server.decorate('queues', createQueues(services.database.reader.dialect));
   server.decorateRequest('caller');
+  server.addHook('onRequest', (request, reply, done) =>
+    done(limitPipelining(request, reply)),
+  );
   server.addHook('onRequest', (request, reply, done) => {
     request.caller = {
       services,
@@ -119,6 +130,9 @@ export async function createHttpServer(
       components: {securitySchemes: {bearer: {type: 'http', scheme: 'bearer'}}},
     },
   });
-  server.get('/openapi.json', {schema: {hide: true}}, () => server.swagger());
+  const description = once(() => Buffer.from(JSON.stringify(server.swagger())));
+  server.get('/openapi.json', {schema: {hide: true}}, (_, reply) =>
+    reply.type(JSON_TYPE).send(description()),
+  );
   return server;
 }
