@@ -104,6 +104,22 @@ describe('A12 a body that is held back', () => {
     },
   );
 
+  test('reads nothing once its sender is deactivated', async () => {
+    await server.setClock('2027-03-01T08:00:00Z');
+    const admin = await foundCompany(server);
+    const other = await hire(admin, {role: 'admin'});
+    const {id} = await hire(admin);
+    const finish = await hold(
+      other,
+      'POST',
+      `/employees/${id}/deactivate/preview`,
+      {},
+    );
+    await deactivate(admin, other);
+    await server.setClock(Date.now() + 60_000);
+    expect(await finish()).toMatchObject({status: 403});
+  });
+
   test('P6 does not backdate a punch', async () => {
     await server.setClock('2027-03-01T08:00:00Z');
     const admin = await foundCompany(server);

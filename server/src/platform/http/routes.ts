@@ -99,10 +99,10 @@ async function answer(
   const file = route.upload
     ? await Promise.race([readUpload(request, route.upload), whenOver(reply)])
     : undefined;
-  // Whoever has hung up is not waiting for this to be done.
-  if (socket.destroyed) return void reply.hijack();
-
   const held = now() - caller.now > HELD_MS;
+  // Whoever has hung up meanwhile is not waiting for this to be done.
+  if ((held || route.upload) && socket.destroyed) return void reply.hijack();
+
   if (held && isCall(caller)) caller.me = await judgeCaller(caller.db, caller);
   caller.now = arrivalOf(request);
   const result = await handle(caller, {params, query, body, file});
