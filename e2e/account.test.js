@@ -6,29 +6,11 @@ import {
   PASSWORD,
   uniqueEmail,
 } from '../server/test/support/company.js';
-import {
-  button,
-  field,
-  fill,
-  heading,
-  inspect,
-  link,
-  see,
-} from './support/page.js';
+import {atHome, NEW_PASSWORD, signIn} from './support/account.js';
+import {button, field, fill, heading, inspect, see} from './support/page.js';
 import {DESK, PHONE, useSite} from './support/site.js';
 
 const site = useSite();
-const NEW_PASSWORD = 'walnut harbour violin';
-
-async function signIn(page, email, password = PASSWORD) {
-  await fill(page, {'Work email': email, Password: password});
-  await page.keyboard.press('Enter');
-}
-
-const atHome = (page) =>
-  link(page, 'Home')
-    .waitFor()
-    .then(() => page.locator('h1:visible').waitFor());
 
 describe.each([
   {width: PHONE, scheme: 'light'},

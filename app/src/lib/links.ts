@@ -12,15 +12,26 @@ export function originOf(text: string): string | undefined {
 export const isSafeOrigin = (origin: string) =>
   __DEV__ || origin.startsWith('https://');
 
-/** Finds an invite or reset link, also in the middle of a pasted message. */
+const SCREEN_AT = {
+  invite: 'AcceptInvite',
+  reset: 'ResetPassword',
+  'create-organisation': 'CreateOrganisation',
+} as const;
+
+const CODE_LINK =
+  /(https?:\/\/[^\s/]+)\/app\/(invite|reset|create-organisation)#code=([\w-]+)/i;
+
+/** Finds an invite, reset or set-up link, also in the middle of a pasted message. */
 export function readMailedLink(text: string) {
-  const [, address = '', kind, code] =
-    /(https?:\/\/[^\s/]+)\/app\/(invite|reset)#code=([\w-]+)/i.exec(text) ?? [];
+  const [, address = '', path = '', code] = CODE_LINK.exec(text) ?? [];
   const server = originOf(address);
   if (!server || !code) return undefined;
-  const screen = kind === 'reset' ? 'ResetPassword' : 'AcceptInvite';
-  return {screen, server, code} as const;
+  const screen = SCREEN_AT[path.toLowerCase() as keyof typeof SCREEN_AT];
+  return {screen, server, code};
 }
+
+/** What was put into a code's field, which takes the whole link too. */
+export const codeIn = (text: string) => readMailedLink(text)?.code ?? text;
 
 /** Opens the phone app on an invite. */
 export const phoneInviteLink = (server: string, code: string) =>

@@ -25,7 +25,7 @@ type FromLink = {server?: string; code?: string};
 export type ScreenParams = {
   Server: undefined;
   SignIn: undefined;
-  CreateOrganisation: undefined;
+  CreateOrganisation: FromLink | undefined;
   AcceptInvite: FromLink | undefined;
   ForgotPassword: undefined;
   ResetPassword: FromLink | undefined;

@@ -10,3 +10,9 @@ export const keepAppOnDevice = (): void => {};
 
 /** The address that the page was opened with. */
 export const openingLink = (): string | null => null;
+
+export const currentLink = (): string | null => null;
+
+export const watchLink =
+  (_opened: (link: string) => void): (() => void) =>
+  () => {};

@@ -22,3 +22,12 @@ export function keepAppOnDevice(): void {
 const opened = window.location.href;
 
 export const openingLink = (): string | null => opened;
+
+export const currentLink = (): string | null => window.location.href;
+
+/** A link that differs from the tab's address only after `#` loads no page. */
+export function watchLink(onOpened: (link: string) => void): () => void {
+  const tell = ({newURL}: HashChangeEvent) => onOpened(newURL);
+  window.addEventListener('hashchange', tell);
+  return () => window.removeEventListener('hashchange', tell);
+}

@@ -1,3 +1,6 @@
+import type {RouteRequest} from '@hrms/core';
+import {request} from 'services/api/client';
+import {ApiError} from 'services/api/errors';
 import {defineRead} from './api/define';
 import {useAppDispatch} from './hooks';
 import {signedIn, type Arrival} from './session/slice';
@@ -10,3 +13,13 @@ export function useEnter() {
   const dispatch = useAppDispatch();
   return (arrival: Arrival) => void dispatch(signedIn(arrival));
 }
+
+/** Finds out whether a request that got no answer has set this password. */
+export const signInIfFits = (
+  body: RouteRequest<'login'>['body'],
+  origin?: string,
+) =>
+  request('login', {body}, {origin}).catch((error: unknown) => {
+    if (error instanceof ApiError && error.status === 401) return undefined;
+    throw error;
+  });

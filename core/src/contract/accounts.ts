@@ -18,6 +18,12 @@ const signIn = z.object({
 });
 export type SignIn = z.infer<typeof signIn>;
 
+export const CODE_LENGTH = 16;
+
+/** Case, spaces and dashes of any kind do not matter in a code (A4). */
+export const plainCode = (typed: string) =>
+  typed.toUpperCase().replace(/[\s\p{Pd}]/gu, '');
+
 const password = filled(z.string()).max(256);
 const code = filled(z.string()).max(100);
 const redemption = z.object({

@@ -42,7 +42,6 @@ async function replacePassword(call: Call, change: Change) {
   return write(call, async ({db, signInId}) => {
     await db.lockEmployee(id);
     const latest = await findRecord(db, id);
-    if (latest?.status === 'inactive') throw new Refusal(403, 'deactivated');
     if (latest?.passwordHash !== record.passwordHash) return false;
     await voidCodes(db, [id]);
     await storePassword(db, id, passwordHash);

@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {plainCode} from '@hrms/core';
 import {chunk} from 'es-toolkit';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
@@ -13,9 +14,7 @@ const randomGroup = () =>
 
 export const randomCode = () => Array.from({length: 4}, randomGroup).join('-');
 
-/** A4: case, spaces and dashes of any kind do not matter. */
-export const codeHash = (code: string) =>
-  digest(code.toUpperCase().replace(/[\s\p{Pd}]/gu, ''));
+export const codeHash = (code: string) => digest(plainCode(code));
 
 /** A4: a mail server's refusal can quote the mail. */
 export const withoutCodes = (text: string) =>

@@ -59,7 +59,7 @@ test('a wrong code and a common password each get their message', async () => {
   await openApp({server, at: 'invite'});
   await fill({'Invite code': 'WRONG', 'New password': PASSWORD});
   await press('Accept invite');
-  await see(/This invite code is wrong/);
+  await see(/This code is wrong/);
   await fill({'Invite code': code, 'New password': '1234567890'});
   await press('Accept invite');
   await see(/This password is too common/);

@@ -27,6 +27,8 @@ export const account = {
   },
   create: {
     title: 'Create organisation',
+    setupCode: 'Set-up code',
+    setupHint: 'The server prints a link with this code when it starts.',
     name: 'Organisation name',
     office: 'Office location',
     noOffice: 'No location check',
@@ -39,11 +41,14 @@ export const account = {
     leadsTo: 'This link leads to {{host}}',
     check: 'Go on only if this is your organisation’s server.',
     unsafe: 'This link does not lead to a secure server, so it can’t be used.',
+    holder:
+      'At {{organisation}}, as {{email}}. If this is not you, use your own link or code.',
     replaces: 'Going on signs {{name}} out on this device.',
   },
   invite: {
     title: 'Accept your invite',
     intro: 'Choose a password. You will sign in with it and your work email.',
+    whose: 'This invite is for {{name}}',
     code: 'Invite code',
     submit: 'Accept invite',
     inApp: 'Continue in the phone app',
@@ -52,14 +57,15 @@ export const account = {
     title: 'Forgot your password?',
     intro: 'We will email you a link and a code to choose a new one.',
     submit: 'Send reset email',
-    sent: 'If {{email}} has an account, an email is on its way. Its code works for one hour.',
+    sent: 'If {{email}} has an account or an invite, an email is on its way. Its code works for one hour.',
     noMail:
-      'This server sends no email. Ask your admin to reset your access, which gives you a new invite code.',
+      'This server sends no email. Ask your admin to reset your access, which gives you a new code.',
     haveCode: 'I have a reset code',
   },
   reset: {
     title: 'Choose a new password',
     intro: 'This signs you out on your other devices.',
+    whose: 'This code is for {{name}}',
     code: 'Reset code',
     submit: 'Save password',
   },

@@ -29,6 +29,8 @@ export const account: typeof english = {
   },
   create: {
     title: 'Crear organización',
+    setupCode: 'Código de instalación',
+    setupHint: 'El servidor muestra un enlace con este código al arrancar.',
     name: 'Nombre de la organización',
     office: 'Ubicación de la oficina',
     noOffice: 'Sin control de ubicación',
@@ -41,6 +43,8 @@ export const account: typeof english = {
     leadsTo: 'Este enlace lleva a {{host}}',
     check: 'Continúa solo si es el servidor de tu organización.',
     unsafe: 'Este enlace no lleva a un servidor seguro y no se puede usar.',
+    holder:
+      'En {{organisation}}, como {{email}}. Si no eres tú, usa tu propio enlace o código.',
     replaces:
       'Si continúas, se cerrará la sesión de {{name}} en este dispositivo.',
   },
@@ -48,6 +52,7 @@ export const account: typeof english = {
     title: 'Acepta tu invitación',
     intro:
       'Elige una contraseña. Entrarás con ella y con tu correo de trabajo.',
+    whose: 'Esta invitación es para {{name}}',
     code: 'Código de invitación',
     submit: 'Aceptar invitación',
     inApp: 'Continuar en la app del móvil',
@@ -56,14 +61,15 @@ export const account: typeof english = {
     title: '¿Has olvidado la contraseña?',
     intro: 'Te enviaremos un enlace y un código para elegir otra.',
     submit: 'Enviar correo',
-    sent: 'Si {{email}} tiene una cuenta, el correo está en camino. Su código vale una hora.',
+    sent: 'Si {{email}} tiene una cuenta o una invitación, el correo está en camino. Su código vale una hora.',
     noMail:
-      'Este servidor no envía correos. Pide a tu administrador que restablezca tu acceso y recibirás otro código de invitación.',
+      'Este servidor no envía correos. Pide a tu administrador que restablezca tu acceso y recibirás otro código.',
     haveCode: 'Ya tengo un código',
   },
   reset: {
     title: 'Elige una contraseña nueva',
     intro: 'Se cerrará tu sesión en tus otros dispositivos.',
+    whose: 'Este código es para {{name}}',
     code: 'Código de recuperación',
     submit: 'Guardar contraseña',
   },

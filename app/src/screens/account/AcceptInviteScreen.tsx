@@ -13,8 +13,6 @@ export default function AcceptInviteScreen({
   const {t} = useTranslation();
   return (
     <CodeForm
-      // A second link may arrive while the first is still open.
-      key={JSON.stringify(route.params)}
       purpose="invite"
       link={route.params}
       links={(server, code) =>

@@ -22,7 +22,11 @@ export default function ForgotPasswordScreen({
     schema: routes.forgotPassword.body,
     defaults: {email: ''},
     guard: false,
-    submit: (body) => request('forgotPassword', {body}).then(() => body.email),
+    saving: {
+      kind: 'repeatable',
+      send: ({body}) =>
+        request('forgotPassword', {body}).then(() => body.email),
+    },
     onSaved: setSentTo,
   });
   return (

@@ -4,8 +4,5 @@ import {CodeForm} from './components/CodeForm';
 export default function ResetPasswordScreen({
   route,
 }: ScreenProps<'ResetPassword'>) {
-  const {params} = route;
-  return (
-    <CodeForm key={JSON.stringify(params)} purpose="reset" link={params} />
-  );
+  return <CodeForm purpose="reset" link={route.params} />;
 }

@@ -44,7 +44,7 @@ export default function ServerScreen({navigation}: ScreenProps<'Server'>) {
     toInput: ({address}) => ({origin: originIn(address)}),
     check: ({address}) => ({origin: faultIn(address)}),
     guard: false,
-    submit: ({origin}) => connectTo(origin),
+    saving: {kind: 'repeatable', send: ({body}) => connectTo(body.origin)},
     onSaved(_result, {address}) {
       const link = readMailedLink(address);
       const next = link && {

@@ -53,10 +53,13 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     schema: routes.login.body,
     defaults: {email: '', password: ''},
     guard: false,
-    submit: (body): Promise<SignIn | undefined> =>
-      request('login', {body: {...body, orgId: chosen.current}})
-        .catch(askWhich)
-        .finally(() => (chosen.current = undefined)),
+    saving: {
+      kind: 'repeatable',
+      send: ({body}): Promise<SignIn | undefined> =>
+        request('login', {body: {...body, orgId: chosen.current}})
+          .catch(askWhich)
+          .finally(() => (chosen.current = undefined)),
+    },
     onSaved: (signIn) => signIn && enter(signIn),
   });
 

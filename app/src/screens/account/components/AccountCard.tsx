@@ -1,10 +1,10 @@
-import {LANGUAGES} from '@hrms/core';
+import {LANGUAGES, type Language} from '@hrms/core';
 import {mdiTranslate} from '@mdi/js';
 import {useRoute} from '@react-navigation/native';
 import {Button} from 'components/Button';
 import {Column} from 'components/Flex';
 import {CardScreen} from 'layouts/CardScreen';
-import {i18n, languageNames} from 'lib/i18n';
+import {chooseLanguage, languageNames} from 'lib/i18n';
 import {useAppNavigation} from 'navigation/routes';
 import type {ReactNode} from 'react';
 import {useLanguage} from 'store/session/hooks';
@@ -13,10 +13,11 @@ interface Props {
   title: string;
   children: ReactNode;
   links?: ReactNode;
+  onLanguage?: (chosen: Language) => void;
 }
 
 /** The card of an account screen, with the way back and the switch of language. */
-export function AccountCard({title, children, links}: Props) {
+export function AccountCard({title, children, links, onLanguage}: Props) {
   const navigation = useAppNavigation();
   const {key} = useRoute();
   const language = useLanguage();
@@ -34,7 +35,10 @@ export function AccountCard({title, children, links}: Props) {
               variant="link"
               icon={mdiTranslate}
               label={languageNames[other]}
-              onPress={() => i18n.changeLanguage(other)}
+              onPress={() => {
+                onLanguage?.(other);
+                void chooseLanguage(other);
+              }}
             />
           ))}
         </Column>

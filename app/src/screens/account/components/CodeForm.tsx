@@ -1,22 +1,23 @@
-import {routes} from '@hrms/core';
+import {routes, type CodeHolder, type Language} from '@hrms/core';
+import {mdiAccountOutline} from '@mdi/js';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {PasswordField, TextField} from 'components/fields/TextField';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
-import {currentLanguage} from 'lib/i18n';
-import {hostOf, isSafeOrigin, originOf, readMailedLink} from 'lib/links';
+import {codeIn, hostOf, isSafeOrigin, originOf} from 'lib/links';
 import type {ScreenParams} from 'navigation/routes';
-import type {ReactNode} from 'react';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {request} from 'services/api/client';
 import {canChooseServer, serverAddress} from 'services/api/server';
-import {openingLink} from 'services/page';
 import {useEnter} from 'store/account';
+import {useCode} from 'store/codes';
 import {useAccount} from 'store/session/hooks';
 import {AccountCard} from './AccountCard';
+import {useLinkCode} from './useLinkCode';
 
 interface Props {
+  /** Gives the screen its words. It takes either kind of code. */
   purpose: 'invite' | 'reset';
   /** What a link brought along. */
   link: ScreenParams['AcceptInvite'];
@@ -30,30 +31,41 @@ function serverFor(link: Props['link']) {
   return origin && isSafeOrigin(origin) ? origin : undefined;
 }
 
-function codeInAddress(purpose: Props['purpose']) {
-  const opened = readMailedLink(openingLink() ?? '');
-  const screen = purpose === 'invite' ? 'AcceptInvite' : 'ResetPassword';
-  return opened?.screen === screen ? opened.code : '';
+function Holder({kind, ...holder}: CodeHolder) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      icon={mdiAccountOutline}
+      title={t(`account.${kind}.whose`, holder)}
+      message={t('account.link.holder', holder)}
+    />
+  );
 }
 
-/** Trades a mailed code and a new password for a sign-in. */
-export function CodeForm({purpose, link, links}: Props) {
+/** Trades an invite or reset code and a new password for a sign-in. */
+export function CodeForm(props: Props) {
+  const given = useLinkCode();
+  // Nothing that was typed for one link may serve the next.
+  const key = `${props.link?.server} ${given}`;
+  return <FormFor key={key} given={given} {...props} />;
+}
+
+function FormFor({purpose, link, links, given}: Props & {given: string}) {
   const {t} = useTranslation();
   const enter = useEnter();
   const signedIn = useAccount()?.me;
   const server = serverFor(link);
+  // Only a choice made here replaces the language on the person's record.
+  const [language, setLanguage] = useState<Language>();
+  const [typed, setTyped] = useState(given);
+  const defaults = {code: given, password: ''};
+  const {holder, refusal, saving} = useCode<typeof defaults>(typed, server);
   const form = useForm({
-    schema: routes.resetPassword.body,
-    defaults: {code: link?.code ?? codeInAddress(purpose), password: ''},
+    schema: routes.acceptInvite.body,
+    defaults,
+    toInput: (values) => ({...values, language}),
     guard: false,
-    submit: (body) =>
-      purpose === 'invite'
-        ? request(
-            'acceptInvite',
-            {body: {...body, language: currentLanguage()}},
-            {origin: server},
-          )
-        : request('resetPassword', {body}, {origin: server}),
+    saving,
     onSaved: (signIn) => enter({...signIn, server}),
   });
   const code = form.field('code');
@@ -67,7 +79,10 @@ export function CodeForm({purpose, link, links}: Props) {
     );
   }
   return (
-    <AccountCard title={title} links={links?.(server, form.values.code)}>
+    <AccountCard
+      title={title}
+      links={links?.(server, form.values.code)}
+      onLanguage={setLanguage}>
       {canChooseServer && link?.server ? (
         <Notice
           tone={server === serverAddress() ? 'info' : 'warning'}
@@ -75,15 +90,20 @@ export function CodeForm({purpose, link, links}: Props) {
           message={t('account.link.check')}
         />
       ) : null}
+      {holder && <Holder {...holder} />}
       {signedIn && (
         <Notice message={t('account.link.replaces', {name: signedIn.name})} />
       )}
-      <Text color="muted">{t(`account.${purpose}.intro`)}</Text>
+      <Text color="muted">{t(`account.${holder?.kind ?? purpose}.intro`)}</Text>
       <TextField
         {...code}
         kind="code"
         label={t(`account.${purpose}.code`)}
-        onChange={(text) => code.onChange(readMailedLink(text)?.code ?? text)}
+        error={code.error ?? refusal}
+        onChange={(text) => {
+          code.onChange(codeIn(text));
+          setTyped(codeIn(text));
+        }}
       />
       <PasswordField
         choosing
