@@ -88,9 +88,10 @@ test('a second tap on Approve hits nothing, and the bar beneath then works', asy
 
 test('a second tap on the button that closes a sheet hits nothing', async () => {
   const {admin} = await foundTeam(site);
-  const page = await site.open('profile', {as: admin});
-  await button(page, 'Edit contact details').click();
-  await fill(page, {Phone: '555 0100'});
+  // The tiles of the bulk actions lie beneath.
+  const page = await site.open('employees', {as: admin});
+  await sheets.bulk.open(page);
+  await fill(sheet(page), {Department: 'Yard'});
   await button(page, 'Close').click();
   await button(page, 'Discard').hover();
   expect(await controlAfterTap(button(page, 'Discard'))).toBeNull();

@@ -1,7 +1,13 @@
 import {mdiClose} from '@mdi/js';
 import {useShieldOnOpenAndClose} from 'lib/lastTap';
 import {useKeyboardOpen} from 'lib/useKeyboardOpen';
-import {useLayoutEffect, useState, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Keyboard,
@@ -46,7 +52,16 @@ export function Sheet({visible = true, ...props}: Props) {
   return visible ? <OpenSheet {...props} /> : null;
 }
 
+/** How a sheet tells the one that it is rendered in that it lies on top. */
+const CoverSheetBelow = createContext<(covered: boolean) => void>(() => {});
+
 function OpenSheet(props: Props) {
+  const [covered, setCovered] = useState(false);
+  const coverBelow = useContext(CoverSheetBelow);
+  useLayoutEffect(() => {
+    coverBelow(true);
+    return () => coverBelow(false);
+  }, [coverBelow]);
   const [shown, setShown] = useState(false);
   // While a sheet fades out, iOS neither opens another nor closes the one under it.
   const fades = !(shown && Platform.OS === 'ios');
@@ -66,11 +81,15 @@ function OpenSheet(props: Props) {
       animationType={fades ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       aria-label={props.title}
+      // A phone's screen reader stays in the top sheet by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
       onRequestClose={props.onClose}>
       <SafeAreaProvider>
         <IconButtonColor value="muted">
           <TapShield>
-            <SheetPanel {...props} />
+            <CoverSheetBelow value={setCovered}>
+              <SheetPanel {...props} />
+            </CoverSheetBelow>
           </TapShield>
         </IconButtonColor>
       </SafeAreaProvider>
