@@ -21,6 +21,8 @@ import {type Settings, localAddress} from './platform/settings';
 import {startRouteThreads} from './platform/threads/route-threads';
 
 const FINISH_MS = 6000;
+// Past the default of 511, a burst of connections makes the next wait a second.
+const BACKLOG = 4096;
 
 interface Parts {
   settings: Settings;
@@ -34,7 +36,7 @@ async function listen(server: FastifyInstance, settings: Settings) {
   const {host, port} = settings;
   await server.ready();
   try {
-    await server.listen({host, port});
+    await server.listen({host, port, backlog: BACKLOG});
   } catch (error) {
     const {code} = error as NodeJS.ErrnoException;
     throw new OperatorError(

@@ -6,7 +6,6 @@ import {
   yearOf,
 } from '@hrms/core';
 import {chunk} from 'es-toolkit';
-import {lockWorkforce} from '../employees/store';
 import {
   type Call,
   type Context,
@@ -29,10 +28,7 @@ type ImportQuery = RouteRequest<'importEmployees'>['query'];
 
 type ErrorsQuery = RouteRequest<'downloadImportErrors'>['query'];
 
-const IMPORTS_AT_ONCE = 4;
 const ROWS_PER_BATCH = 1000;
-
-let running = 0;
 
 type Job<Value> = (sheet: Sheet, seen: Snapshot) => Promise<Value>;
 
@@ -58,11 +54,9 @@ async function withSheet<Value>(
   options: ReadingOptions & {keepCells: boolean},
   job: Job<Value>,
 ) {
-  if (running >= IMPORTS_AT_ONCE) throw new Refusal(429, 'sheets_busy');
-  running++;
   return withRoomyHeap(async () =>
     job(...(await readBoth(call, file, options))),
-  ).finally(() => running--);
+  );
 }
 
 async function check(
@@ -89,7 +83,7 @@ async function commit(
 ) {
   const early = await check(call, sheet, seen, query);
   async function store(context: WriteContext): Promise<ImportReport> {
-    await lockWorkforce(context);
+    await context.db.lockOrganisation();
     const stillTrue = seen.stamp === (await stampOf(context.db));
     const {plan, report} = stillTrue
       ? early
