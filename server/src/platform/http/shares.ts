@@ -32,8 +32,11 @@ const lane = (
  * waits for a lock, so the other kinds together must leave some for punches.
  */
 const lanesOn = (dialect: Dialect) => ({
-  /** Finding out whose token a call carries. */
-  token: lane([8, 64, 128], [256, 10_000, 20_000]),
+  /** Finding out whose token a call carries. Only on PostgreSQL does that take a connection. */
+  token: lane(
+    dialect === 'sqlite' ? [8, 1024, 2048] : [8, 64, 128],
+    [256, 10_000, 20_000],
+  ),
   punch: lane(dialect === 'sqlite' ? [1, 256, 512] : [1, 32, 64]),
   read: lane([8, 32, 64]),
   write: lane(dialect === 'sqlite' ? [32, 32, 64] : [4, 4, 7]),
