@@ -1,8 +1,36 @@
-import type {Socket} from 'node:net';
+import type {Server, Socket} from 'node:net';
+import {setImmediate} from 'node:timers/promises';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {busy} from '../refusal';
 
 const MAX_UNANSWERED = 8;
+const MAX_ACCEPTING_MS = 100;
+
+/**
+ * Node accepts one connection on each turn of its loop. Behind one caller's hundreds,
+ * with work on every turn, a punch would wait for seconds to be accepted. So this
+ * gives what work waits for while connections are still coming in, if they are.
+ */
+export function watchAccepts(server: Server) {
+  let accepting: Promise<void> | undefined;
+  let accepted = false;
+
+  async function drain() {
+    const endsAt = performance.now() + MAX_ACCEPTING_MS;
+    do {
+      accepted = false;
+      await setImmediate();
+    } while (accepted && performance.now() < endsAt);
+    accepting = undefined;
+  }
+
+  server.on('connection', () => {
+    // The first wait ends within this turn, before another could be accepted.
+    accepting ??= setImmediate().then(drain);
+    accepted = true;
+  });
+  return () => accepting;
+}
 
 /** How many calls each connection waits for. One that went past the limit is closing. */
 const unanswered = new WeakMap<Socket, {calls: number; closing: boolean}>();

@@ -96,6 +96,7 @@ async function answer(
   reply: FastifyReply,
 ) {
   const {caller, params, query, body, socket} = request;
+  await request.server.accepting();
   const file = route.upload
     ? await Promise.race([readUpload(request, route.upload), whenOver(reply)])
     : undefined;

@@ -12,7 +12,7 @@ import type {Services, Visit} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {TimedMessage} from './arrival';
-import {limitPipelining} from './connections';
+import {limitPipelining, watchAccepts} from './connections';
 import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
 import {JSON_TYPE} from './handlers';
 import {createQueues} from './shares';
@@ -24,6 +24,7 @@ declare module 'fastify' {
   }
   interface FastifyInstance {
     queues: ReturnType<typeof createQueues>;
+    accepting: ReturnType<typeof watchAccepts>;
   }
 }
 
@@ -101,6 +102,7 @@ export async function createHttpServer(
 
   const headers = securityHeaders(settings);
   server.decorate('queues', createQueues(services.database.reader.dialect));
+  server.decorate('accepting', watchAccepts(server.server));
   server.decorateRequest('caller');
   server.addHook('onRequest', (request, reply, done) =>
     done(limitPipelining(request, reply)),
@@ -114,6 +116,11 @@ export async function createHttpServer(
     };
     reply.headers(headers);
     done(refuseUnsafeTransport(request, settings));
+  });
+  server.addHook('onRequest', (_request, _reply, done) => {
+    const accepting = server.accepting();
+    if (accepting) void accepting.then(() => done());
+    else done();
   });
   server.setErrorHandler(sendFailure);
   server.setNotFoundHandler((request, reply) =>
