@@ -12,6 +12,7 @@ export const TIMEOUT_MS = 15_000;
 export const LONG_TIMEOUT_MS = 120_000;
 
 const BUSY_FOR_MS = 30_000;
+const MAX_SPREAD = 4;
 
 /** On a first morning thousands sign in at once, and each password takes its time. */
 const SIGN_IN_BUSY_FOR_MS = 5 * MINUTE_MS;
@@ -68,14 +69,14 @@ export async function whileBusy<Value>(
   busyForMs = BUSY_FOR_MS,
 ) {
   const endsAt = Date.now() + busyForMs;
-  for (;;) {
+  for (let tries = 1; ; tries++) {
     try {
       return await attempt();
     } catch (error) {
       const asked = error instanceof ApiError && error.retryAfterMs;
       if (!asked) throw error;
       // Those who were refused together must not come back together.
-      const waitMs = asked * (1 + Math.random());
+      const waitMs = asked * (1 + Math.random() * Math.min(tries, MAX_SPREAD));
       if (Date.now() + waitMs > endsAt) throw error;
       await delay(waitMs);
     }
