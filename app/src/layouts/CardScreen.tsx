@@ -5,6 +5,7 @@ import {FormScroll} from 'components/FormScroll';
 import {IconButton} from 'components/IconButton';
 import {Logo} from 'components/Logo';
 import {Text} from 'components/Text';
+import {useShieldOnOpenAndClose} from 'lib/lastTap';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,6 +25,7 @@ interface Props {
 export function CardScreen({title, children, below, onBack}: Props) {
   const {t} = useTranslation();
   const {top, bottom} = useSafeAreaInsets();
+  useShieldOnOpenAndClose();
   useScreenTitle(title);
   return (
     <Page grow $top={top}>

@@ -1,6 +1,7 @@
 import {Column} from 'components/Flex';
 import {FloatingButton, type FloatingAction} from 'components/FloatingButton';
 import {LastUpdated} from 'components/LastUpdated';
+import {useShieldOnOpenAndClose} from 'lib/lastTap';
 import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Query} from 'store/api/query';
@@ -27,6 +28,7 @@ interface Props extends FrameProps {
 export function ScreenFrame(props: Props) {
   const {top, footer, floating, wide, query, children} = props;
   const {bottom} = useSafeAreaInsets();
+  useShieldOnOpenAndClose();
   return (
     <Page grow $bottom={footer ? 0 : bottom}>
       <Header {...props} />

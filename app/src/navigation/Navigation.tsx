@@ -8,6 +8,7 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
+import {TapShield} from 'components/TapShield';
 import {sortBy} from 'es-toolkit';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -72,38 +73,40 @@ export function Navigation() {
   useEffect(() => setPageLanguage(i18n.language), [i18n.language]);
 
   return (
-    <NavigationContainer
-      ref={navigation}
-      linking={linking}
-      theme={{...base, colors: {...base.colors, background: color.page}}}
-      documentTitle={{
-        formatter: (options) =>
-          [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-      }}>
-      <Stack.Navigator
-        // A browser would take hidden screens out of the layout, and their scroll position with them.
-        detachInactiveScreens={!onWeb}
-        // Without `flex`, a card grows with its content in a browser, and lists mount every row.
-        screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
-        screenLayout={({children}) => (
-          <ScreenBoundary>{children}</ScreenBoundary>
-        )}
-        layout={({state, navigation, children}) => (
-          <Shell
-            state={state}
-            navigate={(name) =>
-              navigation.navigate(name, undefined, {pop: true})
-            }>
-            {children}
-          </Shell>
-        )}>
-        {/* No screen outlives the sign-in under which it was opened. */}
-        <Stack.Group navigationKey={me?.id ?? 'nobody'}>
-          {screens.map(({name, component}) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Group>
-      </Stack.Navigator>
-    </NavigationContainer>
+    <TapShield>
+      <NavigationContainer
+        ref={navigation}
+        linking={linking}
+        theme={{...base, colors: {...base.colors, background: color.page}}}
+        documentTitle={{
+          formatter: (options) =>
+            [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+        }}>
+        <Stack.Navigator
+          // A browser would take hidden screens out of the layout, and their scroll position with them.
+          detachInactiveScreens={!onWeb}
+          // Without `flex`, a card grows with its content in a browser, and lists mount every row.
+          screenOptions={{headerShown: false, cardStyle: {flex: 1}}}
+          screenLayout={({children}) => (
+            <ScreenBoundary>{children}</ScreenBoundary>
+          )}
+          layout={({state, navigation, children}) => (
+            <Shell
+              state={state}
+              navigate={(name) =>
+                navigation.navigate(name, undefined, {pop: true})
+              }>
+              {children}
+            </Shell>
+          )}>
+          {/* No screen outlives the sign-in under which it was opened. */}
+          <Stack.Group navigationKey={me?.id ?? 'nobody'}>
+            {screens.map(({name, component}) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </Stack.Group>
+        </Stack.Navigator>
+      </NavigationContainer>
+    </TapShield>
   );
 }
