@@ -2,29 +2,34 @@ import {mdiCloudOffOutline} from '@mdi/js';
 import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import type {Query} from 'store/api/query';
+import {useScreenFailures} from 'store/refresh/failures';
 import styled from 'styled-components/native';
 import {Button} from './Button';
 import {Row} from './Flex';
 import {Icon} from './Icon';
 import {Text} from './Text';
 
-/** Says how old the data on screen is, whenever it could not be brought up to date. */
+/** Says how old the data on screen is, whenever a part of it could not be brought up to date. */
 export function LastUpdated({query}: {query: Query<unknown>}) {
   const {t} = useTranslation();
   const format = useFormat();
-  if (query.outdatedSince === undefined) return null;
-  const when = format.dateTime(format.onServerClock(query.outdatedSince));
+  const parts = useScreenFailures();
+  const since = query.outdatedSince ?? parts.outdatedSince;
+  // With no data of its own, the screen shows its error or its spinner instead.
+  if (query.data === undefined) return null;
+  if (since === undefined && !parts.partMissing) return null;
+  const when = since && format.dateTime(format.onServerClock(since));
   return (
     <Strip gap={2} paddingX={4}>
       <Icon path={mdiCloudOffOutline} size="small" tone="neutral" />
       <Text grow tone="neutral" aria-live="polite">
-        {t('common.lastUpdated', {when})}
+        {when ? t('common.lastUpdated', {when}) : t('home.partMissing')}
       </Text>
       <Button
         variant="link"
         label={t('common.retry')}
         busy={query.fetching}
-        onPress={query.refetch}
+        onPress={parts.retry}
       />
     </Strip>
   );

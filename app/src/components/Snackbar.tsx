@@ -8,6 +8,7 @@ import {
 } from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useAccount} from 'store/session/hooks';
 import styled from 'styled-components/native';
 import {color, radius, size, space} from 'theme/tokens';
 import {Text} from './Text';
@@ -33,6 +34,10 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
     const timer = setTimeout(() => setShown(undefined), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [shown]);
+
+  // A message does not outlast its person's sign-in (A10).
+  const person = useAccount()?.me.id;
+  useEffect(() => (person ? () => setShown(undefined) : undefined), [person]);
 
   return (
     <ShowSnackbar value={show}>

@@ -1,8 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useMemo, useRef} from 'react';
 import {asApiError} from 'services/api/errors';
+import {isKeptOffline} from '../cache/keptOffline';
 import {cacheSlice} from '../cache/slice';
 import {useAppDispatch, useAppSelector} from '../hooks';
+import {useReportFailure} from '../refresh/failures';
 import {stalenessOf} from '../refresh/slice';
 import type {Tag} from '../refresh/tags';
 import {isSearch, type Reading} from './api';
@@ -34,12 +36,15 @@ function useRefetchWhenStale({reading, tags, result}: Source) {
   }, [ready, staleness, refetch]);
 }
 
-/** Offers each reply to the device's cache, and gives back the last one kept. */
+/** Each keystroke of a search would push a useful list out of the cache. */
+const isKept = (reading: Reading | null) =>
+  reading !== null && isKeptOffline(reading) && !isSearch(reading);
+
+/** Keeps each reply on the device, and gives back the last one kept. */
 function useKeptReply(key: string, {reading, reply, result}: Source) {
   const dispatch = useAppDispatch();
   const name = reading?.name;
-  // Each keystroke of a search would push a useful list out of the cache.
-  const keep = !isSearch(reading);
+  const keep = isKept(reading);
   const at = result.fulfilledTimeStamp;
   useEffect(() => {
     if (keep && name && at && reply !== undefined) {
@@ -67,6 +72,8 @@ export function useQueryState<Data>(source: Source): Query<Data> {
   }, [dispatch, withdrawn, kept, key]);
   const data = withdrawn ? undefined : (reply ?? kept?.reply);
   const readAt = reply === undefined ? kept?.at : result.fulfilledTimeStamp;
+  // A preview or a search shows its own failure.
+  useReportFailure(isKept(reading) ? error : undefined, readAt);
   return {
     data: data as Data | undefined,
     error,
