@@ -29,8 +29,7 @@ interface Options<Values, Schema extends z.ZodType, Result> {
   toInput?: (values: Values) => unknown;
   /** Rules beyond the schema, as a message by field name. */
   check?: (values: Values) => Messages;
-  saving?: Saving<Values, z.output<Schema>, Result>;
-  submit?: (body: z.output<Schema>, values: Values) => Promise<Result>;
+  saving: Saving<Values, z.output<Schema>, Result>;
   /** Navigate from here: by now, leaving asks no question. */
   onSaved?: (result: Result, values: Values) => unknown;
   /** False in a sheet, and where nothing is lost by leaving. */
@@ -57,12 +56,8 @@ export function useForm<
   Schema extends z.ZodType,
   Result,
 >(options: Options<Values, Schema, Result>) {
-  const {schema, toInput = (values) => values, guard = true} = options;
+  const {schema, saving, toInput = (values) => values, guard = true} = options;
   type Body = z.output<Schema>;
-  const saving: Saving<Values, Body, Result> = options.saving ?? {
-    kind: 'repeatable',
-    send: ({body, values}) => options.submit?.(body, values) as Promise<Result>,
-  };
   const editing = saving.kind === 'edit' ? saving : undefined;
   /** It is not known whether the last attempt was saved. */
   const [unsure, setUnsure] = useState(false);
