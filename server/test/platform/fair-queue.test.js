@@ -1,5 +1,4 @@
 import {setImmediate} from 'node:timers/promises';
-import {range} from 'es-toolkit';
 import {expect, test} from 'vitest';
 import {FairQueue} from '../../src/platform/http/fair-queue.ts';
 
@@ -25,7 +24,7 @@ function queueWith(limits) {
       });
     },
     async finish(times = 1) {
-      for (const _ of range(times)) {
+      for (let done = 0; done < times; done++) {
         ends.shift()();
         await setImmediate();
       }

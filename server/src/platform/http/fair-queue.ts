@@ -1,3 +1,8 @@
+import {delay} from 'es-toolkit';
+
+/** Else a caller who sends again at once would keep the node busy with refusing. */
+const REFUSAL_PAUSE_MS = 250;
+
 /** A node serves groups (organisations or addresses), and a group has members. */
 export type Level = 'member' | 'group' | 'node';
 
@@ -90,12 +95,13 @@ export class FairQueue {
     }
   }
 
-  private wait(share: Share, claimant: Claimant) {
+  private async wait(share: Share, claimant: Claimant) {
     const {waiting, maxWaitMs} = this.limits;
     const full = share.fullAt(this.limits, 'waiting');
     if (full) {
       // Forgets a share that was made for this call alone.
       share.count(0, 0);
+      await delay(REFUSAL_PAUSE_MS);
       throw claimant.refusal(full.level, waiting[full.level]);
     }
     return new Promise<void>((resolve, reject) => {
