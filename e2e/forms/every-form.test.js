@@ -1,9 +1,9 @@
 import {readdirSync, readFileSync} from 'node:fs';
 import {resolve} from 'node:path';
 import {routes} from '@hrms/core';
-import {describe, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {mondayTeam} from '../../server/test/support/workweek.js';
-import {button, field, fill, see} from '../support/page.js';
+import {button, field, see} from '../support/page.js';
 import {useSite} from '../support/site.js';
 import {FORMS_LEFT_OUT, ROUTES_LEFT_OUT, ROWS} from './table.js';
 
@@ -18,8 +18,9 @@ const sources = readdirSync(SOURCE, {recursive: true})
 const sorted = (names) => [...new Set(names)].sort();
 
 test('every form has a row, or a reason for having none', () => {
-  const forms = sources.flatMap(({name, text}) =>
-    [...text.matchAll(/(?<!function )\buseForm\s*[(<]/g)].map(
+  const callers = sources.filter(({name}) => name !== 'lib/forms/useForm.ts');
+  const forms = callers.flatMap(({name, text}) =>
+    [...text.matchAll(/\buseForm\s*[(<]/g)].map(
       (_, index) => name + (index > 0 ? `#${index + 1}` : ''),
     ),
   );
@@ -47,6 +48,10 @@ function lineOf({route}) {
   return new RegExp(`^${method} ${path.replace(/:\w+/g, '[^/]+')}$`);
 }
 
+/** A button can have the name of a field, as "Department" has among the bulk actions. */
+const input = (page, label) =>
+  field(page, label).and(page.locator('input, textarea'));
+
 /** A new company, and the row's form in it, filled in and not yet sent. */
 async function openForm(row, through) {
   const world = {site, ...(await mondayTeam(site.server))};
@@ -56,7 +61,8 @@ async function openForm(row, through) {
     {as: world[row.as], through},
   );
   await row.open?.(page, world);
-  await fill(page, row.type ?? {});
+  for (const [label, text] of Object.entries(row.type ?? {}))
+    await input(page, label).fill(text);
   return {world, page};
 }
 
@@ -88,8 +94,8 @@ async function overtake(page, row, change) {
   await changed;
 }
 
-describe.each(ROWS)('$name', (row) => {
-  test('is saved once when its reply is lost, and says so', async () => {
+for (const row of ROWS) {
+  test(`${row.name}: with its reply lost, it is saved once and says so`, async () => {
     const proxy = await site.proxy();
     const {world, page} = await openForm(row, proxy);
     await Promise.all([proxy.dropReply(lineOf(row)), send(page, row)]);
@@ -103,9 +109,9 @@ describe.each(ROWS)('$name', (row) => {
 
   // Every row has one, or says why nothing can change under it.
   const {meanwhile} = row;
-  if (typeof meanwhile === 'string') return;
+  if (typeof meanwhile === 'string') continue;
 
-  test('loses nothing when its record has changed meanwhile, and says so', async () => {
+  test(`${row.name}: with its record changed meanwhile, nothing is lost`, async () => {
     const {world, page} = await openForm(row);
     await overtake(page, row, () => meanwhile.change(world));
     await expectTold(page, meanwhile.told);
@@ -113,10 +119,10 @@ describe.each(ROWS)('$name', (row) => {
     for (const [label, text] of Object.entries(
       meanwhile.closes ? {} : (row.type ?? {}),
     ))
-      expect(await field(page, label).inputValue(), label).toBe(text);
+      expect(await input(page, label).inputValue(), label).toBe(text);
     if (!meanwhile.merged) return;
     await press(page, 'Save my changes');
     await expectTold(page, row.told);
     expect(await row.read(world, page)).toMatchObject(meanwhile.merged);
   });
-});
+}

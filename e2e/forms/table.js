@@ -26,6 +26,8 @@ export const ROWS = [
 ];
 
 export const FORMS_LEFT_OUT = {
+  'components/sheets/OfficeSheet.tsx':
+    'It only fills a field of "Create organisation".',
   'screens/account/ServerScreen.tsx': 'It only reads, and only on a phone.',
 };
 
@@ -33,6 +35,7 @@ const ONLY_READS = 'It stores nothing.';
 const IN_THE_BACKGROUND = 'The app sends it by itself, and says nothing of it.';
 
 export const ROUTES_LEFT_OUT = {
+  describeCode: ONLY_READS,
   downloadImportErrors: ONLY_READS,
   previewCorrection: ONLY_READS,
   previewDeactivation: ONLY_READS,

@@ -103,16 +103,15 @@ export const settingRows = [
   {
     ...inSettings,
     name: 'Add an office',
-    form: 'components/sheets/OfficeSheet.tsx',
+    form: 'screens/settings/components/StoredOfficeSheet.tsx',
     open: tap('Add office'),
     type: {'Office name': 'Depot', Latitude: '52.4', Longitude: '13.1'},
     press: 'Save location',
     stored: {offices: [{name: 'Main office'}, DEPOT]},
     meanwhile: {
       change: widenOffice,
-      told: /^Saved$/,
-      closes: true,
-      stored: {offices: [{radiusM: 500}, DEPOT]},
+      told: STALE,
+      stored: {offices: [{radiusM: 500}]},
     },
   },
   {
