@@ -116,5 +116,11 @@ export const refusal = z.looseObject({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  retryAfterSeconds: z
+    .number()
+    .optional()
+    .describe(
+      'On a 429 that only means busy: nothing was done, and the call can be sent again',
+    ),
 });
 export type RefusalBody = z.infer<typeof refusal>;

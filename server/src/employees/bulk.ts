@@ -7,7 +7,6 @@ import {deactivate, leavesAsAsked} from './deactivate';
 import {changesAnything, editRecord} from './edit';
 import {inviteRecord} from './invite';
 import {type RecordRow, findRecord, toEmployee} from './record';
-import {lockWorkforce} from './store';
 
 const editOf = (change: BulkChange) =>
   omit(change, ['action', 'ids', 'versions']);
@@ -61,7 +60,7 @@ export async function changeEmployees(
 ) {
   const {db, org, language} = context;
   const result: BulkResult = {done: [], skipped: [], invites: []};
-  await lockWorkforce(context);
+  await db.lockOrganisation();
   const atStart = await versionsAtStart(context, change.ids);
   for (const id of uniq(change.ids)) {
     await db.lockEmployee(id);

@@ -35,8 +35,7 @@ async function settle(scope: WriteScope, person: Person, lastDay: string) {
   return Infinity;
 }
 
-/** Deactivates the organisation's leavers whose last day has ended. */
-export const settleDue: SettleDue = (services, orgId) =>
+const settleLeavers: SettleDue = (services, orgId) =>
   services.database.write(async (transaction) => {
     const db = new Tx(transaction, orgId);
     await db.lockOrganisation();
@@ -66,3 +65,15 @@ export const settleDue: SettleDue = (services, orgId) =>
       .set({dueAt: next === Infinity ? null : next})
       .execute();
   });
+
+// Otherwise each call would hold a connection while it waits for the same lock.
+const underWay = new Map<string, ReturnType<SettleDue>>();
+
+/** Deactivates the organisation's leavers whose last day has ended. */
+export const settleDue: SettleDue = (services, orgId) => {
+  const run =
+    underWay.get(orgId) ??
+    settleLeavers(services, orgId).finally(() => underWay.delete(orgId));
+  underWay.set(orgId, run);
+  return run;
+};

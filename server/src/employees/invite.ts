@@ -8,7 +8,7 @@ import {Refusal} from '../platform/refusal';
 import {logHistory, timesOf} from './history';
 import {refuse} from './objection';
 import type {RecordRow} from './record';
-import {announce, lockRecord, lockWorkforce, storeChange} from './store';
+import {announce, lockRecord, storeChange} from './store';
 import {loadWorkforce} from './workforce';
 
 const INVITES = {limit: 100, days: 1};
@@ -89,7 +89,7 @@ export async function resetAccess(context: WriteContext, id: string) {
 export async function inviteWaiting(context: WriteContext) {
   const {db, now, org, services} = context;
   if (!services.mailEnabled) throw new Refusal(409, 'no_mail_server');
-  await lockWorkforce(context);
+  await db.lockOrganisation();
   const waiting = await db
     .update('employees')
     .set(inviteColumns(context))

@@ -5,7 +5,7 @@ import {staleRecord} from '../platform/versions';
 import {type Edit, createEmployee} from './create';
 import {changesAnything, editRecord} from './edit';
 import {findRecord, readEmployee, toEmployee} from './record';
-import {announce, lockWorkforce} from './store';
+import {announce} from './store';
 
 /** Creates a record under the client's id, or edits the one that has it (E6). */
 export async function saveEmployee(
@@ -15,7 +15,7 @@ export async function saveEmployee(
 ) {
   const {db} = context;
   // Without a version no existing record changes, so adds can run side by side.
-  await lockWorkforce(context, edit.version ? undefined : 'shared');
+  await db.lockOrganisation(edit.version ? undefined : 'shared');
   await db.lockEmployee(id);
   const existing = await findRecord(db, id);
   if (!existing && !edit.version)

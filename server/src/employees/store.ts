@@ -1,37 +1,19 @@
 import type {HistoryEntry} from '@hrms/core';
 import {pickBy} from 'es-toolkit';
 import type {WriteScope} from '../platform/context';
-import {prepare} from '../platform/database/prepare';
 import type {Tx} from '../platform/database/scope';
-import {Refusal, found} from '../platform/refusal';
+import {found} from '../platform/refusal';
 import {type Author, changesBetween, logHistory} from './history';
 import {type RecordRow, findRecord} from './record';
 import {keysOf} from './row';
 
-const selectStanding = prepare((db, {id}: {id: string}) =>
-  db.from('employees').select(['role', 'status']).where('id', '=', id),
-);
-
-/**
- * Takes the organisation's lock. A6: an admin who was removed while their call
- * was arriving, or waiting here, can't use it to put themselves back.
- */
-export async function lockWorkforce({db, me}: WriteScope, mode?: 'shared') {
-  await db.lockOrganisation(mode);
-  if (me?.role !== 'admin') return;
-  const [current] = await selectStanding(db, {id: me.id});
-  if (current?.status === 'inactive') throw new Refusal(403, 'deactivated');
-  if (current?.role !== 'admin') throw new Refusal(403, 'forbidden');
-}
-
 /** A record that nothing else changes until this write ends. */
 export async function lockRecord(
-  scope: WriteScope,
+  {db}: WriteScope,
   id: string,
   mode?: 'shared',
 ) {
-  const {db} = scope;
-  await lockWorkforce(scope, mode);
+  await db.lockOrganisation(mode);
   await db.lockEmployee(id);
   return found(await findRecord(db, id));
 }
