@@ -45,5 +45,9 @@ test('a link is found in the middle of a pasted message', () => {
   expect(readMailedLink('https://hr.example.com/app/reset#code=X').screen).toBe(
     'ResetPassword',
   );
+  expect(
+    readMailedLink('https://hr.example.com/app/create-organisation#code=X')
+      .screen,
+  ).toBe('CreateOrganisation');
   expect(readMailedLink('https://hr.example.com/app/invite')).toBeUndefined();
 });

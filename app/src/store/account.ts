@@ -20,6 +20,8 @@ export const signInIfFits = (
   origin?: string,
 ) =>
   request('login', {body}, {origin}).catch((error: unknown) => {
-    if (error instanceof ApiError && error.status === 401) return undefined;
+    const refused =
+      error instanceof ApiError && [401, 403].includes(error.status);
+    if (refused) return undefined;
     throw error;
   });
