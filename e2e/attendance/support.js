@@ -1,3 +1,4 @@
+import {expect} from 'vitest';
 import {OFFICE} from '../../server/test/support/workweek.js';
 
 export const AT_OFFICE = {
@@ -24,3 +25,11 @@ export function watchCalls(page) {
   });
   return calls;
 }
+
+/** Waits until a page has fetched the code of its other screens, which ends in the service worker's registration. */
+export const preloaded = (page) =>
+  expect
+    .poll(async () =>
+      (await page.consoleMessages()).map((entry) => entry.text()).join('\n'),
+    )
+    .toContain('Service Worker registration blocked');

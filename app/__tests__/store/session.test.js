@@ -133,6 +133,17 @@ test('A7 the next person on a phone sees nothing of the last, even after an offl
   expect(screen.queryByText(/Alder Works|Ada Lind/)).not.toBeOnTheScreen();
 });
 
+test('A10 a call that someone asked for before a change of person is not sent', async () => {
+  const admin = await foundCompany(server);
+  await openAs(await hire(admin));
+  const body = {type: 'in'};
+  await expect(
+    request('punch', {body}, {signedInAs: admin.id}),
+  ).rejects.toMatchObject({status: 401});
+  expect(requests).not.toContain('POST /punches');
+  await expect(request('getMe', {})).resolves.toBeDefined();
+});
+
 test('a call that gets no reply in 15 seconds counts as no connection', async () => {
   await openAs(await foundCompany(server));
   network.timeScale = 0.001;

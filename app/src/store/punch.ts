@@ -6,7 +6,7 @@ import {
   type Today,
 } from '@hrms/core';
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {request} from 'services/api/client';
 import {sendInTime} from 'services/api/deadline';
 import {asApiError, type ApiError} from 'services/api/errors';
@@ -75,6 +75,13 @@ export function usePunch(home: HomeQuery) {
   const today = newestToday(home.data, outcome);
   // The outcome is old news to someone who comes back from another screen.
   useFocusEffect(useCallback(() => () => setOutcome(undefined), []));
+  const readAt = home.data?.now;
+  // Any later read of Home shows whether a failed punch had arrived.
+  useEffect(() => {
+    setOutcome((last) =>
+      last && 'error' in last ? {...last, unconfirmed: false} : last,
+    );
+  }, [readAt]);
 
   async function record(type: PunchType, before: Today) {
     setProgress({type, step: 'locating'});
@@ -82,8 +89,8 @@ export function usePunch(home: HomeQuery) {
     setProgress({type, step: 'sending'});
     dispatch(punchSent(Date.now()));
     const body = {type, ...fix, requestId: requestId.of(type, before)};
-    const punch = await sendInTime((notAfter) =>
-      request('punch', {body: {...body, notAfter}}, {signedInAs}),
+    const punch = await sendInTime((notAfter, busyForMs) =>
+      request('punch', {body: {...body, notAfter}}, {signedInAs, busyForMs}),
     );
     requestId.retire();
     setOutcome({punch, noFix: reason});
@@ -97,7 +104,11 @@ export function usePunch(home: HomeQuery) {
 
   /** Only the reply may have been lost, so Home is read before anything is said (P6). */
   const askWhatHappened = () =>
-    request('getHome', {}, {signedInAs, timeoutMs: ASKING_MS}).then(
+    request(
+      'getHome',
+      {},
+      {signedInAs, timeoutMs: ASKING_MS, busyForMs: 0},
+    ).then(
       (truth) => {
         latest.current.replace(truth);
         return true;

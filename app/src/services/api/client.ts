@@ -12,10 +12,11 @@ import {
   send,
   TIMEOUT_MS,
   urlOf,
+  whileBusy,
   type Call,
   type CallOptions,
 } from './http';
-import {withAccess} from './tokens';
+import {currentTokens, withAccess} from './tokens';
 import {requireUnchanged} from './unchanged';
 
 /** A route's `params`, `query` and `body`, and its `file` where it takes one. */
@@ -27,20 +28,28 @@ export interface RequestOptions extends CallOptions {
   signedInAs?: string;
 }
 
+/** Each try after a busy reply checks anew that its person is still signed in (A10). */
+function asPerson<Result>(
+  attempt: (accessToken: string) => Promise<Result>,
+  {signedInAs = currentTokens()?.employeeId, busyForMs}: RequestOptions = {},
+) {
+  return whileBusy(() => withAccess(attempt, signedInAs), busyForMs);
+}
+
 /** Calls a route of the contract, signed in unless it is public. Throws an `ApiError`. */
 export function request<Name extends RouteName>(
   name: Name,
   input: Input<Name>,
-  {signedInAs, ...options}: RequestOptions = {},
+  options?: RequestOptions,
 ) {
-  async function attempt(accessToken?: string) {
-    await requireUnchanged((input as Call).file);
-    return send(name, input as Call, {...options, accessToken});
-  }
+  const call = input as Call;
   const reply =
     routes[name].access === 'public'
-      ? attempt()
-      : withAccess(attempt, signedInAs);
+      ? send(name, call, options)
+      : asPerson(async (accessToken) => {
+          await requireUnchanged(call.file);
+          return send(name, call, {...options, accessToken, busyForMs: 0});
+        }, options);
   return reply as Promise<RouteReply<Name>>;
 }
 
@@ -50,7 +59,7 @@ export function download<Name extends RouteName>(
   input: Input<Name>,
   file: {fileName: string; mime: string; timeoutMs?: number},
 ) {
-  return withAccess(async (accessToken) => {
+  return asPerson(async (accessToken) => {
     await requireUnchanged((input as Call).file);
     const result = await downloadAndShare({
       timeoutMs: TIMEOUT_MS,

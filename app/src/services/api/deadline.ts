@@ -11,13 +11,14 @@ const MARGIN_MS = 5000;
  * never (P6). The deadline is fixed here, so a refresh of the token can't extend it.
  */
 export async function sendInTime<Reply>(
-  send: (notAfter: string | undefined) => Promise<Reply>,
+  send: (notAfter: string | undefined, leftMs: number) => Promise<Reply>,
 ) {
   const stopwatch = startStopwatch();
   const leftMs = () => TIMEOUT_MS - MARGIN_MS - stopwatch().elapsedMs;
   const attempt = () => {
     const now = freshServerTime();
-    return send(now === undefined ? undefined : isoInstant(now + leftMs()));
+    const left = leftMs();
+    return send(now === undefined ? undefined : isoInstant(now + left), left);
   };
   try {
     return await attempt();

@@ -125,7 +125,7 @@ async function endSignIn(refused: Tokens, {code}: ApiError) {
  */
 export async function withAccess<Result>(
   attempt: (accessToken: string) => Promise<Result>,
-  employeeId = tokens?.employeeId,
+  employeeId: string | undefined,
 ) {
   let used = await tokensOf(employeeId);
   const result = await attempt(used.accessToken)
