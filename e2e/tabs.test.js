@@ -81,7 +81,11 @@ test("A10 Kai's reset link opens a second tab, and Zoe's punch is still hers", a
   const first = await site.open('', look);
   const {email} = kai.employee;
   await createClient(site.url).ok.post('/auth/password/forgot', {email});
-  const second = await newTab(first, (await site.mailbox.next(email)).link);
+  let mail;
+  // His invite may have been mailed too.
+  do mail = await site.mailbox.next(email);
+  while (!mail.link.includes('reset'));
+  const second = await newTab(first, mail.link);
   const password = 'walnut harbour violin';
   await fill(second, {'New password': password});
   const [socket] = await Promise.all([
