@@ -144,7 +144,7 @@ test('F1 a HEIC photo is sent as JPEG, once, though the first request is lost', 
 
   network.loses = (line) => line === 'POST /leave-requests';
   await press('Submit request');
-  await see(/The server cannot be reached/);
+  await see(/so far this is not saved/);
   expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Dentist');
   network.loses = () => false;
   await press('Submit request');

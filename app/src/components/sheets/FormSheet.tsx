@@ -1,4 +1,4 @@
-import {discardQuestion, useLeaveGuard} from 'lib/forms/useLeaveGuard';
+import {discardQuestion} from 'lib/forms/useLeaveGuard';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {asApiError} from 'services/api/errors';
@@ -33,8 +33,6 @@ export function FormSheet(props: Props) {
   const {t} = useTranslation();
   const {form, submitLabel = t('common.save'), removal, onClose} = props;
   const [leaving, setLeaving] = useState(false);
-  // A browser's Back and reload pass the sheet by.
-  useLeaveGuard(form.dirty, form.unsure);
   return (
     <Sheet
       title={props.title}

@@ -51,7 +51,6 @@ export function OfficeSheet({value, onSave, ...sheet}: Props) {
   const form = useForm({
     schema: geofence,
     defaults: officeValues(value),
-    guard: false,
     saving: {
       kind: 'repeatable',
       send: async ({body}) => onSave({name: '', ...body}),

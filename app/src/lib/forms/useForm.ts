@@ -32,7 +32,7 @@ interface Options<Values, Schema extends z.ZodType, Result> {
   saving: Saving<Values, z.output<Schema>, Result>;
   /** Navigate from here: by now, leaving asks no question. */
   onSaved?: (result: Result, values: Values) => unknown;
-  /** False in a sheet, and where nothing is lost by leaving. */
+  /** False where nothing is lost by leaving. */
   guard?: boolean;
 }
 

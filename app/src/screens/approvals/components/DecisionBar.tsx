@@ -92,7 +92,6 @@ function RejectSheet({name, decide, findSaved, onSaved, onClose}: RejectProps) {
     schema: decision,
     defaults: {comment: ''},
     toInput: ({comment}) => ({status: 'rejected', comment: comment || null}),
-    guard: false,
     saving: {kind: 'once', send: ({body}) => decide(body), findSaved},
     onSaved,
   });

@@ -66,7 +66,6 @@ export function HolidaySheet({holiday, onSaved, onClose}: Props) {
   const form = useForm({
     schema: holidayFields,
     defaults: valuesOf(holiday),
-    guard: false,
     saving: useSaving(holiday),
     onSaved(saved) {
       onSaved(saved);

@@ -83,7 +83,6 @@ export function LeaveTypeSheet({type, onClose}: Props) {
     schema,
     defaults: valuesOf(type),
     toInput: (values) => ({...values, archived: values.archived && !restoring}),
-    guard: false,
     saving: useSaving(type),
     onSaved: onClose,
   });

@@ -24,7 +24,6 @@ export function ContactSheet({
   const form = useForm({
     schema: routes.updateMe.body,
     defaults: valuesOf(me),
-    guard: false,
     saving: {
       kind: 'edit',
       record: me,

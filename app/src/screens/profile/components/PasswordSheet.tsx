@@ -17,7 +17,6 @@ export function PasswordSheet({onClose}: {onClose: () => void}) {
   const form = useForm({
     schema: routes.changePassword.body,
     defaults: {current: '', password: ''},
-    guard: false,
     saving: {
       kind: 'once',
       send: ({body}) => change(body),

@@ -84,7 +84,6 @@ export function StoredOfficeSheet(props: Props) {
   const form = useForm({
     schema: office,
     defaults: officeValues(opened),
-    guard: false,
     saving: useSaving(props),
     onSaved() {
       onClose();

@@ -79,7 +79,6 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
   const form = useForm({
     schema: routes.changeEmployees.body,
     defaults,
-    guard: false,
     // The schema keeps only what the action takes.
     toInput: (values) => ({
       ...values,

@@ -23,7 +23,6 @@ export function ResetAccessSheet({
   const form = useForm({
     schema: routes.resetAccess.params,
     defaults: {id: person.id},
-    guard: false,
     saving: {
       kind: 'once',
       send: ({body: params}) => resetAccess({params}),

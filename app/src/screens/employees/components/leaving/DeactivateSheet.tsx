@@ -33,7 +33,6 @@ export function DeactivateSheet({person, onClose}: Props) {
   const form = useForm({
     schema,
     defaults: valuesOf(person),
-    guard: false,
     toInput: leavingInput,
     saving: {
       kind: 'edit',

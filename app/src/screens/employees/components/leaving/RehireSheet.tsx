@@ -33,7 +33,6 @@ export function RehireSheet({person, onClose, onDone}: Props) {
   const form = useForm({
     schema: routes.reactivateEmployee.body,
     defaults: {joinDate: rejoinDate(person, useFormat().today())},
-    guard: false,
     saving: {
       kind: 'once',
       send: ({body}) => reactivate({params: {id}, body: {...body, version}}),
