@@ -83,17 +83,14 @@ export async function whileBusy<Value>(
   }
 }
 
-function patienceFor(name: RouteName, {body}: Call) {
-  // Only the caller knows how far off a deadline on the server's clock is (P6).
-  if ((body as {notAfter?: unknown} | undefined)?.notAfter) return 0;
-  return SIGN_INS.includes(name) ? SIGN_IN_BUSY_FOR_MS : BUSY_FOR_MS;
-}
+const patienceFor = (name: RouteName) =>
+  SIGN_INS.includes(name) ? SIGN_IN_BUSY_FOR_MS : BUSY_FOR_MS;
 
 /** Calls a route of the contract with one token, and waits out a busy server. */
 export const send = (name: RouteName, call: Call, options: SendOptions = {}) =>
   whileBusy(
     () => sendOnce(name, call, options),
-    options.busyForMs ?? patienceFor(name, call),
+    options.busyForMs ?? patienceFor(name),
   );
 
 async function sendOnce(
