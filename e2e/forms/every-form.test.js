@@ -111,7 +111,7 @@ for (const row of ROWS) {
   const {meanwhile} = row;
   if (typeof meanwhile === 'string') continue;
 
-  test(`${row.name}: with its record changed meanwhile, nothing is lost`, async () => {
+  test(`${row.name}: with its record changed meanwhile, it says what is stored`, async () => {
     const {world, page} = await openForm(row);
     await overtake(page, row, () => meanwhile.change(world));
     await expectTold(page, meanwhile.told);

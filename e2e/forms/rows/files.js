@@ -97,8 +97,9 @@ export const fileRows = [
     meanwhile: {
       change: ({admin}) =>
         addEmployee(admin, {email: 'jose@example.com', department: 'Sales'}),
-      told: /changed/,
-      stored: [{name: 'Bo Berg', department: 'Sales'}],
+      // An import is planned again when it is applied, so the file wins and nobody is doubled (I1).
+      told: 'Import complete',
+      stored: [{name: 'José Núñez', version: 2}],
     },
   },
 ];
