@@ -32,6 +32,7 @@ import {
 } from 'services/api/tokens';
 import {wipeDownloads} from 'services/device/files';
 import type {PushChannel} from 'services/push/PushChannel';
+import {watchOtherTabs} from 'services/tabs';
 import {api} from '../api/api';
 import {cacheSlice, type CacheEntry} from '../cache/slice';
 import {listen} from '../listen';
@@ -80,12 +81,33 @@ function* remember(): SagaIterator {
   }
 }
 
+/** A tab that hears late of the last sign-out may remove or overwrite what is the next person's (A10). */
+function* repairMemory(): SagaIterator {
+  const {account, cache}: ReturnType<typeof selectMemory> =
+    yield select(selectMemory);
+  const found: Awaited<ReturnType<typeof memory.read>> = yield call(
+    memory.read,
+  );
+  if (!account || found?.account.me.id === account.me.id) return;
+  if (yield call(isSignedIn, account.me.id))
+    yield call(memory.write, {account, cache});
+}
+
 function* staySignedIn(account: Account, push: PushChannel): SagaIterator {
   void i18n.changeLanguage(account.me.language);
   yield put(began(account));
   const home: CacheEntry | undefined = yield select(selectKeptHome);
   if (home) yield put(homeRecalled(home));
-  yield all([call(remember), call(pushSaga, push), call(followClock)]);
+  yield all([
+    call(remember),
+    call(pushSaga, push),
+    call(followClock),
+    call(
+      listen<true>,
+      (emit) => watchOtherTabs(() => emit(true)),
+      repairMemory,
+    ),
+  ]);
 }
 
 /** Gives whoever is signed in on this device, with the replies that it has kept for them. */
