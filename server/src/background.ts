@@ -1,8 +1,8 @@
 import {HOUR_MS} from '@hrms/core';
 import type {FastifyBaseLogger} from 'fastify';
-import {createMailer} from './accounts/mailer';
+import {createMailer} from './employees/invites/mailer';
 import {sweepExpired} from './accounts/sweep';
-import {settleDue} from './employees/due';
+import {settleDue} from './employees/leaving/leaver-check';
 import {sweepUploads} from './files/store';
 import {watchClock} from './health/clock-watch';
 import {now} from './platform/clock';

@@ -2,7 +2,7 @@ import type {Routes} from '@hrms/core';
 import {accountHandlers} from './accounts/routes';
 import {threadHandlers} from './thread-handlers';
 import {fileHandlers} from './files/routes';
-import {importHandlers} from './import/routes';
+import {importHandlers} from './employees/import/routes';
 import type {Handlers} from './platform/http/handlers';
 
 /** All but the health check, which is about the node that serves it. */

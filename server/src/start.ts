@@ -4,7 +4,7 @@ import type {RouteName} from '@hrms/core';
 import type {FastifyInstance} from 'fastify';
 import {startBackgroundWork} from './background';
 import {threadHandlers} from './thread-handlers';
-import {settleDue} from './employees/due';
+import {settleDue} from './employees/leaving/leaver-check';
 import {handlers} from './handlers';
 import {healthHandlers} from './health/routes';
 import {createAuthenticator} from './platform/authenticate';

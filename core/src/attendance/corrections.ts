@@ -9,7 +9,7 @@ import {instantAt, localTime} from '../calendar/zones';
 import {type PunchType, punchType} from '../contract/attendance-records';
 import {NO_LOCATION} from './geofence';
 import {MAX_PUNCHES_A_DAY, type PunchSituation, closableDay} from './placement';
-import type {Standpoint} from './status';
+import type {CalendarAtInstant} from './status';
 import {type KeptPunch, minuteOf} from './tally';
 import {LONGEST_SHIFT_MS, type WorkDay, dayOn, isIncomplete} from './work-day';
 
@@ -51,7 +51,7 @@ function defaultNextDay(
   return gap <= LONGEST_SHIFT_MS;
 }
 
-function refusalOfDate({calendar, today}: Standpoint, date: string) {
+function refusalOfDate({calendar, today}: CalendarAtInstant, date: string) {
   if (date > today) return 'correction_date_future';
   if (daysBetween(date, today) > CORRECTABLE_DAYS) return 'correction_too_old';
   if (!isEmployedOn(calendar.person, date)) return 'correction_not_employed';
@@ -60,7 +60,7 @@ function refusalOfDate({calendar, today}: Standpoint, date: string) {
 
 /** C1, C2: the instant that a request means, or why it can't be made. */
 export function placeCorrection(
-  view: Standpoint,
+  view: CalendarAtInstant,
   days: WorkDay[],
   missed: MissedPunch,
 ):

@@ -19,7 +19,7 @@ import {
 const HALF_DAY_MIN = 240;
 
 /** A person's calendar at an instant, worked out once for any number of dates. */
-export interface Standpoint {
+export interface CalendarAtInstant {
   calendar: WorkCalendar;
   now: number;
   /** The work date that is running. */
@@ -35,10 +35,10 @@ function trackedFrom(calendar: WorkCalendar) {
     : localDate(acceptedAt, hoursOn(calendar, utcDate(acceptedAt)).timeZone);
 }
 
-export const standpointAt = (
+export const calendarAt = (
   calendar: WorkCalendar,
   now: number,
-): Standpoint => ({
+): CalendarAtInstant => ({
   calendar,
   now,
   today: workDateAt(calendar, now),
@@ -77,7 +77,7 @@ function statusFromHours(day: WorkDay, now: number): DayStatus | null {
 
 /** P9: holiday, then weekend, then leave, then the hours. */
 function statusOf(
-  {calendar, now, today}: Standpoint,
+  {calendar, now, today}: CalendarAtInstant,
   {date, day, holiday, leave}: DateFacts,
   tracked: boolean,
 ): DayStatus | null {
@@ -89,7 +89,10 @@ function statusOf(
 }
 
 /** What a date means for a person: in their month, the timesheet and approvals. */
-export function judgeDate(view: Standpoint, facts: DateFacts): JudgedDate {
+export function judgeDate(
+  view: CalendarAtInstant,
+  facts: DateFacts,
+): JudgedDate {
   const {date, day, holiday, leave} = facts;
   const employed = isEmployedOn(view.calendar.person, date);
   const accepted = view.trackedFrom !== null && date >= view.trackedFrom;

@@ -1,16 +1,16 @@
 import {hoursOn} from '../calendar/work-calendar';
 import {instantAt} from '../calendar/zones';
 import type {TeamState} from '../contract/attendance-records';
-import {type DateFacts, type Standpoint, judgeDate} from './status';
+import {type DateFacts, type CalendarAtInstant, judgeDate} from './status';
 
-function shiftHasStarted({calendar, now}: Standpoint, date: string) {
+function shiftHasStarted({calendar, now}: CalendarAtInstant, date: string) {
   const {shiftStart, timeZone} = hoursOn(calendar, date);
   return instantAt(date, shiftStart, timeZone) <= now;
 }
 
 /** Where someone stands in Team today who has not punched on their date. */
 export function stateWithoutPunches(
-  view: Standpoint,
+  view: CalendarAtInstant,
   facts: DateFacts,
 ): TeamState {
   const {status, tracked} = judgeDate(view, facts);

@@ -1,8 +1,8 @@
 import type {DayStatus} from '../contract/attendance-records';
-import {type DateFacts, type Standpoint, judgeDate} from './status';
+import {type DateFacts, type CalendarAtInstant, judgeDate} from './status';
 
 /** P15: one person's month, for payroll. */
-export function sumMonth(view: Standpoint, dates: DateFacts[]) {
+export function sumMonth(view: CalendarAtInstant, dates: DateFacts[]) {
   const days: Record<DayStatus | 'untracked', number> = {
     present: 0,
     half_day: 0,

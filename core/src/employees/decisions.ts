@@ -8,7 +8,7 @@ import {
 } from './workforce';
 
 /** E4: why someone can't have reports at all. */
-export function objectToManaging(
+export function checkManaging(
   manager: Member | undefined,
   field: string,
 ): Objection | undefined {
@@ -22,7 +22,7 @@ export function objectToManaging(
 }
 
 /** E4: why a person can't report to their `managerId`. */
-export function objectToManager(
+export function checkManager(
   workforce: Pick<Workforce, 'find'>,
   person: Pick<Member, 'id' | 'name' | 'managerId'>,
 ): Objection | undefined {
@@ -37,11 +37,11 @@ export function objectToManager(
   if (chain.length > MAX_MANAGERS_ABOVE) {
     return {code: 'chain_too_long', field, params: {limit: MAX_MANAGERS_ABOVE}};
   }
-  return objectToManaging(chain[0], field);
+  return checkManaging(chain[0], field);
 }
 
 /** E5: why a change would leave the organisation without a lasting admin. */
-export function objectToLosingAdmin(
+export function checkLosingAdmin(
   workforce: Workforce,
   before: Member,
   after: Member,
@@ -69,14 +69,14 @@ export function mailOnEmailChange(before: Member, after: Member) {
 }
 
 /** E7: why someone can't be sent an invite. */
-export function objectToInvite({name, status}: Member): Objection | undefined {
+export function checkInvite({name, status}: Member): Objection | undefined {
   if (status === 'invited') return undefined;
   const code = status === 'active' ? 'already_active' : 'record_deactivated';
   return {code, params: {name}};
 }
 
 /** E7: why someone's access can't be reset. */
-export function objectToAccessReset(
+export function checkAccessReset(
   workforce: Workforce,
   person: Member,
   actorId: string,
@@ -86,7 +86,7 @@ export function objectToAccessReset(
   if (person.status === 'invited') return {code: 'not_yet_active', params};
   if (isOtherActiveAdmin(person, actorId))
     return {code: 'admin_access_protected', params};
-  return objectToLosingAdmin(workforce, person, {...person, status: 'invited'});
+  return checkLosingAdmin(workforce, person, {...person, status: 'invited'});
 }
 
 // Both histories are read on every call that the person makes.
@@ -94,7 +94,7 @@ const MAX_SCHEDULE_CHANGES = 2000;
 const MAX_REHIRES = 1000;
 
 /** Why a person's or an organisation's hours can't be changed once more. */
-export function objectToNewHours(
+export function checkNewHours(
   name: string,
   changes: unknown[],
 ): Objection | undefined {
@@ -104,7 +104,7 @@ export function objectToNewHours(
 }
 
 /** Why someone can't start one more period of employment. */
-export function objectToNewPeriod(
+export function checkNewPeriod(
   name: string,
   pastPeriods: unknown[],
 ): Objection | undefined {
@@ -113,7 +113,7 @@ export function objectToNewPeriod(
   return {code: 'too_many_rehires', params: {name, limit}};
 }
 
-export function objectToDates(
+export function checkDates(
   {joinDate, lastDay}: Pick<Member, 'joinDate' | 'lastDay'>,
   field: 'joinDate' | 'lastDay',
 ): Objection | undefined {
@@ -125,7 +125,7 @@ export function objectToDates(
  * E4, E5 and E7 for one edit, in the form or by import. The workforce may show
  * the others as they are, or as they will be once a whole file is applied.
  */
-export function objectToEdit(
+export function checkEdit(
   workforce: Workforce,
   {before, after, actorId}: {before: Member; after: Member; actorId: string},
 ): Objection | undefined {
@@ -136,15 +136,15 @@ export function objectToEdit(
   // A leaver's reports are handed over as they go.
   const stays = after.status !== 'inactive';
   return (
-    objectToLosingAdmin(workforce, before, after) ??
+    checkLosingAdmin(workforce, before, after) ??
     (demoted && stays && workforce.hasReports(after.id)
       ? {code: 'has_reports', field: 'role', params}
       : undefined) ??
     (before.managerId === after.managerId
       ? undefined
-      : objectToManager(workforce, after)) ??
+      : checkManager(workforce, after)) ??
     (before.joinDate === after.joinDate
       ? undefined
-      : objectToDates(after, 'joinDate'))
+      : checkDates(after, 'joinDate'))
   );
 }

@@ -3,11 +3,7 @@ import {
   type WorkCalendar,
   workDateAt,
 } from '../calendar/work-calendar';
-import {
-  objectToDates,
-  objectToLosingAdmin,
-  objectToManaging,
-} from './decisions';
+import {checkDates, checkLosingAdmin, checkManaging} from './decisions';
 import {
   type Member,
   type Objection,
@@ -21,7 +17,7 @@ type Finder = Pick<Workforce, 'find'>;
 export type SuccessorChoice = string | null | undefined;
 
 /** E9: why someone can't take over a leaver's reports. */
-function objectToSuccessor(
+function checkSuccessor(
   workforce: Finder,
   leaver: Member,
   choice: SuccessorChoice,
@@ -29,7 +25,7 @@ function objectToSuccessor(
   const field = 'reassignTo';
   if (!choice) return undefined;
   if (choice === leaver.id) return {code: 'own_successor', field};
-  return objectToManaging(workforce.find(choice), field);
+  return checkManaging(workforce.find(choice), field);
 }
 
 /**
@@ -42,7 +38,7 @@ export function planSuccession(
   choice: SuccessorChoice,
 ) {
   const holds =
-    choice !== undefined && !objectToSuccessor(workforce, leaver, choice);
+    choice !== undefined && !checkSuccessor(workforce, leaver, choice);
   const id = holds ? choice : leaver.managerId;
   const successor = id === null ? undefined : workforce.find(id);
   if (!successor) return {successor, movesUp: false};
@@ -69,7 +65,7 @@ export function timeLeaving(
 }
 
 /** E5 and E9: why someone can't be deactivated in this way. */
-export function objectToLeaving(
+export function checkLeaving(
   workforce: Workforce,
   leaver: Member,
   {lastDay, reassignTo}: Leaving,
@@ -77,9 +73,9 @@ export function objectToLeaving(
   if (leaver.status === 'inactive')
     return {code: 'already_deactivated', params: {name: leaver.name}};
   return (
-    objectToLosingAdmin(workforce, leaver, {...leaver, status: 'inactive'}) ??
-    objectToDates({...leaver, lastDay: lastDay ?? null}, 'lastDay') ??
-    objectToSuccessor(workforce, leaver, reassignTo)
+    checkLosingAdmin(workforce, leaver, {...leaver, status: 'inactive'}) ??
+    checkDates({...leaver, lastDay: lastDay ?? null}, 'lastDay') ??
+    checkSuccessor(workforce, leaver, reassignTo)
   );
 }
 
@@ -90,7 +86,7 @@ export const periodsWorked = ({pastPeriods, joinDate, lastDay}: Employment) =>
     : pastPeriods;
 
 /** E10: a rehire may start on the last day itself, which undoes a slip. */
-export function objectToRejoining(
+export function checkRejoining(
   leaver: Employment,
   joinDate: string,
 ): Objection | undefined {

@@ -11,7 +11,7 @@ import {
   overlappingDate,
   placeCorrection,
   placePunch,
-  standpointAt,
+  calendarAt,
   utcMidnight,
   withChange,
   withPunch,
@@ -144,7 +144,7 @@ function forRandomWeeks(check) {
           const before = {...world, now: world.now + next.waitS * 1000};
           world = ACTS[next.act](
             before,
-            standpointAt(before.calendar, before.now),
+            calendarAt(before.calendar, before.now),
             next,
           );
           check(before.days, world.days, next);

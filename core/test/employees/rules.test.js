@@ -6,7 +6,7 @@ import {
   freeCodes,
   halvesOf,
   nearlyMatches,
-  objectToManager,
+  checkManager,
   workforceOf,
 } from '../../src/index.ts';
 
@@ -57,7 +57,7 @@ test('E4 exactly the members of a loop are refused, whatever else the workforce 
         members.forEach((member, n) => {
           let above = n;
           const inLoop = members.some(() => (above = managers[above]) === n);
-          expect(Boolean(objectToManager(workforce, member))).toBe(inLoop);
+          expect(Boolean(checkManager(workforce, member))).toBe(inLoop);
         });
       },
     ),

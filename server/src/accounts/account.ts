@@ -1,5 +1,5 @@
-import {settleDue} from '../employees/due';
-import type {Visit} from '../platform/context';
+import {settleDue} from '../employees/leaving/leaver-check';
+import type {AnonymousCall} from '../platform/context';
 import {Db, Tx} from '../platform/database/scope';
 
 export interface Account {
@@ -20,7 +20,7 @@ async function lockSignIns(db: Tx, employeeId: string) {
 
 /** A write on one account, for a caller who has proved it but is not signed in. */
 export async function writeAs<Value>(
-  {services, now}: Pick<Visit, 'services' | 'now'>,
+  {services, now}: Pick<AnonymousCall, 'services' | 'now'>,
   {orgId, employeeId}: Account,
   job: (db: Tx) => Promise<Value>,
   lock = lockSignIns,
@@ -43,7 +43,11 @@ export async function writeAs<Value>(
 export const MAX_ACCOUNTS_PER_EMAIL = 20;
 
 /** A2: the records, in any organisation, that have this email and a password. */
-export function accountsOf({services}: Visit, email: string, orgId?: string) {
+export function accountsOf(
+  {services}: AnonymousCall,
+  email: string,
+  orgId?: string,
+) {
   return services.database.reader.kysely
     .selectFrom('employees')
     .innerJoin('organisations', 'organisations.orgId', 'employees.orgId')

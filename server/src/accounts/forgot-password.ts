@@ -1,10 +1,10 @@
 import {HOUR_MS} from '@hrms/core';
-import {type RecordRow, findRecord} from '../employees/record';
-import type {Visit} from '../platform/context';
+import {type RecordRow, findRecord} from '../employees/records/record';
+import type {AnonymousCall} from '../platform/context';
 import {Tx} from '../platform/database/scope';
 import {MAX_ACCOUNTS_PER_EMAIL, lockAccount} from './account';
 import {spendAttempt} from './attempts';
-import {queueMail} from './mail-queue';
+import {queueMail} from '../employees/invites/mail-queue';
 
 const MAILS = 5;
 
@@ -21,7 +21,7 @@ function mailFor({status, inviteExpiresAt}: RecordRow) {
  * Mails a further code, good for an hour, and voids none: anyone can ask for anyone.
  * The reply is the same, after one write, whether or not the email is known (A8).
  */
-export async function forgotPassword(visit: Visit, email: string) {
+export async function forgotPassword(visit: AnonymousCall, email: string) {
   const {services, now, address} = visit;
   const people = await services.database.reader.kysely
     .selectFrom('employees')

@@ -1,5 +1,5 @@
 import {filterAsync} from 'es-toolkit';
-import type {Visit} from '../platform/context';
+import type {AnonymousCall} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import {
   countAttempt,
@@ -10,7 +10,7 @@ import {
 } from './attempts';
 import {isPassword} from './passwords';
 
-type Guesser = Pick<Visit, 'services' | 'address'>;
+type Guesser = Pick<AnonymousCall, 'services' | 'address'>;
 
 interface Protected {
   passwordHash: string | null;

@@ -1,6 +1,6 @@
 import type {RouteRequest} from '@hrms/core';
-import {findRecord} from '../employees/record';
-import type {Visit} from '../platform/context';
+import {findRecord} from '../employees/records/record';
+import type {AnonymousCall} from '../platform/context';
 import {Refusal} from '../platform/refusal';
 import {accountsOf, writeAs} from './account';
 import {guessPassword} from './guesses';
@@ -9,7 +9,7 @@ import {startSignIn} from './sign-ins';
 type Credentials = RouteRequest<'login'>['body'];
 
 export async function login(
-  visit: Visit,
+  visit: AnonymousCall,
   {email, password, orgId}: Credentials,
 ) {
   const accounts = await accountsOf(visit, email, orgId);

@@ -1,13 +1,13 @@
 import type {CodeHolder, RouteRequest} from '@hrms/core';
-import {logHistory} from '../employees/history';
-import {type RecordRow, findRecord} from '../employees/record';
-import {storeChange} from '../employees/store';
-import type {Visit} from '../platform/context';
+import {logHistory} from '../employees/records/history';
+import {type RecordRow, findRecord} from '../employees/records/record';
+import {storeChange} from '../employees/records/store';
+import type {AnonymousCall} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import type {CodeRow} from '../platform/database/tables/codes';
 import {Refusal} from '../platform/refusal';
 import {lockAccount, writeAs} from './account';
-import {codeHash, voidCodes} from './codes';
+import {codeHash, voidCodes} from '../employees/invites/codes';
 import {guessCode, storePassword} from './guesses';
 import {hashNewPassword} from './passwords';
 import {endSignIns, startSignIn} from './sign-ins';
@@ -17,7 +17,11 @@ type Redemption = RouteRequest<'acceptInvite'>['body'];
 const STATUS_FOR = {invite: 'invited', reset: 'active'};
 
 /** Whose code this is, if it is open and of one of these kinds. */
-const findHolder = (visit: Visit, code: string, kinds: CodeRow['kind'][]) =>
+const findHolder = (
+  visit: AnonymousCall,
+  code: string,
+  kinds: CodeRow['kind'][],
+) =>
   guessCode(visit, () =>
     visit.services.database.reader.kysely
       .selectFrom('codes')
@@ -44,7 +48,7 @@ const findHolder = (visit: Visit, code: string, kinds: CodeRow['kind'][]) =>
 
 /** Tells no more than using the code would. */
 export async function describeCode(
-  visit: Visit,
+  visit: AnonymousCall,
   code: string,
 ): Promise<CodeHolder> {
   const holder = await findHolder(visit, code, ['invite', 'reset']);
@@ -67,7 +71,7 @@ async function activate(db: Tx, record: RecordRow, now: number) {
 
 /** Trades a code, once, for a new password and a sign-in that ends all others. */
 export async function redeem(
-  visit: Visit,
+  visit: AnonymousCall,
   kind: CodeRow['kind'],
   {code, password, language}: Redemption,
 ) {

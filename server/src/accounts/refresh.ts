@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@hrms/core';
 import {digest} from '../platform/authenticate';
-import type {Visit} from '../platform/context';
+import type {AnonymousCall} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import type {TokenRow} from '../platform/database/tables/sign-ins';
 import {findPerson} from '../platform/people';
@@ -19,7 +19,7 @@ import {
 /** Within this time, a spent token is taken for a call that another tab's has overtaken. */
 const OVERTAKEN_MS = MINUTE_MS;
 
-const findRefreshToken = ({services}: Visit, refreshToken: string) =>
+const findRefreshToken = ({services}: AnonymousCall, refreshToken: string) =>
   services.database.reader.kysely
     .selectFrom('tokens')
     .select(['orgId', 'employeeId', 'signInId', 'hash'])
@@ -49,7 +49,7 @@ async function rotate(
   return withAccessToken(moment, holder, next);
 }
 
-export async function refresh(visit: Visit, refreshToken: string) {
+export async function refresh(visit: AnonymousCall, refreshToken: string) {
   const {now} = visit;
   const holder = await findRefreshToken(visit, refreshToken);
   if (!holder) throw new Refusal(401, 'not_signed_in');
@@ -78,7 +78,7 @@ export async function refresh(visit: Visit, refreshToken: string) {
   return signIn;
 }
 
-export async function logout(visit: Visit, refreshToken: string) {
+export async function logout(visit: AnonymousCall, refreshToken: string) {
   const holder = await findRefreshToken(visit, refreshToken);
   if (!holder) return;
   await writeAs(visit, holder, (db) =>

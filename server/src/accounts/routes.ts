@@ -1,7 +1,7 @@
 import type {accountRoutes} from '@hrms/core';
-import {editOwnRecord} from '../employees/edit-own';
-import {readEmployee} from '../employees/record';
-import {createOrganisation} from '../organisation/create';
+import {editOwnRecord} from '../employees/editing/edit-own';
+import {readEmployee} from '../employees/records/record';
+import {createOrganisation} from './sign-up';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {changePassword} from './change-password';

@@ -1,6 +1,6 @@
-import type {Services, Visit} from '../platform/context';
+import type {Services, AnonymousCall} from '../platform/context';
 import type {Store} from '../platform/database/store';
-import {codeHash, linkTo, randomCode} from './codes';
+import {codeHash, linkTo, randomCode} from '../employees/invites/codes';
 import {guessCode} from './guesses';
 
 /** Else whoever found a new public server first would own it (A9). */
@@ -32,7 +32,7 @@ export async function issueSetupLink(services: Services) {
 }
 
 /** Whether the caller has a set-up code, or needs none. */
-export async function maySetUp(visit: Visit, code: string | undefined) {
+export async function maySetUp(visit: AnonymousCall, code: string | undefined) {
   if (!asksForSetupCode(visit.services)) return true;
   if (!code) return false;
   const known = await guessCode(visit, () =>

@@ -1,7 +1,7 @@
 import {createHmac, randomBytes} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, type SignIn} from '@hrms/core';
 import {minBy, orderBy} from 'es-toolkit';
-import {readEmployee} from '../employees/record';
+import {readEmployee} from '../employees/records/record';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
 import {newId} from '../platform/ids';

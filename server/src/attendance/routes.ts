@@ -1,24 +1,24 @@
 import type {attendanceRoutes, correctionRoutes} from '@hrms/core';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
-import {listPendingDays} from './approvals';
+import {listPendingDays} from './approvals/pending-days';
 import {
   getCorrection,
   listCorrections,
   listPendingCorrections,
-} from './correction-lists';
-import {previewCorrection} from './correction-preview';
+} from './corrections/read';
+import {previewCorrection} from './corrections/preview';
 import {
   cancelCorrection,
   decideCorrection,
   requestCorrection,
-} from './corrections';
-import {approveDays, decideDay} from './decide-day';
-import {listDays, listPunches} from './history';
-import {recordPunch} from './punch';
-import {listTeamToday} from './team';
-import {exportTimesheet} from './timesheet';
-import {getUnresolved} from './unresolved';
+} from './corrections/request';
+import {approveDays, decideDay} from './approvals/decide-day';
+import {listDays, listPunches} from './days/history';
+import {recordPunch} from './punches/punch';
+import {listTeamToday} from './team/team';
+import {exportTimesheet} from '../timesheet/timesheet';
+import {getUnresolved} from './approvals/unresolved';
 
 export const attendanceHandlers: Handlers<
   typeof attendanceRoutes & typeof correctionRoutes

@@ -2,21 +2,21 @@ import type {employeeRoutes} from '@hrms/core';
 import {type Call, type WriteContext, write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {refuseStale} from '../platform/versions';
-import {changeEmployees} from './bulk';
-import {deactivate, previewDeactivation} from './deactivate';
+import {changeEmployees} from './editing/bulk';
+import {deactivate, previewDeactivation} from './leaving/deactivate';
 import {
   inviteEmployee,
   inviteWaiting,
   resetAccess,
   revokeInvite,
-} from './invite';
-import {reactivate} from './reactivate';
-import {getEmployee, getSuggestions, listHistory} from './read';
-import {type RecordRow, readEmployee, toEmployee} from './record';
-import {deleteEmployee} from './remove';
-import {saveEmployee} from './save';
-import {listEmployees} from './search';
-import {announce, lockRecord} from './store';
+} from './invites/invite';
+import {reactivate} from './leaving/reactivate';
+import {getEmployee, getSuggestions, listHistory} from './records/read';
+import {type RecordRow, readEmployee, toEmployee} from './records/record';
+import {deleteEmployee} from './records/remove';
+import {saveEmployee} from './editing/save';
+import {listEmployees} from './search/search';
+import {announce, lockRecord} from './records/store';
 
 /** Runs a job on a locked record, and gives the record as it is afterwards. */
 const changeRecord = (

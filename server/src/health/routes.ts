@@ -1,6 +1,6 @@
 import type {healthRoutes} from '@hrms/core';
 import {asksForSetupCode} from '../accounts/setup-codes';
-import {signupState} from '../organisation/create';
+import {signupState} from '../accounts/sign-up';
 import type {Handlers} from '../platform/http/handlers';
 import {Refusal} from '../platform/refusal';
 

@@ -1,6 +1,9 @@
 import type {Role} from '@hrms/core';
 import {type Expression, sql} from 'kysely';
-import {decidableCorrections, decidableDays} from '../attendance/pending';
+import {
+  decidableCorrections,
+  decidableDays,
+} from '../attendance/approvals/pending';
 import {unreadNotices} from '../notifications/inbox';
 import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';

@@ -11,9 +11,13 @@ import {
   yearOf,
 } from '@hrms/core';
 import {sql} from 'kysely';
-import {toWorkDay} from '../attendance/day-row';
-import {type DatesOfPerson, datesAround, daysIn} from '../attendance/day-store';
-import {pendingCorrections} from '../attendance/pending';
+import {toWorkDay} from '../attendance/days/day-row';
+import {
+  type DatesOfPerson,
+  datesAround,
+  daysIn,
+} from '../attendance/days/day-store';
+import {pendingCorrections} from '../attendance/approvals/pending';
 import {balancesOf, leaveTypesOf} from '../leave/balances';
 import {holidaysOf} from '../leave/holidays';
 import type {Context} from '../platform/context';

@@ -1,7 +1,7 @@
 import type {notificationRoutes} from '@hrms/core';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
-import {addDevice, removeDevice} from './devices';
+import {addDevice, removeDevice} from '../accounts/devices';
 import {listNotifications, markRead} from './inbox';
 
 export const notificationHandlers: Handlers<typeof notificationRoutes> = {

@@ -1,7 +1,7 @@
-import {type RouteRequest, objectToNewHours, withChange} from '@hrms/core';
+import {type RouteRequest, checkNewHours, withChange} from '@hrms/core';
 import {isEqual, pick} from 'es-toolkit';
-import {settleBy} from '../employees/alarm';
-import {refuse} from '../employees/objection';
+import {dueBy} from './due';
+import {refuse} from '../platform/objection';
 import {recountLeave} from '../leave/recount';
 import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
@@ -47,7 +47,7 @@ export async function updateOrganisation(
   const changes = sameHours
     ? before.hours.changes
     : withChange(before.hours.changes, hours, {now, today});
-  if (!sameHours) refuse(objectToNewHours(before.name, before.hours.changes));
+  if (!sameHours) refuse(checkNewHours(before.name, before.hours.changes));
 
   const org = {
     ...before,
@@ -70,7 +70,7 @@ export async function updateOrganisation(
     await recountLeave(context, {from: today});
   }
   // E9: a leaver's last day may now end sooner.
-  if (!sameHours) await settleBy(db, now);
+  if (!sameHours) await dueBy(db, now);
   db.publish('everyone', 'organisation_changed', org.id);
   return describeOrganisation({...context, org});
 }

@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import type {Call, Services, Visit} from './context';
+import type {Call, Services, AnonymousCall} from './context';
 import {prepareUnscoped} from './database/prepare';
 import {Db, Tx} from './database/scope';
 import {DatabaseUnavailable} from './database/store';
@@ -36,7 +36,7 @@ const selectCaller = prepareUnscoped(({kysely}, params: {hash: string}) =>
 
 /** One write for each refresh. While nothing can be written, reads go on, and the next call tries again. */
 const noteFirstUse = (
-  {services, now}: Visit,
+  {services, now}: AnonymousCall,
   orgId: string,
   token: {hash: string; replaces: string},
 ) =>
@@ -54,7 +54,7 @@ export type SettleDue = (services: Services, orgId: string) => Promise<void>;
 /** A6: reads the caller's role and state anew on every call. */
 export const createAuthenticator = (settleDue: SettleDue) =>
   async function authenticate(
-    visit: Visit,
+    visit: AnonymousCall,
     accessToken: string,
   ): Promise<Call> {
     const {services, now, address} = visit;

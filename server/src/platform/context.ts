@@ -17,7 +17,7 @@ export interface Services {
 }
 
 /** A call from someone who is not signed in. */
-export interface Visit {
+export interface AnonymousCall {
   services: Services;
   /** When the request's last byte arrived (P6). */
   now: number;

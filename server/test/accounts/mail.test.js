@@ -1,5 +1,5 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {knownCodes} from '../../src/accounts/mail-queue.ts';
+import {knownCodes} from '../../src/employees/invites/mail-queue.ts';
 import {connectSmtp} from '../../src/platform/smtp.ts';
 import {accept, act, open} from '../employees/support.js';
 import {addEmployee, foundCompany, hire} from '../support/company.js';

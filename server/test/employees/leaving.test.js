@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {beforeEach, expect, test} from 'vitest';
-import {settleDue} from '../../src/employees/due.ts';
+import {settleDue} from '../../src/employees/leaving/leaver-check.ts';
 import {createClient} from '../support/client.js';
 import {
   addEmployee,

@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 import pg from 'pg';
 import {beforeAll, expect, inject, onTestFinished, test} from 'vitest';
 import {Tx} from '../../src/platform/database/scope.ts';
-import {newEmployeeRow} from '../../src/employees/row.ts';
+import {newEmployeeRow} from '../../src/employees/records/row.ts';
 import {newId} from '../../src/platform/ids.ts';
 import {addEmployee, foundCompany} from '../support/company.js';
 import {createDatabase} from '../support/postgres.js';

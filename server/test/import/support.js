@@ -1,6 +1,6 @@
 import {readFileSync} from 'node:fs';
 import writeXlsx from 'write-excel-file/node';
-import {readSheet} from '../../src/import/read/sheet.ts';
+import {readSheet} from '../../src/employees/import/read/sheet.ts';
 import {upload} from '../support/client.js';
 import {foundCompany} from '../support/company.js';
 

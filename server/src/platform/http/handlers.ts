@@ -1,6 +1,6 @@
 import type {Readable} from 'node:stream';
 import type {RouteName, RouteReply, RouteRequest, Routes} from '@hrms/core';
-import type {Call, Visit} from '../context';
+import type {Call, AnonymousCall} from '../context';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 
@@ -27,7 +27,7 @@ type Reply<Name extends RouteName> = Routes[Name] extends {reply: 'file'}
     : unknown;
 
 type Handler<Name extends RouteName> = (
-  caller: Routes[Name]['access'] extends 'public' ? Visit : Call,
+  caller: Routes[Name]['access'] extends 'public' ? AnonymousCall : Call,
   request: RouteRequest<Name> &
     (Routes[Name] extends {upload: number} ? {file: Upload} : unknown),
 ) => Reply<Name> | Promise<Reply<Name>>;
@@ -38,7 +38,7 @@ export type Handlers<Table> = {
 };
 
 /** A handler, to what serves every route alike. A string reply is JSON already. */
-export type AnyHandler<Caller = Visit> = (
+export type AnyHandler<Caller = AnonymousCall> = (
   caller: Caller,
   request: object,
 ) => unknown;

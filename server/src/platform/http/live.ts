@@ -4,7 +4,7 @@ import type {FastifyInstance} from 'fastify';
 import type {RawData, WebSocket} from 'ws';
 import * as z from 'zod';
 import type {Authenticate} from '../authenticate';
-import type {Visit} from '../context';
+import type {AnonymousCall} from '../context';
 import {type LiveHub, TRY_AGAIN} from '../live-hub';
 import {Refusal} from '../refusal';
 
@@ -44,7 +44,11 @@ export async function serveLive(
     oldest.terminate();
   }
 
-  async function admit(socket: WebSocket, visit: Visit, message: RawData) {
+  async function admit(
+    socket: WebSocket,
+    visit: AnonymousCall,
+    message: RawData,
+  ) {
     try {
       const {accessToken} = greeting.parse(JSON.parse(String(message)));
       hub.join(socket, await authenticate(visit, accessToken));

@@ -16,7 +16,7 @@ import * as z from 'zod';
 import type {Authenticate} from '../authenticate';
 import {judgeCaller, requireRole} from '../caller';
 import {now} from '../clock';
-import type {Call, Visit} from '../context';
+import type {Call, AnonymousCall} from '../context';
 import {Refusal} from '../refusal';
 import {arrivalOf} from './arrival';
 import {whenOver} from './connections';
@@ -34,7 +34,7 @@ import {connectionOf, personOf, strangerAt, workOf} from './shares';
 /** A call whose body or turn took longer has its caller judged again (A12). */
 const HELD_MS = 250;
 
-const isCall = (caller: Visit): caller is Call => 'me' in caller;
+const isCall = (caller: AnonymousCall): caller is Call => 'me' in caller;
 
 function schemaOf(name: string, route: RouteSpec): FastifySchema {
   const {params, query, body, reply, upload} = route;

@@ -8,7 +8,7 @@ import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
 import manifest from '../../../../package.json';
 import {now} from '../clock';
-import type {Services, Visit} from '../context';
+import type {Services, AnonymousCall} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {TimedMessage} from './arrival';
@@ -20,7 +20,7 @@ import {networkOf, refuseUnsafeTransport, securityHeaders} from './transport';
 
 declare module 'fastify' {
   interface FastifyRequest {
-    caller: Visit;
+    caller: AnonymousCall;
   }
   interface FastifyInstance {
     queues: ReturnType<typeof createQueues>;

@@ -1,7 +1,7 @@
 import {type RouteName, type RouteSpec, routes} from '@hrms/core';
 import {mapValues} from 'es-toolkit';
 import type {FastifyRequest} from 'fastify';
-import type {Call, Visit} from '../context';
+import type {Call, AnonymousCall} from '../context';
 import type {Dialect} from '../database/store';
 import {busy} from '../refusal';
 import {type Claimant, FairQueue, type Limits} from './fair-queue';
@@ -108,7 +108,10 @@ export const personOf = ({org, me}: Call): Claimant => ({
 });
 
 /** Someone who is not known yet, told from the rest of their office by `member`. */
-export const strangerAt = ({address}: Visit, member: string): Claimant => ({
+export const strangerAt = (
+  {address}: AnonymousCall,
+  member: string,
+): Claimant => ({
   group: address,
   member,
   refusal: AT_ADDRESS,

@@ -1,0 +1,133 @@
+import {type RouteRequest, type SignIn, localDate} from '@hrms/core';
+import {isEqual} from 'es-toolkit';
+import {countAttempt} from './attempts';
+import {login} from './login';
+import {hashNewPassword} from './passwords';
+import {hasOrganisation, maySetUp} from './setup-codes';
+import {startSignIn} from './sign-ins';
+import {changesBetween, logHistory} from '../employees/records/history';
+import {newEmployeeRow} from '../employees/records/row';
+import type {Services, AnonymousCall} from '../platform/context';
+import {Db, Tx} from '../platform/database/scope';
+import type {Store} from '../platform/database/store';
+import {toJson} from '../platform/database/tables/columns';
+import {newId} from '../platform/ids';
+import {readOrganisation} from '../platform/organisations';
+import {Refusal} from '../platform/refusal';
+import {geofenceOf, withGeofence} from '../organisation/offices';
+
+type Form = RouteRequest<'createOrganisation'>['body'];
+type Founding = Omit<Form, 'id' | 'setupCode'>;
+
+const MAX_SIGNUPS_PER_ADDRESS = 20;
+
+/** Reads the database in either case, since the health check relies on that. */
+export async function signupState(store: Store, signup: Services['signup']) {
+  const empty = !(await hasOrganisation(store));
+  return {signupOpen: signup === 'open' || empty, empty};
+}
+
+const exists = (db: Db) =>
+  db.from('organisations').select('orgId').executeTakeFirst();
+
+/** Whether `db`'s organisation is still to be made. Refuses one that may not be (A9). */
+async function isToBeMade(db: Db, signup: Services['signup']) {
+  // In this order, so that a repeat is never refused for what its first try has just made.
+  const {signupOpen} = await signupState(db.store, signup);
+  if (await exists(db)) return false;
+  if (!signupOpen) throw new Refusal(403, 'signup_closed');
+  return true;
+}
+
+async function limitPublicSignups({services, address}: AnonymousCall) {
+  if (services.trial) return;
+  const max = MAX_SIGNUPS_PER_ADDRESS;
+  await countAttempt(services, {subject: ['signup', address], max});
+}
+
+/** The organisation and its founder, and nothing else (A1). Gives nothing if it exists by now. */
+async function foundOrganisation(
+  visit: AnonymousCall,
+  orgId: string,
+  {name, geofence, admin, ...hours}: Founding,
+) {
+  const {services, now, language} = visit;
+  const passwordHash = await hashNewPassword(admin.password, 'admin.password');
+  await limitPublicSignups(visit);
+  const founder = newEmployeeRow(
+    {
+      id: newId(),
+      name: admin.name,
+      email: admin.email,
+      code: 'ADMIN',
+      role: 'admin',
+      status: 'active',
+      joinDate: localDate(now, hours.timeZone),
+      language,
+      acceptedAt: now,
+      passwordHash,
+    },
+    now,
+  );
+
+  return services.database.write(async (transaction) => {
+    await transaction.lock('signup');
+    const db = new Tx(transaction, orgId);
+    if (!(await isToBeMade(db, services.signup))) return undefined;
+    await db.insert('organisations', [
+      {
+        name,
+        hours: toJson({initial: hours, changes: []}),
+        offices: toJson(withGeofence([], geofence, language)),
+        version: 1,
+        dueAt: null,
+        createdAt: now,
+      },
+    ]);
+    await db.insert('employees', [founder]);
+    await logHistory({db, now, me: founder}, [
+      {
+        employeeId: founder.id,
+        action: 'created',
+        changes: changesBetween({}, founder),
+      },
+    ]);
+    return startSignIn({db, now}, founder.id);
+  });
+}
+
+/** A repeat signs the founder in, but only if all that it asks for is what was made. */
+async function signInAgain(
+  visit: AnonymousCall,
+  db: Db,
+  {name, geofence = null, admin, ...hours}: Founding,
+) {
+  const differs = new Refusal(409, 'organisation_exists');
+  const org = await readOrganisation(db);
+  const founder = await db
+    .from('employees')
+    .select('name')
+    .where('email', '=', admin.email)
+    .executeTakeFirst();
+  const made = [org.name, org.hours.initial, geofenceOf(org.offices)];
+  if (founder?.name !== admin.name || !isEqual(made, [name, hours, geofence]))
+    throw differs;
+  return login(visit, {...admin, orgId: org.id}).catch((error: unknown) => {
+    throw error instanceof Refusal && error.status === 401 ? differs : error;
+  });
+}
+
+export async function createOrganisation(
+  visit: AnonymousCall,
+  {id = newId(), setupCode, ...founding}: Form,
+): Promise<SignIn> {
+  const {database, signup} = visit.services;
+  const db = new Db(database.reader, id);
+  if (await isToBeMade(db, signup)) {
+    if (!(await maySetUp(visit, setupCode)))
+      throw new Refusal(403, 'bad_setup_code', {field: 'setupCode'});
+    const signIn = await foundOrganisation(visit, id, founding);
+    if (signIn) return signIn;
+  }
+  return signInAgain(visit, db, founding);
+}

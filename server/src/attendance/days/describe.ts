@@ -1,0 +1,80 @@
+import {
+  type AttendanceDay,
+  type DateFacts,
+  type KeptPunch,
+  type Punch,
+  type WorkDay,
+  hasChangedZone,
+  hoursOn,
+  isoInstant,
+  judgeDate,
+  calendarAt,
+} from '@hrms/core';
+import type {Scope} from '../../platform/context';
+import {type Person, calendarOf} from '../../platform/people';
+import {dayId, stemOf} from './day-id';
+
+export const describePunch = (
+  orgId: string,
+  employeeId: string,
+  day: WorkDay,
+  punch: KeptPunch,
+): Punch => ({
+  id: punch.id,
+  orgId,
+  employeeId,
+  type: punch.type,
+  at: isoInstant(punch.at),
+  date: day.date,
+  lat: punch.lat,
+  lng: punch.lng,
+  accuracyM: punch.accuracyM,
+  offSite: punch.offSite,
+  mocked: punch.mocked,
+  lowAccuracy: punch.lowAccuracy,
+  officeName: punch.officeName,
+  distanceM: punch.distanceM,
+  source: punch.source,
+  replaced: !day.tally.counted.includes(punch),
+});
+
+const counts = (type: Punch['type']) => (punch: Punch) =>
+  punch.type === type && !punch.replaced;
+const countsAsIn = counts('in');
+const countsAsOut = counts('out');
+
+/** Gives the function that turns any of a person's dates into its reply. */
+export function dayDescriber({org, now}: Scope, person: Person) {
+  const view = calendarAt(calendarOf(org, person), now);
+  const stem = stemOf(person.id);
+  const moved = hasChangedZone(org.hours);
+  return (facts: DateFacts): AttendanceDay => {
+    const {date, day} = facts;
+    const judged = judgeDate(view, facts);
+    const punches =
+      day?.tally.ordered.map((punch) =>
+        describePunch(org.id, person.id, day, punch),
+      ) ?? [];
+    return {
+      id: dayId(stem, date),
+      employeeId: person.id,
+      date,
+      timeZone: moved ? hoursOn(view.calendar, date).timeZone : undefined,
+      firstIn: punches.find(countsAsIn)?.at ?? null,
+      lastOut: punches.findLast(countsAsOut)?.at ?? null,
+      workedMin: judged.workedMin,
+      status: judged.status,
+      employed: judged.employed,
+      tracked: judged.tracked,
+      flags: judged.flags,
+      note: judged.note,
+      leaveDays: judged.leaveDays,
+      approval: judged.approval,
+      approvedBy: day?.verdict.decidedBy ?? null,
+      comment: day?.verdict.comment ?? null,
+      punches,
+    };
+  };
+}
+
+export const personRefOf = ({id, name, code}: Person) => ({id, name, code});

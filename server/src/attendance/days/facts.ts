@@ -1,0 +1,52 @@
+import type {DateFacts, WorkDay} from '@hrms/core';
+import {sql} from 'kysely';
+import {holidaysOf} from '../../leave/holidays';
+import type {Scope} from '../../platform/context';
+import {prepare} from '../../platform/database/prepare';
+import type {Db} from '../../platform/database/scope';
+import type {DatesOfPerson} from './day-store';
+
+// A literal, or SQLite would plan anew on every run, in case a partial index fits.
+export const approvedLeave = (db: Db) =>
+  db
+    .from('leaveDays')
+    .select(['leaveDays.employeeId', 'leaveDays.date', 'leaveTypeId', 'amount'])
+    .select(({selectFrom}) =>
+      selectFrom('leaveTypes')
+        .select('name')
+        .whereRef('leaveTypes.orgId', '=', 'leaveDays.orgId')
+        .whereRef('leaveTypes.id', '=', 'leaveDays.leaveTypeId')
+        .$asScalar()
+        .as('name'),
+    )
+    .where('approved', '=', sql.lit(1 as const));
+
+const selectLeave = prepare((db, {employeeId, from, to}: DatesOfPerson) =>
+  approvedLeave(db)
+    .where('employeeId', '=', employeeId)
+    .where('date', '>=', from)
+    .where('date', '<=', to),
+);
+
+export type LeaveOnDate = NonNullable<DateFacts['leave']> & {date: string};
+
+/** Gives the function that gathers what is on record for a person's date. */
+export async function factFinder(scope: Scope) {
+  const holidays = await holidaysOf(scope);
+  return (date: string, days: WorkDay[], leave: LeaveOnDate[]): DateFacts => {
+    const onDate = (record: {date: string}) => record.date === date;
+    return {
+      date,
+      day: days.find(onDate),
+      holiday: holidays.get(date),
+      leave: leave.find(onDate),
+    };
+  };
+}
+
+/** As `factFinder`, with one person's leave already read. */
+export async function factFinderFor(scope: Scope, dates: DatesOfPerson) {
+  const factsOn = await factFinder(scope);
+  const leave = await selectLeave(scope.db, dates);
+  return (date: string, days: WorkDay[]) => factsOn(date, days, leave);
+}

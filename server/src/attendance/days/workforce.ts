@@ -1,0 +1,95 @@
+import {setImmediate} from 'node:timers/promises';
+import type {Period} from '@hrms/core';
+import {groupBy} from 'es-toolkit';
+import {
+  type Expression,
+  type SelectQueryBuilder,
+  type SqlBool,
+  sql,
+} from 'kysely';
+import type {Context} from '../../platform/context';
+import type {Schema} from '../../platform/database/schema';
+import type {Db} from '../../platform/database/scope';
+import {readPage} from '../../platform/paging';
+import {EMPLOYMENT_COLUMNS} from '../../platform/people';
+import {DAY_COLUMNS, toWorkDay} from './day-row';
+import {approvedLeave} from './facts';
+
+interface NameKey {
+  sortKey: string;
+  id: string;
+}
+
+/** E13: an admin's whole workforce, or a manager's reports. */
+export function overseenPeople({db, me}: Context) {
+  const everyone = db.from('employees').select(['id', 'sortKey']);
+  return me.role === 'admin'
+    ? everyone
+    : everyone.where('managerId', '=', me.id);
+}
+
+/** As `overseenPeople`, with what it takes to name them and judge their dates. */
+export const overseenStaff = (context: Context) =>
+  overseenPeople(context)
+    .select(['name', 'code', 'department'])
+    .select(EMPLOYMENT_COLUMNS);
+
+export const nameKeyOf = ({sortKey, id}: NameKey) => [sortKey, id];
+
+/** People by name, a batch at a time. Other calls are answered in between. */
+export async function* inBatches<Row extends NameKey>(
+  people: SelectQueryBuilder<Schema, 'employees', Row>,
+  limit: number,
+  start?: string,
+) {
+  let cursor = start;
+  do {
+    const {rows, nextCursor} = await readPage(
+      people,
+      {limit, cursor},
+      {by: ['sortKey', 'id'], keyOf: (row: Row) => nameKeyOf(row)},
+    );
+    if (rows.length > 0) yield rows;
+    cursor = nextCursor ?? undefined;
+    await setImmediate();
+  } while (cursor);
+}
+
+/** The ids go as one value: a parameter for each costs more than reading their rows. */
+export function isAmong({store}: Db, column: string, people: {id: string}[]) {
+  const ids = people.map(({id}) => id);
+  return store.dialect === 'postgres'
+    ? sql<SqlBool>`${sql.ref(column)} = any(${ids})`
+    : sql<SqlBool>`${sql.ref(column)} in (select value from json_each(${JSON.stringify(ids)}))`;
+}
+
+/** For `.where()`: these people's rows in a range of dates. */
+export const datedRowsOf = (
+  db: Db,
+  people: {id: string}[],
+  {from, to}: Period,
+) =>
+  sql<SqlBool>`${isAmong(db, 'employeeId', people)} and date between ${from} and ${to}`;
+
+function byPerson<Row extends {employeeId: string}>(rows: Row[]) {
+  const groups = groupBy(rows, (row) => row.employeeId);
+  return (id: string) => groups[id] ?? [];
+}
+
+/** Gives the function that has each person's days, oldest first. */
+export async function readDaysAmong(db: Db, rows: Expression<SqlBool>) {
+  const rowsOf = byPerson(
+    await db
+      .from('days')
+      .select(['employeeId', ...DAY_COLUMNS])
+      .where(rows)
+      .orderBy('employeeId')
+      .orderBy('date')
+      .execute(),
+  );
+  return (id: string) => rowsOf(id).map(toWorkDay);
+}
+
+/** Gives the function that has each person's approved leave. */
+export const readLeaveAmong = async (db: Db, rows: Expression<SqlBool>) =>
+  byPerson(await approvedLeave(db).where(rows).execute());

@@ -1,0 +1,82 @@
+import {setImmediate} from 'node:timers/promises';
+import type {TeamState} from '@hrms/core';
+import {keyBy, sumBy} from 'es-toolkit';
+import {sql} from 'kysely';
+import type {Context} from '../../platform/context';
+import {calendarKind, leaveDates, punchedAt} from './team-state-sql';
+import {type Members, type TeamJudge, overseenMembers} from './team-states';
+import {isAmong} from '../days/workforce';
+
+const PEOPLE_PER_PART = 2000;
+
+type Counts = Record<TeamState, number>;
+
+export const noCounts = (): Counts => ({
+  in: 0,
+  out: 0,
+  on_leave: 0,
+  absent: 0,
+  not_punched: 0,
+});
+
+/** The next people by id, in groups that are sure to share a state. */
+function readGroups({db, now}: Context, team: Members, after: string) {
+  const part = team
+    .clearSelect()
+    .select(['orgId', 'id', punchedAt(now).as('punched')])
+    .select(calendarKind(now).as('kind'))
+    .where('id', '>', after)
+    .orderBy('id')
+    .limit(PEOPLE_PER_PART);
+  const likeness = sql`case punched when 'unclear' then id
+    when 'none' then coalesce(kind || ${leaveDates(now)}, id) end`;
+  return db.store.kysely
+    .selectFrom(part.as('employees'))
+    .select([
+      'punched',
+      sql<number>`count(*)`.as('size'),
+      sql<string>`min(id)`.as('id'),
+      sql<string>`max(id)`.as('lastId'),
+    ])
+    .groupBy(['punched', likeness])
+    .execute();
+}
+
+type Groups = Awaited<ReturnType<typeof readGroups>>;
+
+/** Judges one person of each group, for all of it. */
+async function judgeGroups(context: Context, judge: TeamJudge, groups: Groups) {
+  const read = (punched: Groups[number]['punched']) => {
+    const wanted = groups.filter((group) => group.punched === punched);
+    return overseenMembers(context)
+      .where(isAmong(context.db, 'id', wanted))
+      .execute();
+  };
+  // One who has punched since the sorting must not take their group along.
+  const standings = [
+    ...(await judge.beforePunches(await read('none'))),
+    ...(await judge.standings(await read('unclear'))),
+  ];
+  const byId = keyBy(standings, ({row}) => row.id);
+  return groups.map(({id, punched, size}) => ({
+    state: punched === 'in' || punched === 'out' ? punched : byId[id]?.state,
+    size,
+  }));
+}
+
+/** Counts a large team a part at a time. Other calls are answered in between. */
+export async function countTeam(
+  context: Context,
+  judge: TeamJudge,
+  team: Members,
+) {
+  const counts = noCounts();
+  for (let after = ''; ; await setImmediate()) {
+    const groups = await readGroups(context, team, after);
+    for (const {state, size} of await judgeGroups(context, judge, groups)) {
+      if (state) counts[state] += size;
+    }
+    if (sumBy(groups, ({size}) => size) < PEOPLE_PER_PART) return counts;
+    for (const {lastId} of groups) if (lastId > after) after = lastId;
+  }
+}

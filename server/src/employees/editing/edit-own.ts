@@ -1,0 +1,33 @@
+import type {RouteRequest} from '@hrms/core';
+import {isUsedUp} from '../../platform/allowance';
+import type {WriteContext} from '../../platform/context';
+import {Refusal} from '../../platform/refusal';
+import {refuseStale} from '../../platform/versions';
+import {changesBetween, timesOf} from '../records/history';
+import {readEmployee, toEmployee} from '../records/record';
+import {announce, lockRecord, storeChange} from '../records/store';
+
+const OWN_EDITS = {limit: 200, days: 30};
+
+/** Each edit stays in the history for good (E11). */
+async function refuseEndlessEdits({db, me, now}: WriteContext) {
+  const edits = timesOf(db, me.id, 'updated').where('actorId', '=', me.id);
+  if (await isUsedUp(OWN_EDITS, edits, now))
+    throw new Refusal(429, 'too_many_own_edits', {params: OWN_EDITS});
+}
+
+/** E13: what an employee may change on their own record. */
+export async function editOwnRecord(
+  context: WriteContext,
+  {version, ...edit}: RouteRequest<'updateMe'>['body'],
+) {
+  const {db, me} = context;
+  const before = await lockRecord(context, me.id, 'shared');
+  if (changesBetween(before, {...before, ...edit}).length > 0) {
+    refuseStale(toEmployee(before, context), version);
+    await refuseEndlessEdits(context);
+    await storeChange(context, before, 'updated', edit);
+    announce(db, me);
+  }
+  return readEmployee(context, me.id);
+}

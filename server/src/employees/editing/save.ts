@@ -1,0 +1,34 @@
+import type {WriteContext} from '../../platform/context';
+import {Created} from '../../platform/http/handlers';
+import {found} from '../../platform/refusal';
+import {staleRecord} from '../../platform/versions';
+import {type Edit, createEmployee} from './create';
+import {changesAnything, editRecord} from './edit';
+import {findRecord, readEmployee, toEmployee} from '../records/record';
+import {announce} from '../records/store';
+
+/** Creates a record under the client's id, or edits the one that has it (E6). */
+export async function saveEmployee(
+  context: WriteContext,
+  id: string,
+  edit: Edit,
+) {
+  const {db} = context;
+  // Without a version no existing record changes, so adds can run side by side.
+  await db.lockOrganisation(edit.version ? undefined : 'shared');
+  await db.lockEmployee(id);
+  const existing = await findRecord(db, id);
+  if (!existing && !edit.version)
+    return new Created(
+      toEmployee(await createEmployee(context, id, edit), context),
+    );
+
+  // An edit of a record that was deleted meanwhile does not bring it back.
+  const record = found(existing);
+  const current = toEmployee(record, context);
+  if (!changesAnything(context, record, edit)) return current;
+  if (edit.version !== record.version) throw staleRecord(current);
+  await editRecord(context, record, edit);
+  announce(db, record);
+  return readEmployee(context, id);
+}

@@ -1,0 +1,114 @@
+import {checkAccessReset, checkInvite} from '@hrms/core';
+import {voidCodes} from './codes';
+import {inviteColumns, issueInvite, mailInvites} from './issue';
+import {endSignIns} from '../../accounts/sign-ins';
+import {isUsedUp} from '../../platform/allowance';
+import type {WriteContext, WriteScope} from '../../platform/context';
+import {Refusal} from '../../platform/refusal';
+import {logHistory, timesOf} from '../records/history';
+import {refuse} from '../../platform/objection';
+import type {RecordRow} from '../records/record';
+import {announce, lockRecord, storeChange} from '../records/store';
+import {loadWorkforce} from '../records/hierarchy';
+
+const INVITES = {limit: 100, days: 1};
+
+async function refuseFlooding({db, now}: WriteScope, {id, name}: RecordRow) {
+  if (await isUsedUp(INVITES, timesOf(db, id, 'invited'), now))
+    throw new Refusal(429, 'too_many_invites', {params: {name, ...INVITES}});
+}
+
+export async function inviteRecord(scope: WriteScope, record: RecordRow) {
+  refuse(checkInvite(record));
+  await refuseFlooding(scope, record);
+  await logHistory(scope, [{employeeId: record.id, action: 'invited'}]);
+  return issueInvite(scope, record);
+}
+
+export async function inviteEmployee(context: WriteContext, id: string) {
+  const record = await lockRecord(context, id, 'shared');
+  announce(context.db, record);
+  return inviteRecord(context, record);
+}
+
+/** Voids someone's open codes, and the mail that would bring them. */
+export async function voidInvite(
+  {db}: WriteScope,
+  who: string | string[],
+  inviteState: 'not_sent' | 'revoked' = 'not_sent',
+) {
+  const ids = [who].flat();
+  await voidCodes(db, ids);
+  await db
+    .update('employees')
+    .set({inviteState, inviteError: null, inviteExpiresAt: null})
+    .where('id', 'in', ids)
+    .execute();
+}
+
+/** Mails invites to a few hundred people at most, who have no open code. */
+export async function mailNewInvites(scope: WriteScope, people: RecordRow[]) {
+  if (people.length === 0 || !scope.services.mailEnabled) return;
+  const ids = people.map(({id}) => id);
+  await scope.db
+    .update('employees')
+    .set(inviteColumns(scope))
+    .where('id', 'in', ids)
+    .execute();
+  await mailInvites(scope, people);
+  await logHistory(
+    scope,
+    ids.map((employeeId) => ({employeeId, action: 'invited'})),
+  );
+}
+
+export async function revokeInvite(context: WriteContext, id: string) {
+  const record = await lockRecord(context, id, 'shared');
+  refuse(checkInvite(record));
+  if (record.inviteState === 'revoked') return;
+  await voidInvite(context, id, 'revoked');
+  await logHistory(context, [{employeeId: id, action: 'invite_revoked'}]);
+  announce(context.db, record);
+}
+
+/** E7: makes an active person invited again. */
+export async function resetAccess(context: WriteContext, id: string) {
+  const {db, me} = context;
+  const record = await lockRecord(context, id);
+  refuse(checkAccessReset(await loadWorkforce(db, record), record, me.id));
+  await storeChange(context, record, 'access_reset', {
+    status: 'invited',
+    passwordHash: null,
+  });
+  await endSignIns(db, id);
+  announce(db, record);
+  return issueInvite(context, record, 'access_reset');
+}
+
+/** Mails everyone whose invite was never sent or has expired; not a revoked one. */
+export async function inviteWaiting(context: WriteContext) {
+  const {db, now, org, services} = context;
+  if (!services.mailEnabled) throw new Refusal(409, 'no_mail_server');
+  await db.lockOrganisation();
+  const waiting = await db
+    .update('employees')
+    .set(inviteColumns(context))
+    .where('status', '=', 'invited')
+    .where(({or, eb}) =>
+      or([
+        eb('inviteState', '=', 'not_sent'),
+        eb('inviteExpiresAt', '<=', now),
+      ]),
+    )
+    .returning(['id', 'email'])
+    .execute();
+  const ids = waiting.map(({id}) => id);
+  await voidCodes(db, ids);
+  await mailInvites(context, waiting);
+  await logHistory(
+    context,
+    ids.map((employeeId) => ({employeeId, action: 'invited'})),
+  );
+  db.publish('admins', 'employee_changed', org.id);
+  return {invited: waiting.length};
+}

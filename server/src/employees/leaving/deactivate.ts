@@ -1,0 +1,136 @@
+import {
+  type Leaving,
+  type LeavingPreview,
+  type SuccessorChoice,
+  endOfWorkDate,
+  checkLeaving,
+  planSuccession,
+  timeLeaving,
+} from '@hrms/core';
+import {pick} from 'es-toolkit';
+import {findOpenIn} from '../../attendance/punches/open-punch';
+import {countPendingOf} from '../../attendance/approvals/pending';
+import {endLeaveAfter, leaveAffectedBy} from '../../leave/leaver';
+import type {Context, Scope, WriteScope} from '../../platform/context';
+import type {Db} from '../../platform/database/scope';
+import {fromJson, toJson} from '../../platform/database/tables/columns';
+import {countRows} from '../../platform/paging';
+import {calendarOf, toPerson} from '../../platform/people';
+import {found} from '../../platform/refusal';
+import {dueBy} from '../../organisation/due';
+import {todayOf} from '../editing/follow-edits';
+import {handOver} from './handover';
+import {timesOf} from '../records/history';
+import {voidInvite} from '../invites/invite';
+import {refuse} from '../../platform/objection';
+import {type RecordRow, findRecord} from '../records/record';
+import {storeChange} from '../records/store';
+import {currentReports, loadChains, loadWorkforce} from '../records/hierarchy';
+
+async function timeCheckedLeaving(
+  scope: Scope,
+  record: RecordRow,
+  leaving: Leaving,
+) {
+  const workforce = await loadWorkforce(scope.db, record, leaving.reassignTo);
+  refuse(checkLeaving(workforce, record, leaving));
+  return timeLeaving(
+    calendarOf(scope.org, toPerson(record)),
+    leaving,
+    scope.now,
+  );
+}
+
+const countPendingLeaveOf = (db: Db, managerId: string) =>
+  countRows(
+    db
+      .from('leaveRequests')
+      .where('status', '=', 'pending')
+      .where(
+        'employeeId',
+        'in',
+        db.from('employees').select('id').where('managerId', '=', managerId),
+      ),
+  );
+
+/** E9: what the confirmation lists. It is refused where the real thing would be. */
+export async function previewDeactivation(
+  context: Context,
+  id: string,
+  leaving: Leaving,
+): Promise<LeavingPreview> {
+  const {db} = context;
+  const record = found(await findRecord(db, id));
+  const timing = await timeCheckedLeaving(context, record, leaving);
+  const above = await loadChains(db, record.managerId, leaving.reassignTo);
+  const plan = planSuccession(above, record, leaving.reassignTo);
+  const successor = plan.successor && above.find(plan.successor.id);
+  const leave = await leaveAffectedBy(db, id, timing.lastDay);
+  return {
+    ...timing,
+    reports: await countRows(currentReports(db, id)),
+    successor: successor ? pick(successor, ['id', 'name', 'code']) : null,
+    pendingItems:
+      (await countPendingOf(context, id)) + (await countPendingLeaveOf(db, id)),
+    leaveCancelled: leave.cancelled,
+    leaveShortened: leave.shortened,
+    openDate: (await findOpenIn(context, toPerson(record)))?.date ?? null,
+  };
+}
+
+/** E9: carries out a deactivation that has passed the checks. */
+export async function endEmployment(
+  scope: WriteScope,
+  record: RecordRow,
+  lastDay: string,
+  reassignTo?: SuccessorChoice,
+) {
+  const {db} = scope;
+  const leaver = await storeChange(scope, record, 'deactivated', {
+    status: 'inactive',
+    lastDay,
+    handover: null,
+  });
+  await handOver(scope, leaver, reassignTo);
+  await endLeaveAfter(scope, toPerson(leaver), lastDay);
+  await voidInvite(scope, leaver.id);
+  // The tokens stay, useless, so that the app's next call is told "deactivated".
+  await db.delete('devices').where('employeeId', '=', leaver.id).execute();
+  if (leaver.managerId)
+    db.publish(leaver.managerId, 'employee_changed', leaver.id);
+}
+
+/** Whether a record already shows this leaving, as it does when a call is sent again. */
+export async function leavesAsAsked(
+  context: Context,
+  record: RecordRow,
+  {lastDay = todayOf(context, record), reassignTo}: Leaving,
+) {
+  if (record.lastDay !== lastDay) return false;
+  if (record.handover)
+    return fromJson(record.handover).reassignTo === reassignTo;
+  // Who took over is not kept on a leaver, so only one's own call counts.
+  const ended = await timesOf(context.db, record.id, 'deactivated')
+    .select('actorId')
+    .limit(1)
+    .executeTakeFirst();
+  return ended?.actorId === context.me.id;
+}
+
+/** Deactivates a locked record, now or when its last day ends. */
+export async function deactivate(
+  scope: WriteScope,
+  record: RecordRow,
+  leaving: Leaving,
+) {
+  const {reassignTo} = leaving;
+  const {lastDay, immediate} = await timeCheckedLeaving(scope, record, leaving);
+  if (immediate) return endEmployment(scope, record, lastDay, reassignTo);
+
+  await storeChange(scope, record, 'deactivation_scheduled', {
+    lastDay,
+    handover: toJson({reassignTo}),
+  });
+  const calendar = calendarOf(scope.org, toPerson(record));
+  await dueBy(scope.db, endOfWorkDate(calendar, lastDay));
+}

@@ -1,0 +1,89 @@
+import {isoInstant, managersAbove} from '@hrms/core';
+import {pick, sortBy} from 'es-toolkit';
+import {visiblePerson} from '../../platform/access';
+import type {Context} from '../../platform/context';
+import {prepare} from '../../platform/database/prepare';
+import {fromJson} from '../../platform/database/tables/columns';
+import {type PageQuery, countRows, readPage} from '../../platform/paging';
+import {found} from '../../platform/refusal';
+import {findRecord, showEmployee} from './record';
+import {isReferredTo} from './remove';
+import {nextFreeCode} from './unique';
+import {currentReports, loadChains} from './hierarchy';
+
+const MAX_SUGGESTIONS = 500;
+
+export async function getEmployee(context: Context, id: string) {
+  const {db} = context;
+  await visiblePerson(context, id);
+  const record = found(await findRecord(db, id));
+  const above = await loadChains(db, record.managerId);
+  return {
+    ...showEmployee(context, record),
+    managers: managersAbove(above, record).map((manager) =>
+      pick(manager, ['id', 'name', 'code']),
+    ),
+    reportCount: await countRows(currentReports(db, id)),
+    deletable: record.acceptedAt === null && !(await isReferredTo(db, id)),
+  };
+}
+
+export async function listHistory(
+  context: Context,
+  id: string,
+  page: PageQuery,
+) {
+  await visiblePerson(context, id);
+  const entries = context.db
+    .from('history')
+    .select(['id', 'at', 'actorId', 'action', 'changes'])
+    .select(({selectFrom}) =>
+      selectFrom('employees as actor')
+        .select('actor.name')
+        .whereRef('actor.orgId', '=', 'history.orgId')
+        .whereRef('actor.id', '=', 'history.actorId')
+        .as('actorName'),
+    )
+    .where('employeeId', '=', id);
+  const {rows, nextCursor} = await readPage(entries, page, {
+    by: ['history.id'],
+    keyOf: (entry) => [entry.id],
+    direction: 'desc',
+  });
+  const items = rows.map((entry) => ({
+    ...entry,
+    at: isoInstant(entry.at),
+    changes: fromJson(entry.changes),
+  }));
+  return {items, nextCursor};
+}
+
+const selectGroups = prepare((db) =>
+  db
+    .from('employees')
+    .select(['department', 'jobTitle'])
+    .select(({fn}) => fn.countAll<number>().as('size'))
+    .groupBy(['department', 'jobTitle']),
+);
+
+type Groups = Awaited<ReturnType<typeof selectGroups>>;
+
+/** E3: the values in use, the most common first. */
+function valuesInUse(groups: Groups, column: 'department' | 'jobTitle') {
+  const sizes = new Map<string, number>();
+  for (const {[column]: value, size} of groups) {
+    if (value !== null) sizes.set(value, size + (sizes.get(value) ?? 0));
+  }
+  return sortBy([...sizes], [([, size]) => -size, ([value]) => value])
+    .slice(0, MAX_SUGGESTIONS)
+    .map(([value]) => value);
+}
+
+export async function getSuggestions({db}: Context) {
+  const groups = await selectGroups(db, {});
+  return {
+    nextCode: await nextFreeCode(db),
+    departments: valuesInUse(groups, 'department'),
+    jobTitles: valuesInUse(groups, 'jobTitle'),
+  };
+}

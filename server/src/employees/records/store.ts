@@ -1,0 +1,53 @@
+import type {HistoryEntry} from '@hrms/core';
+import {pickBy} from 'es-toolkit';
+import type {WriteScope} from '../../platform/context';
+import type {Tx} from '../../platform/database/scope';
+import {found} from '../../platform/refusal';
+import {type Author, changesBetween, logHistory} from './history';
+import {type RecordRow, findRecord} from './record';
+import {keysOf} from './row';
+
+/** A record that nothing else changes until this write ends. */
+export async function lockRecord(
+  {db}: WriteScope,
+  id: string,
+  mode?: 'shared',
+) {
+  await db.lockOrganisation(mode);
+  await db.lockEmployee(id);
+  return found(await findRecord(db, id));
+}
+
+/** Makes the lists and the record refresh, and the person's sign-ins be rechecked. */
+export function announce(db: Tx, {id}: {id: string}) {
+  db.publish('admins', 'employee_changed', id);
+  db.publish(id, 'employee_changed', id);
+}
+
+/** Only these are written, since the mailer notes its outcome on the row without a lock. */
+export const changedColumns = (before: RecordRow, after: RecordRow) =>
+  pickBy(
+    {...after, ...keysOf(after)},
+    (value, column) => column !== 'managerName' && value !== before[column],
+  );
+
+/** E6 and E11: every change to a record raises its version, and is logged. */
+export async function storeChange(
+  scope: Author,
+  before: RecordRow,
+  action: HistoryEntry['action'],
+  columns: Partial<RecordRow>,
+): Promise<RecordRow> {
+  const changed = changedColumns(before, {...before, ...columns});
+  const after = {...before, ...columns, ...changed};
+  await scope.db
+    .update('employees')
+    .set(changed)
+    .set((row) => ({version: row('version', '+', 1)}))
+    .where('id', '=', before.id)
+    .execute();
+  await logHistory(scope, [
+    {employeeId: before.id, action, changes: changesBetween(before, after)},
+  ]);
+  return {...after, version: before.version + 1};
+}
