@@ -178,7 +178,7 @@ export const requestRows = [
   {
     ...deciding(LEAVE),
     name: 'Reject leave',
-    form: 'screens/approvals/components/DecisionBar.tsx',
+    form: 'components/requests/DecisionBar.tsx',
     open: tap('Reject'),
     type: {Comment: 'Stocktaking'},
     press: 'Confirm rejection',

@@ -1,13 +1,13 @@
 import {mdiCheckDecagramOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Person} from 'components/fields/PersonField';
+import {ManagerFilter} from 'components/people/ManagerFilter';
 import {Tabs} from 'components/Tabs';
 import {ScreenFrame} from 'layouts/ScreenFrame';
 import {SplitView} from 'layouts/SplitView';
 import type {ScreenProps} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWidth} from 'theme/useWidth';
-import {ManagerFilter} from './components/ManagerFilter';
 import {tabs} from './tabs';
 import {useOpenTab} from './useOpenTab';
 import {useTabCounts} from './useTabCounts';

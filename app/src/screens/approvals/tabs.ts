@@ -1,12 +1,13 @@
-import type {ApprovalTab} from 'navigation/routes';
 import type {ComponentType} from 'react';
-import {CorrectionDetail} from 'screens/corrections/components/CorrectionDetail';
-import {LeaveDetail} from 'screens/leave/components/LeaveDetail';
-import {AddressedDay} from 'screens/history/components/AddressedDay';
+import {AddressedDay} from 'components/attendance/AddressedDay';
+import {CorrectionDetail} from 'components/requests/CorrectionDetail';
+import {LeaveDetail} from 'components/requests/LeaveDetail';
+import type {DetailProps} from 'components/requests/RequestDetail';
+import type {ApprovalTab} from 'navigation/routes';
 import {CorrectionQueue} from './components/CorrectionQueue';
 import {DayQueue} from './components/DayQueue';
 import {LeaveQueue} from './components/LeaveQueue';
-import type {DetailProps, QueueProps} from './components/Queue';
+import type {QueueProps} from './components/Queue';
 
 interface Tab {
   /** Also the key of its label in `approvals.tab`, and of its count in Home. */

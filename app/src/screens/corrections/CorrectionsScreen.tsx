@@ -1,15 +1,15 @@
 import {mdiClockEditOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {ListRow} from 'components/ListRow';
+import {CorrectionDetail} from 'components/requests/CorrectionDetail';
+import {RequestChip} from 'components/requests/RequestChip';
 import {ListScreen} from 'layouts/ListScreen';
 import {SplitView} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
-import {RequestChip} from 'screens/approvals/components/RequestChip';
 import {useCorrections} from 'store/corrections';
 import {useMe} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
-import {CorrectionDetail} from './components/CorrectionDetail';
 import {useOwnerName} from './useOwnerName';
 
 export default function CorrectionsScreen({

@@ -1,5 +1,5 @@
+import {DayDetail} from 'components/attendance/DayDetail';
 import type {ScreenProps} from 'navigation/routes';
-import {DayDetail} from './components/DayDetail';
 
 export default function DayScreen({route}: ScreenProps<'Day'>) {
   const {employeeId, date} = route.params;

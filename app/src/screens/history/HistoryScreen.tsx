@@ -1,15 +1,15 @@
 import {fields} from '@hrms/core';
 import {mdiCalendarMonthOutline, mdiClockEditOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {DayDetail} from 'components/attendance/DayDetail';
 import {IconButton} from 'components/IconButton';
 import {MonthStepper} from 'components/Stepper';
 import {Screen} from 'layouts/Screen';
 import {SplitView} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {useDays} from 'store/attendance';
 import {useWidth} from 'theme/useWidth';
-import {DayDetail} from './components/DayDetail';
 import {MonthCalendar} from './components/MonthCalendar';
 import {MonthTotals} from './components/MonthTotals';
 import {WeekChart} from './components/WeekChart';

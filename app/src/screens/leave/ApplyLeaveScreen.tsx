@@ -1,19 +1,19 @@
 import {routes, yearOf, type LeaveBalance, type Period} from '@hrms/core';
 import {mdiBeach} from '@mdi/js';
-import {BalanceTiles} from 'components/BalanceTiles';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {SwitchField} from 'components/fields/Choice';
 import {Field} from 'components/fields/Field';
 import {FileField} from 'components/fields/FileField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
+import {BalanceTiles} from 'components/requests/BalanceTiles';
 import {useSnackbar} from 'components/Snackbar';
 import {EmptyState} from 'components/States';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation, type ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import type {PickedFile} from 'services/device/files';
 import {useUpload} from 'store/files';
 import {

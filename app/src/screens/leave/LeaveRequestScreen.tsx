@@ -1,5 +1,5 @@
+import {LeaveDetail} from 'components/requests/LeaveDetail';
 import type {ScreenProps} from 'navigation/routes';
-import {LeaveDetail} from './components/LeaveDetail';
 
 export default function LeaveRequestScreen({
   route,

@@ -1,21 +1,21 @@
 import {yearOf} from '@hrms/core';
 import {mdiBeach} from '@mdi/js';
-import {BalanceTiles} from 'components/BalanceTiles';
+import {useTranslation} from 'react-i18next';
 import {Column} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
+import {BalanceTiles} from 'components/requests/BalanceTiles';
+import {LeaveDetail} from 'components/requests/LeaveDetail';
+import {RequestChip} from 'components/requests/RequestChip';
+import {useDaysText} from 'components/requests/useDaysText';
 import {Section} from 'components/Section';
 import {ListScreen} from 'layouts/ListScreen';
 import {SplitView} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
-import {RequestChip} from 'screens/approvals/components/RequestChip';
 import {useBalances, useLeaveRequests} from 'store/leave';
 import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
-import {LeaveDetail} from './components/LeaveDetail';
-import {useDaysText} from './useDaysText';
 
 export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
   const {t} = useTranslation();

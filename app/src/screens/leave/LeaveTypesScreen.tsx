@@ -1,13 +1,13 @@
 import type {LeaveType} from '@hrms/core';
 import {mdiBeach} from '@mdi/js';
-import {ListRow} from 'components/ListRow';
-import {StatusChip} from 'components/StatusChip';
-import {ListScreen} from 'layouts/ListScreen';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ListRow} from 'components/ListRow';
+import {useDaysText} from 'components/requests/useDaysText';
+import {StatusChip} from 'components/StatusChip';
+import {ListScreen} from 'layouts/ListScreen';
 import {useLeaveTypes} from 'store/leave';
 import {LeaveTypeSheet} from './components/LeaveTypeSheet';
-import {useDaysText} from './useDaysText';
 
 const RULES = ['allowHalfDay', 'requiresAttachment'] as const;
 

@@ -1,19 +1,16 @@
 import type {TeamMember, TeamState} from '@hrms/core';
 import {mdiAccountMultipleCheckOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AddressedDay, dayAddress} from 'components/attendance/AddressedDay';
 import type {Person} from 'components/fields/PersonField';
 import {SearchField} from 'components/fields/SearchField';
 import {Column} from 'components/Flex';
+import {ManagerFilter} from 'components/people/ManagerFilter';
 import {ListScreen} from 'layouts/ListScreen';
 import {SplitView} from 'layouts/SplitView';
 import {useDebounced} from 'lib/useDebounced';
 import type {ScreenProps} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ManagerFilter} from 'screens/approvals/components/ManagerFilter';
-import {
-  AddressedDay,
-  dayAddress,
-} from 'screens/history/components/AddressedDay';
 import {useTeamToday} from 'store/attendance';
 import {useWidth} from 'theme/useWidth';
 import {MemberRow} from './components/MemberRow';

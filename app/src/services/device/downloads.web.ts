@@ -1,5 +1,5 @@
 import {safeFileName} from './fileNames';
-import {appendFile} from './pickers.web';
+import {appendFile} from './pickers';
 import type {Download, DownloadResult} from './types';
 
 /** Long enough for a browser that first asks where to save. */

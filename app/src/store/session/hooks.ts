@@ -1,7 +1,7 @@
 import type {Access, Role, RouteInput} from '@hrms/core';
-import {currentLanguage} from 'lib/i18n';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import {currentLanguage} from 'lib/i18n';
 import {defineRead, defineWrite} from '../api/define';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {sessionSlice, signOutAsked} from './slice';
@@ -9,6 +9,9 @@ import {sessionSlice, signOutAsked} from './slice';
 /** The menu's badges and Home share one request. */
 export const useHome = defineRead('getHome', ['Home'], {shareForSeconds: 3});
 export const useOrganisation = defineRead('getOrganisation', ['Organisation']);
+
+/** Until the server has said otherwise, mail is taken to work. */
+export const useMailEnabled = () => useOrganisation().data?.mailEnabled ?? true;
 
 /** Reads the person's own record anew, which also brings `useMe` up to date. */
 export const useMyRecord = defineRead('getMe', ['Me']);

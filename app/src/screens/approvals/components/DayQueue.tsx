@@ -1,14 +1,14 @@
 import type {PendingDay} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {dayAddress} from 'components/attendance/AddressedDay';
+import {DayChips} from 'components/attendance/chips';
 import {Checkbox} from 'components/fields/Choice';
 import {Column, Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {useBackButton} from 'lib/useBackButton';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {dayAddress} from 'screens/history/components/AddressedDay';
-import {DayChips} from 'screens/history/components/chips';
 import {usePendingDays} from 'store/attendance';
-import styled from 'styled-components/native';
 import {space} from 'theme/tokens';
 import {useDaySelection} from '../useDaySelection';
 import {BulkApproval} from './BulkApproval';

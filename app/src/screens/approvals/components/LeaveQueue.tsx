@@ -1,8 +1,8 @@
 import {Avatar} from 'components/Avatar';
 import {ListRow} from 'components/ListRow';
+import {useDaysText} from 'components/requests/useDaysText';
 import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
-import {useDaysText} from 'screens/leave/useDaysText';
 import {usePendingLeave} from 'store/leave';
 import {Queue, type QueueProps} from './Queue';
 

@@ -1,20 +1,14 @@
 import {mdiCheckAll} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Column} from 'components/Flex';
 import {LastUpdated} from 'components/LastUpdated';
 import {PagedList, type PagedListProps} from 'components/PagedList';
-import {useTranslation} from 'react-i18next';
 
 /** What the Approvals screen gives the list of a tab. */
 export interface QueueProps {
   managerId?: string;
   selected?: string;
   open: (id: string) => void;
-}
-
-/** What it gives the detail of an item. */
-export interface DetailProps {
-  id: string;
-  onDecided?: () => void;
 }
 
 /** The items of one tab that wait for a decision. */

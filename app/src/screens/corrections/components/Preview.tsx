@@ -1,15 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {DayChips} from 'components/attendance/chips';
+import {DayChange} from 'components/attendance/DayChange';
+import {Timeline} from 'components/attendance/Timeline';
 import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {DayChips} from 'screens/history/components/chips';
-import {Timeline} from 'screens/history/components/Timeline';
 import {useDay} from 'store/attendance';
 import type {LivePreview} from '../useLivePreview';
-import {DayChange} from './DayChange';
 
 interface Props {
   preview: LivePreview;

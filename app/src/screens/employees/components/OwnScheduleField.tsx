@@ -1,18 +1,18 @@
 import type {Schedule} from '@hrms/core';
+import {pick} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
 import {SwitchField} from 'components/fields/Choice';
 import type {FieldProps} from 'components/fields/Field';
 import {ScheduleFields} from 'components/fields/ScheduleFields';
-import {pick} from 'es-toolkit';
-import {useTranslation} from 'react-i18next';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import {useOrganisation} from 'store/session/hooks';
-import {useWording} from './useWording';
 
 type Props = Omit<FieldProps<Schedule | null>, 'label'>;
 
 /** P13: null follows the organisation, whose schedule is also where an own one starts from. */
 export function OwnScheduleField({value, onChange, error}: Props) {
   const {t} = useTranslation();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const organisation = useOrganisation().data;
   const usual =
     organisation && pick(organisation, ['workDays', 'shiftStart', 'shiftEnd']);

@@ -1,14 +1,14 @@
 import type {Employee} from '@hrms/core';
+import type {ComponentProps} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
+import {jobOf} from 'components/people/useEmployeeText';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
 import {dotted} from 'lib/dotted';
-import type {ComponentProps} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StandingChip, standingOf} from './StandingChip';
-import {jobOf} from './useWording';
 
 type Props = Partial<ComponentProps<typeof ListRow>> & {person: Employee};
 

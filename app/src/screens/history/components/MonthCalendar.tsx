@@ -1,5 +1,8 @@
 import type {AttendanceDay} from '@hrms/core';
 import {mdiFlagOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {statusLooks} from 'components/attendance/looks';
 import {Card} from 'components/Card';
 import {Column, Row} from 'components/Flex';
 import {Icon} from 'components/Icon';
@@ -7,11 +10,8 @@ import {MonthGrid} from 'components/MonthGrid';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import type {Tone} from 'theme/theme';
 import {color, radius, size, space} from 'theme/tokens';
-import {statusLooks} from '../looks';
 
 interface Props {
   month: string;

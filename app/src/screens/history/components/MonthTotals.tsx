@@ -1,15 +1,15 @@
 import {dayStatus, type AttendanceDay, type DayStatus} from '@hrms/core';
 import {mdiFlagOutline} from '@mdi/js';
+import {sumBy} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {Hours} from 'components/attendance/Hours';
+import {statusLooks} from 'components/attendance/looks';
 import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
 import {Section} from 'components/Section';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
-import {sumBy} from 'es-toolkit';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {statusLooks} from '../looks';
-import {Hours} from './Hours';
 
 /** P9: half a day of leave counts a half. */
 const countOf = (days: AttendanceDay[], status: DayStatus) =>

@@ -1,9 +1,9 @@
 import type {Today} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
+import {usePlaceNotes} from 'components/attendance/usePlaceNotes';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {usePlaceNotes} from 'screens/history/usePlaceNotes';
 import {canOpenSettings, openSettings} from 'services/device/links';
 import type {PunchOutcome} from 'store/punch';
 

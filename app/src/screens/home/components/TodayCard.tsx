@@ -1,15 +1,15 @@
 import {FULL_DAY_MIN, minutesSoFar, type Today} from '@hrms/core';
 import {mdiBriefcaseOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import styled from 'styled-components/native';
+import {FlagChips, PresenceChip} from 'components/attendance/chips';
 import {IconAvatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {FlagChips, PresenceChip} from 'screens/history/components/chips';
-import styled from 'styled-components/native';
 import {color, radius, space} from 'theme/tokens';
 
 export function TodayCard({today, now}: {today: Today; now: number}) {

@@ -1,12 +1,12 @@
 import {mdiCheck} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
-import {useMailEnabled} from 'screens/employees/components/invite/useInviting';
+import {useMailEnabled} from 'store/session/hooks';
 import {ErrorsButton} from './ErrorsButton';
 import {useCounted, type ReportProps} from './PreviewStep';
 import {Step} from './Step';

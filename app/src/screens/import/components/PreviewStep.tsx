@@ -1,13 +1,13 @@
 import type {ImportReport} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Checkbox} from 'components/fields/Choice';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useMailEnabled} from 'screens/employees/components/invite/useInviting';
 import type {ImportFlow, Source} from 'store/import/useImport';
+import {useMailEnabled} from 'store/session/hooks';
 import {ErrorsButton} from './ErrorsButton';
 import {Rows} from './Rows';
 import {Step} from './Step';

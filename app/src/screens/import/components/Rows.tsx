@@ -1,17 +1,17 @@
 import type {ImportReport, RowError, RowOutcome} from '@hrms/core';
 import {mdiAlertCircleOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Avatar, IconAvatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import {Tabs} from 'components/Tabs';
 import {Text} from 'components/Text';
 import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useWording} from 'screens/employees/components/useWording';
 import type {Kind} from './Totals';
 
 const BY_URGENCY: Kind[] = ['failed', 'updated', 'created', 'unchanged'];
@@ -91,7 +91,7 @@ function ErrorRow({row, column, message}: RowError) {
 
 function OutcomeRow({row, outcome, name, email, changes}: RowOutcome) {
   const {t} = useTranslation();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const place =
     row === null
       ? t('imports.preview.follows')

@@ -1,13 +1,13 @@
 import {message, type PlannedLeave} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
+import {useDaysText} from 'components/requests/useDaysText';
 import {Loading} from 'components/States';
 import {Text} from 'components/Text';
-import {useTranslation} from 'react-i18next';
 import {useLeavePreview} from 'store/leave';
 import {useLanguage} from 'store/session/hooks';
-import {useDaysText} from '../useDaysText';
 
 interface Props {
   leave: PlannedLeave;

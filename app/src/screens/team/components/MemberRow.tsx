@@ -1,12 +1,12 @@
 import type {TeamMember} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
+import {FlagChips} from 'components/attendance/chips';
+import {presenceLooks} from 'components/attendance/looks';
 import {Avatar} from 'components/Avatar';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
 import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {FlagChips} from 'screens/history/components/chips';
-import {presenceLooks} from 'screens/history/looks';
 
 interface Props {
   member: TeamMember;

@@ -1,12 +1,12 @@
 import {teamState, type TeamState} from '@hrms/core';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
+import {presenceLooks} from 'components/attendance/looks';
 import {Row} from 'components/Flex';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormat} from 'lib/useFormat';
-import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {presenceLooks} from 'screens/history/looks';
-import styled from 'styled-components/native';
 import type {Tone} from 'theme/theme';
 import {radius, space} from 'theme/tokens';
 

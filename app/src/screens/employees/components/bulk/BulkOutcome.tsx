@@ -1,18 +1,19 @@
 import type {BulkChange, BulkResult, Employee} from '@hrms/core';
 import {mdiCheck, mdiShareVariantOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Notice} from 'components/Notice';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {useTranslation} from 'react-i18next';
+import {useMailEnabled} from 'store/session/hooks';
 import {draftOf, textOf} from '../form/draft';
 import {PrintSlips} from '../invite/PrintSlips';
 import type {Slip} from '../invite/PrintSlips.types';
-import {useMailEnabled, useSharing} from '../invite/useInviting';
-import {useWording} from '../useWording';
+import {useSharing} from '../invite/useInviting';
 
 function InviteRow({invite}: {invite: Slip}) {
   const {t} = useTranslation();
@@ -51,7 +52,7 @@ function Overtaken({
   record: Employee;
 }) {
   const {t} = useTranslation();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const field = FIELD[action];
   const text = textOf(draftOf(record), field);
   return (

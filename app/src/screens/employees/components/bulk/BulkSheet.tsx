@@ -5,18 +5,19 @@ import {
   type Employee,
   type Schedule,
 } from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {Notice} from 'components/Notice';
+import {ANY_MANAGER} from 'components/people/managers';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
 import {sendRepeatable} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useChangeEmployees, useSuggestions} from 'store/employees';
 import {useMe} from 'store/session/hooks';
@@ -26,7 +27,6 @@ import {
   leavingInput,
   SuccessorField,
 } from '../leaving/LeavingFields';
-import {ANY_MANAGER} from '../managers';
 import {OwnScheduleField} from '../OwnScheduleField';
 import {SuggestField} from '../SuggestField';
 import {BulkOutcome} from './BulkOutcome';

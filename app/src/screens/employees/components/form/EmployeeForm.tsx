@@ -1,5 +1,6 @@
 import {fields, LANGUAGES} from '@hrms/core';
 import {mdiShieldAccountOutline, mdiTranslate} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Divider} from 'components/Divider';
@@ -11,10 +12,9 @@ import {TextField} from 'components/fields/TextField';
 import {Section} from 'components/Section';
 import {Screen} from 'layouts/Screen';
 import {languageNames} from 'lib/i18n';
-import {useTranslation} from 'react-i18next';
 import {useSuggestions} from 'store/employees';
+import {useMailEnabled} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
-import {useMailEnabled} from '../invite/useInviting';
 import {OwnScheduleField} from '../OwnScheduleField';
 import {SuggestField} from '../SuggestField';
 import {ActiveField} from './ActiveField';

@@ -6,13 +6,13 @@ import {
   type RouteInput,
 } from '@hrms/core';
 import {mapValues, pickBy} from 'es-toolkit';
+import {useRef} from 'react';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import type {Described, Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
 import {currentLanguage} from 'lib/i18n';
-import {useRef} from 'react';
 import {readEmployee, useSaveEmployee} from 'store/employees';
 import {useUnmailedInvite} from '../invite/useInviting';
-import {useWording} from '../useWording';
 import {draftOf, inputOf, textOf, type Draft, type DraftField} from './draft';
 
 type Body = RouteInput<'saveEmployee'>['body'];
@@ -36,7 +36,7 @@ const isInvitedAnew = (before: Employee | undefined, after: Employee) =>
 
 function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
   const save = useSaveEmployee();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const put = (id: string, body: Body, version?: number) =>
     save({
       params: {id},

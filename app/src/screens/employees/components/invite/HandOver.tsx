@@ -1,5 +1,6 @@
 import type {IssuedInvite} from '@hrms/core';
 import {mdiCheck, mdiContentCopy, mdiShareVariantOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
@@ -7,10 +8,10 @@ import {Sheet} from 'components/sheets/Sheet';
 import {Text} from 'components/Text';
 import {i18n} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
+import {useMailEnabled} from 'store/session/hooks';
 import {PrintSlips} from './PrintSlips';
 import {QrCode} from './QrCode';
-import {useMailEnabled, useSharing, type Invitee} from './useInviting';
+import {useSharing, type Invitee} from './useInviting';
 
 interface Props {
   person: Invitee;

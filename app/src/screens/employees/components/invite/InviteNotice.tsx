@@ -1,5 +1,7 @@
 import type {Employee, Invite, IssuedInvite} from '@hrms/core';
 import {mdiEmailOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
@@ -7,11 +9,9 @@ import {useSnackbar} from 'components/Snackbar';
 import {sendChecked, sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readEmployee, useInvite, useRevokeInvite} from 'store/employees';
+import {useMailEnabled} from 'store/session/hooks';
 import {HandOverSheet} from './HandOver';
-import {useMailEnabled} from './useInviting';
 
 /** E7: where an invite stands, and what can be done about it. */
 export function InviteNotice({

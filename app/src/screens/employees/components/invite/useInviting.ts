@@ -1,17 +1,14 @@
 import type {Employee, IssuedInvite} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {copyText, shareText} from 'services/device/share';
 import {useInvite} from 'store/employees';
 import {useOrganisation} from 'store/session/hooks';
 
 export type Invitee = Pick<Employee, 'name' | 'email'>;
-
-/** Until the server has said otherwise, mail is taken to work. */
-export const useMailEnabled = () => useOrganisation().data?.mailEnabled ?? true;
 
 /**
  * E8: for a record that was just invited, gives an invite to hand over if no mail

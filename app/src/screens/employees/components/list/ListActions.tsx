@@ -3,18 +3,18 @@ import {
   mdiDotsVertical,
   mdiEmailFastOutline,
 } from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {IconButton} from 'components/IconButton';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useSheetActions} from 'screens/import/components/useSheetActions';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useInviteWaiting} from 'store/employees';
-import {useMailEnabled} from '../invite/useInviting';
+import {useMailEnabled} from 'store/session/hooks';
+import {useImportAndExport} from './useImportAndExport';
 import type {ListView} from './useListView';
 
 interface Props {
@@ -28,7 +28,7 @@ export function ListActions({view, onSelect}: Props) {
   const [open, setOpen] = useState(false);
   const inviteWaiting = useInviteEveryone({view, onSelect});
   const menu: Option<() => unknown>[] = [
-    ...useSheetActions(view.filter),
+    ...useImportAndExport(view.filter),
     {
       icon: mdiEmailFastOutline,
       label: t('employees.invite.waiting.action'),

@@ -1,11 +1,11 @@
 import {employeeStatus, fields} from '@hrms/core';
-import {PersonSheet} from 'components/fields/PersonField';
-import {FilterChip, FilterChips} from 'components/FilterChip';
-import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {PersonSheet} from 'components/fields/PersonField';
+import {FilterChip, FilterChips} from 'components/FilterChip';
+import {ANY_MANAGER} from 'components/people/managers';
+import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
 import {useEmployee, useSuggestions} from 'store/employees';
-import {ANY_MANAGER} from '../managers';
 import type {ListView} from './useListView';
 
 interface MenuProps {

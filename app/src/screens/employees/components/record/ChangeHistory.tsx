@@ -1,22 +1,22 @@
 import type {HistoryEntry} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {CutShort} from 'components/CutShort';
 import {Column} from 'components/Flex';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import {Section} from 'components/Section';
 import {ErrorState, Loading} from 'components/States';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {useEmployeeHistory} from 'store/employees';
-import styled from 'styled-components/native';
 import {color} from 'theme/tokens';
-import {useWording} from '../useWording';
 
 function Entry({entry}: {entry: HistoryEntry}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const {action, actorName: name} = entry;
   // A new record's values are those above, or the "from" of a later change.
   const changes = action === 'created' ? [] : entry.changes;

@@ -9,14 +9,14 @@ import {
   mdiPhoneOutline,
   mdiTranslate,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
+import {useEmployeeText} from 'components/people/useEmployeeText';
 import {Section} from 'components/Section';
 import {useSnackbar} from 'components/Snackbar';
 import {ValueRow} from 'components/ValueRow';
-import {useTranslation} from 'react-i18next';
 import {callPhone, writeMail} from 'services/device/links';
-import {useWording} from '../useWording';
 
 const plain = [
   {field: 'address', icon: mdiMapMarkerOutline},
@@ -29,7 +29,7 @@ const plain = [
 export function Details({person}: {person: Employee}) {
   const {t} = useTranslation();
   const tell = useSnackbar();
-  const wording = useWording();
+  const wording = useEmployeeText();
   const {email, phone, schedule} = person;
   const reach = async (opening: Promise<boolean>) =>
     (await opening) || tell(t('employees.record.noApp'));

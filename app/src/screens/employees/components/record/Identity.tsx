@@ -5,18 +5,18 @@ import {
   mdiClockEditOutline,
   mdiFileDocumentOutline,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
+import {jobOf} from 'components/people/useEmployeeText';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {useMe} from 'store/session/hooks';
 import {ActionTiles} from '../ActionTiles';
 import {StandingChip} from '../StandingChip';
-import {jobOf} from '../useWording';
 
 const theirScreens = [
   {name: 'History', icon: mdiCalendarMonthOutline},

@@ -1,16 +1,16 @@
 import type {AttendanceDay, Punch, PunchType} from '@hrms/core';
 import {mdiAlertOutline, mdiLogin, mdiLogout} from '@mdi/js';
-import {IconAvatar} from 'components/Avatar';
-import {Column, Row} from 'components/Flex';
-import {Text} from 'components/Text';
-import {dotted} from 'lib/dotted';
-import {useFormat} from 'lib/useFormat';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import styled from 'styled-components/native';
+import {dotted} from 'lib/dotted';
+import {useFormat} from 'lib/useFormat';
 import {color, space} from 'theme/tokens';
-import {usePlaceNotes} from '../usePlaceNotes';
+import {IconAvatar} from '../Avatar';
+import {Column, Row} from '../Flex';
+import {Text} from '../Text';
+import {usePlaceNotes} from './usePlaceNotes';
 
 /** A day's punches in time order, with a gap where one is missing. */
 export function Timeline({day}: {day: AttendanceDay}) {

@@ -1,4 +1,4 @@
-import type {DetailProps} from 'screens/approvals/components/Queue';
+import type {DetailProps} from '../requests/RequestDetail';
 import {DayDetail} from './DayDetail';
 
 /** A day is read through its owner's month, so a list that selects one names both. */

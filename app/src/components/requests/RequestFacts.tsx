@@ -1,8 +1,8 @@
 import type {Correction, LeaveRequest} from '@hrms/core';
-import {ValueRow} from 'components/ValueRow';
+import {useTranslation} from 'react-i18next';
 import {dotted} from 'lib/dotted';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
+import {ValueRow} from '../ValueRow';
 
 /** The rows that every request has: why, who asked, and who decided. */
 export function RequestFacts({request}: {request: Correction | LeaveRequest}) {

@@ -1,9 +1,9 @@
-import {Card} from 'components/Card';
-import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
-import {useAppNavigation} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
+import {useAppNavigation} from 'navigation/routes';
 import {useCorrections} from 'store/corrections';
+import {Card} from '../Card';
+import {ListRow} from '../ListRow';
+import {Section} from '../Section';
 
 /** The requests that may yet change a day, which its owner and its approver should know of. */
 export function DayCorrections({

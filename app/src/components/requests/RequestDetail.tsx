@@ -1,15 +1,21 @@
 import type {Correction, Decision, LeaveRequest} from '@hrms/core';
-import {Button} from 'components/Button';
-import {useConfirm} from 'components/sheets/ConfirmSheet';
-import {useSnackbar} from 'components/Snackbar';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Screen} from 'layouts/Screen';
 import {sendChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
-import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Query} from 'store/api/query';
 import {useMe} from 'store/session/hooks';
+import {Button} from '../Button';
+import {useConfirm} from '../sheets/ConfirmSheet';
+import {useSnackbar} from '../Snackbar';
 import {DecisionBar} from './DecisionBar';
+
+/** What the detail of a day or a request takes, on its own or beside a list. */
+export interface DetailProps {
+  id: string;
+  onDecided?: () => void;
+}
 
 interface Props<Request> {
   /** For one's own request. Someone else's is headed by their name. */

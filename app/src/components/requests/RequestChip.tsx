@@ -1,7 +1,7 @@
 import type {RequestStatus} from '@hrms/core';
-import {StatusChip} from 'components/StatusChip';
 import {useTranslation} from 'react-i18next';
 import type {Tone} from 'theme/theme';
+import {StatusChip} from '../StatusChip';
 
 export const requestTones: Record<RequestStatus, Tone> = {
   pending: 'warning',

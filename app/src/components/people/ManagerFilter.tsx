@@ -1,9 +1,9 @@
 import {mdiAccountFilterOutline, mdiFilterRemoveOutline} from '@mdi/js';
-import {PersonSheet, type Person} from 'components/fields/PersonField';
-import {IconButton} from 'components/IconButton';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMe} from 'store/session/hooks';
+import {PersonSheet, type Person} from '../fields/PersonField';
+import {IconButton} from '../IconButton';
 
 /** Those who could manage a record that does not exist are all managers and admins. */
 const NOBODY = '00000000-0000-4000-8000-000000000000';

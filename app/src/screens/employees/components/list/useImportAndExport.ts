@@ -4,12 +4,12 @@ import {
   mdiFileExcelOutline,
   mdiFileUploadOutline,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import type {Option} from 'components/sheets/OptionSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {downloadExport, type SheetFormat} from 'store/import/calls';
 
 const FORMATS = [
@@ -18,7 +18,7 @@ const FORMATS = [
 ] as const;
 
 /** Import, and the export of a filter (I7), as entries for the employee list's menu. */
-export function useSheetActions(
+export function useImportAndExport(
   filter: Partial<EmployeeFilters>,
 ): Option<() => unknown>[] {
   const {t} = useTranslation();

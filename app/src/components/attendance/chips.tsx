@@ -1,9 +1,9 @@
 import type {AttendanceDay, DayFlag, Today} from '@hrms/core';
 import {mdiFlagOutline} from '@mdi/js';
-import {StatusChip} from 'components/StatusChip';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
-import {presenceLooks, statusLooks} from '../looks';
+import {useFormat} from 'lib/useFormat';
+import {StatusChip} from '../StatusChip';
+import {presenceLooks, statusLooks} from './looks';
 
 export function FlagChips({flags}: {flags: DayFlag[]}) {
   const {t} = useTranslation();

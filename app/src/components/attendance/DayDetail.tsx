@@ -4,16 +4,16 @@ import {
   mdiCalendarRemoveOutline,
   mdiClockEditOutline,
 } from '@mdi/js';
-import {Button} from 'components/Button';
-import {IconButton} from 'components/IconButton';
-import {EmptyState} from 'components/States';
+import {useTranslation} from 'react-i18next';
 import {Screen} from 'layouts/Screen';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
-import {DecisionBar} from 'screens/approvals/components/DecisionBar';
 import {readApproval, useDay, useDecideDay} from 'store/attendance';
 import {useMe} from 'store/session/hooks';
+import {Button} from '../Button';
+import {IconButton} from '../IconButton';
+import {DecisionBar} from '../requests/DecisionBar';
+import {EmptyState} from '../States';
 import {DayCorrections} from './DayCorrections';
 import {DayFacts} from './DayFacts';
 

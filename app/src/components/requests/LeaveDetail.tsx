@@ -5,17 +5,10 @@ import {
   type LeaveRequest,
 } from '@hrms/core';
 import {mdiPaperclip} from '@mdi/js';
-import {Button} from 'components/Button';
-import {Card} from 'components/Card';
-import {ValueRow} from 'components/ValueRow';
+import {useTranslation} from 'react-i18next';
 import {currentLanguage} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import type {DetailProps} from 'screens/approvals/components/Queue';
-import {RequestDetail} from 'screens/approvals/components/RequestDetail';
-import {RequestFacts} from 'screens/approvals/components/RequestFacts';
-import {RequestHeading} from 'screens/approvals/components/RequestHeading';
 import {download} from 'services/api/client';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {
@@ -25,7 +18,13 @@ import {
   useDecideLeave,
   useLeaveRequest,
 } from 'store/leave';
-import {useDaysText} from '../useDaysText';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {ValueRow} from '../ValueRow';
+import {RequestDetail, type DetailProps} from './RequestDetail';
+import {RequestFacts} from './RequestFacts';
+import {RequestHeading} from './RequestHeading';
+import {useDaysText} from './useDaysText';
 
 export function LeaveDetail({id, onDecided}: DetailProps) {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import type {Punch} from '@hrms/core';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from 'lib/useFormat';
 
 /** Puts into words where a punch was made, and what is doubtful about it (P7). */
 export function usePlaceNotes() {

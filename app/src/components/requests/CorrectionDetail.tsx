@@ -1,20 +1,19 @@
 import {addDays, type Correction} from '@hrms/core';
-import {Card} from 'components/Card';
-import {Section} from 'components/Section';
-import {ValueRow} from 'components/ValueRow';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
-import type {DetailProps} from 'screens/approvals/components/Queue';
-import {RequestDetail} from 'screens/approvals/components/RequestDetail';
-import {RequestFacts} from 'screens/approvals/components/RequestFacts';
-import {RequestHeading} from 'screens/approvals/components/RequestHeading';
+import {useFormat} from 'lib/useFormat';
 import {
   readCorrection,
   useCancelCorrection,
   useCorrection,
   useDecideCorrection,
 } from 'store/corrections';
-import {DayChange} from './DayChange';
+import {DayChange} from '../attendance/DayChange';
+import {Card} from '../Card';
+import {Section} from '../Section';
+import {ValueRow} from '../ValueRow';
+import {RequestDetail, type DetailProps} from './RequestDetail';
+import {RequestFacts} from './RequestFacts';
+import {RequestHeading} from './RequestHeading';
 
 export function CorrectionDetail({id, onDecided}: DetailProps) {
   const {t} = useTranslation();

@@ -1,12 +1,12 @@
 import type {AttendanceDay} from '@hrms/core';
-import {Card} from 'components/Card';
-import {Divider} from 'components/Divider';
-import {Column, Row} from 'components/Flex';
-import {Text} from 'components/Text';
 import {useTranslation} from 'react-i18next';
-import {DayChips} from 'screens/history/components/chips';
-import {Hours} from 'screens/history/components/Hours';
-import {Timeline} from 'screens/history/components/Timeline';
+import {Card} from '../Card';
+import {Divider} from '../Divider';
+import {Column, Row} from '../Flex';
+import {Text} from '../Text';
+import {DayChips} from './chips';
+import {Hours} from './Hours';
+import {Timeline} from './Timeline';
 
 interface Props {
   before: AttendanceDay;

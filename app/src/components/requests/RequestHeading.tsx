@@ -1,6 +1,6 @@
-import {Row} from 'components/Flex';
-import {Text} from 'components/Text';
 import type {ComponentProps} from 'react';
+import {Row} from '../Flex';
+import {Text} from '../Text';
 import {RequestChip} from './RequestChip';
 
 interface Props extends ComponentProps<typeof RequestChip> {

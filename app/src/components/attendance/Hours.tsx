@@ -1,7 +1,7 @@
-import {Column, Row} from 'components/Flex';
-import {Text} from 'components/Text';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from 'lib/useFormat';
+import {Column, Row} from '../Flex';
+import {Text} from '../Text';
 
 /** Hours to read, with the minutes that payroll counts beside or under them. */
 export function Hours({

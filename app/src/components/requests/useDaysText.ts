@@ -1,5 +1,5 @@
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from 'lib/useFormat';
 
 /** Writes "1 day" or "2.5 days". */
 export function useDaysText() {

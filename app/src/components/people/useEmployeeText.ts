@@ -4,13 +4,13 @@ import {
   type HistoryEntry,
   type Schedule,
 } from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {changeText} from 'lib/changeText';
 import {dotted} from 'lib/dotted';
 import {languageNames} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
 import {workDaysText} from 'lib/workDaysText';
 import {employees} from 'locales/en/employees';
-import {useTranslation} from 'react-i18next';
 
 type Change = HistoryEntry['changes'][number];
 
@@ -21,7 +21,7 @@ const isKnown = (field: string): field is keyof typeof employees.field =>
   field in employees.field;
 
 /** A record's fields, values and changes in plain words. Values come as the history holds them. */
-export function useWording() {
+export function useEmployeeText() {
   const {t} = useTranslation();
   const format = useFormat();
 

@@ -1,15 +1,15 @@
 import {decision, type Decision} from '@hrms/core';
-import {Button} from 'components/Button';
-import {TextField} from 'components/fields/TextField';
-import {Row} from 'components/Flex';
-import {FormSheet} from 'components/sheets/FormSheet';
-import {useSnackbar} from 'components/Snackbar';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {sendChecked} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useAction} from 'lib/useAction';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useMe} from 'store/session/hooks';
+import {Button} from '../Button';
+import {TextField} from '../fields/TextField';
+import {Row} from '../Flex';
+import {FormSheet} from '../sheets/FormSheet';
+import {useSnackbar} from '../Snackbar';
 
 interface Props {
   /** Whose item it is. */

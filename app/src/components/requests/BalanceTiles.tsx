@@ -1,13 +1,13 @@
 import type {LeaveBalance} from '@hrms/core';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import styled, {css} from 'styled-components/native';
+import {useFormat} from 'lib/useFormat';
 import {color, radius, size, space} from 'theme/tokens';
 import {useTextRoom} from 'theme/useTextRoom';
-import {Column, Row} from './Flex';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Column, Row} from '../Flex';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 
 interface Props {
   balances: LeaveBalance[];
