@@ -32,4 +32,10 @@ export * from './messages/issues';
 export * from './messages/message';
 export * as fields from './contract/fields';
 export {MEGABYTE} from './contract/fields';
-export type {PersonRef, RefusalBody, Role, Schedule} from './contract/fields';
+export type {
+  EditGuard,
+  PersonRef,
+  RefusalBody,
+  Role,
+  Schedule,
+} from './contract/fields';

@@ -3,6 +3,7 @@ import {contactFields, employee, personName} from './employee-record';
 import {
   email,
   filled,
+  guardedEdit,
   id,
   language,
   newPassword,
@@ -142,7 +143,7 @@ export const accountRoutes = {
     body: z.object({
       ...contactFields,
       language: language.optional(),
-      version: z.int().optional(),
+      ...guardedEdit,
     }),
     reply: employee,
   },

@@ -11,6 +11,7 @@ import {
   countedListOf,
   date,
   guarded,
+  guardedEdit,
   guardedQuery,
   id,
   line,
@@ -144,7 +145,7 @@ export const employeeRoutes = {
     path: '/employees/:id',
     summary:
       'Create and invite (201), or edit. A 409 carries the `holder` ({id, name, code, status}) of a taken email or code, or the `current` record',
-    body: z.object({...employeeFields, version: z.int()}).partial(),
+    body: z.object(employeeFields).partial().extend(guardedEdit),
     reply: employee,
   },
   deleteEmployee: {

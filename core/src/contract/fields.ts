@@ -90,6 +90,12 @@ export const sheetFormat = z.enum(['csv', 'xlsx']).default('csv');
 
 /** On an edit: the version that was read. Another's newer change is then kept (E6). */
 export const guarded = {version: z.int().optional()};
+export const guardedEdit = {
+  ...guarded,
+  /** Raises the version even if nothing changes, so that an earlier edit still on its way is refused. */
+  supersede: z.boolean().optional(),
+};
+export type EditGuard = z.infer<z.ZodObject<typeof guardedEdit>>;
 export const guardedQuery = z.object({
   version: z.coerce.number<number>().int().optional(),
 });

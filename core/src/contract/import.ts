@@ -117,6 +117,8 @@ export type RowOutcome = z.infer<typeof rowOutcome>;
 
 export const importReport = z.object({
   committed: z.boolean(),
+  /** Stands for what the import would do. Send it with `commit` as `previewed`. */
+  fingerprint: z.string(),
   created: z.int(),
   updated: z.int(),
   unchanged: z.int(),
@@ -155,6 +157,8 @@ export const importRoutes = {
       commit: queryFlag,
       invite: queryFlag,
       skipErrors: queryFlag,
+      /** A preview's `fingerprint`. An import that would do anything else is refused with 409. */
+      previewed: z.string().max(100).optional(),
     }),
     reply: importReport,
   },

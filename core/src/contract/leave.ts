@@ -4,7 +4,7 @@ import {
   byId,
   countedListOf,
   date,
-  guarded,
+  guardedEdit,
   guardedQuery,
   id,
   listOf,
@@ -178,7 +178,7 @@ export const leaveRoutes = {
     access: 'admin',
     params: byId,
     body: leaveTypeFields.extend({
-      ...guarded,
+      ...guardedEdit,
       archived: z.boolean().optional(),
     }),
     reply: leaveType,
@@ -223,7 +223,7 @@ export const leaveRoutes = {
     summary: 'Change or move a holiday',
     access: 'admin',
     params: byId,
-    body: holidayFields.extend(guarded),
+    body: holidayFields.extend(guardedEdit),
     reply: holiday,
   },
   removeHoliday: {

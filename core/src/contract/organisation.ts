@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {
   date,
   filled,
-  guarded,
+  guardedEdit,
   id,
   instant,
   latitude,
@@ -71,7 +71,7 @@ export const organisationRoutes = {
     body: z
       .object({...organisationFields, offices: z.array(office).max(500)})
       .partial()
-      .extend(guarded)
+      .extend(guardedEdit)
       .check(shiftHasLength),
     reply: organisation,
   },

@@ -111,6 +111,10 @@ const files = {
     en: 'Nothing was imported, because some rows have errors ({{failed}}). Correct them, or choose to leave them out.',
     es: 'No se ha importado nada porque hay filas con errores ({{failed}}). Corrígelas o elige omitirlas.',
   },
+  import_changed: {
+    en: 'Nothing was imported, because records have changed since the preview. Check the new preview.',
+    es: 'No se ha importado nada porque hay registros que han cambiado desde la vista previa. Revisa la nueva vista previa.',
+  },
   import_tangled: {
     en: 'Too many rows depend on rows with errors. Import the people without the manager column first.',
     es: 'Demasiadas filas dependen de filas con errores. Importa primero a las personas sin la columna de responsable.',

@@ -4,7 +4,7 @@ import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
 import {touchOrganisation} from '../platform/organisations';
 import {Refusal, found} from '../platform/refusal';
-import {holdsAll, refuseStale} from '../platform/versions';
+import {holdsAll, needsNewVersion, refuseStale} from '../platform/versions';
 import {holidaysOf} from './holidays';
 import {recountDate} from './recount';
 
@@ -65,12 +65,12 @@ export async function addHoliday(
 export async function updateHoliday(
   context: WriteContext,
   id: string,
-  {version, ...fields}: RouteRequest<'updateHoliday'>['body'],
+  {version, supersede, ...fields}: RouteRequest<'updateHoliday'>['body'],
 ) {
   const holidays = await lockHolidays(context);
   const before = found(holidays.find((holiday) => holiday.id === id));
-  if (holdsAll(before, fields)) return before;
-  refuseStale(before, version);
+  const changes = !holdsAll(before, fields);
+  if (!needsNewVersion(before, {version, supersede, changes})) return before;
   const changed = {...fields, version: before.version + 1};
   const moved = before.date !== fields.date;
   if (moved) refuseTakenDate(holidays, fields.date);

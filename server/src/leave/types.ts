@@ -6,7 +6,7 @@ import {newId} from '../platform/ids';
 import {touchOrganisation} from '../platform/organisations';
 import {slicePage} from '../platform/paging';
 import {Refusal, found} from '../platform/refusal';
-import {holdsAll, refuseStale} from '../platform/versions';
+import {holdsAll, needsNewVersion, refuseStale} from '../platform/versions';
 import {type StoredType, leaveTypesOf} from './balances';
 import {currentYear} from './holidays';
 
@@ -94,12 +94,13 @@ export async function addLeaveType(
 export async function updateLeaveType(
   context: WriteContext,
   id: string,
-  {version, ...fields}: RouteRequest<'updateLeaveType'>['body'],
+  {version, supersede, ...fields}: RouteRequest<'updateLeaveType'>['body'],
 ) {
   const types = await lockTypes(context);
   const before = found(types.find((type) => type.id === id));
-  if (holdsAll(before, fields)) return describeType(before);
-  refuseStale(describeType(before), version);
+  const current = describeType(before);
+  const changes = !holdsAll(before, fields);
+  if (!needsNewVersion(current, {version, supersede, changes})) return current;
   const type = {
     ...before,
     ...fields,

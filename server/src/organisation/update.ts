@@ -7,7 +7,7 @@ import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {organisationClock, readOrganisation} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
-import {refuseStale} from '../platform/versions';
+import {needsNewVersion} from '../platform/versions';
 import {describeOrganisation, latestHours} from './describe';
 import {withGeofence, withIds} from './offices';
 
@@ -18,6 +18,7 @@ export async function updateOrganisation(
     geofence,
     offices,
     version,
+    supersede,
     ...changedHours
   }: RouteRequest<'updateOrganisation'>['body'],
 ) {
@@ -37,9 +38,9 @@ export async function updateOrganisation(
         : withGeofence(before.offices, geofence, language),
   };
   const sameHours = isEqual(hours, latestHours(before));
-  if (sameHours && isEqual(edited, pick(before, ['name', 'offices'])))
+  const same = sameHours && isEqual(edited, pick(before, ['name', 'offices']));
+  if (!needsNewVersion(current, {version, supersede, changes: !same}))
     return current;
-  refuseStale(current, version);
 
   if (hours.shiftStart === hours.shiftEnd)
     throw new Refusal(422, 'empty_shift', {field: 'shiftEnd'});

@@ -2,10 +2,15 @@ import type {RouteRequest} from '@hrms/core';
 import {isUsedUp} from '../../platform/allowance';
 import type {WriteContext} from '../../platform/context';
 import {Refusal} from '../../platform/refusal';
-import {refuseStale} from '../../platform/versions';
+import {needsNewVersion} from '../../platform/versions';
 import {changesBetween, timesOf} from '../records/history';
 import {readEmployee, toEmployee} from '../records/record';
-import {announce, lockRecord, storeChange} from '../records/store';
+import {
+  announce,
+  lockRecord,
+  raiseVersion,
+  storeChange,
+} from '../records/store';
 
 const OWN_EDITS = {limit: 200, days: 30};
 
@@ -19,15 +24,17 @@ async function refuseEndlessEdits({db, me, now}: WriteContext) {
 /** E13: what an employee may change on their own record. */
 export async function editOwnRecord(
   context: WriteContext,
-  {version, ...edit}: RouteRequest<'updateMe'>['body'],
+  {version, supersede, ...edit}: RouteRequest<'updateMe'>['body'],
 ) {
   const {db, me} = context;
   const before = await lockRecord(context, me.id, 'shared');
-  if (changesBetween(before, {...before, ...edit}).length > 0) {
-    refuseStale(toEmployee(before, context), version);
+  const current = toEmployee(before, context);
+  const changes = changesBetween(before, {...before, ...edit}).length > 0;
+  if (!needsNewVersion(current, {version, supersede, changes})) return current;
+  if (changes) {
     await refuseEndlessEdits(context);
     await storeChange(context, before, 'updated', edit);
-    announce(db, me);
-  }
+  } else await raiseVersion(db, before);
+  announce(db, me);
   return readEmployee(context, me.id);
 }

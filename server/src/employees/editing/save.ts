@@ -1,17 +1,17 @@
 import type {WriteContext} from '../../platform/context';
 import {Created} from '../../platform/http/handlers';
 import {found} from '../../platform/refusal';
-import {staleRecord} from '../../platform/versions';
+import {needsNewVersion} from '../../platform/versions';
 import {type Edit, createEmployee} from './create';
 import {changesAnything, editRecord} from './edit';
 import {findRecord, readEmployee, toEmployee} from '../records/record';
-import {announce} from '../records/store';
+import {announce, raiseVersion} from '../records/store';
 
 /** Creates a record under the client's id, or edits the one that has it (E6). */
 export async function saveEmployee(
   context: WriteContext,
   id: string,
-  edit: Edit,
+  {supersede, ...edit}: Edit,
 ) {
   const {db} = context;
   // Without a version no existing record changes, so adds can run side by side.
@@ -26,9 +26,12 @@ export async function saveEmployee(
   // An edit of a record that was deleted meanwhile does not bring it back.
   const record = found(existing);
   const current = toEmployee(record, context);
-  if (!changesAnything(context, record, edit)) return current;
-  if (edit.version !== record.version) throw staleRecord(current);
-  await editRecord(context, record, edit);
+  const changes = changesAnything(context, record, edit);
+  // No record has version 0, so an edit without one is stale.
+  const {version = 0} = edit;
+  if (!needsNewVersion(current, {version, supersede, changes})) return current;
+  if (changes) await editRecord(context, record, edit);
+  else await raiseVersion(db, record);
   announce(db, record);
   return readEmployee(context, id);
 }

@@ -18,6 +18,7 @@ import {organisationClock} from '../../platform/organisations';
 import {Refusal} from '../../platform/refusal';
 import {sheetDownload} from '../../platform/sheets';
 import {applyPlan} from './apply';
+import {leavesOutSameRows} from './fingerprint';
 import {planImport} from './plan/plan';
 import {readUpload} from './read/upload';
 import {type Snapshot, stampOf, takeSnapshot} from './records';
@@ -59,19 +60,28 @@ async function withSheet<Value>(
   );
 }
 
-async function check(
-  context: Context,
-  sheet: Sheet,
-  {records}: Snapshot,
-  query: ImportQuery,
-) {
+async function check(context: Context, sheet: Sheet, {records}: Snapshot) {
   const plan = await planImport(context, sheet.rows, records);
-  const report = reportOn(plan, sheet.layout);
-  if (query.commit && !query.skipErrors && report.failed > 0) {
+  return {plan, report: await reportOn(plan, sheet.layout)};
+}
+
+/** With nothing left to do it is a repeat, as after a lost reply, and that succeeds. */
+function isAsPreviewed(report: ImportReport, previewed: string) {
+  return report.created + report.updated === 0
+    ? leavesOutSameRows(report.fingerprint, previewed)
+    : report.fingerprint === previewed;
+}
+
+function refuseUnasked(
+  report: ImportReport,
+  {previewed, skipErrors}: ImportQuery,
+) {
+  if (previewed !== undefined && !isAsPreviewed(report, previewed))
+    throw new Refusal(409, 'import_changed', {extra: report});
+  if (!skipErrors && report.failed > 0) {
     const params = {failed: report.failed};
     throw new Refusal(422, 'import_has_errors', {params, extra: report});
   }
-  return {plan, report};
 }
 
 /** I1: checked before the lock is taken, and under it again if a record changed. */
@@ -81,13 +91,16 @@ async function commit(
   seen: Snapshot,
   query: ImportQuery,
 ) {
-  const early = await check(call, sheet, seen, query);
+  const early = await check(call, sheet, seen);
+  // A preview is compared only under the lock: its first try may be half in `seen`.
+  if (query.previewed === undefined) refuseUnasked(early.report, query);
   async function store(context: WriteContext): Promise<ImportReport> {
     await context.db.lockOrganisation();
     const stillTrue = seen.stamp === (await stampOf(context.db));
     const {plan, report} = stillTrue
       ? early
-      : await check(context, sheet, await takeSnapshot(context.db), query);
+      : await check(context, sheet, await takeSnapshot(context.db));
+    refuseUnasked(report, query);
     await applyPlan(context, plan, query);
     const mailed = query.invite && context.services.mailEnabled;
     return {...report, committed: true, invited: mailed ? report.invitable : 0};
@@ -99,7 +112,7 @@ export const importEmployees = (call: Call, file: Upload, query: ImportQuery) =>
   withSheet(call, file, {...query, keepCells: false}, async (sheet, seen) =>
     query.commit
       ? commit(call, sheet, seen, query)
-      : (await check(call, sheet, seen, query)).report,
+      : (await check(call, sheet, seen)).report,
   );
 
 /** I1: the rows with errors as they were written, to correct and import again. */

@@ -8,6 +8,7 @@ import {
 } from '@hrms/core';
 import {sumBy} from 'es-toolkit';
 import {changesBetween} from '../records/history';
+import {fingerprintOf} from './fingerprint';
 import type {Draft} from './plan/draft';
 import type {Addition, Plan, Revision} from './plan/plan';
 
@@ -62,10 +63,14 @@ const needsInvite = ({before, edit, turn}: Revision) =>
   (edit.status === 'invited' && edit.email !== before.email);
 
 /** I1: exact counts, with the first rows of each kind. */
-export function reportOn(plan: Plan, layout: ImportLayout): ImportReport {
+export async function reportOn(
+  plan: Plan,
+  layout: ImportLayout,
+): Promise<ImportReport> {
   const {added, revised, unchanged, failed} = plan;
   return {
     committed: false,
+    fingerprint: await fingerprintOf(plan),
     created: added.length,
     updated: revised.length,
     unchanged: unchanged.length,

@@ -31,6 +31,16 @@ export const changedColumns = (before: RecordRow, after: RecordRow) =>
     (value, column) => column !== 'managerName' && value !== before[column],
   );
 
+const nextVersion = (db: Tx, {id}: RecordRow) =>
+  db
+    .update('employees')
+    .set((row) => ({version: row('version', '+', 1)}))
+    .where('id', '=', id);
+
+/** For a save that changes nothing, and so has no place in the history. */
+export const raiseVersion = (db: Tx, record: RecordRow) =>
+  nextVersion(db, record).execute();
+
 /** E6 and E11: every change to a record raises its version, and is logged. */
 export async function storeChange(
   scope: Author,
@@ -40,12 +50,7 @@ export async function storeChange(
 ): Promise<RecordRow> {
   const changed = changedColumns(before, {...before, ...columns});
   const after = {...before, ...columns, ...changed};
-  await scope.db
-    .update('employees')
-    .set(changed)
-    .set((row) => ({version: row('version', '+', 1)}))
-    .where('id', '=', before.id)
-    .execute();
+  await nextVersion(scope.db, before).set(changed).execute();
   await logHistory(scope, [
     {employeeId: before.id, action, changes: changesBetween(before, after)},
   ]);

@@ -23,6 +23,8 @@ import {type Members, settleOrganisation} from './organisation';
 export interface Addition {
   row: number;
   record: NewRecord;
+  /** The row gives no code. */
+  getsFreeCode: boolean;
   turn: Draft['turn'];
 }
 
@@ -144,13 +146,14 @@ export async function planImport(
       if (revision.changes.length > 0) plan.revised.push(revision);
       else if (draft) plan.unchanged.push(revision);
     } else if (draft) {
+      const getsFreeCode = edit.code === undefined;
       const record = Object.assign(edit, {
         managerName,
         code: edit.code ?? codes()(),
         language: edit.language ?? context.me.language,
         active: edit.status !== 'inactive',
       });
-      plan.added.push({row: draft.row, record, turn: draft.turn});
+      plan.added.push({row: draft.row, record, getsFreeCode, turn: draft.turn});
     }
   }
 
