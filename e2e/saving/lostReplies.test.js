@@ -55,6 +55,45 @@ test('an edit that never arrived is called not saved, and the next press saves i
   expect(await stored()).toBe('Finance');
 });
 
+/** Saves Finance in a request that the network holds, and types Sales again. Gives what delivers it. */
+async function typeBackOverHeldEdit({page, proxy}) {
+  const sending = page.waitForRequest((sent) => sent.method() === 'PUT');
+  void proxy.dropRequest(/^PUT/);
+  await button(page, 'Save').click();
+  const held = await sending;
+  await see(page, 'so far this is not saved');
+  await fill(page, {Department: 'Sales'});
+  return () =>
+    fetch(held.url(), {
+      method: 'PUT',
+      headers: held.headers(),
+      body: held.postData(),
+    });
+}
+
+test('a held Finance that arrives after Sales was saved again is refused', async () => {
+  const form = await editDepartment();
+  const deliver = await typeBackOverHeldEdit(form);
+  await button(form.page, 'Save').click();
+  await see(form.page, /^Saved$/);
+  expect((await deliver()).status).toBe(409);
+  expect(await form.stored()).toBe('Sales');
+});
+
+test('a held Finance that arrives just before Sales is saved again is replaced', async () => {
+  const form = await editDepartment();
+  const deliver = await typeBackOverHeldEdit(form);
+  let delivered;
+  await form.page.route('**/employees/*', async (route) => {
+    if (route.request().method() === 'PUT') await (delivered ??= deliver());
+    await route.continue();
+  });
+  await button(form.page, 'Save').click();
+  await see(form.page, /^Saved$/);
+  expect((await delivered).status).toBe(200);
+  expect(await form.stored()).toBe('Sales');
+});
+
 test('leaving a form whose save is unknown does not call it unsaved', async () => {
   const form = await editDepartment();
   await pressUnanswered(form, 'Save', /^PUT/);

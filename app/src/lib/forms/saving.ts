@@ -1,3 +1,5 @@
+import type {EditGuard} from '@hrms/core';
+
 /** One press of a form's button. */
 export interface Attempt<Values, Body> {
   body: Body;
@@ -32,9 +34,11 @@ export interface Versioned {
 
 export interface Change<Values, Body, Stored> {
   body: Body;
-  /** The record that the edit is made on. Send its version. */
+  /** The record that the edit is made on. */
   base: Stored;
-  /** The fields that differ from it. */
+  /** Send it with the body. */
+  guard: EditGuard;
+  /** The fields that differ from `base`, or from an attempt that got no answer. */
   changed: (keyof Values)[];
 }
 

@@ -62,7 +62,14 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
     mine: Values,
     on = base ?? saving.record,
   ): Promise<Stored | undefined> {
-    const changed = differences(saving.valuesOf(on), mine);
+    // An attempt with no answer may yet arrive, so typing its change back is an edit too.
+    const changed = [saving.valuesOf(on), ...unanswered.current].flatMap(
+      (values) => differences(values, mine),
+    );
+    const guard = {
+      version: on.version,
+      ...(unanswered.current.length > 0 && {supersede: true}),
+    };
     const repeated = unanswered.current.every((sent) => isEqual(sent, mine));
     const holds = (record: Stored) =>
       saving.holds?.(record, body) ??
@@ -78,7 +85,7 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
     }
 
     const send = () =>
-      saving.send({body, base: on, changed}).catch((error: unknown) => {
+      saving.send({body, base: on, guard, changed}).catch((error: unknown) => {
         if (mayHaveArrived(error)) unanswered.current.push(mine);
         throw error;
       });

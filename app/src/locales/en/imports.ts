@@ -6,6 +6,8 @@ export const imports = {
   another: 'Import another file',
   unsure:
     'No answer came. The import was applied whole or not at all, so it is safe to try again.',
+  changedSinceTry:
+    'Your earlier try may have been applied, and records have changed. The new preview shows what is left to import.',
   noMail:
     'No mail server is set up. After the import, select people in the list to hand their invites over.',
   work: {

@@ -8,6 +8,8 @@ export const imports: typeof english = {
   another: 'Importar otro archivo',
   unsure:
     'No ha llegado respuesta. La importación se aplica entera o no se aplica, así que puedes repetirla sin riesgo.',
+  changedSinceTry:
+    'Puede que tu intento anterior se aplicara, y hay registros que han cambiado. La nueva vista previa muestra lo que queda por importar.',
   noMail:
     'No hay un servidor de correo configurado. Tras importar, selecciona a las personas en la lista para entregarles su invitación.',
   work: {

@@ -74,8 +74,8 @@ function Settings({
       record: organisation,
       valuesOf,
       read: readOrganisation,
-      send: ({body, base, changed}) =>
-        update({body: {...pick(body, changed), version: base.version}}),
+      send: ({body, guard, changed}) =>
+        update({body: {...pick(body, changed), ...guard}}),
       describe: (values) => ({
         name: [t('account.create.name'), values.name],
         timeZone: [t('workplace.timeZone'), values.timeZone],

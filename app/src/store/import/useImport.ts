@@ -6,6 +6,7 @@ import {
   type ImportReport,
   type ReadingOptions,
 } from '@hrms/core';
+import {mayHaveArrived} from 'lib/forms/outcome';
 import {currentLanguage, i18n} from 'lib/i18n';
 import {useRef, useState} from 'react';
 import {asApiError} from 'services/api/errors';
@@ -40,6 +41,22 @@ interface Problem {
   code?: string;
 }
 
+interface Choices {
+  invite: boolean;
+  skipErrors: boolean;
+}
+
+/** A press of Import that got no answer, and so may have been applied. */
+interface Attempt extends Choices {
+  previewed: string;
+}
+
+/** What the previewed import did, when a second press finds nothing left to do. */
+const appliedEarlier = (preview: ImportReport, attempts: Attempt[]) => ({
+  ...preview,
+  invited: attempts.every(({invite}) => invite) ? preview.invitable : 0,
+});
+
 /** The furthest step that a reading allows. */
 function stageAfter(source: Source): Stage {
   const {report, dateQuestion: example} = source;
@@ -57,6 +74,7 @@ export function useImport() {
   const [work, setWork] = useState<Work>();
   const [problem, setProblem] = useState<Problem>();
   const running = useRef(false);
+  const unanswered = useRef<Attempt[]>([]);
 
   function show(next: Stage) {
     setProblem(undefined);
@@ -106,21 +124,30 @@ export function useImport() {
     }
   }
 
-  const apply = (
-    source: Source,
-    choices: {invite: boolean; skipErrors: boolean},
-  ) =>
+  const apply = (source: Source, seen: ImportReport, choices: Choices) =>
     during('applying', async (progress) => {
-      const query = {...queryOf(source.options), ...choices, commit: true};
+      const attempt = {...choices, previewed: seen.fingerprint};
+      const earlier = unanswered.current.filter(
+        ({previewed}) => previewed === seen.fingerprint,
+      );
+      const query = {...queryOf(source.options), ...attempt, commit: true};
       try {
-        const report = await commit({file: source.file, query}, progress);
+        const reply = await commit({file: source.file, query}, progress);
+        const repeated =
+          earlier.length > 0 && reply.created + reply.updated === 0;
+        const report = repeated ? appliedEarlier(seen, earlier) : reply;
+        unanswered.current = [];
         show({step: 'done', source, report});
       } catch (thrown) {
         const error = asApiError(thrown);
+        if (mayHaveArrived(error)) unanswered.current.push(attempt);
         // The records have changed since the preview, which is brought up to date.
         const reading = readingIn(error);
         if (reading) show(stageAfter({...source, ...reading}));
-        setProblem(error.offline ? {message: i18n.t('imports.unsure')} : error);
+        if (error.offline) setProblem({message: i18n.t('imports.unsure')});
+        else if (reading && earlier.length > 0)
+          setProblem({message: i18n.t('imports.changedSinceTry')});
+        else setProblem(error);
       }
     });
 

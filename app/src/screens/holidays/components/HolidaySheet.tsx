@@ -1,4 +1,4 @@
-import {holidayFields, type Holiday} from '@hrms/core';
+import {holidayFields, type EditGuard, type Holiday} from '@hrms/core';
 import {SwitchField} from 'components/fields/Choice';
 import {DateField} from 'components/fields/DateField';
 import {TextField} from 'components/fields/TextField';
@@ -36,7 +36,7 @@ function useSaving(holiday?: Holiday): Saving<Values, Values, Holiday> {
   const format = useFormat();
   const add = useAddHoliday();
   const update = useUpdateHoliday();
-  const put = ({id, version}: Holiday, body: Values) =>
+  const put = ({id, version}: Holiday, body: Values & EditGuard) =>
     update({params: {id}, body: {...body, version}});
   if (!holiday) {
     return {
@@ -51,7 +51,7 @@ function useSaving(holiday?: Holiday): Saving<Values, Values, Holiday> {
     record: holiday,
     valuesOf,
     read: () => readHoliday(holiday.id),
-    send: ({base, body}) => put(base, body),
+    send: ({base, body, guard}) => put(base, {...body, ...guard}),
     describe: ({name, date, optional}) => ({
       name: [t('holidays.name'), name],
       date: [t('holidays.date'), format.date(date)],

@@ -49,7 +49,7 @@ export function PreviewStep({flow, source, report}: ReportProps) {
           ? {
               label: t('imports.preview.apply', counted(changing)),
               disabled: failed > 0 && !skipErrors,
-              onPress: () => flow.apply(source, {invite, skipErrors}),
+              onPress: () => flow.apply(source, report, {invite, skipErrors}),
             }
           : {label: t('imports.another'), onPress: flow.restart}
       }>

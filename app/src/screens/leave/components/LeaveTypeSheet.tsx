@@ -1,4 +1,4 @@
-import {routes, type LeaveType} from '@hrms/core';
+import {routes, type EditGuard, type LeaveType} from '@hrms/core';
 import {SwitchField} from 'components/fields/Choice';
 import {NumberField} from 'components/fields/NumberField';
 import {TextField} from 'components/fields/TextField';
@@ -42,7 +42,7 @@ function useSaving(type?: LeaveType): Saving<Values, Body, LeaveType> {
   const {t} = useTranslation();
   const add = useAddLeaveType();
   const update = useUpdateLeaveType();
-  const put = ({id, version}: LeaveType, body: Body) =>
+  const put = ({id, version}: LeaveType, body: Body & EditGuard) =>
     update({params: {id}, body: {...body, version}});
   if (!type) {
     return {
@@ -57,7 +57,7 @@ function useSaving(type?: LeaveType): Saving<Values, Body, LeaveType> {
     record: type,
     valuesOf,
     read: () => readLeaveType(type.id),
-    send: ({base, body}) => put(base, body),
+    send: ({base, body, guard}) => put(base, {...body, ...guard}),
     holds: (record, body) => isEqual(valuesOf(record), body),
     describe: (values) => {
       const flag = (

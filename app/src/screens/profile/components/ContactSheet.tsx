@@ -29,8 +29,8 @@ export function ContactSheet({
       record: me,
       valuesOf,
       read: readMe,
-      send: ({body, base, changed}) =>
-        updateMe({...pick(body, changed), version: base.version}),
+      send: ({body, guard, changed}) =>
+        updateMe({...pick(body, changed), ...guard}),
       describe: ({phone, address}) => ({
         phone: [t('profile.phone'), phone],
         address: [t('profile.address'), address],

@@ -1,5 +1,6 @@
 import {
   office,
+  type EditGuard,
   type Office,
   type Organisation,
   type SentOffice,
@@ -34,11 +35,11 @@ function useSaving({
   const {t} = useTranslation();
   const update = useUpdateOrganisation();
 
-  function put(into: Organisation, saved: Office) {
+  function put(into: Organisation, saved: Office, guard?: EditGuard) {
     const offices = officeIn(into, saved.id)
       ? into.offices.map((each) => (each.id === saved.id ? saved : each))
       : [...into.offices, saved];
-    return update({body: {offices, version: into.version}});
+    return update({body: {offices, version: into.version, ...guard}});
   }
 
   if (!opened) {
@@ -67,7 +68,8 @@ function useSaving({
     record: organisation,
     valuesOf: (current) => officeValues(officeIn(current, id) ?? opened),
     read: () => readOrganisation().then(holding),
-    send: async ({body, base}) => put(holding(base), {...body, id}),
+    send: async ({body, base, guard}) =>
+      put(holding(base), {...body, id}, guard),
     describe: ({name, lat, lng, radiusM}) => ({
       name: [t('workplace.officeName'), name],
       lat: [t('workplace.lat'), String(lat)],

@@ -1,6 +1,7 @@
 import {
   message,
   routes,
+  type EditGuard,
   type Employee,
   type IssuedInvite,
   type RouteInput,
@@ -37,17 +38,17 @@ const isInvitedAnew = (before: Employee | undefined, after: Employee) =>
 function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
   const save = useSaveEmployee();
   const wording = useEmployeeText();
-  const put = (id: string, body: Body, version?: number) =>
+  const put = (id: string, body: Body, guard?: EditGuard) =>
     save({
       params: {id},
-      body: {...body, code: body.code ?? undefined, version},
+      body: {...body, code: body.code ?? undefined, ...guard},
     });
   if (!record) {
     return {
       kind: 'once',
       send: ({id, body}) => put(id, body),
       findSaved: ({id}) => readEmployee(id),
-      amend: ({id, version}, {body}) => put(id, body, version),
+      amend: ({id, version}, {body}) => put(id, body, {version}),
     };
   }
   return {
@@ -55,11 +56,11 @@ function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
     record,
     valuesOf: draftOf,
     read: () => readEmployee(record.id),
-    send: ({body, base, changed}) =>
+    send: ({body, base, guard, changed}) =>
       put(
         base.id,
         pickBy(body, (_value, field) => changed.includes(field as DraftField)),
-        base.version,
+        guard,
       ),
     describe: (draft) =>
       mapValues(draft, (_value, field): Described => [
