@@ -1,8 +1,46 @@
+import {readFileSync} from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+
+const owners = JSON.parse(
+  readFileSync(
+    new URL('server/src/platform/database/tables/owners.json', import.meta.url),
+  ),
+);
+
+/** Every call needs its caller and their organisation, so anyone may read these. */
+const READ_BY_ALL = ['employees', 'organisations'];
+
+/** Finds a table's name in a query, whether that is built or written as SQL. */
+function queriesOn(table) {
+  const [calls, words] = READ_BY_ALL.includes(table)
+    ? ['insert|update|delete', 'into|update|delete from']
+    : ['from|selectFrom|.*Join|insert|update|delete', 'from|join|into|update'];
+  return [
+    `CallExpression[callee.property.name=/^(${calls})/] Literal.arguments[value=/^${table}( as .*)?$/]`,
+    `TemplateElement[value.raw=/\\b(${words}) "?${table}\\b/]`,
+  ].map((selector) => ({
+    selector,
+    message: `Only ${owners[table]}/ may do this with "${table}": use its index.ts, or an event.`,
+  }));
+}
+
+const onlyOwnTables = (folder) => ({
+  files: [`server/src/${folder || '**'}/**/*.ts`],
+  // These serve every table alike.
+  ignores: ['server/src/{platform,backup}/**'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      ...Object.keys(owners)
+        .filter((table) => owners[table] !== folder)
+        .flatMap(queriesOn),
+    ],
+  },
+});
 
 export default defineConfig(
   globalIgnores(['dist', '.cache', '*/output', 'app/android', 'app/ios']),
@@ -26,6 +64,7 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
+  ['', ...new Set(Object.values(owners))].map(onlyOwnTables),
   {
     files: ['app/src/**/*.{ts,tsx}'],
     plugins: {'react-hooks': reactHooks},

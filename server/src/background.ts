@@ -1,10 +1,10 @@
 import {HOUR_MS} from '@hrms/core';
 import type {FastifyBaseLogger} from 'fastify';
-import {createMailer} from './employees/invites/mailer';
-import {sweepExpired} from './accounts/sweep';
-import {settleDue} from './employees/leaving/leaver-check';
-import {sweepUploads} from './files/store';
-import {watchClock} from './health/clock-watch';
+import {sweepExpired} from './accounts';
+import {settleDue} from './employees';
+import {createMailer, sweepCodes} from './employees/background';
+import {sweepUploads} from './files';
+import {watchClock} from './health';
 import {now} from './platform/clock';
 import type {Services} from './platform/context';
 import {repeat} from './platform/repeat';
@@ -47,6 +47,7 @@ export function startBackgroundWork(
     every(CHECK_PAUSE_MS, clock.check),
     every(CHECK_PAUSE_MS, () => settleEveryDue(services)),
     every(HOUR_MS, () => sweepExpired(database)),
+    every(HOUR_MS, () => sweepCodes(database)),
     every(HOUR_MS, () => sweepUploads(database)),
     ...(mailer
       ? [

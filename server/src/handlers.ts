@@ -1,9 +1,10 @@
 import type {Routes} from '@hrms/core';
 import {accountHandlers} from './accounts/routes';
-import {threadHandlers} from './thread-handlers';
-import {fileHandlers} from './files/routes';
 import {importHandlers} from './employees/import/routes';
+import {fileHandlers} from './files/routes';
 import type {Handlers} from './platform/http/handlers';
+import {threadHandlers} from './thread-handlers';
+import {timesheetHandlers} from './timesheet/routes';
 
 /** All but the health check, which is about the node that serves it. */
 export const handlers: Handlers<Omit<Routes, 'getServer'>> = {
@@ -11,4 +12,5 @@ export const handlers: Handlers<Omit<Routes, 'getServer'>> = {
   ...accountHandlers,
   ...importHandlers,
   ...fileHandlers,
+  ...timesheetHandlers,
 };

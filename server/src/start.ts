@@ -3,10 +3,10 @@ import {Server as TlsServer} from 'node:tls';
 import type {RouteName} from '@hrms/core';
 import type {FastifyInstance} from 'fastify';
 import {startBackgroundWork} from './background';
-import {threadHandlers} from './thread-handlers';
-import {settleDue} from './employees/leaving/leaver-check';
+import {settleDue} from './employees';
 import {handlers} from './handlers';
 import {healthHandlers} from './health/routes';
+import {listeners} from './listeners';
 import {createAuthenticator} from './platform/authenticate';
 import {followCertificate} from './platform/certificate';
 import type {Services} from './platform/context';
@@ -19,6 +19,7 @@ import {LiveHub} from './platform/live-hub';
 import {OperatorError} from './platform/refusal';
 import {type Settings, localAddress} from './platform/settings';
 import {startRouteThreads} from './platform/threads/route-threads';
+import {threadHandlers} from './thread-handlers';
 
 const FINISH_MS = 6000;
 // Past the default of 511, a burst of connections makes the next wait a second.
@@ -72,6 +73,7 @@ export async function assemble({
 }: Parts) {
   const services: Services = {
     database,
+    listeners,
     origin: settings.publicUrl ?? '',
     trial: !settings.publicUrl,
     mailEnabled: Boolean(settings.smtpUrl),

@@ -6,6 +6,7 @@ import {
   guardedEdit,
   id,
   language,
+  line,
   newPassword,
   shiftHasLength,
 } from './fields';
@@ -43,6 +44,7 @@ const codeHolder = z.object({
 export type CodeHolder = z.infer<typeof codeHolder>;
 
 const byRefreshToken = z.object({refreshToken: z.string().max(200)});
+const device = z.object({token: filled(line(500))});
 
 export const accountRoutes = {
   createOrganisation: {
@@ -127,6 +129,20 @@ export const accountRoutes = {
     summary: 'Change the password, and end the other sign-ins',
     access: 'signed_in',
     body: z.object({current: password, password: newPassword}),
+  },
+  addDevice: {
+    method: 'POST',
+    path: '/devices',
+    summary: "Store this sign-in's push token",
+    access: 'signed_in',
+    body: device,
+  },
+  removeDevice: {
+    method: 'DELETE',
+    path: '/devices',
+    summary: 'Remove a push token',
+    access: 'signed_in',
+    body: device,
   },
   getMe: {
     method: 'GET',

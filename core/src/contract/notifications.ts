@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {listOf, date, filled, id, instant, line, paging} from './fields';
+import {listOf, date, id, instant, paging} from './fields';
 import type {RouteTable} from './route';
 
 const notificationKind = z.enum([
@@ -56,8 +56,6 @@ const notification = z.object({
 });
 export type Notification = z.infer<typeof notification>;
 
-const device = z.object({token: filled(line(500))});
-
 export const notificationRoutes = {
   listNotifications: {
     method: 'GET',
@@ -73,19 +71,5 @@ export const notificationRoutes = {
     summary: 'Mark some as read, or all when `ids` is left out',
     access: 'signed_in',
     body: z.object({ids: z.array(id).max(200).optional()}),
-  },
-  addDevice: {
-    method: 'POST',
-    path: '/devices',
-    summary: "Store this sign-in's push token",
-    access: 'signed_in',
-    body: device,
-  },
-  removeDevice: {
-    method: 'DELETE',
-    path: '/devices',
-    summary: 'Remove a push token',
-    access: 'signed_in',
-    body: device,
   },
 } as const satisfies RouteTable;

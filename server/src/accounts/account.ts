@@ -1,4 +1,5 @@
-import {settleDue} from '../employees/leaving/leaver-check';
+import {settleDue} from '../employees';
+import {isDue} from '../organisation';
 import type {AnonymousCall} from '../platform/context';
 import {Db, Tx} from '../platform/database/scope';
 
@@ -7,34 +8,20 @@ export interface Account {
   employeeId: string;
 }
 
-/** For a write that relies on the record, which an import changes under the organisation's lock alone. */
-export async function lockAccount(db: Tx, employeeId: string) {
-  await db.lockOrganisation('shared');
-  await db.lockEmployee(employeeId);
-}
-
-/** Enough for a write on the tokens, which so never waits for an import. */
-async function lockSignIns(db: Tx, employeeId: string) {
-  await db.lockEmployee(employeeId);
-}
-
 /** A write on one account, for a caller who has proved it but is not signed in. */
 export async function writeAs<Value>(
   {services, now}: Pick<AnonymousCall, 'services' | 'now'>,
   {orgId, employeeId}: Account,
   job: (db: Tx) => Promise<Value>,
-  lock = lockSignIns,
+  // A write on the tokens alone never waits for an import.
+  lock: 'lockEmployee' | 'lockPerson' = 'lockEmployee',
 ) {
-  const due = await new Db(services.database.reader, orgId)
-    .from('organisations')
-    .select('dueAt')
-    .where('dueAt', '<=', now)
-    .executeTakeFirst();
-  if (due) await settleDue(services, orgId);
+  if (await isDue(new Db(services.database.reader, orgId), now))
+    await settleDue(services, orgId);
 
   return services.database.write(async (transaction) => {
     const db = new Tx(transaction, orgId);
-    await lock(db, employeeId);
+    await db[lock](employeeId);
     return job(db);
   });
 }

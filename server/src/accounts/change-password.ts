@@ -1,9 +1,8 @@
 import type {RouteRequest} from '@hrms/core';
-import {findRecord} from '../employees/records/record';
+import {findRecord, voidCodes} from '../employees';
 import {type Call, write} from '../platform/context';
 import {Refusal, found} from '../platform/refusal';
 import {drawOnAllowance, grantAllowance} from './attempts';
-import {voidCodes} from '../employees/invites/codes';
 import {guessPassword, storePassword} from './guesses';
 import {fingerprint, hashNewPassword} from './passwords';
 import {endSignIns} from './sign-ins';

@@ -1,10 +1,9 @@
 import {HOUR_MS} from '@hrms/core';
-import {type RecordRow, findRecord} from '../employees/records/record';
+import {type RecordRow, findRecord, queueMail} from '../employees';
 import type {AnonymousCall} from '../platform/context';
 import {Tx} from '../platform/database/scope';
-import {MAX_ACCOUNTS_PER_EMAIL, lockAccount} from './account';
+import {MAX_ACCOUNTS_PER_EMAIL} from './account';
 import {spendAttempt} from './attempts';
-import {queueMail} from '../employees/invites/mail-queue';
 
 const MAILS = 5;
 
@@ -42,7 +41,7 @@ export async function forgotPassword(visit: AnonymousCall, email: string) {
       return;
     for (const {orgId, id} of people) {
       const db = new Tx(transaction, orgId);
-      await lockAccount(db, id);
+      await db.lockPerson(id);
       const record = await findRecord(db, id);
       const kind = record?.email === email && mailFor(record);
       if (!kind) continue;

@@ -1,4 +1,5 @@
 import {filterAsync} from 'es-toolkit';
+import {storeUnlogged} from '../employees';
 import type {AnonymousCall} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import {
@@ -47,11 +48,7 @@ export async function storePassword(
   employeeId: string,
   passwordHash: string,
 ) {
-  await db
-    .update('employees')
-    .set({passwordHash})
-    .where('id', '=', employeeId)
-    .execute();
+  await storeUnlogged(db, employeeId, {passwordHash});
   await grantAllowance(db.transaction, triesOfNew(passwordHash));
 }
 

@@ -1,5 +1,5 @@
 import type {RouteRequest} from '@hrms/core';
-import {findRecord} from '../employees/records/record';
+import {findRecord} from '../employees';
 import type {AnonymousCall} from '../platform/context';
 import {Refusal} from '../platform/refusal';
 import {accountsOf, writeAs} from './account';

@@ -1,14 +1,14 @@
 import type {accountRoutes} from '@hrms/core';
-import {editOwnRecord} from '../employees/editing/edit-own';
-import {readEmployee} from '../employees/records/record';
-import {createOrganisation} from './sign-up';
+import {editOwnRecord, readEmployee} from '../employees';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {changePassword} from './change-password';
+import {addDevice, removeDevice} from './devices';
 import {forgotPassword} from './forgot-password';
 import {login} from './login';
 import {describeCode, redeem} from './redeem';
 import {logout, refresh} from './refresh';
+import {createOrganisation} from './sign-up';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
   createOrganisation: (visit, {body}) => createOrganisation(visit, body),
@@ -20,6 +20,10 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
   forgotPassword: (visit, {body}) => forgotPassword(visit, body.email),
   resetPassword: (visit, {body}) => redeem(visit, 'reset', body),
   changePassword: (call, {body}) => changePassword(call, body),
+  addDevice: (call, {body}) =>
+    write(call, (context) => addDevice(context, body.token)),
+  removeDevice: (call, {body}) =>
+    write(call, (context) => removeDevice(context, body.token)),
   getMe: (call) => readEmployee(call, call.me.id),
   updateMe: (call, {body}) =>
     write(call, (context) => editOwnRecord(context, body)),

@@ -1,20 +1,15 @@
-import type {Services, AnonymousCall} from '../platform/context';
+import {codeHash, linkTo, randomCode} from '../employees';
+import type {AnonymousCall, Services} from '../platform/context';
 import type {Store} from '../platform/database/store';
-import {codeHash, linkTo, randomCode} from '../employees/invites/codes';
+import {hasRows} from '../platform/paging';
 import {guessCode} from './guesses';
 
 /** Else whoever found a new public server first would own it (A9). */
 export const asksForSetupCode = ({trial, signup}: Services) =>
   !trial && signup === 'first';
 
-export async function hasOrganisation({kysely}: Store) {
-  const any = await kysely
-    .selectFrom('organisations')
-    .select('orgId')
-    .limit(1)
-    .executeTakeFirst();
-  return any !== undefined;
-}
+export const hasOrganisation = ({kysely}: Store) =>
+  hasRows(kysely.selectFrom('organisations'));
 
 /** A link that creates the first organisation, where one is needed. Earlier links still work. */
 export async function issueSetupLink(services: Services) {

@@ -1,7 +1,8 @@
 import {createHmac, randomBytes} from 'node:crypto';
 import {DAY_MS, MINUTE_MS, type SignIn} from '@hrms/core';
 import {minBy, orderBy} from 'es-toolkit';
-import {readEmployee} from '../employees/records/record';
+import {sql} from 'kysely';
+import {readEmployee} from '../employees';
 import {digest} from '../platform/authenticate';
 import type {Tx} from '../platform/database/scope';
 import {newId} from '../platform/ids';
@@ -13,6 +14,11 @@ const MAX_ACCESS_TOKENS = 100;
 
 /** Spent tokens are kept to recognise a stolen one (A5). */
 const MAX_SPENT_TOKENS = 20;
+
+/** For `.select()`: when anyone last signed in or refreshed. */
+export const NEWEST_SIGN_IN = sql<
+  number | null
+>`(select max("expiresAt") - ${sql.lit(REFRESH_MS)} from tokens)`;
 
 interface Moment {
   db: Tx;

@@ -1,20 +1,19 @@
 import {type RouteRequest, type SignIn, localDate} from '@hrms/core';
 import {isEqual} from 'es-toolkit';
+import {insertFounder} from '../employees';
+import {geofenceOf, insertOrganisation} from '../organisation';
+import type {AnonymousCall, Services} from '../platform/context';
+import {Db, Tx} from '../platform/database/scope';
+import type {Store} from '../platform/database/store';
+import {newId} from '../platform/ids';
+import {readOrganisation} from '../platform/organisations';
+import {hasRows} from '../platform/paging';
+import {Refusal} from '../platform/refusal';
 import {countAttempt} from './attempts';
 import {login} from './login';
 import {hashNewPassword} from './passwords';
 import {hasOrganisation, maySetUp} from './setup-codes';
 import {startSignIn} from './sign-ins';
-import {changesBetween, logHistory} from '../employees/records/history';
-import {newEmployeeRow} from '../employees/records/row';
-import type {Services, AnonymousCall} from '../platform/context';
-import {Db, Tx} from '../platform/database/scope';
-import type {Store} from '../platform/database/store';
-import {toJson} from '../platform/database/tables/columns';
-import {newId} from '../platform/ids';
-import {readOrganisation} from '../platform/organisations';
-import {Refusal} from '../platform/refusal';
-import {geofenceOf, withGeofence} from '../organisation/offices';
 
 type Form = RouteRequest<'createOrganisation'>['body'];
 type Founding = Omit<Form, 'id' | 'setupCode'>;
@@ -27,14 +26,11 @@ export async function signupState(store: Store, signup: Services['signup']) {
   return {signupOpen: signup === 'open' || empty, empty};
 }
 
-const exists = (db: Db) =>
-  db.from('organisations').select('orgId').executeTakeFirst();
-
 /** Whether `db`'s organisation is still to be made. Refuses one that may not be (A9). */
 async function isToBeMade(db: Db, signup: Services['signup']) {
   // In this order, so that a repeat is never refused for what its first try has just made.
   const {signupOpen} = await signupState(db.store, signup);
-  if (await exists(db)) return false;
+  if (await hasRows(db.from('organisations'))) return false;
   if (!signupOpen) throw new Refusal(403, 'signup_closed');
   return true;
 }
@@ -49,49 +45,25 @@ async function limitPublicSignups({services, address}: AnonymousCall) {
 async function foundOrganisation(
   visit: AnonymousCall,
   orgId: string,
-  {name, geofence, admin, ...hours}: Founding,
+  {admin, ...settings}: Founding,
 ) {
   const {services, now, language} = visit;
-  const passwordHash = await hashNewPassword(admin.password, 'admin.password');
+  const founder = {
+    id: newId(),
+    name: admin.name,
+    email: admin.email,
+    joinDate: localDate(now, settings.timeZone),
+    language,
+    passwordHash: await hashNewPassword(admin.password, 'admin.password'),
+  };
   await limitPublicSignups(visit);
-  const founder = newEmployeeRow(
-    {
-      id: newId(),
-      name: admin.name,
-      email: admin.email,
-      code: 'ADMIN',
-      role: 'admin',
-      status: 'active',
-      joinDate: localDate(now, hours.timeZone),
-      language,
-      acceptedAt: now,
-      passwordHash,
-    },
-    now,
-  );
 
   return services.database.write(async (transaction) => {
     await transaction.lock('signup');
     const db = new Tx(transaction, orgId);
     if (!(await isToBeMade(db, services.signup))) return undefined;
-    await db.insert('organisations', [
-      {
-        name,
-        hours: toJson({initial: hours, changes: []}),
-        offices: toJson(withGeofence([], geofence, language)),
-        version: 1,
-        dueAt: null,
-        createdAt: now,
-      },
-    ]);
-    await db.insert('employees', [founder]);
-    await logHistory({db, now, me: founder}, [
-      {
-        employeeId: founder.id,
-        action: 'created',
-        changes: changesBetween({}, founder),
-      },
-    ]);
+    await insertOrganisation({db, now, language}, settings);
+    await insertFounder({db, now}, founder);
     return startSignIn({db, now}, founder.id);
   });
 }

@@ -33,15 +33,15 @@ export const sweepExpired = (database: Database) =>
     await lock('sweep');
     const before = now() - DAY_MS;
     if (await sweepTokens(store, before)) return true;
-    for (const table of ['mails', 'codes', 'attempts'] as const)
-      await store.kysely
-        .deleteFrom(table)
-        .where('expiresAt', '<', before)
-        .execute();
-    // Counted while the clock was ahead, these would lock someone out when their time came (P23).
     await store.kysely
       .deleteFrom('attempts')
-      .where('expiresAt', '>', now() + CLOCK_SLACK_MS)
+      .where(({or, eb}) =>
+        or([
+          eb('expiresAt', '<', before),
+          // Counted while the clock was ahead, these would lock someone out when their time came (P23).
+          eb('expiresAt', '>', now() + CLOCK_SLACK_MS),
+        ]),
+      )
       .execute();
     return false;
   });

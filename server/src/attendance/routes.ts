@@ -1,27 +1,26 @@
 import type {attendanceRoutes, correctionRoutes} from '@hrms/core';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
+import {approveDays, decideDay} from './approvals/decide-day';
 import {listPendingDays} from './approvals/pending-days';
+import {getUnresolved} from './approvals/unresolved';
+import {previewCorrection} from './corrections/preview';
 import {
   getCorrection,
   listCorrections,
   listPendingCorrections,
 } from './corrections/read';
-import {previewCorrection} from './corrections/preview';
 import {
   cancelCorrection,
   decideCorrection,
   requestCorrection,
 } from './corrections/request';
-import {approveDays, decideDay} from './approvals/decide-day';
 import {listDays, listPunches} from './days/history';
 import {recordPunch} from './punches/punch';
 import {listTeamToday} from './team/team';
-import {exportTimesheet} from '../timesheet/timesheet';
-import {getUnresolved} from './approvals/unresolved';
 
 export const attendanceHandlers: Handlers<
-  typeof attendanceRoutes & typeof correctionRoutes
+  Omit<typeof attendanceRoutes, 'exportTimesheet'> & typeof correctionRoutes
 > = {
   punch: (call, {body}) =>
     write(call, (context) => recordPunch(context, body), {lockCaller: true}),
@@ -33,7 +32,6 @@ export const attendanceHandlers: Handlers<
   listPendingDays: (call, {query}) => listPendingDays(call, query),
   listTeamToday: (call, {query}) => listTeamToday(call, query),
   getUnresolved: (call, {query}) => getUnresolved(call, query.month),
-  exportTimesheet: (call, {query}) => exportTimesheet(call, query),
 
   listCorrections: (call, {query}) => listCorrections(call, query),
   listPendingCorrections: (call, {query}) =>

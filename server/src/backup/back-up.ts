@@ -6,35 +6,14 @@ import type {z} from 'zod';
 import {appliedMigrations, tableNames} from '../platform/database/migrate';
 import type {Schema} from '../platform/database/schema';
 import type {Database, ReadTable} from '../platform/database/store';
+import owners from '../platform/database/tables/owners.json';
 import {OperatorError, reasonOf} from '../platform/refusal';
 import {type batch, type header, toCell} from './format';
 
-const SMALL = 500;
+const ROWS_PER_BATCH = 500;
 
-/** Every table but the set-up codes, which are this server's own, in an order that can be restored, with its rows to a batch. */
-const TABLES: Record<
-  Exclude<keyof Schema, 'migrations' | 'setupCodes'>,
-  number
-> = {
-  organisations: SMALL,
-  employees: SMALL,
-  history: SMALL,
-  tokens: SMALL,
-  codes: SMALL,
-  mails: SMALL,
-  notifications: SMALL,
-  devices: SMALL,
-  attempts: SMALL,
-  days: SMALL,
-  corrections: SMALL,
-  holidays: SMALL,
-  leaveTypes: SMALL,
-  files: 1,
-  uploadTotals: SMALL,
-  leaveRequests: SMALL,
-  leaveDays: SMALL,
-  payslips: SMALL,
-};
+/** In an order that can be restored. The type makes sure that no table is forgotten. */
+const TABLES: Record<Exclude<keyof Schema, 'migrations'>, string> = owners;
 
 const line = (value: z.infer<typeof header | typeof batch>) =>
   `${JSON.stringify(value)}\n`;
@@ -66,8 +45,10 @@ export async function backUp(database: Database, file: string) {
 
   async function* lines(read: ReadTable) {
     yield line({hrmsBackup: 1, migrations});
-    for (const [table, size] of Object.entries(TABLES)) {
-      if (!present.includes(table)) continue;
+    for (const table of Object.keys(TABLES)) {
+      // Set-up codes are this server's own.
+      if (!present.includes(table) || table === 'setupCodes') continue;
+      const size = table === 'files' ? 1 : ROWS_PER_BATCH;
       for await (const rows of batchesOf(read, table, size)) {
         count += rows.length;
         const columns = Object.keys(rows[0] ?? {});

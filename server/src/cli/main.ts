@@ -2,8 +2,7 @@
 import {existsSync} from 'node:fs';
 import {Command} from 'commander';
 import manifest from '../../../package.json';
-import {backUp} from '../backup/back-up';
-import {restore} from '../backup/restore';
+import {backUp, restore} from '../backup';
 import {openDatabase} from '../platform/database/open';
 import type {Database} from '../platform/database/store';
 import {OperatorError} from '../platform/refusal';

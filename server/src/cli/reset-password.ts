@@ -1,5 +1,5 @@
 import {HOUR_MS, fields} from '@hrms/core';
-import {linkTo, mintCode, voidCodes} from '../employees/invites/codes';
+import {linkTo, mintCode, voidCodes} from '../employees';
 import {now} from '../platform/clock';
 import {applyMigrations} from '../platform/database/migrate';
 import {Tx} from '../platform/database/scope';

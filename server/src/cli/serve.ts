@@ -1,10 +1,10 @@
 import {fileURLToPath} from 'node:url';
-import {issueSetupLink} from '../accounts/setup-codes';
+import {issueSetupLink} from '../accounts';
 import {openDatabase} from '../platform/database/open';
 import {tuneHeaps} from '../platform/heap';
 import type {Settings} from '../platform/settings';
+import {stopInTime} from '../shutdown';
 import {assemble} from '../start';
-import {stopInTime} from './shutdown';
 
 export async function serve(settings: Settings) {
   tuneHeaps();

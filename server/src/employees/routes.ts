@@ -3,20 +3,20 @@ import {type Call, type WriteContext, write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
 import {refuseStale} from '../platform/versions';
 import {changeEmployees} from './editing/bulk';
-import {deactivate, previewDeactivation} from './leaving/deactivate';
+import {saveEmployee} from './editing/save';
 import {
   inviteEmployee,
   inviteWaiting,
   resetAccess,
   revokeInvite,
 } from './invites/invite';
+import {deactivate, previewDeactivation} from './leaving/deactivate';
 import {reactivate} from './leaving/reactivate';
 import {getEmployee, getSuggestions, listHistory} from './records/read';
 import {type RecordRow, readEmployee, toEmployee} from './records/record';
 import {deleteEmployee} from './records/remove';
-import {saveEmployee} from './editing/save';
-import {listEmployees} from './search/search';
 import {announce, lockRecord} from './records/store';
+import {listEmployees} from './search/search';
 
 /** Runs a job on a locked record, and gives the record as it is afterwards. */
 const changeRecord = (

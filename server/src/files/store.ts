@@ -1,4 +1,4 @@
-import {DAY_MS} from '@hrms/core';
+import {DAY_MS, type FileMime} from '@hrms/core';
 import {sql} from 'kysely';
 import {now} from '../platform/clock';
 import type {WriteContext} from '../platform/context';
@@ -57,6 +57,10 @@ export const readFile = async (db: Db, id: string) =>
       .where('id', '=', id)
       .executeTakeFirst(),
   );
+
+/** For `.select()`: the type of the file that a column names. */
+export const mimeOf = ({orgId}: Db, column: string) =>
+  sql<FileMime | null>`(select mime from files where "orgId" = ${orgId} and id = ${sql.ref(column)})`;
 
 /** Drops the uploads that nothing was attached to within a day. */
 export const sweepUploads = (database: Database) =>

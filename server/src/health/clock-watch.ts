@@ -1,7 +1,7 @@
 import {isAhead, isoInstant} from '@hrms/core';
 import type {FastifyBaseLogger} from 'fastify';
-import {sql} from 'kysely';
-import {REFRESH_MS} from '../accounts/sign-ins';
+import {NEWEST_SIGN_IN} from '../accounts';
+import {NEWEST_DAY_START} from '../attendance';
 import {now} from '../platform/clock';
 import {prepareUnscoped} from '../platform/database/prepare';
 import type {Store} from '../platform/database/store';
@@ -11,20 +11,13 @@ import type {Store} from '../platform/database/store';
  * sign-in minutes before, so the newest token stands for records of every other kind.
  */
 const selectNewest = prepareUnscoped(({kysely}) =>
-  kysely.selectFrom('organisations').select(({fn, selectFrom}) => [
-    fn.max('createdAt').as('founded'),
-    fn
-      .max(
-        selectFrom('days')
-          .select(sql<number | null>`max("startedAt")`.as('at'))
-          .whereRef('days.orgId', '=', 'organisations.orgId')
-          .where('decision', 'is', null),
-      )
-      .as('punched'),
-    selectFrom('tokens')
-      .select(sql<number | null>`max("expiresAt")`.as('at'))
-      .as('signedInUntil'),
-  ]),
+  kysely
+    .selectFrom('organisations')
+    .select(({fn}) => [
+      fn.max('createdAt').as('founded'),
+      fn.max(NEWEST_DAY_START).as('punched'),
+      NEWEST_SIGN_IN.as('signedIn'),
+    ]),
 );
 
 /** Notices a clock that is over an hour behind the newest record (P23). */
@@ -40,7 +33,7 @@ export function watchClock(store: Store, log: FastifyBaseLogger) {
       newest = Math.max(
         row?.founded ?? 0,
         row?.punched ?? 0,
-        (row?.signedInUntil ?? 0) - REFRESH_MS,
+        row?.signedIn ?? 0,
       );
       if (isBehind() && !logged) {
         log.warn(

@@ -1,6 +1,5 @@
 import type {healthRoutes} from '@hrms/core';
-import {asksForSetupCode} from '../accounts/setup-codes';
-import {signupState} from '../accounts/sign-up';
+import {asksForSetupCode, signupState} from '../accounts';
 import type {Handlers} from '../platform/http/handlers';
 import {Refusal} from '../platform/refusal';
 

@@ -1,14 +1,11 @@
 import type {Role} from '@hrms/core';
 import {type Expression, sql} from 'kysely';
-import {
-  decidableCorrections,
-  decidableDays,
-} from '../attendance/approvals/pending';
-import {unreadNotices} from '../notifications/inbox';
+import {decidableCorrections, decidableDays} from '../attendance';
+import {pendingLeave} from '../leave';
+import {unreadNotices} from '../notifications';
 import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
-import type {Db} from '../platform/database/scope';
-import {decidableBy} from '../requests/describe';
+import {decidableBy} from '../requests';
 
 /** A badge stops here, so that Home costs the same in any workforce. */
 const BADGE_LIMIT = 100;
@@ -21,9 +18,6 @@ const countUpTo = (
   query: {select(any: typeof ANY_ROW): Expression<unknown>},
 ) =>
   sql<number>`(select count(*) from (select 1 from ${query.select(ANY_ROW)} as found limit ${sql.lit(limit)}) as few)`;
-
-const pendingLeave = (db: Db) =>
-  db.from('leaveRequests').where('status', '=', sql.lit('pending' as const));
 
 const countsFor = (role: Role) =>
   prepare((db, {id, now}: {id: string; now: number}) => {

@@ -11,15 +11,14 @@ import {
   yearOf,
 } from '@hrms/core';
 import {sql} from 'kysely';
-import {toWorkDay} from '../attendance/days/day-row';
 import {
   type DatesOfPerson,
   datesAround,
   daysIn,
-} from '../attendance/days/day-store';
-import {pendingCorrections} from '../attendance/approvals/pending';
-import {balancesOf, leaveTypesOf} from '../leave/balances';
-import {holidaysOf} from '../leave/holidays';
+  pendingCorrections,
+  toWorkDay,
+} from '../attendance';
+import {balancesOf, holidaysOf, leaveTypesOf} from '../leave';
 import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
 import {organisationClock} from '../platform/organisations';

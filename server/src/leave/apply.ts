@@ -1,5 +1,5 @@
 import type {LeaveRequest, PlannedLeave, RouteRequest} from '@hrms/core';
-import {attachFile} from '../files/store';
+import {attachFile} from '../files';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import {isUsedUp} from '../platform/allowance';
 import type {Context, WriteContext} from '../platform/context';
@@ -10,9 +10,9 @@ import {readOrganisation} from '../platform/organisations';
 import {countRows} from '../platform/paging';
 import {type Person, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
-import {notifyDeciders} from '../requests/decide';
+import {notifyDeciders} from '../requests';
 import {planLeave} from './plan';
-import {dayRows} from './queries';
+import {LEAVE, dayRows} from './queries';
 import {findLeave, readLeave} from './read';
 
 const MAX_PENDING = 100;
@@ -95,7 +95,7 @@ async function insertLeave(
   };
   await db.insert('leaveRequests', [request]);
   await db.insert('leaveDays', dayRows(request, charged));
-  await notifyDeciders(context, 'leave', owner, {
+  await notifyDeciders(context, LEAVE, owner, {
     id: request.id,
     date: leave.startDate,
   });

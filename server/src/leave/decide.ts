@@ -1,7 +1,8 @@
 import type {Decision} from '@hrms/core';
 import type {WriteContext} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
-import {cancelRequest, decideRequest} from '../requests/decide';
+import {cancelRequest, decideRequest} from '../requests';
+import {LEAVE} from './queries';
 import {readLeave, showLeave} from './read';
 
 /** Gives a request's days back to the balance. */
@@ -19,7 +20,7 @@ export async function decideLeave(
 ) {
   const {db} = context;
   const {startDate: date} = await readLeave(db, id);
-  const owner = await decideRequest(context, 'leave', {id, date}, decision);
+  const owner = await decideRequest(context, LEAVE, {id, date}, decision);
   if (decision.status === 'approved') {
     await db
       .update('leaveDays')
@@ -35,7 +36,7 @@ export async function decideLeave(
 
 export async function cancelLeave(context: WriteContext, id: string) {
   const {db} = context;
-  const owner = await cancelRequest(context, 'leave', id);
+  const owner = await cancelRequest(context, LEAVE, id);
   await freeDays(db, owner.id, id);
   db.publish(owner.id, 'leave_changed', id);
   return showLeave(context, await readLeave(db, id));

@@ -1,7 +1,10 @@
 import {totalDays} from '@hrms/core';
-import type {WriteScope} from '../platform/context';
+import type {Scope, WriteScope} from '../platform/context';
 import type {Db} from '../platform/database/scope';
-import {standingRequests} from './queries';
+import {countRows} from '../platform/paging';
+import type {Person} from '../platform/people';
+import {decidableBy} from '../requests';
+import {pendingLeave, standingRequests} from './queries';
 
 const leaveBeyond = (db: Db, employeeId: string, lastDay: string) =>
   standingRequests(db)
@@ -10,15 +13,22 @@ const leaveBeyond = (db: Db, employeeId: string, lastDay: string) =>
     .where('endDate', '>', lastDay)
     .execute();
 
-/** E9: how many requests a last day would cancel, and how many cut short. */
-export async function leaveAffectedBy(
-  db: Db,
-  employeeId: string,
+/** What a last day would do to a person's leave, and how much of their team's waits for them (E9). */
+export async function effectsOfLeaving(
+  {db, org}: Scope,
+  {id}: Person,
   lastDay: string,
 ) {
-  const requests = await leaveBeyond(db, employeeId, lastDay);
+  const requests = await leaveBeyond(db, id, lastDay);
   const cancelled = requests.filter((one) => one.startDate > lastDay).length;
-  return {cancelled, shortened: requests.length - cancelled};
+  const me = {id, role: 'manager'} as const;
+  return {
+    leaveCancelled: cancelled,
+    leaveShortened: requests.length - cancelled,
+    pendingItems: await countRows(
+      pendingLeave(db).where(decidableBy({me, org}, 'leaveRequests')),
+    ),
+  };
 }
 
 /** E9: leave after the last day is cancelled, and leave across it is cut short. */

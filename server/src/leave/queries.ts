@@ -1,7 +1,11 @@
-import type {LeaveDay} from '@hrms/core';
+import type {LeaveDay, Period} from '@hrms/core';
+import {sql} from 'kysely';
 import type {Db, NewRow} from '../platform/database/scope';
 import {flag} from '../platform/database/tables/columns';
 import type {LeaveRequestRow} from '../platform/database/tables/leave';
+import type {RequestKind} from '../requests';
+
+export const LEAVE: RequestKind = {name: 'leave', table: 'leaveRequests'};
 
 /**
  * The pending and approved requests: those that hold days. Written as "not in",
@@ -26,3 +30,34 @@ export const dayRows = (
     leaveTypeId: request.leaveTypeId,
     approved: flag(request.status === 'approved'),
   }));
+
+/*
+ * The states below are literals. With a bound value, SQLite would use no partial
+ * index, or plan the statement anew on every run.
+ */
+
+export const approvedLeave = (db: Db) =>
+  db
+    .from('leaveDays')
+    .select(['leaveDays.employeeId', 'leaveDays.date', 'leaveTypeId', 'amount'])
+    .select(({selectFrom}) =>
+      selectFrom('leaveTypes')
+        .select('name')
+        .whereRef('leaveTypes.orgId', '=', 'leaveDays.orgId')
+        .whereRef('leaveTypes.id', '=', 'leaveDays.leaveTypeId')
+        .$asScalar()
+        .as('name'),
+    )
+    .where('approved', '=', sql.lit(1 as const));
+
+export const pendingLeave = (db: Db) =>
+  db.from('leaveRequests').where('status', '=', sql.lit('pending' as const));
+
+export const pendingLeaveDays = (db: Db) =>
+  db.from('leaveDays').where('approved', '=', sql.lit(0 as const));
+
+/** As a column of `employees`: their dates of approved leave in a period, as one text. */
+export const leaveDatesIn = ({from, to}: Period) =>
+  sql<string>`coalesce((select string_agg(date, ' ') from "leaveDays"
+    where "orgId" = employees."orgId" and "employeeId" = employees.id
+      and date between ${from} and ${to} and approved = 1), '')`;

@@ -1,18 +1,21 @@
 import {
-  type FileMime,
   type LeaveRequest,
   type RouteRequest,
   attachmentFileName,
 } from '@hrms/core';
 import {sql} from 'kysely';
-import {readFile} from '../files/store';
+import {mimeOf, readFile} from '../files';
 import {visiblePerson} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {countRows} from '../platform/paging';
 import {Refusal, found} from '../platform/refusal';
-import {decidableBy, describeRequest, requestNames} from '../requests/describe';
-import {pageOfRequests} from '../requests/page';
+import {
+  decidableBy,
+  describeRequest,
+  pageOfRequests,
+  requestNames,
+} from '../requests';
 
 const requests = (db: Db) =>
   db
@@ -24,10 +27,7 @@ const requests = (db: Db) =>
         where "orgId" = ${db.orgId} and id = "leaveRequests"."leaveTypeId")`.as(
         'leaveTypeName',
       ),
-      sql<FileMime | null>`(select mime from files
-        where "orgId" = ${db.orgId} and id = "leaveRequests"."attachmentFileId")`.as(
-        'attachmentMime',
-      ),
+      mimeOf(db, 'leaveRequests.attachmentFileId').as('attachmentMime'),
     ]);
 
 type Requests = ReturnType<typeof requests>;

@@ -1,14 +1,14 @@
 import {type RouteRequest, checkNewHours, withChange} from '@hrms/core';
 import {isEqual, pick} from 'es-toolkit';
-import {dueBy} from './due';
-import {refuse} from '../platform/objection';
-import {recountLeave} from '../leave/recount';
 import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
+import {emit} from '../platform/events';
+import {refuse} from '../platform/objection';
 import {organisationClock, readOrganisation} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
 import {needsNewVersion} from '../platform/versions';
 import {describeOrganisation, latestHours} from './describe';
+import {dueBy} from './due';
 import {withGeofence, withIds} from './offices';
 
 export async function updateOrganisation(
@@ -68,7 +68,7 @@ export async function updateOrganisation(
     })
     .execute();
   if (!isEqual(hours.workDays, latestHours(before).workDays)) {
-    await recountLeave(context, {from: today});
+    await emit('workDays.changed', context, {from: today});
   }
   // E9: a leaver's last day may now end sooner.
   if (!sameHours) await dueBy(db, now);

@@ -1,6 +1,6 @@
 import {type RouteRequest, periodOf} from '@hrms/core';
-import {claimFile, detachFile} from '../files/store';
-import {notify} from '../notifications/notify';
+import {claimFile, detachFile} from '../files';
+import {notify} from '../notifications';
 import type {WriteContext} from '../platform/context';
 import {newId} from '../platform/ids';
 import {findPerson} from '../platform/people';
@@ -21,8 +21,7 @@ export async function addPayslip(
 ) {
   const {db, now} = context;
   const period = periodOf(month);
-  await db.lockOrganisation('shared');
-  await db.lockEmployee(employeeId);
+  await db.lockPerson(employeeId);
   const {name} = found(await findPerson(db, employeeId));
   const old = await db
     .from('payslips')

@@ -6,7 +6,7 @@ import {
   yearOf,
 } from '@hrms/core';
 import type {Selectable} from 'kysely';
-import {readFile} from '../files/store';
+import {readFile} from '../files';
 import {selfOrAnyAsAdmin} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';

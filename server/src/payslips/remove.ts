@@ -1,5 +1,5 @@
-import {detachFile} from '../files/store';
-import {retractNotices} from '../notifications/notify';
+import {detachFile} from '../files';
+import {retractNotices} from '../notifications';
 import type {WriteContext} from '../platform/context';
 import {refuseStale} from '../platform/versions';
 import {describePayslip, readPayslip} from './read';
@@ -12,8 +12,7 @@ export async function removePayslip(
 ) {
   const {db} = context;
   const {employeeId} = await readPayslip(db, id);
-  await db.lockOrganisation('shared');
-  await db.lockEmployee(employeeId);
+  await db.lockPerson(employeeId);
   const payslip = await readPayslip(db, id);
   refuseStale(describePayslip(payslip), version);
   await db.delete('payslips').where('id', '=', id).execute();

@@ -1,5 +1,5 @@
 import {hash} from 'node:crypto';
-import type {Call, Services, AnonymousCall} from './context';
+import type {AnonymousCall, Call, Services} from './context';
 import {prepareUnscoped} from './database/prepare';
 import {Db, Tx} from './database/scope';
 import {DatabaseUnavailable} from './database/store';

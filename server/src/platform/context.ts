@@ -2,12 +2,14 @@ import type {Access as RouteAccess, Language} from '@hrms/core';
 import {CallerTx} from './caller';
 import type {Db, Tx} from './database/scope';
 import type {Database, WriteOptions} from './database/store';
+import type {Listeners} from './events';
 import type {Org} from './organisations';
 import type {Person} from './people';
 
 /** What a node has, whoever calls. */
 export interface Services {
   database: Database;
+  listeners: Listeners[];
   /** The address that links start with. Never taken from a request. */
   origin: string;
   /** A9: there is no PUBLIC_URL, and only this machine can call. */

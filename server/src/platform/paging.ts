@@ -80,3 +80,10 @@ export async function countRows<Schema, Table extends keyof Schema, Row>(
     .executeTakeFirstOrThrow();
   return (row as {count: number}).count;
 }
+
+export async function hasRows<Schema, Table extends keyof Schema>(
+  query: SelectQueryBuilder<Schema, Table, object>,
+) {
+  const any = query.select(sql.lit(1).as('one')).limit(1);
+  return (await any.executeTakeFirst()) !== undefined;
+}

@@ -1,4 +1,4 @@
-import type {Employment, WorkCalendar} from '@hrms/core';
+import {type Employment, type WorkCalendar, workDateAt} from '@hrms/core';
 import {prepare} from './database/prepare';
 import type {Db} from './database/scope';
 import {fromJson} from './database/tables/columns';
@@ -68,3 +68,9 @@ export const calendarOf = (org: Org, person: Employment): WorkCalendar => ({
   hours: org.hours,
   person,
 });
+
+/** The work date that is running for a person. */
+export const todayOf = (
+  {org, now}: {org: Org; now: number},
+  row: EmploymentRow,
+) => workDateAt(calendarOf(org, toEmployment(row)), now);

@@ -4,19 +4,23 @@ import {
   type RequestStatus,
   workDateAt,
 } from '@hrms/core';
-import {notify} from '../notifications/notify';
+import {notify} from '../notifications';
 import {oversees, selfOrAnyAsAdmin} from '../platform/access';
 import type {Context, WriteContext} from '../platform/context';
+import {emit} from '../platform/events';
 import {type Person, calendarOf, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
 
-const TABLE = {correction: 'corrections', leave: 'leaveRequests'} as const;
-type Kind = keyof typeof TABLE;
+/** A kind of request: how its notices are named, and its owner's table, which has the columns of `RequestRow`. */
+export interface RequestKind {
+  name: 'correction' | 'leave';
+  table: 'corrections' | 'leaveRequests';
+}
 
 type RequestRef = {id: string; date: string};
 
 // Both tables have the columns that this file uses.
-const tableOf = (kind: Kind) => TABLE[kind] as 'leaveRequests';
+const tableOf = (kind: RequestKind) => kind.table as 'leaveRequests';
 
 /** R1: the owner's current manager or any admin decides, never the owner. */
 export function requireDecider(
@@ -37,21 +41,16 @@ export function announceToDeciders(
   if (owner.managerId) db.publish(owner.managerId, 'approvals_changed', refId);
 }
 
-/** The manager, unless there is none who is at work and can sign in. */
-async function availableManager({db, org, now}: Context, {managerId}: Person) {
-  const manager = managerId && (await findPerson(db, managerId));
-  if (!manager || manager.status !== 'active') return undefined;
-  const today = workDateAt(calendarOf(org, manager), now);
-  // The request's whole span, since they are away on its weekends too.
-  const away = await db
-    .from('leaveRequests')
-    .select('id')
-    .where('employeeId', '=', manager.id)
-    .where('status', '=', 'approved')
-    .where('startDate', '<=', today)
-    .where('endDate', '>=', today)
-    .executeTakeFirst();
-  return away ? undefined : manager;
+/** Whether a person has a manager who is at work and can sign in. */
+async function hasManagerAtHand(context: Context, {managerId}: Person) {
+  const manager = managerId && (await findPerson(context.db, managerId));
+  if (!manager || manager.status !== 'active') return false;
+  const date = workDateAt(calendarOf(context.org, manager), context.now);
+  const away = await emit('person.away?', context, {
+    employeeId: manager.id,
+    date,
+  });
+  return !away.includes(true);
 }
 
 const noticeOf =
@@ -70,12 +69,12 @@ const noticeOf =
  */
 export async function notifyDeciders(
   context: WriteContext,
-  kind: Kind,
+  kind: RequestKind,
   owner: Person,
   request: RequestRef,
 ) {
   const recipients = new Set(owner.managerId ? [owner.managerId] : []);
-  if (!(await availableManager(context, owner))) {
+  if (!(await hasManagerAtHand(context, owner))) {
     const admins = await context.db
       .from('employees')
       .select('id')
@@ -85,7 +84,7 @@ export async function notifyDeciders(
     for (const {id} of admins) recipients.add(id);
   }
   recipients.delete(owner.id);
-  const notice = noticeOf(`${kind}_requested`, owner, request);
+  const notice = noticeOf(`${kind.name}_requested`, owner, request);
   await notify(context, [
     ...[...recipients].map((id) => ({...notice(id), actorName: owner.name})),
     ...(owner.id === context.me.id ? [] : [notice(owner.id)]),
@@ -93,7 +92,7 @@ export async function notifyDeciders(
   announceToDeciders(context, owner, request.id);
 }
 
-async function lockOwner({db}: WriteContext, kind: Kind, id: string) {
+async function lockOwner({db}: WriteContext, kind: RequestKind, id: string) {
   const {employeeId} = found(
     await db
       .from(tableOf(kind))
@@ -109,7 +108,7 @@ async function lockOwner({db}: WriteContext, kind: Kind, id: string) {
 /** R2: only a pending request changes, so of two racing calls the second is refused. */
 async function close(
   context: WriteContext,
-  kind: Kind,
+  kind: RequestKind,
   id: string,
   status: RequestStatus,
   comment?: string | null,
@@ -129,7 +128,7 @@ async function close(
 /** Decides a request and tells its owner and its sender. The owner stays locked. */
 export async function decideRequest(
   context: WriteContext,
-  kind: Kind,
+  kind: RequestKind,
   request: RequestRef,
   {status, comment}: Decision,
 ) {
@@ -140,7 +139,7 @@ export async function decideRequest(
   told.delete(context.me.id);
   await notify(
     context,
-    [...told].map(noticeOf(`${kind}_${status}`, owner, request)),
+    [...told].map(noticeOf(`${kind.name}_${status}`, owner, request)),
   );
   announceToDeciders(context, owner, request.id);
   return owner;
@@ -149,7 +148,7 @@ export async function decideRequest(
 /** The owner withdraws a request, or an admin one that they made for someone. */
 export async function cancelRequest(
   context: WriteContext,
-  kind: Kind,
+  kind: RequestKind,
   id: string,
 ) {
   const {db, me} = context;

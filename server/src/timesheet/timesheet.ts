@@ -1,21 +1,29 @@
 import {
   type RouteRequest,
+  calendarAt,
   datesBetween,
   hoursOn,
   isEmployedOn,
   judgeDate,
   message,
   monthRange,
-  calendarAt,
   sumMonth,
 } from '@hrms/core';
 import {countBy} from 'es-toolkit';
-import {leaveTypesOf} from '../leave/balances';
+import {
+  datedRowsOf,
+  factFinder,
+  inBatches,
+  overseenStaff,
+  readDaysAmong,
+  readLeaveAmong,
+  readOpenRequests,
+} from '../attendance';
+import {leaveTypesOf} from '../leave';
 import type {Call, Context} from '../platform/context';
 import {ofOneMoment} from '../platform/one-moment';
 import {calendarOf, toEmployment} from '../platform/people';
 import {sheetDownload} from '../platform/sheets';
-import {factFinder} from '../attendance/days/facts';
 import {
   type Column,
   type DayLine,
@@ -23,14 +31,6 @@ import {
   dayColumns,
   monthColumns,
 } from './columns';
-import {readOpenRequests} from '../attendance/approvals/unresolved';
-import {
-  datedRowsOf,
-  inBatches,
-  overseenStaff,
-  readDaysAmong,
-  readLeaveAmong,
-} from '../attendance/days/workforce';
 
 const PEOPLE_PER_BATCH = 50;
 

@@ -1,10 +1,10 @@
 import {type Decision, type WorkDay, approvalOfDay} from '@hrms/core';
 import {chunk, groupBy, sortBy, uniqBy} from 'es-toolkit';
-import {type Notice, notify} from '../../notifications/notify';
+import {type Notice, notify} from '../../notifications';
 import {type Call, type WriteContext, write} from '../../platform/context';
 import {type Person, findPerson} from '../../platform/people';
 import {Refusal, found} from '../../platform/refusal';
-import {announceToDeciders, requireDecider} from '../../requests/decide';
+import {announceToDeciders, requireDecider} from '../../requests';
 import {type DayRef, findDayRefs} from '../days/day-id';
 import {readDays, saveDays} from '../days/day-store';
 import {dateDescriber} from '../days/history';

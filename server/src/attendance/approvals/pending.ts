@@ -1,9 +1,7 @@
 import {sql} from 'kysely';
-import type {Scope} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
-import {countRows} from '../../platform/paging';
 import type {Person} from '../../platform/people';
-import {decidableBy} from '../../requests/describe';
+import {decidableBy} from '../../requests';
 
 type Decider = Pick<Person, 'id' | 'role'>;
 
@@ -37,12 +35,3 @@ export const decidableCorrections = (db: Db, me: Decider, managerId?: string) =>
   pendingCorrections(db).where(
     decidableBy({me, org: {id: db.orgId}}, 'corrections', managerId),
   );
-
-/** E9: how many days and corrections of a manager's reports wait for a decision. */
-export async function countPendingOf({db, now}: Scope, managerId: string) {
-  const manager = {id: managerId, role: 'manager'} as const;
-  return (
-    (await countRows(decidableDays(db, manager, now))) +
-    (await countRows(decidableCorrections(db, manager)))
-  );
-}

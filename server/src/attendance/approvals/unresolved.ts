@@ -1,10 +1,11 @@
 import {setImmediate} from 'node:timers/promises';
 import {type Period, monthRange} from '@hrms/core';
 import {type Expression, type SqlBool, sql} from 'kysely';
+import {pendingLeaveDays} from '../../leave';
 import type {Context} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
-import {pendingCorrections} from './pending';
 import {datedRowsOf, inBatches, overseenPeople} from '../days/workforce';
+import {pendingCorrections} from './pending';
 
 const PEOPLE_PER_BATCH = 250;
 const PEOPLE_PER_RUN = 1000;
@@ -19,11 +20,9 @@ export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
     .select('employeeId')
     .where(rows)
     .execute(),
-  leave: await db
-    .from('leaveDays')
+  leave: await pendingLeaveDays(db)
     .select(['employeeId', 'requestId'])
     .distinct()
-    .where('approved', '=', sql.lit(0 as const))
     .where(rows)
     .execute(),
 });

@@ -4,11 +4,11 @@ import {
   type RouteRequest,
   type WorkDay,
   addDays,
+  calendarAt,
   correctionPunch,
   isoInstant,
   overlappingDate,
   placeCorrection,
-  calendarAt,
   withPunch,
 } from '@hrms/core';
 import {selfOrAnyAsAdmin} from '../../platform/access';

@@ -11,11 +11,10 @@ import type {Db} from '../../platform/database/scope';
 import {countRows} from '../../platform/paging';
 import {calendarOf} from '../../platform/people';
 import {found} from '../../platform/refusal';
-import {describeRequest, requestNames} from '../../requests/describe';
-import {pageOfRequests} from '../../requests/page';
-import {readNeighbours, withCorrection} from './preview';
-import {dateDescriber} from '../days/history';
+import {describeRequest, pageOfRequests, requestNames} from '../../requests';
 import {decidableCorrections, decidesForEveryone} from '../approvals/pending';
+import {dateDescriber} from '../days/history';
+import {readNeighbours, withCorrection} from './preview';
 
 const withNames = (query: ReturnType<typeof decidableCorrections>) =>
   query.selectAll('corrections').select(requestNames('corrections'));

@@ -1,24 +1,23 @@
 import {type Decision, type RouteRequest, trackedAt} from '@hrms/core';
+import {storeUnlogged} from '../../employees';
 import {selfOrAnyAsAdmin} from '../../platform/access';
 import type {WriteContext} from '../../platform/context';
 import {createOnce} from '../../platform/create-once';
 import {flag} from '../../platform/database/tables/columns';
 import {newId} from '../../platform/ids';
 import type {Person} from '../../platform/people';
-import {
-  cancelRequest,
-  decideRequest,
-  notifyDeciders,
-} from '../../requests/decide';
-import {describeCorrection, findCorrection, readCorrection} from './read';
+import {cancelRequest, decideRequest, notifyDeciders} from '../../requests';
+import {saveDays} from '../days/day-store';
+import {announcePunch} from '../punches/punch';
 import {
   readNeighbours,
   refuseOverlap,
   tryCorrection,
   withCorrection,
 } from './preview';
-import {saveDays} from '../days/day-store';
-import {announcePunch} from '../punches/punch';
+import {describeCorrection, findCorrection, readCorrection} from './read';
+
+const CORRECTION = {name: 'correction', table: 'corrections'} as const;
 
 const replyFor = async ({db}: WriteContext, id: string) =>
   describeCorrection(await readCorrection(db, id));
@@ -52,7 +51,7 @@ async function insertCorrection(
       at,
     },
   ]);
-  await notifyDeciders(context, 'correction', owner, {id, date});
+  await notifyDeciders(context, CORRECTION, owner, {id, date});
   return replyFor(context, id);
 }
 
@@ -75,10 +74,6 @@ export async function requestCorrection(
   });
 }
 
-/** P13: from their first day on, a change of hours leaves a person's past alone. */
-const startTracking = ({db, now}: WriteContext, id: string) =>
-  db.update('employees').set({correctedAt: now}).where('id', '=', id).execute();
-
 /** An approval adds the punch, and the day is worked out again (C3, P11). */
 export async function decideCorrection(
   context: WriteContext,
@@ -86,20 +81,22 @@ export async function decideCorrection(
   decision: Decision,
 ) {
   const request = await readCorrection(context.db, id);
-  const owner = await decideRequest(context, 'correction', request, decision);
+  const owner = await decideRequest(context, CORRECTION, request, decision);
   if (decision.status === 'approved') {
     const before = await readNeighbours(context, owner, request.date);
     const after = withCorrection(context, owner, before, request);
     // Punches made since the request can have taken its hours.
     refuseOverlap(after, request.date, 409);
     await saveDays(context.db, owner.id, before, after);
-    if (trackedAt(owner) === null) await startTracking(context, owner.id);
+    // From their first day on, a change of hours leaves a person's past alone (P13).
+    if (trackedAt(owner) === null)
+      await storeUnlogged(context.db, owner.id, {correctedAt: context.now});
     announcePunch(context, owner);
   }
   return replyFor(context, id);
 }
 
 export async function cancelCorrection(context: WriteContext, id: string) {
-  await cancelRequest(context, 'correction', id);
+  await cancelRequest(context, CORRECTION, id);
   return replyFor(context, id);
 }

@@ -5,6 +5,7 @@ import {
   dayOn,
   workDateAt,
 } from '@hrms/core';
+import {sql} from 'kysely';
 import type {Scope} from '../../platform/context';
 import {prepare, prepareWrite} from '../../platform/database/prepare';
 import type {Db, NewRow, Tx} from '../../platform/database/scope';
@@ -81,3 +82,9 @@ export async function saveDays(
     await (old ? updateDay(db, row) : db.insert('days', [row]));
   }
 }
+
+/** As a column of `organisations`: when its latest undecided day began. */
+export const NEWEST_DAY_START = sql<
+  number | null
+>`(select max("startedAt") from days
+  where "orgId" = organisations."orgId" and decision is null)`;

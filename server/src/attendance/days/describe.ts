@@ -4,11 +4,11 @@ import {
   type KeptPunch,
   type Punch,
   type WorkDay,
+  calendarAt,
   hasChangedZone,
   hoursOn,
   isoInstant,
   judgeDate,
-  calendarAt,
 } from '@hrms/core';
 import type {Scope} from '../../platform/context';
 import {type Person, calendarOf} from '../../platform/people';

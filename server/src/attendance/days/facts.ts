@@ -1,25 +1,8 @@
 import type {DateFacts, WorkDay} from '@hrms/core';
-import {sql} from 'kysely';
-import {holidaysOf} from '../../leave/holidays';
+import {approvedLeave, holidaysOf} from '../../leave';
 import type {Scope} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';
-import type {Db} from '../../platform/database/scope';
 import type {DatesOfPerson} from './day-store';
-
-// A literal, or SQLite would plan anew on every run, in case a partial index fits.
-export const approvedLeave = (db: Db) =>
-  db
-    .from('leaveDays')
-    .select(['leaveDays.employeeId', 'leaveDays.date', 'leaveTypeId', 'amount'])
-    .select(({selectFrom}) =>
-      selectFrom('leaveTypes')
-        .select('name')
-        .whereRef('leaveTypes.orgId', '=', 'leaveDays.orgId')
-        .whereRef('leaveTypes.id', '=', 'leaveDays.leaveTypeId')
-        .$asScalar()
-        .as('name'),
-    )
-    .where('approved', '=', sql.lit(1 as const));
 
 const selectLeave = prepare((db, {employeeId, from, to}: DatesOfPerson) =>
   approvedLeave(db)

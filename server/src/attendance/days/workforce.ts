@@ -7,13 +7,13 @@ import {
   type SqlBool,
   sql,
 } from 'kysely';
+import {approvedLeave} from '../../leave';
 import type {Context} from '../../platform/context';
 import type {Schema} from '../../platform/database/schema';
 import type {Db} from '../../platform/database/scope';
 import {readPage} from '../../platform/paging';
 import {EMPLOYMENT_COLUMNS} from '../../platform/people';
 import {DAY_COLUMNS, toWorkDay} from './day-row';
-import {approvedLeave} from './facts';
 
 interface NameKey {
   sortKey: string;

@@ -13,7 +13,7 @@ import {
   workDateAt,
 } from '@hrms/core';
 import {sql} from 'kysely';
-import {dueBy} from '../../organisation/due';
+import {dueBy} from '../../organisation';
 import * as clock from '../../platform/clock';
 import type {WriteContext} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';

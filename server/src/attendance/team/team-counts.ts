@@ -2,10 +2,11 @@ import {setImmediate} from 'node:timers/promises';
 import type {TeamState} from '@hrms/core';
 import {keyBy, sumBy} from 'es-toolkit';
 import {sql} from 'kysely';
+import {leaveDatesIn} from '../../leave';
 import type {Context} from '../../platform/context';
-import {calendarKind, leaveDates, punchedAt} from './team-state-sql';
-import {type Members, type TeamJudge, overseenMembers} from './team-states';
 import {isAmong} from '../days/workforce';
+import {calendarKind, possibleTodays, punchedAt} from './team-state-sql';
+import {type Members, type TeamJudge, overseenMembers} from './team-states';
 
 const PEOPLE_PER_PART = 2000;
 
@@ -29,7 +30,7 @@ function readGroups({db, now}: Context, team: Members, after: string) {
     .orderBy('id')
     .limit(PEOPLE_PER_PART);
   const likeness = sql`case punched when 'unclear' then id
-    when 'none' then coalesce(kind || ${leaveDates(now)}, id) end`;
+    when 'none' then coalesce(kind || ${leaveDatesIn(possibleTodays(now))}, id) end`;
   return db.store.kysely
     .selectFrom(part.as('employees'))
     .select([

@@ -55,10 +55,3 @@ export function calendarKind(now: number) {
     when "acceptedAt" < ${since} then 'tracked' || schedules
     when "acceptedAt" is null and "correctedAt" is null then 'new' || schedules end`;
 }
-
-/** The dates around now that are approved leave. */
-export function leaveDates(now: number) {
-  const {from, to} = possibleTodays(now);
-  return sql<string>`coalesce((select string_agg(date, ' ') from "leaveDays"
-    where ${OWN_ROWS} and date between ${from} and ${to} and approved = 1), '')`;
-}

@@ -2,9 +2,9 @@ import {
   type CalendarAtInstant,
   type TeamState,
   type WorkDay,
+  calendarAt,
   currentDay,
   isEmployedOn,
-  calendarAt,
   stateWithoutPunches,
 } from '@hrms/core';
 import {memoize} from 'es-toolkit';
@@ -12,7 +12,6 @@ import {type InferResult, sql} from 'kysely';
 import type {Context} from '../../platform/context';
 import {calendarOf, toEmployment} from '../../platform/people';
 import {type LeaveOnDate, factFinder} from '../days/facts';
-import {calendarKind, isRunning, possibleTodays} from './team-state-sql';
 import {
   datedRowsOf,
   isAmong,
@@ -20,6 +19,7 @@ import {
   readDaysAmong,
   readLeaveAmong,
 } from '../days/workforce';
+import {calendarKind, isRunning, possibleTodays} from './team-state-sql';
 
 export const overseenMembers = (context: Context) =>
   overseenStaff(context).select(calendarKind(context.now).as('kind'));

@@ -9,6 +9,7 @@ import {sql} from 'kysely';
 import type {Context} from '../../platform/context';
 import {contains} from '../../platform/database/search';
 import {encodeCursor} from '../../platform/paging';
+import {inBatches, nameKeyOf} from '../days/workforce';
 import {countTeam, noCounts} from './team-counts';
 import {punchedAt} from './team-state-sql';
 import {
@@ -18,7 +19,6 @@ import {
   overseenMembers,
   teamJudge,
 } from './team-states';
-import {inBatches, nameKeyOf} from '../days/workforce';
 
 const PEOPLE_PER_BATCH = 250;
 

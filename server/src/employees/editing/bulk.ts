@@ -3,10 +3,10 @@ import {omit, uniq} from 'es-toolkit';
 import type {WriteContext} from '../../platform/context';
 import {Refusal, found} from '../../platform/refusal';
 import {staleRecord} from '../../platform/versions';
-import {deactivate, leavesAsAsked} from '../leaving/deactivate';
-import {changesAnything, editRecord} from './edit';
 import {inviteRecord} from '../invites/invite';
+import {deactivate, leavesAsAsked} from '../leaving/deactivate';
 import {type RecordRow, findRecord, toEmployee} from '../records/record';
+import {changesAnything, editRecord} from './edit';
 
 const editOf = (change: BulkChange) =>
   omit(change, ['action', 'ids', 'versions']);

@@ -2,24 +2,23 @@ import {
   type Language,
   type RouteRequest,
   type Schedule,
-  employeeFields,
   checkManager,
+  employeeFields,
   withChange,
 } from '@hrms/core';
-
 import * as z from 'zod';
-import {inviteColumns, mailInvites} from '../invites/issue';
 import type {WriteContext, WriteScope} from '../../platform/context';
 import {toJson} from '../../platform/database/tables/columns';
 import {InvalidInput} from '../../platform/http/errors';
+import {refuse} from '../../platform/objection';
 import {organisationClock} from '../../platform/organisations';
 import {found} from '../../platform/refusal';
+import {inviteColumns, mailInvites} from '../invites/issue';
+import {loadChains} from '../records/hierarchy';
 import {type Happening, changesBetween, logHistory} from '../records/history';
-import {refuse} from '../../platform/objection';
 import type {RecordRow} from '../records/record';
 import {newEmployeeRow} from '../records/row';
 import {claim, claimFreeCode} from '../records/unique';
-import {loadChains} from '../records/hierarchy';
 
 export type Edit = RouteRequest<'saveEmployee'>['body'];
 

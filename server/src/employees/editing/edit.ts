@@ -2,16 +2,17 @@ import {type Schedule, checkEdit, checkNewHours, withChange} from '@hrms/core';
 import {isEqual, isUndefined, omitBy, pick} from 'es-toolkit';
 import type {Scope, WriteContext, WriteScope} from '../../platform/context';
 import {fromJson, toJson} from '../../platform/database/tables/columns';
-import type {Edit} from './create';
-import {endEmployment} from '../leaving/deactivate';
-import {followEdits, todayOf} from './follow-edits';
-import {changesBetween} from '../records/history';
 import {refuse} from '../../platform/objection';
+import {todayOf} from '../../platform/people';
+import {endEmployment} from '../leaving/deactivate';
 import {rehire} from '../leaving/reactivate';
+import {loadChains, loadWorkforce} from '../records/hierarchy';
+import {changesBetween} from '../records/history';
 import {type RecordRow, scheduleOf} from '../records/record';
 import {storeChange} from '../records/store';
 import {claim} from '../records/unique';
-import {loadChains, loadWorkforce} from '../records/hierarchy';
+import type {Edit} from './create';
+import {followEdits} from './follow-edits';
 
 const PLAIN_FIELDS = [
   'name',

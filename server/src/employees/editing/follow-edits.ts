@@ -1,12 +1,12 @@
-import {DAY_MS, addDays, mailOnEmailChange, workDateAt} from '@hrms/core';
+import {DAY_MS, addDays, mailOnEmailChange} from '@hrms/core';
 import {groupBy} from 'es-toolkit';
-import {queueMail} from '../invites/mail-queue';
-import {recountLeave} from '../../leave/recount';
-import type {Scope, WriteScope} from '../../platform/context';
-import {calendarOf, toPerson} from '../../platform/people';
-import {dueBy} from '../../organisation/due';
-import {moveReports} from '../leaving/handover';
+import {dueBy} from '../../organisation';
+import type {WriteScope} from '../../platform/context';
+import {emit} from '../../platform/events';
+import {todayOf} from '../../platform/people';
 import {mailNewInvites, voidInvite} from '../invites/invite';
+import {queueMail} from '../invites/mail-queue';
+import {moveReports} from '../leaving/handover';
 import type {RecordRow} from '../records/record';
 import type {Edited} from '../records/store-many';
 
@@ -14,9 +14,6 @@ const NOTICE_MS = 7 * DAY_MS;
 
 /** `invite` says whether a new address may be sent a new invite. */
 type Stored = Edited & {invite: boolean};
-
-export const todayOf = ({org, now}: Scope, record: RecordRow) =>
-  workDateAt(calendarOf(org, toPerson(record)), now);
 
 async function followEmailChanges(scope: WriteScope, edits: Stored[]) {
   if (edits.length === 0) return;
@@ -49,7 +46,10 @@ async function followScheduleChanges(scope: WriteScope, records: RecordRow[]) {
     addDays(todayOf(scope, record), 1),
   );
   for (const [from, alike] of Object.entries(byStart))
-    await recountLeave(scope, {from, employeeIds: alike.map(({id}) => id)});
+    await emit('workDays.changed', scope, {
+      from,
+      employeeIds: alike.map(({id}) => id),
+    });
   if (records.some(({handover}) => handover)) await dueBy(scope.db, scope.now);
 }
 

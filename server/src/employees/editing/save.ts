@@ -2,10 +2,10 @@ import type {WriteContext} from '../../platform/context';
 import {Created} from '../../platform/http/handlers';
 import {found} from '../../platform/refusal';
 import {needsNewVersion} from '../../platform/versions';
-import {type Edit, createEmployee} from './create';
-import {changesAnything, editRecord} from './edit';
 import {findRecord, readEmployee, toEmployee} from '../records/record';
 import {announce, raiseVersion} from '../records/store';
+import {type Edit, createEmployee} from './create';
+import {changesAnything, editRecord} from './edit';
 
 /** Creates a record under the client's id, or edits the one that has it (E6). */
 export async function saveEmployee(

@@ -1,13 +1,13 @@
 import {managersAbove} from '@hrms/core';
 import {sortBy} from 'es-toolkit';
-import {insertEmployees} from '../editing/create';
-import {deactivate, endEmployment} from '../leaving/deactivate';
-import {applyEdit} from '../editing/edit';
-import {followEdits} from '../editing/follow-edits';
-import {findRecord} from '../records/record';
-import {storeEdits} from '../records/store-many';
 import type {WriteContext} from '../../platform/context';
 import {found} from '../../platform/refusal';
+import {insertEmployees} from '../editing/create';
+import {applyEdit} from '../editing/edit';
+import {followEdits} from '../editing/follow-edits';
+import {deactivate, endEmployment} from '../leaving/deactivate';
+import {findRecord} from '../records/record';
+import {storeEdits} from '../records/store-many';
 import {inParts, pacedEach} from './pace';
 import type {Plan} from './plan/plan';
 

@@ -6,15 +6,15 @@ import {
   message,
 } from '@hrms/core';
 import {compact, difference, uniq} from 'es-toolkit';
-import {type ShownRow, scheduleOf} from '../records/record';
-import {findEmployees} from '../search/search';
 import type {Call, Context} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
 import {ofOneMoment} from '../../platform/one-moment';
 import {organisationClock} from '../../platform/organisations';
 import {type Cell, sheetDownload} from '../../platform/sheets';
+import {type ShownRow, scheduleOf} from '../records/record';
+import {findEmployees} from '../search/search';
+import {EXPORTED_WORDS} from './columns/words';
 import {workDaysText} from './values/schedule';
-import {EXPORTED_WORDS} from './values/words';
 
 type Query<Name extends 'exportEmployees' | 'downloadImportTemplate'> =
   RouteRequest<Name>['query'];

@@ -1,7 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
-import {type RecordRow, selectRecords} from '../records/record';
 import type {Db} from '../../platform/database/scope';
 import {readPage} from '../../platform/paging';
+import {type RecordRow, selectRecords} from '../records/record';
 
 const PAGE = 1000;
 

@@ -1,8 +1,10 @@
 import {randomInt} from 'node:crypto';
-import {plainCode} from '@hrms/core';
+import {DAY_MS, plainCode} from '@hrms/core';
 import {chunk} from 'es-toolkit';
 import {digest} from '../../platform/authenticate';
+import {now} from '../../platform/clock';
 import type {Tx} from '../../platform/database/scope';
+import type {Database, Store} from '../../platform/database/store';
 import type {CodeRow} from '../../platform/database/tables/codes';
 
 // Without 0, 1, I, L, O and U, which are misread. 16 of them hold 78 bits.
@@ -55,3 +57,47 @@ export async function voidCodes(db: Tx, employeeIds: string[]) {
     await db.delete('codes').where('employeeId', 'in', ids).execute();
   }
 }
+
+/** Whose code this is, in any organisation, if it is open and of one of these kinds. */
+export const findCodeHolder = (
+  {kysely}: Store,
+  {code, kinds, now}: {code: string; kinds: CodeRow['kind'][]; now: number},
+) =>
+  kysely
+    .selectFrom('codes')
+    .innerJoin('organisations', 'organisations.orgId', 'codes.orgId')
+    .innerJoin('employees', (join) =>
+      join
+        .onRef('employees.orgId', '=', 'codes.orgId')
+        .onRef('employees.id', '=', 'codes.employeeId'),
+    )
+    .select([
+      'codes.orgId',
+      'employeeId',
+      'kind',
+      'employees.name',
+      'email',
+      'status',
+      'organisations.name as organisation',
+    ])
+    .where('hash', '=', codeHash(code))
+    .where('kind', 'in', kinds)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+
+/** Says whether the code was still there. */
+export async function spendCode(db: Tx, code: string) {
+  const spent = db.delete('codes').where('hash', '=', codeHash(code));
+  return (await spent.executeTakeFirstOrThrow()).numDeletedRows > 0;
+}
+
+/** Drops the codes and the mail that expired a day ago. Every reader checks the time anyway. */
+export const sweepCodes = (database: Database) =>
+  database.write(async ({store, lock}) => {
+    await lock('sweep');
+    for (const table of ['mails', 'codes'] as const)
+      await store.kysely
+        .deleteFrom(table)
+        .where('expiresAt', '<', now() - DAY_MS)
+        .execute();
+  });

@@ -1,19 +1,22 @@
 import {checkAccessReset, checkInvite} from '@hrms/core';
-import {voidCodes} from './codes';
-import {inviteColumns, issueInvite, mailInvites} from './issue';
-import {endSignIns} from '../../accounts/sign-ins';
 import {isUsedUp} from '../../platform/allowance';
 import type {WriteContext, WriteScope} from '../../platform/context';
-import {Refusal} from '../../platform/refusal';
-import {logHistory, timesOf} from '../records/history';
+import {emit} from '../../platform/events';
 import {refuse} from '../../platform/objection';
+import {Refusal} from '../../platform/refusal';
+import {loadWorkforce} from '../records/hierarchy';
+import {logHistory, timesOf} from '../records/history';
 import type {RecordRow} from '../records/record';
 import {announce, lockRecord, storeChange} from '../records/store';
-import {loadWorkforce} from '../records/hierarchy';
+import {voidCodes} from './codes';
+import {inviteColumns, issueInvite, mailInvites} from './issue';
 
 const INVITES = {limit: 100, days: 1};
 
-async function refuseFlooding({db, now}: WriteScope, {id, name}: RecordRow) {
+export async function refuseFlooding(
+  {db, now}: WriteScope,
+  {id, name}: RecordRow,
+) {
   if (await isUsedUp(INVITES, timesOf(db, id, 'invited'), now))
     throw new Refusal(429, 'too_many_invites', {params: {name, ...INVITES}});
 }
@@ -80,7 +83,7 @@ export async function resetAccess(context: WriteContext, id: string) {
     status: 'invited',
     passwordHash: null,
   });
-  await endSignIns(db, id);
+  await emit('access.withdrawn', context, {employeeId: id});
   announce(db, record);
   return issueInvite(context, record, 'access_reset');
 }

@@ -1,5 +1,4 @@
 import {MINUTE_MS, fields} from '@hrms/core';
-import {findRecord} from '../records/record';
 import {now} from '../../platform/clock';
 import type {Services} from '../../platform/context';
 import {Tx} from '../../platform/database/scope';
@@ -10,8 +9,8 @@ import {
 } from '../../platform/organisations';
 import {reasonOf} from '../../platform/refusal';
 import {type Smtp, type SmtpFailure, failureOfSend} from '../../platform/smtp';
-import {lockAccount} from '../../accounts/account';
-import {codeHash, mintCode, withoutCodes} from './codes';
+import {findRecord} from '../records/record';
+import {mintCode, spendCode, withoutCodes} from './codes';
 import {CODE_KIND, composeLetter} from './letters';
 import {knownCodes} from './mail-queue';
 
@@ -70,7 +69,7 @@ async function claim(db: Tx, due: MailRow, origin: string) {
 
 async function recordOutcome(db: Tx, mail: MailRow, failure: Failure | null) {
   // Edits reach the mail and the record in either order, and would deadlock with this.
-  await lockAccount(db, mail.employeeId);
+  await db.lockPerson(mail.employeeId);
   const attempts = mail.attempts + 1;
   // For a refused sender the whole queue waits, and the mail keeps its place in it.
   const dueAt =
@@ -137,8 +136,7 @@ export async function deliver(
   else if (minted && !wasted) knownCodes.set(mail.id, minted);
   await inOrganisation(async (db) => {
     await recordOutcome(db, mail, failure);
-    if (wasted)
-      await db.delete('codes').where('hash', '=', codeHash(wasted)).execute();
+    if (wasted) await spendCode(db, wasted);
   });
   return failure;
 }

@@ -2,30 +2,26 @@ import {
   type Leaving,
   type LeavingPreview,
   type SuccessorChoice,
-  endOfWorkDate,
   checkLeaving,
+  endOfWorkDate,
   planSuccession,
   timeLeaving,
 } from '@hrms/core';
-import {pick} from 'es-toolkit';
-import {findOpenIn} from '../../attendance/punches/open-punch';
-import {countPendingOf} from '../../attendance/approvals/pending';
-import {endLeaveAfter, leaveAffectedBy} from '../../leave/leaver';
+import {pick, sumBy} from 'es-toolkit';
+import {dueBy} from '../../organisation';
 import type {Context, Scope, WriteScope} from '../../platform/context';
-import type {Db} from '../../platform/database/scope';
 import {fromJson, toJson} from '../../platform/database/tables/columns';
-import {countRows} from '../../platform/paging';
-import {calendarOf, toPerson} from '../../platform/people';
-import {found} from '../../platform/refusal';
-import {dueBy} from '../../organisation/due';
-import {todayOf} from '../editing/follow-edits';
-import {handOver} from './handover';
-import {timesOf} from '../records/history';
-import {voidInvite} from '../invites/invite';
+import {type LeavingEffects, emit} from '../../platform/events';
 import {refuse} from '../../platform/objection';
+import {countRows} from '../../platform/paging';
+import {calendarOf, toPerson, todayOf} from '../../platform/people';
+import {found} from '../../platform/refusal';
+import {voidInvite} from '../invites/invite';
+import {currentReports, loadChains, loadWorkforce} from '../records/hierarchy';
+import {timesOf} from '../records/history';
 import {type RecordRow, findRecord} from '../records/record';
 import {storeChange} from '../records/store';
-import {currentReports, loadChains, loadWorkforce} from '../records/hierarchy';
+import {handOver} from './handover';
 
 async function timeCheckedLeaving(
   scope: Scope,
@@ -41,18 +37,6 @@ async function timeCheckedLeaving(
   );
 }
 
-const countPendingLeaveOf = (db: Db, managerId: string) =>
-  countRows(
-    db
-      .from('leaveRequests')
-      .where('status', '=', 'pending')
-      .where(
-        'employeeId',
-        'in',
-        db.from('employees').select('id').where('managerId', '=', managerId),
-      ),
-  );
-
 /** E9: what the confirmation lists. It is refused where the real thing would be. */
 export async function previewDeactivation(
   context: Context,
@@ -65,16 +49,20 @@ export async function previewDeactivation(
   const above = await loadChains(db, record.managerId, leaving.reassignTo);
   const plan = planSuccession(above, record, leaving.reassignTo);
   const successor = plan.successor && above.find(plan.successor.id);
-  const leave = await leaveAffectedBy(db, id, timing.lastDay);
+  const person = toPerson(record);
+  const {lastDay} = timing;
+  const effects = await emit('leaving.effects?', context, {person, lastDay});
+  const total = (kind: keyof LeavingEffects) =>
+    sumBy(effects, (effect) => effect[kind] ?? 0);
+  const [openIn] = await emit('person.openIn?', context, person);
   return {
     ...timing,
     reports: await countRows(currentReports(db, id)),
     successor: successor ? pick(successor, ['id', 'name', 'code']) : null,
-    pendingItems:
-      (await countPendingOf(context, id)) + (await countPendingLeaveOf(db, id)),
-    leaveCancelled: leave.cancelled,
-    leaveShortened: leave.shortened,
-    openDate: (await findOpenIn(context, toPerson(record)))?.date ?? null,
+    pendingItems: total('pendingItems'),
+    leaveCancelled: total('leaveCancelled'),
+    leaveShortened: total('leaveShortened'),
+    openDate: openIn?.date ?? null,
   };
 }
 
@@ -92,10 +80,8 @@ export async function endEmployment(
     handover: null,
   });
   await handOver(scope, leaver, reassignTo);
-  await endLeaveAfter(scope, toPerson(leaver), lastDay);
   await voidInvite(scope, leaver.id);
-  // The tokens stay, useless, so that the app's next call is told "deactivated".
-  await db.delete('devices').where('employeeId', '=', leaver.id).execute();
+  await emit('employment.ended', scope, {person: toPerson(leaver), lastDay});
   if (leaver.managerId)
     db.publish(leaver.managerId, 'employee_changed', leaver.id);
 }

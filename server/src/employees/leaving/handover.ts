@@ -1,10 +1,10 @@
 import {type SuccessorChoice, planSuccession} from '@hrms/core';
 import type {WriteScope} from '../../platform/context';
 import {found} from '../../platform/refusal';
+import {loadChains} from '../records/hierarchy';
 import {changesBetween, logHistory} from '../records/history';
 import {type RecordRow, findRecord} from '../records/record';
 import {storeChange} from '../records/store';
-import {loadChains} from '../records/hierarchy';
 
 /** Pending items follow by themselves: they go to whoever is the manager now. */
 export async function moveReports(

@@ -1,10 +1,11 @@
 import {MINUTE_MS, endOfWorkDate} from '@hrms/core';
-import {findOpenIn} from '../../attendance/punches/open-punch';
+import {clearDue, dueBy, isDue} from '../../organisation';
 import type {SettleDue} from '../../platform/authenticate';
 import {now} from '../../platform/clock';
 import type {WriteScope} from '../../platform/context';
 import {Tx} from '../../platform/database/scope';
 import {fromJson} from '../../platform/database/tables/columns';
+import {emit} from '../../platform/events';
 import {readOrganisation} from '../../platform/organisations';
 import {
   PERSON_COLUMNS,
@@ -12,8 +13,8 @@ import {
   calendarOf,
   toPerson,
 } from '../../platform/people';
-import {endEmployment} from './deactivate';
 import {announce, lockRecord} from '../records/store';
+import {endEmployment} from './deactivate';
 
 // A punch-out asks for a new look at once; this catches an approved correction.
 const LOOK_AGAIN_MS = MINUTE_MS;
@@ -25,7 +26,7 @@ async function settle(scope: WriteScope, person: Person, lastDay: string) {
 
   // Read again, since an earlier leaver may have been this one's manager.
   const record = await lockRecord(scope, person.id);
-  const open = await findOpenIn(scope, person);
+  const [open] = await emit('person.openIn?', scope, person);
   if (open && open.closableUntil > scope.now)
     return Math.min(open.closableUntil, scope.now + LOOK_AGAIN_MS);
 
@@ -39,13 +40,8 @@ const settleLeavers: SettleDue = (services, orgId) =>
   services.database.write(async (transaction) => {
     const db = new Tx(transaction, orgId);
     await db.lockOrganisation();
-    const due = await db
-      .from('organisations')
-      .select('dueAt')
-      .where('dueAt', '<=', now())
-      .executeTakeFirst();
-    // Another call or node came first.
-    if (!due) return;
+    // Another call or node may have come first.
+    if (!(await isDue(db, now()))) return;
 
     const org = await readOrganisation(db);
     const scope = {services, now: now(), db, org, me: null};
@@ -60,10 +56,8 @@ const settleLeavers: SettleDue = (services, orgId) =>
       if (row.lastDay === null) continue;
       next = Math.min(next, await settle(scope, toPerson(row), row.lastDay));
     }
-    await db
-      .update('organisations')
-      .set({dueAt: next === Infinity ? null : next})
-      .execute();
+    await clearDue(db);
+    if (next < Infinity) await dueBy(db, next);
   });
 
 // Otherwise each call would hold a connection while it waits for the same lock.

@@ -4,17 +4,16 @@ import {
   checkNewPeriod,
   checkRejoining,
   periodsWorked,
-  workDateAt,
 } from '@hrms/core';
-import {endSignIns} from '../../accounts/sign-ins';
 import type {WriteScope} from '../../platform/context';
 import {toJson} from '../../platform/database/tables/columns';
-import {calendarOf, toPerson} from '../../platform/people';
-import {inviteRecord} from '../invites/invite';
+import {emit} from '../../platform/events';
 import {refuse} from '../../platform/objection';
+import {toPerson, todayOf} from '../../platform/people';
+import {mailNewInvites, refuseFlooding} from '../invites/invite';
+import {loadChains} from '../records/hierarchy';
 import type {RecordRow} from '../records/record';
 import {storeChange} from '../records/store';
-import {loadChains} from '../records/hierarchy';
 
 /** E10: the same record, with a new join date (by default today) and no password. */
 export async function rehire(
@@ -22,9 +21,9 @@ export async function rehire(
   record: RecordRow,
   {joinDate, invite}: {joinDate?: string | undefined; invite: boolean},
 ) {
-  const {db, org, now} = scope;
+  const {db} = scope;
   const leaver = toPerson(record);
-  const today = workDateAt(calendarOf(org, leaver), now);
+  const today = todayOf(scope, record);
   const worked = periodsWorked(leaver);
   const left = worked.at(-1)?.to ?? today;
   refuse(checkNewPeriod(record.name, leaver.pastPeriods));
@@ -39,8 +38,10 @@ export async function rehire(
     pastPeriods: toJson(worked),
     ...(unfit && {managerId: null, managerName: null}),
   });
-  await endSignIns(db, record.id);
-  if (invite && scope.services.mailEnabled) await inviteRecord(scope, rehired);
+  await emit('access.withdrawn', scope, {employeeId: record.id});
+  if (!invite || !scope.services.mailEnabled) return;
+  await refuseFlooding(scope, rehired);
+  await mailNewInvites(scope, [rehired]);
 }
 
 /** Rehires a leaver, or calls off a deactivation that has not happened yet. */

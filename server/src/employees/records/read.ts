@@ -6,10 +6,10 @@ import {prepare} from '../../platform/database/prepare';
 import {fromJson} from '../../platform/database/tables/columns';
 import {type PageQuery, countRows, readPage} from '../../platform/paging';
 import {found} from '../../platform/refusal';
+import {currentReports, loadChains} from './hierarchy';
 import {findRecord, showEmployee} from './record';
 import {isReferredTo} from './remove';
 import {nextFreeCode} from './unique';
-import {currentReports, loadChains} from './hierarchy';
 
 const MAX_SUGGESTIONS = 500;
 
@@ -24,7 +24,7 @@ export async function getEmployee(context: Context, id: string) {
       pick(manager, ['id', 'name', 'code']),
     ),
     reportCount: await countRows(currentReports(db, id)),
-    deletable: record.acceptedAt === null && !(await isReferredTo(db, id)),
+    deletable: record.acceptedAt === null && !(await isReferredTo(context, id)),
   };
 }
 

@@ -1,32 +1,15 @@
-import type {WriteContext} from '../../platform/context';
-import type {Db} from '../../platform/database/scope';
+import type {Scope, WriteContext} from '../../platform/context';
+import {emit} from '../../platform/events';
+import {hasRows} from '../../platform/paging';
 import {Refusal} from '../../platform/refusal';
 import {refuseStale} from '../../platform/versions';
 import {toEmployee} from './record';
 import {announce, lockRecord} from './store';
 
-// Someone who never signed in has days only by way of a correction.
-const REFERRING = ['corrections', 'leaveRequests', 'payslips'] as const;
-const OWN = ['mails', 'codes', 'notifications', 'history'] as const;
-
-// All of these tables have the column that this file uses.
-const withEmployeeId = (table: (typeof REFERRING | typeof OWN)[number]) =>
-  table as 'history';
-
-export async function isReferredTo(db: Db, id: string) {
-  const referrers = [
-    db.from('employees').select('id').where('managerId', '=', id).limit(1),
-    ...REFERRING.map((table) =>
-      db
-        .from(withEmployeeId(table))
-        .select('employeeId')
-        .where('employeeId', '=', id)
-        .limit(1),
-    ),
-  ];
-  for (const rows of referrers) if (await rows.executeTakeFirst()) return true;
-  return false;
-}
+export const isReferredTo = async (scope: Scope, employeeId: string) =>
+  (await hasRows(
+    scope.db.from('employees').where('managerId', '=', employeeId),
+  )) || (await emit('person.hasRecords?', scope, {employeeId})).includes(true);
 
 /** E11: only a record that was never signed into, and that nothing refers to. */
 export async function deleteEmployee(
@@ -40,14 +23,14 @@ export async function deleteEmployee(
   const {name, acceptedAt} = record;
   const details = {params: {name}};
   if (acceptedAt !== null) throw new Refusal(409, 'delete_signed_in', details);
-  if (await isReferredTo(db, id))
+  if (await isReferredTo(context, id))
     throw new Refusal(409, 'delete_referred_to', details);
-  for (const table of OWN) {
+  await emit('employee.deleting', context, {employeeId: id});
+  for (const table of ['mails', 'codes', 'history'] as const)
     await db
-      .delete(withEmployeeId(table))
+      .delete(table as 'history')
       .where('employeeId', '=', id)
       .execute();
-  }
   await db.delete('employees').where('id', '=', id).execute();
   announce(db, {id});
 }

@@ -86,6 +86,12 @@ export class Tx extends Db {
     return this.transaction.lock(`${this.orgId}/${employeeId}`);
   }
 
+  /** For a write that relies on a person's record, which an import changes under the organisation's lock alone. */
+  async lockPerson(employeeId: string) {
+    await this.lockOrganisation('shared');
+    await this.lockEmployee(employeeId);
+  }
+
   /** For a value that must be unique, until the row that holds it is committed. */
   lockValue(value: string) {
     return this.transaction.lock(`${this.orgId}=${value}`);

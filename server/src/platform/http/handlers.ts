@@ -1,6 +1,6 @@
 import type {Readable} from 'node:stream';
 import type {RouteName, RouteReply, RouteRequest, Routes} from '@hrms/core';
-import type {Call, AnonymousCall} from '../context';
+import type {AnonymousCall, Call} from '../context';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 

@@ -12,11 +12,10 @@ import type {
   FastifySchema,
 } from 'fastify';
 import * as z from 'zod';
-
 import type {Authenticate} from '../authenticate';
 import {judgeCaller, requireRole} from '../caller';
 import {now} from '../clock';
-import type {Call, AnonymousCall} from '../context';
+import type {AnonymousCall, Call} from '../context';
 import {Refusal} from '../refusal';
 import {arrivalOf} from './arrival';
 import {whenOver} from './connections';
@@ -25,8 +24,8 @@ import {sendFailure} from './errors';
 import {
   type AnyHandler,
   Created,
-  JSON_TYPE,
   type Download,
+  JSON_TYPE,
   type Upload,
 } from './handlers';
 import {connectionOf, personOf, strangerAt, workOf} from './shares';

@@ -8,7 +8,7 @@ import {jsonSchemaTransform} from 'fastify-type-provider-zod';
 import type {z} from 'zod';
 import manifest from '../../../../package.json';
 import {now} from '../clock';
-import type {Services, AnonymousCall} from '../context';
+import type {AnonymousCall, Services} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {TimedMessage} from './arrival';

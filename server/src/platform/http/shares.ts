@@ -1,7 +1,7 @@
 import {type RouteName, type RouteSpec, routes} from '@hrms/core';
 import {mapValues} from 'es-toolkit';
 import type {FastifyRequest} from 'fastify';
-import type {Call, AnonymousCall} from '../context';
+import type {AnonymousCall, Call} from '../context';
 import type {Dialect} from '../database/store';
 import {busy} from '../refusal';
 import {type Claimant, FairQueue, type Limits} from './fair-queue';

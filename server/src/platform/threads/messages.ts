@@ -2,7 +2,7 @@ import type {RouteName} from '@hrms/core';
 import {clockOrigin, followClock} from '../clock';
 import type {Call, Services} from '../context';
 import {Db} from '../database/scope';
-import type {Broadcast, Database} from '../database/store';
+import type {Broadcast} from '../database/store';
 import type {Failure} from '../http/errors';
 import {organisationAt} from '../organisations';
 
@@ -10,7 +10,7 @@ import {organisationAt} from '../organisations';
 export interface PackedCall extends Omit<Call, 'services' | 'db' | 'org'> {
   route: RouteName;
   request: object;
-  services: Omit<Services, 'database'>;
+  services: Omit<Services, 'database' | 'listeners'>;
   orgId: string;
   orgVersion: number;
   clockOrigin: number;
@@ -42,13 +42,13 @@ export function packCall(
 
 export async function unpackCall(
   packed: PackedCall,
-  database: Database,
+  {database, listeners}: Pick<Services, 'database' | 'listeners'>,
 ): Promise<Call> {
   followClock(packed.clockOrigin);
   const {now, address, language, me, signInId, access} = packed;
   const db = new Db(database.reader, packed.orgId);
   const org = await organisationAt(db, packed.orgVersion);
-  const services = {database, ...packed.services};
+  const services = {database, listeners, ...packed.services};
   return {services, now, address, language, db, org, me, signInId, access};
 }
 

@@ -10,8 +10,8 @@ import {
 import {FailedElsewhere} from '../http/errors';
 import {type AnyHandler, Created} from '../http/handlers';
 import {repeat} from '../repeat';
-import {type MainThread, type RouteThread, packCall} from './messages';
 import {link} from './link';
+import {type MainThread, type RouteThread, packCall} from './messages';
 import {startThread} from './start';
 
 /** The writes that come by the thousand. On one thread, they share their commits. */

@@ -4,16 +4,18 @@ import {noop} from 'es-toolkit';
 import type {Call} from '../context';
 import {openSqlite} from '../database/sqlite';
 import type {Broadcast, SharedFile} from '../database/store';
+import type {Listeners} from '../events';
 import {failureOf} from '../http/errors';
 import {type AnyHandler, Created, type Handlers} from '../http/handlers';
-import {type MainThread, type RouteThread, unpackCall} from './messages';
 import {link} from './link';
+import {type MainThread, type RouteThread, unpackCall} from './messages';
 
 /** Makes this a route thread, with connections of its own to the database. */
 export function serveCalls(
   port: MessagePort,
   shared: SharedFile,
   handlers: Partial<Handlers<Routes>>,
+  listeners: Listeners[],
 ) {
   const database = openSqlite(shared);
   const log = database.embedded?.log;
@@ -25,7 +27,7 @@ export function serveCalls(
       try {
         const handle = handlers[packed.route] as AnyHandler<Call>;
         const result = await handle(
-          await unpackCall(packed, database),
+          await unpackCall(packed, {database, listeners}),
           packed.request,
         );
         const created = result instanceof Created;

@@ -7,9 +7,9 @@ import {
 } from '@hrms/core';
 import {sortBy} from 'es-toolkit';
 import {Refusal} from '../../../platform/refusal';
-import {flagOf, isActiveOf, roleOf, squeeze} from '../values/words';
 import {type Meaning, meaningOf} from './recognise';
 import {type Column, looksLikeEmail} from './table';
+import {flagOf, isActiveOf, roleOf, squeeze} from './words';
 
 /** The columns that give each field, in the order in which they are joined. */
 export type Mapping = Map<ImportField, Column[]>;

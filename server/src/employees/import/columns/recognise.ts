@@ -1,6 +1,6 @@
 import {IMPORT_FIELDS, type ImportField} from '@hrms/core';
-import {squeeze} from '../values/words';
 import {HEADERS} from './headers';
+import {squeeze} from './words';
 
 export interface Meaning {
   field: ImportField;

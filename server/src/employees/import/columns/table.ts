@@ -8,7 +8,7 @@ import {
   hasText,
   tooManyColumns,
   tooManyRows,
-} from '../read/grid';
+} from './grid';
 import {meaningOf} from './recognise';
 
 export interface Column {

@@ -4,8 +4,8 @@ import {
   checkDates,
   checkRejoining,
 } from '@hrms/core';
-import {scheduleOf} from '../../records/record';
 import {toPerson} from '../../../platform/people';
+import {scheduleOf} from '../../records/record';
 import type {Draft, Fail} from './draft';
 
 /** The organisation's own hours, and its date. */

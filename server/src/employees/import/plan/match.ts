@@ -1,6 +1,6 @@
 import {type Objection, codeKeyOf, foldText} from '@hrms/core';
-import type {RecordRow} from '../../records/record';
 import {newId} from '../../../platform/ids';
+import type {RecordRow} from '../../records/record';
 import {pacedEach} from '../pace';
 import type {SheetRow, Values} from '../sheet';
 import type {Draft, Fail} from './draft';

@@ -1,15 +1,15 @@
 import {
   type Member,
   type Workforce,
-  managersAbove,
   checkEdit,
   checkManager,
   checkManaging,
+  managersAbove,
   workforceOf,
 } from '@hrms/core';
 import {groupBy} from 'es-toolkit';
-import type {RecordRow} from '../../records/record';
 import {Refusal} from '../../../platform/refusal';
+import type {RecordRow} from '../../records/record';
 import {pacedEach} from '../pace';
 import {type Draft, type Fail, passes} from './draft';
 import {joinDateOf} from './employment';

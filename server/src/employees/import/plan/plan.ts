@@ -5,13 +5,13 @@ import {
   freeCodes,
 } from '@hrms/core';
 import {once, sumBy} from 'es-toolkit';
+import type {Context} from '../../../platform/context';
+import {organisationClock} from '../../../platform/organisations';
+import {Refusal} from '../../../platform/refusal';
 import type {Edit, NewRecord} from '../../editing/create';
 import {withFields} from '../../editing/edit';
 import {changesBetween} from '../../records/history';
 import type {RecordRow} from '../../records/record';
-import type {Context} from '../../../platform/context';
-import {organisationClock} from '../../../platform/organisations';
-import {Refusal} from '../../../platform/refusal';
 import {pacedEach} from '../pace';
 import type {SheetRow} from '../sheet';
 import {type Draft, failIn, passes} from './draft';

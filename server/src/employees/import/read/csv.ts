@@ -3,14 +3,14 @@ import {CsvError, type Options, parse} from 'csv-parse/sync';
 import {maxBy} from 'es-toolkit';
 import {Refusal} from '../../../platform/refusal';
 import {unguardFormula} from '../../../platform/sheet-cells';
-import {headerScore} from '../columns/table';
 import {
   HEADER_DEPTH,
   type Line,
   hasText,
   tooManyColumns,
   tooManyRows,
-} from './grid';
+} from '../columns/grid';
+import {headerScore} from '../columns/table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SEPARATOR_LINE = /^\s*"?sep=(.)/i;

@@ -1,7 +1,7 @@
 import {fileTypeFromBuffer} from 'file-type';
 import {Refusal} from '../../../platform/refusal';
+import type {Grid} from '../columns/grid';
 import {readCsv} from './csv';
-import type {Grid} from './grid';
 import {decodeText} from './text';
 import {readWorkbook} from './xlsx';
 

@@ -7,13 +7,13 @@ import {
 } from '@hrms/core';
 import {memoize} from 'es-toolkit';
 import {Refusal} from '../../../platform/refusal';
+import {hasText} from '../columns/grid';
 import {type Mapping, mapColumns, useOf} from '../columns/mapping';
 import {type Table, findTable} from '../columns/table';
 import {type Sheet, quote} from '../sheet';
 import {type Readings, provenOrder, readDate} from '../values/dates';
 import {type DateField, readRow, textOf} from '../values/row';
 import {readGrids} from './file';
-import {hasText} from './grid';
 
 export interface SheetRequest extends ReadingOptions {
   bytes: Uint8Array;

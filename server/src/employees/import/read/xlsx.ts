@@ -4,7 +4,7 @@ import {zipSync} from 'fflate';
 import readXlsx from 'read-excel-file/node';
 import {fromBufferPromise} from 'yauzl';
 import {Refusal} from '../../../platform/refusal';
-import {type Grid, hasText} from './grid';
+import {type Grid, hasText} from '../columns/grid';
 import {paddedStyles, showPadded} from './number-formats';
 import {respellCells, respellWorkbook} from './spellings';
 

@@ -9,11 +9,17 @@ import {
   message,
 } from '@hrms/core';
 import type {Mapping} from '../columns/mapping';
+import {
+  flagOf,
+  isActiveOf,
+  languageOf,
+  roleOf,
+  squeeze,
+} from '../columns/words';
 import {type Problem, type Values, quote} from '../sheet';
 import type {Readings} from './dates';
 import {bareEmail} from './email';
 import {clockTimeOf, workDaysOf} from './schedule';
-import {flagOf, isActiveOf, languageOf, roleOf, squeeze} from './words';
 
 export type DateField = 'joinDate' | 'lastDay';
 

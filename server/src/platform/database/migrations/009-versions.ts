@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {fromJson, toJson} from '../tables/columns';
 import type {Store} from '../store';
+import {fromJson, toJson} from '../tables/columns';
 import {createIndexes} from './define';
 
 const run = (store: Store, sql: string) => store.execute({sql}, []);

@@ -1,5 +1,5 @@
 import closeWithGrace from 'close-with-grace';
-import type {assemble} from '../start';
+import type {assemble} from './start';
 
 // Docker kills a container 10 seconds after it has asked it to stop.
 const DEADLINE_MS = 9000;

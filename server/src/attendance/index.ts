@@ -1,0 +1,21 @@
+export {
+  decidableCorrections,
+  decidableDays,
+  pendingCorrections,
+} from './approvals/pending';
+export {readOpenRequests} from './approvals/unresolved';
+export {buildDayRow, devicePunch, toWorkDay} from './days/day-row';
+export {
+  type DatesOfPerson,
+  NEWEST_DAY_START,
+  datesAround,
+  daysIn,
+} from './days/day-store';
+export {factFinder} from './days/facts';
+export {
+  datedRowsOf,
+  inBatches,
+  overseenStaff,
+  readDaysAmong,
+  readLeaveAmong,
+} from './days/workforce';

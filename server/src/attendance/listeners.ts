@@ -1,0 +1,22 @@
+import {closableDay} from '@hrms/core';
+import type {Listeners} from '../platform/events';
+import {countRows, hasRows} from '../platform/paging';
+import {decidableCorrections, decidableDays} from './approvals/pending';
+import {readSituation} from './days/day-store';
+
+export const attendanceListeners: Listeners = {
+  async 'leaving.effects?'({db, now}, {person}) {
+    const manager = {id: person.id, role: 'manager'} as const;
+    const days = await countRows(decidableDays(db, manager, now));
+    return {
+      pendingItems: days + (await countRows(decidableCorrections(db, manager))),
+    };
+  },
+  async 'person.openIn?'(scope, person) {
+    const day = closableDay(await readSituation(scope, person));
+    return day && {date: day.date, closableUntil: day.closesAt};
+  },
+  // Someone who never signed in has days only by way of a correction.
+  'person.hasRecords?': ({db}, {employeeId}) =>
+    hasRows(db.from('corrections').where('employeeId', '=', employeeId)),
+};

@@ -1,0 +1,8 @@
+export {
+  attachFile,
+  claimFile,
+  detachFile,
+  mimeOf,
+  readFile,
+  sweepUploads,
+} from './store';

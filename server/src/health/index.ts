@@ -1,0 +1,1 @@
+export {watchClock} from './clock-watch';

@@ -1,0 +1,2 @@
+export {unreadNotices} from './inbox';
+export {type Notice, notify, retractNotices} from './notify';

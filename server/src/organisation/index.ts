@@ -1,0 +1,3 @@
+export {insertOrganisation} from './create';
+export {clearDue, dueBy, isDue} from './due';
+export {geofenceOf} from './offices';
