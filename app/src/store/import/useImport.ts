@@ -109,7 +109,7 @@ export function useImport() {
       }
     });
 
-  async function pickFor(use: (file: PickedFile) => Promise<void>) {
+  async function pickFor(take: (file: PickedFile) => Promise<void>) {
     const {megabytes} = IMPORT_LIMITS;
     try {
       const file = await pickSpreadsheet();
@@ -117,7 +117,7 @@ export function useImport() {
         setProblem({
           message: message(currentLanguage(), 'file_too_large', {megabytes}),
         });
-      else if (file) await use(file);
+      else if (file) await take(file);
     } catch (error) {
       if (!(error instanceof PickError)) throw error;
       setProblem({message: i18n.t('files.unreadable')});

@@ -1,10 +1,12 @@
 import {createHash} from 'node:crypto';
-import {pacedEach} from './pace';
+import {inParts} from './pace';
 import type {Plan} from './plan/plan';
 
 async function digestOf<Item>(items: Item[], gist: (item: Item) => unknown) {
   const hash = createHash('sha256');
-  await pacedEach(items, (item) => hash.update(JSON.stringify([gist(item)])));
+  await inParts(items, async (part) =>
+    hash.update(JSON.stringify(part.map(gist))),
+  );
   return hash.digest('hex').slice(0, 24);
 }
 
@@ -19,13 +21,15 @@ export async function fingerprintOf({added, revised, failed}: Plan) {
   const manager = (id: string | null) => newRows.get(id) ?? id;
   return [
     await digestOf(failed, ({row}) => row),
-    await digestOf(added, ({record, getsFreeCode}) => ({
-      ...record,
-      id: undefined,
-      code: getsFreeCode || record.code,
-      managerId: manager(record.managerId ?? null),
-      managerName: undefined,
-    })),
+    await digestOf(added, ({record, getsFreeCode}) =>
+      Object.values({
+        ...record,
+        id: undefined,
+        code: getsFreeCode || record.code,
+        managerId: manager(record.managerId ?? null),
+        managerName: undefined,
+      }),
+    ),
     await digestOf(revised, ({before, edit, turn, changes}) => [
       before.id,
       turn,
