@@ -97,9 +97,8 @@ export const fileRows = [
     meanwhile: {
       change: ({admin}) =>
         addEmployee(admin, {email: 'jose@example.com', department: 'Sales'}),
-      // An import is planned again when it is applied, so the file wins and nobody is doubled (I1).
-      told: 'Import complete',
-      stored: [{name: 'José Núñez', version: 2}],
+      told: 'records have changed since the preview',
+      stored: [{department: 'Sales', version: 1}],
     },
   },
 ];
