@@ -36,6 +36,11 @@ export default {
       {path: '^server/src/employees/'},
       {path: FEATURE, pathNot: '^server/src/(employees|organisation)/'},
     ),
+    forbid(
+      'migrations-share-no-code',
+      {path: '^server/src/platform/database/migrations/'},
+      {dependencyTypesNot: ['type-only', 'core']},
+    ),
     forbid('core-stands-alone', {path: '^core/'}, {path: '^(app|server)/'}),
     forbid('core-has-no-io', {path: '^core/'}, {dependencyTypes: ['core']}),
     forbid('app-not-server', {path: '^app/'}, {path: '^server/'}),

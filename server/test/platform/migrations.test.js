@@ -3,6 +3,8 @@ import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {expect, inject, onTestFinished, test} from 'vitest';
 import {restore} from '../../src/backup/restore.ts';
+import {applyMigrations} from '../../src/platform/database/migrate.ts';
+import {firstRelease} from '../../src/platform/database/migrations/released/0.1.0.ts';
 import {openDatabase} from '../../src/platform/database/open.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import {createClient} from '../support/client.js';
@@ -63,6 +65,32 @@ async function expectWhole({url, guest}) {
 test.skipIf(inject('postgresUrl'))(
   'a database that 0.1.0 wrote opens whole',
   async () => expectWhole(await serve(copyDatabase)),
+);
+
+async function schemaAfter(fill, work = async () => undefined) {
+  const {env, remove} = await emptyStorage();
+  fill(env);
+  const database = await openDatabase(readSettings(env), {asItIs: true});
+  onTestFinished(() => database.close().finally(remove));
+  await database.write(work);
+  const {rows} = await database.reader.execute(
+    {sql: 'select sql from sqlite_schema where sql is not null order by name'},
+    [],
+  );
+  return rows.map(({sql}) => sql.replace(/["\s]/g, ''));
+}
+
+test.skipIf(inject('postgresUrl'))(
+  'the released migrations still make the tables that 0.1.0 made',
+  async () => {
+    const released = Object.keys(firstRelease('sqlite'));
+    expect(
+      await schemaAfter(
+        () => undefined,
+        (transaction) => applyMigrations(transaction, released),
+      ),
+    ).toEqual(await schemaAfter(copyDatabase));
+  },
 );
 
 test('a backup that 0.1.0 wrote is restored whole', async () =>

@@ -1,31 +1,19 @@
+import {mapValues} from 'es-toolkit';
 import {OperatorError} from '../refusal';
-import {createPeople} from './migrations/001-people';
-import {createAccounts} from './migrations/002-accounts';
-import {createSearchIndex} from './migrations/003-search';
-import {createAttendance} from './migrations/004-attendance';
-import {createLeave} from './migrations/005-leave';
-import {createCountIndexes} from './migrations/006-counts';
-import {changeSignIns} from './migrations/007-sign-ins';
-import {changeCodes} from './migrations/008-codes';
-import {addVersions} from './migrations/009-versions';
-import {changeMail} from './migrations/010-mail';
-import {changeFiles} from './migrations/011-files';
+import {addGuards} from './migrations/007-guards';
+import {firstRelease} from './migrations/released/0.1.0';
 import type {Database, Store, Transaction} from './store';
 
+const ofFirstRelease = mapValues(
+  firstRelease('sqlite'),
+  (_, name) => async (store: Store) => {
+    for (const sql of firstRelease(store.dialect)[name])
+      await store.execute({sql}, []);
+  },
+);
+
 /** In order. One that has been released is never changed: add another. */
-const MIGRATIONS = {
-  '001-people': createPeople,
-  '002-accounts': createAccounts,
-  '003-search': createSearchIndex,
-  '004-attendance': createAttendance,
-  '005-leave': createLeave,
-  '006-counts': createCountIndexes,
-  '007-sign-ins': changeSignIns,
-  '008-codes': changeCodes,
-  '009-versions': addVersions,
-  '010-mail': changeMail,
-  '011-files': changeFiles,
-};
+const MIGRATIONS = {...ofFirstRelease, '007-guards': addGuards};
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 

@@ -1,3 +1,0 @@
-import type {Store} from '../store';
-
-export async function changeMail(_store: Store) {}
