@@ -98,6 +98,8 @@ export const accountRoutes = {
     path: '/auth/refresh',
     summary: 'Trade a refresh token for new tokens',
     access: 'public',
+    // A punch can need a refresh first, so this never waits for a password's hash.
+    queue: 'write',
     body: byRefreshToken,
     reply: signIn,
   },
@@ -106,6 +108,7 @@ export const accountRoutes = {
     path: '/auth/logout',
     summary: 'End a sign-in, with its push token',
     access: 'public',
+    queue: 'write',
     body: byRefreshToken,
   },
   forgotPassword: {
@@ -128,6 +131,7 @@ export const accountRoutes = {
     path: '/auth/password/change',
     summary: 'Change the password, and end the other sign-ins',
     access: 'signed_in',
+    queue: 'account',
     body: z.object({current: password, password: newPassword}),
   },
   addDevice: {

@@ -63,6 +63,8 @@ export const attendanceRoutes = {
     path: '/punches',
     summary: "Punch in or out, on the server's clock",
     access: 'signed_in',
+    queue: 'punch',
+    thread: 'writer',
     body: newPunch,
     reply: punch.extend({today}),
     status: 201,
@@ -89,6 +91,7 @@ export const attendanceRoutes = {
     path: '/attendance-days/bulk-approve',
     summary: 'Approve several days, and say which were skipped and why',
     access: 'manager',
+    queue: 'bulk',
     body: z.object({ids: z.array(id).min(1).max(1000)}),
     reply: z.object({
       approved: z.array(id),
@@ -121,6 +124,7 @@ export const attendanceRoutes = {
     path: '/attendance-days/export',
     summary: "The month's timesheet; with `detail`, a CSV row per day",
     access: 'manager',
+    queue: 'sheet',
     query: z.object({month, format: sheetFormat, detail: queryFlag}),
     reply: 'file',
   },
@@ -170,6 +174,7 @@ export const correctionRoutes = {
     path: '/corrections/preview',
     summary: 'The day as a correction would leave it, or why it is refused',
     access: 'signed_in',
+    queue: 'read',
     body: missedPunch,
     reply: correctedDay.extend(
       correction.pick({nextDay: true, at: true}).shape,

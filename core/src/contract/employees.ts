@@ -141,6 +141,7 @@ export const employeeRoutes = {
   },
   saveEmployee: {
     ...onRecord,
+    thread: 'writer',
     method: 'PUT',
     path: '/employees/:id',
     summary:
@@ -179,6 +180,7 @@ export const employeeRoutes = {
     ...onRecord,
     method: 'POST',
     path: '/employees/:id/deactivate/preview',
+    queue: 'read',
     summary: 'What a deactivation would do, or why it would be refused',
     body: leaving,
     reply: leavingPreview,
@@ -217,6 +219,7 @@ export const employeeRoutes = {
     path: '/employees/bulk',
     summary: 'Change several records, and say who was skipped and why',
     access: 'admin',
+    queue: 'bulk',
     body: bulkChange,
     reply: bulkResult,
   },
@@ -226,6 +229,7 @@ export const employeeRoutes = {
     summary:
       'Mail an invite to everyone whose invite was never sent or has expired',
     access: 'admin',
+    queue: 'bulk',
     reply: z.object({invited: z.int()}),
   },
 } as const satisfies RouteTable;

@@ -151,6 +151,7 @@ export const importRoutes = {
   importEmployees: {
     ...ofFile,
     path: '/employees/import',
+    queue: 'sheet',
     summary:
       'Preview a CSV or XLSX file of employees, or apply it whole with `commit`',
     query: readingOptions.extend({
@@ -165,6 +166,7 @@ export const importRoutes = {
   downloadImportErrors: {
     ...ofFile,
     path: '/employees/import/errors',
+    queue: 'sheet',
     summary: "The file's rows that have errors, each with its causes",
     query: readingOptions.extend({format: sheetFormat}),
     reply: 'file',
@@ -178,6 +180,7 @@ export const importRoutes = {
   exportEmployees: {
     ...toFile,
     path: '/employees/export',
+    queue: 'sheet',
     summary: 'The employees that fit a filter, as a sheet that imports again',
     query: employeeFilters.extend({format: sheetFormat}),
   },

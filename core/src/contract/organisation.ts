@@ -68,6 +68,7 @@ export const organisationRoutes = {
     path: '/organisation',
     summary: 'Change the name, time zone, schedule or offices',
     access: 'admin',
+    queue: 'bulk',
     body: z
       .object({...organisationFields, offices: z.array(office).max(500)})
       .partial()

@@ -6,11 +6,19 @@ import type {z} from 'zod';
  */
 export type Access = 'public' | 'signed_in' | 'manager' | 'admin';
 
+/** A node has a queue for each kind of work, so that no kind waits behind another. */
+export type Queue =
+  'punch' | 'read' | 'write' | 'bulk' | 'account' | 'file' | 'sheet';
+
 export interface RouteSpec {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
   access: Access;
+  /** Left out, it is `file` with an upload or a download, `read` for a GET, `account` if public, or else `write`. */
+  queue?: Queue;
+  /** For a write that comes by the thousand: on SQLite, those on this thread share their commits. */
+  thread?: 'writer';
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -28,7 +28,7 @@ import {
   JSON_TYPE,
   type Upload,
 } from './handlers';
-import {connectionOf, personOf, strangerAt, workOf} from './shares';
+import {connectionOf, personOf, strangerAt, queueOf} from './shares';
 
 /** A call whose body or turn took longer has its caller judged again (A12). */
 const HELD_MS = 250;
@@ -121,7 +121,7 @@ export function registerRoutes(
   for (const name of Object.keys(handlers) as RouteName[]) {
     const route: RouteSpec = routes[name];
     const handle = handlers[name] as AnyHandler;
-    const queue = queues[workOf(name)];
+    const queue = queues[queueOf(route)];
 
     async function checkAccess(request: FastifyRequest) {
       const {caller, headers} = request;

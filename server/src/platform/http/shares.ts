@@ -1,4 +1,4 @@
-import {type RouteName, type RouteSpec, routes} from '@hrms/core';
+import type {Queue, RouteSpec} from '@hrms/core';
 import {mapValues} from 'es-toolkit';
 import type {FastifyRequest} from 'fastify';
 import type {AnonymousCall, Call} from '../context';
@@ -49,34 +49,14 @@ const lanesOn = (dialect: Dialect) => ({
   sheet: lane([1, 2, 4], [4, 16, 64], 60_000),
 });
 
-export type Work = keyof ReturnType<typeof lanesOn>;
-
-/** The routes whose kind of work does not follow from their declaration. */
-const WORK: Partial<Record<RouteName, Work>> = {
-  punch: 'punch',
-  previewCorrection: 'read',
-  previewDeactivation: 'read',
-  previewLeave: 'read',
-  // A punch can need a refresh first, so that never waits for a password's hash.
-  refresh: 'write',
-  logout: 'write',
-  changePassword: 'account',
-  approveDays: 'bulk',
-  changeEmployees: 'bulk',
-  inviteWaiting: 'bulk',
-  updateOrganisation: 'bulk',
-  addHoliday: 'bulk',
-  updateHoliday: 'bulk',
-  removeHoliday: 'bulk',
-  importEmployees: 'sheet',
-  downloadImportErrors: 'sheet',
-  exportEmployees: 'sheet',
-  exportTimesheet: 'sheet',
-};
-
-export function workOf(name: RouteName): Work {
-  const {method, access, upload, reply}: RouteSpec = routes[name];
-  if (WORK[name]) return WORK[name];
+export function queueOf({
+  queue,
+  method,
+  access,
+  upload,
+  reply,
+}: RouteSpec): Queue {
+  if (queue) return queue;
   if (upload || reply === 'file') return 'file';
   if (method === 'GET') return 'read';
   return access === 'public' ? 'account' : 'write';

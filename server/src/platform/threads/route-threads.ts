@@ -14,9 +14,6 @@ import {link} from './link';
 import {type MainThread, type RouteThread, packCall} from './messages';
 import {startThread} from './start';
 
-/** The writes that come by the thousand. On one thread, they share their commits. */
-const BUSY_WRITES: RouteName[] = ['punch', 'saveEmployee'];
-
 // With V8's default, each thread would hold 40 MB more.
 const YOUNG_HEAP_MB = 6;
 const RUSH_LOAD = 8;
@@ -104,9 +101,10 @@ export function startRouteThreads({shared, log}: Embedded, options: Options) {
 
   const handlers: Partial<Record<RouteName, AnyHandler<Call>>> = {};
   for (const route of options.known) {
-    if (BUSY_WRITES.includes(route))
+    const spec: RouteSpec = routes[route];
+    if (spec.thread === 'writer')
       handlers[route] = (call, request) => writer.run(route, call, request);
-    else if (isJsonRead(routes[route]))
+    else if (isJsonRead(spec))
       handlers[route] = (call, request) =>
         leastBusy().run(route, call, request);
   }
