@@ -4,7 +4,11 @@ import {dueBy} from '../../organisation';
 import type {WriteScope} from '../../platform/context';
 import {emit} from '../../platform/events';
 import {todayOf} from '../../platform/people';
-import {mailNewInvites, voidInvite} from '../invites/invite';
+import {
+  mailNewInvites,
+  replaceInvitesShownTo,
+  voidInvite,
+} from '../invites/invite';
 import {queueMail} from '../invites/mail-queue';
 import {moveReports} from '../leaving/handover';
 import type {RecordRow} from '../records/record';
@@ -62,8 +66,9 @@ export async function followEdits(scope: WriteScope, edits: Stored[]) {
     scope,
     changing('schedules').map(({after}) => after),
   );
-  // E4: not even a leaver's record keeps a manager who no longer is one.
-  for (const {after} of changing('role')) {
+  for (const {before, after} of changing('role')) {
+    if (before.role === 'admin') await replaceInvitesShownTo(scope, after.id);
+    // Not even a leaver's record keeps a manager who no longer is one (E4).
     if (after.role === 'employee')
       await moveReports(scope, after, after, 'inactive');
   }

@@ -32,9 +32,10 @@ export const linkTo = (
 export async function mintCode(
   db: Tx,
   row: Pick<CodeRow, 'kind' | 'employeeId' | 'expiresAt'>,
+  shownTo: string | null = null,
 ) {
   const code = randomCode();
-  await db.insert('codes', [{...row, hash: codeHash(code)}]);
+  await db.insert('codes', [{...row, shownTo, hash: codeHash(code)}]);
   return code;
 }
 

@@ -1,4 +1,5 @@
 import {checkAccessReset, checkInvite} from '@hrms/core';
+import {chunk} from 'es-toolkit';
 import {isUsedUp} from '../../platform/allowance';
 import type {WriteContext, WriteScope} from '../../platform/context';
 import {emit} from '../../platform/events';
@@ -9,7 +10,7 @@ import {logHistory, timesOf} from '../records/history';
 import type {RecordRow} from '../records/record';
 import {announce, lockRecord, storeChange} from '../records/store';
 import {voidCodes} from './codes';
-import {inviteColumns, issueInvite, mailInvites} from './issue';
+import {type Invitee, inviteColumns, issueInvite, mailInvites} from './issue';
 
 const INVITES = {limit: 100, days: 1};
 
@@ -50,7 +51,7 @@ export async function voidInvite(
 }
 
 /** Mails invites to a few hundred people at most, who have no open code. */
-export async function mailNewInvites(scope: WriteScope, people: RecordRow[]) {
+export async function mailNewInvites(scope: WriteScope, people: Invitee[]) {
   if (people.length === 0 || !scope.services.mailEnabled) return;
   const ids = people.map(({id}) => id);
   await scope.db
@@ -63,6 +64,33 @@ export async function mailNewInvites(scope: WriteScope, people: RecordRow[]) {
     scope,
     ids.map((employeeId) => ({employeeId, action: 'invited'})),
   );
+}
+
+/** Whoever saw a code can use it. So it ends with their role, and a new one is mailed (E7). */
+export async function replaceInvitesShownTo(
+  scope: WriteScope,
+  adminId: string,
+) {
+  const {db, now} = scope;
+  const holders = db
+    .from('codes')
+    .select('employeeId')
+    .where('shownTo', '=', adminId)
+    .where('expiresAt', '>', now);
+  const invitees = await db
+    .from('employees')
+    .select(['id', 'email'])
+    .where('id', 'in', holders)
+    .execute();
+  for (const people of chunk(invitees, 200)) {
+    const ids = people.map(({id}) => id);
+    await voidInvite(scope, ids);
+    await logHistory(
+      scope,
+      ids.map((employeeId) => ({employeeId, action: 'invite_revoked'})),
+    );
+    await mailNewInvites(scope, people);
+  }
 }
 
 export async function revokeInvite(context: WriteContext, id: string) {

@@ -5,7 +5,7 @@ import {queueMail} from './mail-queue';
 
 const INVITE_MS = 7 * DAY_MS;
 
-interface Invitee {
+export interface Invitee {
   id: string;
   email: string;
 }
@@ -41,7 +41,11 @@ export async function issueInvite(
   const expiresAt = columns.inviteExpiresAt;
   await voidCodes(db, [id]);
   await db.update('employees').set(columns).where('id', '=', id).execute();
-  const code = await mintCode(db, {kind: 'invite', employeeId: id, expiresAt});
+  const code = await mintCode(
+    db,
+    {kind: 'invite', employeeId: id, expiresAt},
+    scope.me?.id,
+  );
   await queueMail(scope, [
     {employeeId: id, recipient: email, kind, expiresAt, code},
   ]);

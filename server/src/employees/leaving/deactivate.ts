@@ -16,7 +16,7 @@ import {refuse} from '../../platform/objection';
 import {countRows} from '../../platform/paging';
 import {calendarOf, toPerson, todayOf} from '../../platform/people';
 import {found} from '../../platform/refusal';
-import {voidInvite} from '../invites/invite';
+import {replaceInvitesShownTo, voidInvite} from '../invites/invite';
 import {currentReports, loadChains, loadWorkforce} from '../records/hierarchy';
 import {timesOf} from '../records/history';
 import {type RecordRow, findRecord} from '../records/record';
@@ -81,6 +81,7 @@ export async function endEmployment(
   });
   await handOver(scope, leaver, reassignTo);
   await voidInvite(scope, leaver.id);
+  if (leaver.role === 'admin') await replaceInvitesShownTo(scope, leaver.id);
   await emit('employment.ended', scope, {person: toPerson(leaver), lastDay});
   if (leaver.managerId)
     db.publish(leaver.managerId, 'employee_changed', leaver.id);

@@ -4,6 +4,8 @@ export interface CodeRow extends Owned {
   hash: string;
   kind: 'invite' | 'reset';
   employeeId: string;
+  /** The admin who was given it to hand over. */
+  shownTo: string | null;
   expiresAt: Instant;
 }
 
