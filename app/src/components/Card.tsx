@@ -3,17 +3,16 @@ import styled from 'styled-components/native';
 import {color, radius} from 'theme/tokens';
 import {Column} from './Flex';
 
-interface Props {
+export interface CardProps {
   children: ReactNode;
   /** No padding and no gaps, for rows that bring their own. */
   flush?: boolean;
   gap?: number;
-  grow?: boolean;
 }
 
-export function Card({children, flush, gap = 4, grow}: Props) {
+export function Card({children, flush, gap = 4}: CardProps) {
   return (
-    <Surface grow={grow} gap={flush ? 0 : gap} padding={flush ? 0 : 4}>
+    <Surface gap={flush ? 0 : gap} padding={flush ? 0 : 4}>
       {children}
     </Surface>
   );

@@ -1,11 +1,10 @@
-import {useFormat} from 'lib/useFormat';
 import {createContext, useContext, type ReactNode} from 'react';
 // The package's index would bring its agenda and timeline along.
 import Calendar from 'react-native-calendars/src/calendar';
+import {MONDAY_FIRST} from 'lib/format';
+import {useFormat} from 'lib/useFormat';
 import {Row} from './Flex';
 import {Text} from './Text';
-
-const WEEK = [1, 2, 3, 4, 5, 6, 0];
 
 // The library reads its theme once, so the caller supplies the ground.
 const BARE = {
@@ -27,7 +26,7 @@ function Weekdays() {
   const format = useFormat();
   return (
     <Row aria-hidden paddingY={1}>
-      {WEEK.map((day) => (
+      {MONDAY_FIRST.map((day) => (
         <Text
           grow
           key={day}
@@ -55,7 +54,7 @@ export function MonthGrid({month, renderDay}: Props) {
       <Calendar
         key={month}
         hideExtraDays
-        firstDay={WEEK[0]}
+        firstDay={MONDAY_FIRST[0]}
         current={`${month}-15`}
         theme={BARE}
         customHeader={Weekdays}

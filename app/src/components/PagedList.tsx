@@ -6,14 +6,14 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {useTheme} from 'styled-components/native';
 import type {RowRange} from 'store/api/pages';
 import type {PagedQuery} from 'store/api/query';
-import {useTheme} from 'styled-components/native';
 import {CutShort} from './CutShort';
 import {Divider} from './Divider';
 import {Column} from './Flex';
 import {LongList} from './LongList';
-import {EmptyState, ErrorState, Loading, type EmptyStateProps} from './States';
+import {Awaiting, EmptyState, Loading, type EmptyStateProps} from './States';
 import {usePullToRefresh} from './usePullToRefresh';
 
 export interface PagedListProps<Item> {
@@ -58,11 +58,6 @@ export function PagedList<Item>(
     [showing, whole],
   );
   useEffect(report, [report]);
-  const placeholder = () => {
-    if (list.data !== undefined) return <EmptyState {...empty} />;
-    if (!list.error || list.fetching) return <Loading />;
-    return <ErrorState error={list.error} onRetry={list.refetch} />;
-  };
   return (
     <LongList
       ref={rows}
@@ -87,7 +82,13 @@ export function PagedList<Item>(
       onEndReachedThreshold={1.5}
       contentContainerStyle={{paddingBottom: space(props.clearance ? 22 : 0)}}
       ListHeaderComponent={<Column>{header}</Column>}
-      ListEmptyComponent={placeholder()}
+      ListEmptyComponent={
+        list.data === undefined ? (
+          <Awaiting query={list} />
+        ) : (
+          <EmptyState {...empty} />
+        )
+      }
       ListFooterComponent={<ListEnd list={list} />}
     />
   );

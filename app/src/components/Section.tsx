@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {Card, type CardProps} from './Card';
 import {Column, Row} from './Flex';
 import {Text} from './Text';
 
@@ -24,5 +25,21 @@ export function Section({title, hint, action, children}: Props) {
       </Row>
       {children}
     </Column>
+  );
+}
+
+/** A section whose content is one card. */
+export function CardSection({
+  flush,
+  gap,
+  children,
+  ...section
+}: Props & CardProps) {
+  return (
+    <Section {...section}>
+      <Card flush={flush} gap={gap}>
+        {children}
+      </Card>
+    </Section>
   );
 }

@@ -1,12 +1,12 @@
 import {mdiAlertCircleOutline, mdiCloudOffOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import type {ApiError} from 'services/api/errors';
-import styled, {useTheme} from 'styled-components/native';
+import {useTheme} from 'styled-components/native';
+import type {Query} from 'store/api/query';
 import type {Tone} from 'theme/theme';
-import {size} from 'theme/tokens';
 import {IconAvatar} from './Avatar';
 import {Button, type ButtonProps} from './Button';
+import {Centred} from './Centred';
 import {Column} from './Flex';
 import {Text} from './Text';
 
@@ -35,7 +35,7 @@ export interface EmptyStateProps {
 
 export function EmptyState(props: EmptyStateProps) {
   return (
-    <Centre gap={4} paddingX={6} paddingY={10} align="center">
+    <Centred $width="dialog" gap={4} paddingX={6} paddingY={10} align="center">
       <IconAvatar large icon={props.icon} tone={props.tone} />
       <Column gap={1}>
         <Text variant="heading" align="center">
@@ -48,30 +48,22 @@ export function EmptyState(props: EmptyStateProps) {
         ) : null}
       </Column>
       {props.action && <Button variant="secondary" {...props.action} />}
-    </Centre>
+    </Centred>
   );
 }
 
-interface ErrorStateProps {
-  error: ApiError;
-  onRetry: () => unknown;
-}
-
-export function ErrorState({error, onRetry}: ErrorStateProps) {
+/** Stands in for data that is not there: a spinner, or why the read failed. */
+export function Awaiting({query}: {query?: Query<unknown>}) {
   const {t} = useTranslation();
+  if (!query?.error || query.fetching) return <Loading />;
+  const {error, refetch} = query;
   return (
     <EmptyState
       tone="neutral"
       icon={error.offline ? mdiCloudOffOutline : mdiAlertCircleOutline}
       title={t('common.loadFailed')}
       message={error.message}
-      action={{label: t('common.retry'), onPress: onRetry}}
+      action={{label: t('common.retry'), onPress: refetch}}
     />
   );
 }
-
-const Centre = styled(Column)`
-  width: 100%;
-  max-width: ${size('dialog')};
-  align-self: center;
-`;

@@ -1,8 +1,8 @@
 import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
-import {useFormat} from 'lib/useFormat';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
-import {Row} from './Flex';
+import {useFormat} from 'lib/useFormat';
+import {Column, Row} from './Flex';
 import {IconButton} from './IconButton';
 import {Text} from './Text';
 
@@ -14,12 +14,16 @@ interface Props<Value> {
 }
 
 interface StepperProps<Value> extends Props<Value> {
-  unit: 'month' | 'year';
+  unit: 'week' | 'month' | 'year';
   label: string;
+  /** A line above the label. */
+  above?: string;
   step: (by: number) => Value;
 }
 
-function Stepper<Value extends string | number>(props: StepperProps<Value>) {
+export function Stepper<Value extends string | number>(
+  props: StepperProps<Value>,
+) {
   const {t} = useTranslation();
   const {value, min, max, unit, step, onChange} = props;
   return (
@@ -30,9 +34,16 @@ function Stepper<Value extends string | number>(props: StepperProps<Value>) {
         disabled={min !== undefined && value <= min}
         onPress={() => onChange(step(-1))}
       />
-      <Text grow variant="heading" align="center" aria-live="polite">
-        {props.label}
-      </Text>
+      <Column grow aria-live="polite">
+        {props.above && (
+          <Text color="accent" align="center">
+            {props.above}
+          </Text>
+        )}
+        <Text variant="heading" align="center">
+          {props.label}
+        </Text>
+      </Column>
       <IconButton
         icon={mdiChevronRight}
         label={t(`common.next.${unit}`)}

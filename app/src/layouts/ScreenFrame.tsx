@@ -1,12 +1,13 @@
+import type {ReactNode} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import {Centred} from 'components/Centred';
 import {Column} from 'components/Flex';
 import {FloatingButton, type FloatingAction} from 'components/FloatingButton';
 import {LastUpdated} from 'components/LastUpdated';
 import {useShieldOnOpenAndClose} from 'lib/lastTap';
-import type {ReactNode} from 'react';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Query} from 'store/api/query';
-import styled from 'styled-components/native';
-import {color, size} from 'theme/tokens';
+import {color} from 'theme/tokens';
 import {Header, type HeaderProps} from './Header';
 
 export interface FrameProps extends HeaderProps {
@@ -28,13 +29,14 @@ interface Props extends FrameProps {
 export function ScreenFrame(props: Props) {
   const {top, footer, floating, wide, query, children} = props;
   const {bottom} = useSafeAreaInsets();
+  const width = wide ? 'page' : 'form';
   useShieldOnOpenAndClose();
   return (
     <Page grow $bottom={footer ? 0 : bottom}>
       <Header {...props} />
       {top ? (
         <Top>
-          <Centred $wide={wide}>{top}</Centred>
+          <Centred $width={width}>{top}</Centred>
         </Top>
       ) : null}
       {query && <LastUpdated query={query} />}
@@ -44,7 +46,7 @@ export function ScreenFrame(props: Props) {
       </Column>
       {footer ? (
         <Footer $bottom={bottom}>
-          <Centred $wide={wide} gap={2} paddingX={4} paddingY={3}>
+          <Centred $width={width} gap={2} paddingX={4} paddingY={3}>
             {footer}
           </Centred>
         </Footer>
@@ -52,12 +54,6 @@ export function ScreenFrame(props: Props) {
     </Page>
   );
 }
-
-export const Centred = styled(Column)<{$wide?: boolean}>`
-  width: 100%;
-  max-width: ${({$wide}) => size($wide ? 'page' : 'form')};
-  align-self: center;
-`;
 
 const Page = styled(Column)<{$bottom: number}>`
   padding-bottom: ${({$bottom}) => $bottom}px;

@@ -1,7 +1,9 @@
-import {Column, Row} from 'components/Flex';
-import {EmptyState, type EmptyStateProps} from 'components/States';
+import {useRoute} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import styled from 'styled-components/native';
+import {Column, Row} from 'components/Flex';
+import {EmptyState, type EmptyStateProps} from 'components/States';
+import {useAppNavigation} from 'navigation/routes';
 import {color, size} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {InDetailPane} from './Header';
@@ -36,6 +38,15 @@ export function SplitView({list, detail, placeholder}: Props) {
       )}
     </Row>
   );
+}
+
+/** The item whose detail stands beside the list, and the way to open one. On a phone that is `openScreen`. */
+export function useSelected(openScreen: (id: string) => void) {
+  const {desk} = useWidth();
+  const navigation = useAppNavigation();
+  const {selected}: {selected?: string} = {...useRoute().params};
+  if (!desk) return {selected: undefined, open: openScreen};
+  return {selected, open: (id: string) => navigation.setParams({selected: id})};
 }
 
 const ListPane = styled(Column)<{$desk: boolean}>`

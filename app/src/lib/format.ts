@@ -6,6 +6,9 @@ import {i18n} from './i18n';
 // Loading a locale also makes it moment's default.
 moment.locale('en');
 
+/** The days of the week as they are shown, with 0 for Sunday. */
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
 /** ISO 8601, or milliseconds. */
 type Instant = string | number;
 
@@ -34,6 +37,7 @@ export function createFormat({language, timeZone, clockOffsetMs}: Setting) {
   const weekday = (day: number) => capitalised(names.weekdays()[day] ?? '');
   const shortWeekday = (day: number) =>
     capitalised(names.weekdaysShort()[day] ?? '').replace('.', '');
+  const number = (value: number) => value.toLocaleString(language);
   const fullDate = pattern(spanish ? 'D [de] MMMM [de] YYYY' : 'D MMMM YYYY');
 
   return {
@@ -70,6 +74,13 @@ export function createFormat({language, timeZone, clockOffsetMs}: Setting) {
     weekday,
     /** Mon, from 1 */
     shortWeekday,
+    /** Mon, Tue, Sun */
+    workDays: (days: number[]) =>
+      MONDAY_FIRST.filter((day) => days.includes(day))
+        .map(shortWeekday)
+        .join(', '),
+    /** 2.5 days */
+    days: (count: number) => t('leave.days', {count, figure: number(count)}),
     /** 8 h 30 min */
     minutes(total: number) {
       const parts = {hours: Math.floor(total / 60), minutes: total % 60};
@@ -78,6 +89,8 @@ export function createFormat({language, timeZone, clockOffsetMs}: Setting) {
       return t('common.duration.both', parts);
     },
     /** 1,250.5 */
-    number: (value: number) => value.toLocaleString(language),
+    number,
+    /** The values for a plural text whose `total` has its thousands apart. */
+    counted: (count: number) => ({count, total: number(count)}),
   };
 }

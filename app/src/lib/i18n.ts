@@ -1,8 +1,14 @@
-import {LANGUAGES, type Language} from '@hrms/core';
+import {
+  LANGUAGES,
+  message,
+  type Language,
+  type MessageKey,
+  type MessageParams,
+} from '@hrms/core';
 import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
 import * as en from 'locales/en/index';
 import * as es from 'locales/es/index';
-import {initReactI18next} from 'react-i18next';
 import {storedValue} from 'services/storage';
 
 declare module 'i18next' {
@@ -30,6 +36,10 @@ i18n.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
 
 export const currentLanguage = () => languageOf(i18n.language);
 
+/** A text that the server says too, from `core`. */
+export const coreText = (key: MessageKey, params?: MessageParams) =>
+  message(currentLanguage(), key, params);
+
 const chosen = storedValue<Language>('language');
 
 /** For the screens before the sign-in. Behind it, the person's record has the language. */
@@ -47,3 +57,8 @@ export const languageNames: Record<Language, string> = {
   en: 'English',
   es: 'Español',
 };
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
+  value,
+  label: languageNames[value],
+}));

@@ -8,7 +8,7 @@ import {createFormat} from './format';
 export function useFormat(day?: Pick<AttendanceDay, 'timeZone'>) {
   const language = useLanguage();
   const current = useTimeZone();
-  // P13: a day keeps the clocks that it was worked on.
+  // A day keeps the clocks that it was worked on (P13).
   const timeZone = day?.timeZone ?? current;
   const clockOffsetMs = useAppSelector(({session}) => session.clockOffsetMs);
   return useMemo(

@@ -1,19 +1,13 @@
 import {mdiDotsHorizontal} from '@mdi/js';
-import {Column, Row} from 'components/Flex';
 import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {Column, Row} from 'components/Flex';
 import {color} from 'theme/tokens';
-import type {Destination, Menu, MenuItem} from './menu';
+import type {MenuItem, MenuProps} from './menu';
 import {MenuTile} from './MenuButton';
 
-interface Props {
-  menu: Menu;
-  current: string | undefined;
-  open: (name: Destination) => void;
-}
-
-export function BottomBar({menu, current, open}: Props) {
+export function BottomBar({menu, current, open}: MenuProps) {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const more: MenuItem = {

@@ -8,15 +8,16 @@ import {
   type LinkingOptions,
 } from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
-import {TapShield} from 'components/TapShield';
 import {sortBy} from 'es-toolkit';
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
+import {useTheme} from 'styled-components/native';
+import {TapShield} from 'components/TapShield';
+import {dotted} from 'lib/dotted';
 import {serverAddress} from 'services/api/server';
 import {openingLink, setPageLanguage} from 'services/page';
 import {useAccount} from 'store/session/hooks';
-import {useTheme} from 'styled-components/native';
 import {allScreens, screensFor} from './registry';
 import type {ScreenName, ScreenParams} from './routes';
 import {ScreenBoundary} from './ScreenBoundary';
@@ -79,8 +80,7 @@ export function Navigation() {
         linking={linking}
         theme={{...base, colors: {...base.colors, background: color.page}}}
         documentTitle={{
-          formatter: (options) =>
-            [options?.title, t('common.appName')].filter(Boolean).join(' · '),
+          formatter: (options) => dotted(options?.title, t('common.appName')),
         }}>
         <Stack.Navigator
           // A browser would take hidden screens out of the layout, and their scroll position with them.

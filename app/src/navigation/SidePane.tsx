@@ -1,26 +1,20 @@
 import {mdiAccountCircleOutline, mdiLogout} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
 import {Avatar} from 'components/Avatar';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
-import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAccount, useMe, useSignOut} from 'store/session/hooks';
-import styled from 'styled-components/native';
 import {color, size} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
-import {inGroups, type Destination, type Menu} from './menu';
+import {inGroups, type MenuProps} from './menu';
 import {MenuLine, MenuTile} from './MenuButton';
 
-interface Props {
-  menu: Menu;
-  current: string | undefined;
-  open: (name: Destination) => void;
-}
-
 /** The menu at desk width: a rail of icons, and from `wide` a pane with the profile on top. */
-export function SidePane({menu, current, open}: Props) {
+export function SidePane({menu, current, open}: MenuProps) {
   const {t} = useTranslation();
   const {wide} = useWidth();
   const {top, bottom} = useSafeAreaInsets();

@@ -80,6 +80,13 @@ export function useMenu(role: Role | undefined, screens: {name: string}[]) {
 
 export type Menu = ReturnType<typeof useMenu>;
 
+/** What the bottom bar and the side pane take. */
+export interface MenuProps {
+  menu: Menu;
+  current: string | undefined;
+  open: (name: Destination) => void;
+}
+
 export const MenuContext = createContext<Menu>({
   starting: false,
   items: [],

@@ -10,7 +10,7 @@ const PRELOAD_AFTER_MS = 300;
 type Screen = ReturnType<typeof screensFor>[number];
 
 const loadAll = (screens: Screen[]) =>
-  Promise.allSettled(screens.map(({load}) => load()));
+  Promise.all(screens.map(({load}) => load().catch(console.warn)));
 
 /** Once the open screen has its code, a browser fetches the others, so that they open offline. */
 export function usePreload(role: Role | undefined, open: string | undefined) {

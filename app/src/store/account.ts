@@ -1,12 +1,15 @@
 import type {RouteRequest} from '@hrms/core';
 import {request} from 'services/api/client';
 import {ApiError} from 'services/api/errors';
-import {defineRead} from './api/define';
+import {defineRead, defineWrite} from './api/define';
 import {useAppDispatch} from './hooks';
 import {signedIn, type Arrival} from './session/slice';
 
 /** Whether sign-up is open, and whether mail can be sent. */
 export const useServerInfo = defineRead('getServer', ['Organisation']);
+
+export const useChangePassword = defineWrite('changePassword', []);
+export const readMe = () => request('getMe', {});
 
 /** Takes the reply of any route that signs someone in. */
 export function useEnter() {

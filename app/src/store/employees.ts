@@ -8,6 +8,8 @@ const people = [...tagsByPush.employee_changed, 'Leave' as const];
 export const readEmployee = (id: string) =>
   request('getEmployee', {params: {id}});
 
+/** Everyone for an admin, and the direct reports for a manager. */
+export const useEmployeeList = defineList('listEmployees', ['Employees']);
 export const useEmployee = defineRead('getEmployee', ['Employees']);
 export const useSuggestions = defineRead('getEmployeeSuggestions', [
   'Employees',
@@ -27,3 +29,7 @@ export const useInvite = defineWrite('inviteEmployee', ['Employees']);
 export const useRevokeInvite = defineWrite('revokeInvite', ['Employees']);
 export const useResetAccess = defineWrite('resetAccess', ['Employees']);
 export const useInviteWaiting = defineWrite('inviteWaiting', ['Employees']);
+
+/** Someone's record, or nothing where no id is given, as on one's own screens. */
+export const usePerson = (id: string | undefined) =>
+  useEmployee(id ? {params: {id}} : null).data;

@@ -1,8 +1,9 @@
 import type {AttendanceDay} from '@hrms/core';
 import {useTranslation} from 'react-i18next';
-import {Card} from '../Card';
+import {useFormat} from 'lib/useFormat';
 import {Divider} from '../Divider';
 import {Column, Row} from '../Flex';
+import {CardSection} from '../Section';
 import {Text} from '../Text';
 import {DayChips} from './chips';
 import {Hours} from './Hours';
@@ -13,18 +14,19 @@ interface Props {
   after: AttendanceDay;
 }
 
-/** C4: a day without a correction and with it. */
+/** A day without a correction and with it (C4). */
 export function DayChange({before, after}: Props) {
   const {t} = useTranslation();
+  const day = useFormat().day(after.date);
   return (
-    <Card>
+    <CardSection title={t('corrections.effect', {day})}>
       <Row gap={3} align="flex-start">
         <Version title={t('corrections.before')} day={before} />
         <Version title={t('corrections.after')} day={after} />
       </Row>
       <Divider />
       <Timeline day={after} />
-    </Card>
+    </CardSection>
   );
 }
 

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useAppNavigation} from 'navigation/routes';
 import {useCorrections} from 'store/corrections';
-import {Card} from '../Card';
 import {ListRow} from '../ListRow';
-import {Section} from '../Section';
+import {CardSection} from '../Section';
 
 /** The requests that may yet change a day, which its owner and its approver should know of. */
 export function DayCorrections({
@@ -21,18 +20,16 @@ export function DayCorrections({
   const pending = items.filter((request) => request.date === date);
   if (pending.length === 0) return null;
   return (
-    <Section title={t('attendance.day.asked')}>
-      <Card flush>
-        {pending.map(({id, type, time, reason}) => (
-          <ListRow
-            chevron
-            key={id}
-            title={t(`corrections.punchAt.${type}`, {time})}
-            subtitle={reason}
-            onPress={() => navigation.navigate('Correction', {id})}
-          />
-        ))}
-      </Card>
-    </Section>
+    <CardSection flush title={t('attendance.day.asked')}>
+      {pending.map(({id, type, time, reason}) => (
+        <ListRow
+          chevron
+          key={id}
+          title={t(`corrections.punchAt.${type}`, {time})}
+          subtitle={reason}
+          onPress={() => navigation.navigate('Correction', {id})}
+        />
+      ))}
+    </CardSection>
   );
 }

@@ -5,7 +5,7 @@ import {Card} from '../Card';
 import {Column, Row} from '../Flex';
 import {Notice} from '../Notice';
 import {requestTones} from '../requests/RequestChip';
-import {Section} from '../Section';
+import {CardSection} from '../Section';
 import {StatusChip} from '../StatusChip';
 import {Text} from '../Text';
 import {DayChips} from './chips';
@@ -61,15 +61,13 @@ export function DayFacts({day}: {day: AttendanceDay}) {
           />
         ) : null}
       </Card>
-      <Section title={t('attendance.day.punches')}>
-        <Card>
-          {day.punches.length > 0 ? (
-            <Timeline day={day} />
-          ) : (
-            <Text color="muted">{t(`attendance.day.${whyEmpty(day)}`)}</Text>
-          )}
-        </Card>
-      </Section>
+      <CardSection title={t('attendance.day.punches')}>
+        {day.punches.length > 0 ? (
+          <Timeline day={day} />
+        ) : (
+          <Text color="muted">{t(`attendance.day.${whyEmpty(day)}`)}</Text>
+        )}
+      </CardSection>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import {MAX_FILE_BYTES, MEGABYTE, message} from '@hrms/core';
+import {MAX_FILE_BYTES, MEGABYTE} from '@hrms/core';
 import {
   mdiCameraOutline,
   mdiClose,
@@ -6,10 +6,10 @@ import {
   mdiImageOutline,
   mdiPaperclip,
 } from '@mdi/js';
-import {currentLanguage} from 'lib/i18n';
-import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {coreText} from 'lib/i18n';
+import {useAction} from 'lib/useAction';
 import {
   PickError,
   pickPdf,
@@ -45,7 +45,7 @@ export function FileField(
     try {
       const file = await SOURCES[source].pick();
       if ((file?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-        setProblem(message(currentLanguage(), 'file_too_large', LIMIT));
+        setProblem(coreText('file_too_large', LIMIT));
       } else if (file) {
         onChange(file);
       }

@@ -1,10 +1,10 @@
 import type {Employee, EmployeeFilters} from '@hrms/core';
 import {mdiAccountOutline, mdiAccountSearchOutline} from '@mdi/js';
-import {dotted} from 'lib/dotted';
-import {useDebounced} from 'lib/useDebounced';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useEmployeeList} from 'store/people';
+import {dotted} from 'lib/dotted';
+import {useDebounced} from 'lib/useDebounced';
+import {useEmployeeList} from 'store/employees';
 import {Avatar} from '../Avatar';
 import {Column} from '../Flex';
 import {LastUpdated} from '../LastUpdated';
@@ -22,7 +22,7 @@ interface SheetProps {
   title: string;
   /** Narrows who is on offer, such as `{current: true}` or `{managerFor: id}`. */
   filter?: Partial<EmployeeFilters>;
-  onPick: (person: Employee) => void;
+  onPick: (person: Person) => void;
   onClose: () => void;
 }
 
@@ -60,7 +60,7 @@ export function PersonSheet({title, filter, onPick, onClose}: SheetProps) {
             leading={<Avatar name={person.name} />}
             onPress={() => {
               onClose();
-              onPick(person);
+              onPick({id: person.id, name: person.name});
             }}
           />
         )}
@@ -74,24 +74,20 @@ type FieldOwnProps = FieldProps<Person | null> &
 
 /** An optional one can be emptied again. */
 export function PersonField(props: FieldOwnProps) {
-  const [open, setOpen] = useState(false);
   return (
-    <>
-      <PickerRow
-        {...props}
-        icon={mdiAccountOutline}
-        text={props.value?.name}
-        onPress={() => setOpen(true)}
-        onClear={props.optional ? () => props.onChange(null) : undefined}
-      />
-      {open && (
+    <PickerRow
+      {...props}
+      icon={mdiAccountOutline}
+      text={props.value?.name}
+      onClear={props.optional ? () => props.onChange(null) : undefined}
+      sheet={(close) => (
         <PersonSheet
           title={props.label}
           filter={props.filter}
-          onPick={({id, name}) => props.onChange({id, name})}
-          onClose={() => setOpen(false)}
+          onPick={props.onChange}
+          onClose={close}
         />
       )}
-    </>
+    />
   );
 }

@@ -1,4 +1,5 @@
 import {mdiChevronRight, mdiClose} from '@mdi/js';
+import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {size, space} from 'theme/tokens';
@@ -14,7 +15,9 @@ interface Props extends FieldLabels {
   placeholder?: string;
   icon?: string;
   disabled?: boolean;
-  onPress: () => unknown;
+  /** The sheet that a press opens, or else `onPress`. */
+  sheet?: (close: () => void) => ReactNode;
+  onPress?: () => unknown;
   /** Offers to empty the field while it has a value. */
   onClear?: () => void;
 }
@@ -23,6 +26,7 @@ interface Props extends FieldLabels {
 export function PickerRow(props: Props) {
   const {t} = useTranslation();
   const {label, text, icon, disabled, onClear} = props;
+  const [open, setOpen] = useState(false);
   const shown = text || (props.placeholder ?? t('common.choose'));
   const clearable = onClear && Boolean(text) && !disabled;
   return (
@@ -31,7 +35,7 @@ export function PickerRow(props: Props) {
         <Opener
           aria-label={`${label}: ${shown}`}
           disabled={disabled}
-          onPress={() => props.onPress()}>
+          onPress={() => (props.onPress ? props.onPress() : setOpen(true))}>
           {icon ? <Icon path={icon} size="small" /> : null}
           <Text
             grow
@@ -49,6 +53,7 @@ export function PickerRow(props: Props) {
           />
         )}
       </FieldBox>
+      {open && props.sheet?.(() => setOpen(false))}
     </Field>
   );
 }

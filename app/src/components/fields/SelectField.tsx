@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {OptionSheet, type Option} from '../sheets/OptionSheet';
 import type {FieldProps} from './Field';
 import {PickerRow} from './PickerRow';
@@ -11,23 +10,20 @@ interface Props<Value> extends FieldProps<Value> {
 
 /** One of a short list, chosen in a sheet. */
 export function SelectField<Value>(props: Props<Value>) {
-  const [open, setOpen] = useState(false);
   const chosen = props.options.find(({value}) => value === props.value);
   return (
-    <>
-      <PickerRow
-        {...props}
-        text={chosen?.label}
-        onPress={() => setOpen(true)}
-      />
-      <OptionSheet
-        visible={open}
-        title={props.label}
-        options={props.options}
-        value={chosen?.value}
-        onChange={props.onChange}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <PickerRow
+      {...props}
+      text={chosen?.label}
+      sheet={(close) => (
+        <OptionSheet
+          title={props.label}
+          options={props.options}
+          value={chosen?.value}
+          onChange={props.onChange}
+          onClose={close}
+        />
+      )}
+    />
   );
 }

@@ -32,10 +32,7 @@ export function TextBox({icon, trailing, invalid, ...input}: TextBoxProps) {
           setFocused(true);
           input.onFocus?.(event);
         }}
-        onBlur={(event) => {
-          setFocused(false);
-          input.onBlur?.(event);
-        }}
+        onBlur={() => setFocused(false)}
       />
       {trailing}
     </FieldBox>

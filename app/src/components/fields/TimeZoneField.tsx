@@ -1,9 +1,10 @@
 import {mdiEarth} from '@mdi/js';
-import {dotted} from 'lib/dotted';
-import {cityOf, searchZones, spaced} from 'lib/zoneSearch';
 import moment from 'moment-timezone';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {dotted} from 'lib/dotted';
+import {cityOf, searchZones, spaced} from 'lib/zoneSearch';
+import {useLanguage} from 'store/session/hooks';
 import {Column} from '../Flex';
 import {ListRow} from '../ListRow';
 import {LongList} from '../LongList';
@@ -17,10 +18,8 @@ import {SearchField} from './SearchField';
 const offsetOf = (zone: string) => moment.tz(zone).format('[UTC]Z');
 
 function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
-  const {
-    t,
-    i18n: {language},
-  } = useTranslation();
+  const {t} = useTranslation();
+  const language = useLanguage();
   const [search, setSearch] = useState('');
   const zones = useMemo(
     () => searchZones(search, language),
@@ -67,19 +66,14 @@ function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
 
 export function TimeZoneField(props: Omit<FieldProps<string>, 'label'>) {
   const {t} = useTranslation();
-  const [open, setOpen] = useState(false);
+
   const field = {...props, label: t('workplace.timeZone')};
   return (
-    <>
-      <PickerRow
-        {...field}
-        icon={mdiEarth}
-        text={
-          props.value && `${cityOf(props.value)} (${offsetOf(props.value)})`
-        }
-        onPress={() => setOpen(true)}
-      />
-      {open && <ZoneSheet {...field} onClose={() => setOpen(false)} />}
-    </>
+    <PickerRow
+      {...field}
+      icon={mdiEarth}
+      text={props.value && `${cityOf(props.value)} (${offsetOf(props.value)})`}
+      sheet={(close) => <ZoneSheet {...field} onClose={close} />}
+    />
   );
 }

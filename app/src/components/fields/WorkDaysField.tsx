@@ -1,13 +1,12 @@
-import {useFormat} from 'lib/useFormat';
 import styled from 'styled-components/native';
+import {MONDAY_FIRST} from 'lib/format';
+import {useFormat} from 'lib/useFormat';
 import {color, radius, size, space} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {Row} from '../Flex';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
 import {Field, type FieldProps} from './Field';
-
-const mondayFirst = [1, 2, 3, 4, 5, 6, 0];
 
 /** Its value lists the days of the week, with 0 for Sunday. */
 export function WorkDaysField(props: FieldProps<number[]>) {
@@ -23,7 +22,7 @@ export function WorkDaysField(props: FieldProps<number[]>) {
   return (
     <Field {...props}>
       <Week wrap role="group" aria-label={props.label}>
-        {mondayFirst.map((day) => {
+        {MONDAY_FIRST.map((day) => {
           const on = days.includes(day);
           return (
             <Day

@@ -9,7 +9,6 @@ import {changeText} from 'lib/changeText';
 import {dotted} from 'lib/dotted';
 import {languageNames} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
-import {workDaysText} from 'lib/workDaysText';
 import {employees} from 'locales/en/employees';
 
 type Change = HistoryEntry['changes'][number];
@@ -29,7 +28,7 @@ export function useEmployeeText() {
     isKnown(field) ? t(`employees.field.${field}`) : field;
 
   const schedule = ({workDays, shiftStart, shiftEnd}: Schedule) =>
-    `${workDaysText(workDays, format)} · ${shiftStart}–${shiftEnd}`;
+    dotted(format.workDays(workDays), `${shiftStart}–${shiftEnd}`);
 
   function value(field: string, text: string | null) {
     if (text === null) return t('common.notSet');

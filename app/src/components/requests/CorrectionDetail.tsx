@@ -1,4 +1,4 @@
-import {addDays, type Correction} from '@hrms/core';
+import {addDays} from '@hrms/core';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from 'lib/useFormat';
 import {
@@ -8,12 +8,8 @@ import {
   useDecideCorrection,
 } from 'store/corrections';
 import {DayChange} from '../attendance/DayChange';
-import {Card} from '../Card';
-import {Section} from '../Section';
 import {ValueRow} from '../ValueRow';
 import {RequestDetail, type DetailProps} from './RequestDetail';
-import {RequestFacts} from './RequestFacts';
-import {RequestHeading} from './RequestHeading';
 
 export function CorrectionDetail({id, onDecided}: DetailProps) {
   const {t} = useTranslation();
@@ -28,37 +24,15 @@ export function CorrectionDetail({id, onDecided}: DetailProps) {
       read={() => readCorrection(id)}
       decide={(body) => decide({params, body})}
       cancel={() => cancel({params})}
-      onDecided={onDecided}>
-      {(request) => (
-        <>
-          <Card flush>
-            <Summary request={request} />
-            <RequestFacts request={request} />
-          </Card>
-          <Section
-            title={t('corrections.effect', {day: format.day(request.date)})}>
-            <DayChange before={request.before} after={request.after} />
-          </Section>
-        </>
-      )}
+      onDecided={onDecided}
+      heading={({type, time}) => t(`corrections.punchAt.${type}`, {time})}
+      rows={({date, time, nextDay}) => (
+        <ValueRow
+          label={t('corrections.when')}
+          value={`${format.longDate(nextDay ? addDays(date, 1) : date)}, ${time}`}
+        />
+      )}>
+      {({before, after}) => <DayChange before={before} after={after} />}
     </RequestDetail>
-  );
-}
-
-function Summary({request}: {request: Correction}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const {type, time, date, nextDay} = request;
-  return (
-    <>
-      <RequestHeading
-        title={t(`corrections.punchAt.${type}`, {time})}
-        status={request.status}
-      />
-      <ValueRow
-        label={t('corrections.when')}
-        value={`${format.longDate(nextDay ? addDays(date, 1) : date)}, ${time}`}
-      />
-    </>
   );
 }

@@ -7,10 +7,8 @@ import {
 import {mdiPaperclip} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {currentLanguage} from 'lib/i18n';
-import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {download} from 'services/api/client';
-import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {
   readLeaveRequest,
   useBalances,
@@ -18,19 +16,21 @@ import {
   useDecideLeave,
   useLeaveRequest,
 } from 'store/leave';
-import {Button} from '../Button';
-import {Card} from '../Card';
+import {ActionButton} from '../ActionButton';
 import {ValueRow} from '../ValueRow';
 import {RequestDetail, type DetailProps} from './RequestDetail';
-import {RequestFacts} from './RequestFacts';
-import {RequestHeading} from './RequestHeading';
-import {useDaysText} from './useDaysText';
 
 export function LeaveDetail({id, onDecided}: DetailProps) {
   const {t} = useTranslation();
   const decide = useDecideLeave();
   const cancel = useCancelLeave();
   const params = {id};
+
+  function openAttachment(startDate: string, mime: FileMime) {
+    const fileName = attachmentFileName(currentLanguage(), startDate, mime);
+    return download('getLeaveAttachment', {params}, {mime, fileName});
+  }
+
   return (
     <RequestDetail
       title={t('leave.request')}
@@ -38,26 +38,26 @@ export function LeaveDetail({id, onDecided}: DetailProps) {
       read={() => readLeaveRequest(id)}
       decide={(body) => decide({params, body})}
       cancel={() => cancel({params})}
-      onDecided={onDecided}>
-      {(request) => (
-        <>
-          <Card flush>
-            <Summary request={request} />
-            <RequestFacts request={request} />
-          </Card>
-          {request.attachmentMime && (
-            <AttachmentButton request={request} mime={request.attachmentMime} />
-          )}
-        </>
-      )}
+      onDecided={onDecided}
+      heading={(request) => request.leaveTypeName}
+      rows={(request) => <LeaveRows request={request} />}>
+      {({startDate, attachmentMime: mime}) =>
+        mime && (
+          <ActionButton
+            variant="secondary"
+            icon={mdiPaperclip}
+            label={t('leave.openAttachment')}
+            work={() => openAttachment(startDate, mime)}
+          />
+        )
+      }
     </RequestDetail>
   );
 }
 
-function Summary({request}: {request: LeaveRequest}) {
+function LeaveRows({request}: {request: LeaveRequest}) {
   const {t} = useTranslation();
   const format = useFormat();
-  const daysText = useDaysText();
   const {employeeId, startDate, endDate} = request;
   const year = yearOf(startDate);
   const left = useBalances({query: {employeeId, year}}).data?.items.find(
@@ -65,52 +65,17 @@ function Summary({request}: {request: LeaveRequest}) {
   );
   return (
     <>
-      <RequestHeading title={request.leaveTypeName} status={request.status} />
       <ValueRow
         label={t('leave.dates')}
         value={format.dateRange(startDate, endDate)}
       />
-      <ValueRow label={t('leave.cost')} value={daysText(request.days)} />
+      <ValueRow label={t('leave.cost')} value={format.days(request.days)} />
       {left && (
         <ValueRow
           label={t('leave.remaining', {year})}
-          value={daysText(left.balance)}
+          value={format.days(left.balance)}
         />
       )}
     </>
-  );
-}
-
-function AttachmentButton({
-  request,
-  mime,
-}: {
-  request: LeaveRequest;
-  mime: FileMime;
-}) {
-  const {t} = useTranslation();
-  const open = useAction(() =>
-    download(
-      'getLeaveAttachment',
-      {params: {id: request.id}},
-      {
-        mime,
-        fileName: attachmentFileName(
-          currentLanguage(),
-          request.startDate,
-          mime,
-        ),
-        timeoutMs: LONG_TIMEOUT_MS,
-      },
-    ),
-  );
-  return (
-    <Button
-      variant="secondary"
-      icon={mdiPaperclip}
-      label={t('leave.openAttachment')}
-      busy={open.busy}
-      onPress={open.run}
-    />
   );
 }

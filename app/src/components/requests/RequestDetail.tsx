@@ -2,14 +2,18 @@ import type {Correction, Decision, LeaveRequest} from '@hrms/core';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from 'layouts/Screen';
+import {dotted} from 'lib/dotted';
 import {sendChecked} from 'lib/forms/outcome';
-import {useAction} from 'lib/useAction';
+import {useFormat} from 'lib/useFormat';
 import type {Query} from 'store/api/query';
 import {useMe} from 'store/session/hooks';
-import {Button} from '../Button';
-import {useConfirm} from '../sheets/ConfirmSheet';
-import {useSnackbar} from '../Snackbar';
+import {ActionButton} from '../ActionButton';
+import {Card} from '../Card';
+import {Row} from '../Flex';
+import {Text} from '../Text';
+import {ValueRow} from '../ValueRow';
 import {DecisionBar} from './DecisionBar';
+import {RequestChip} from './RequestChip';
 
 /** What the detail of a day or a request takes, on its own or beside a list. */
 export interface DetailProps {
@@ -25,19 +29,19 @@ interface Props<Request> {
   decide: (body: Decision) => Promise<unknown>;
   cancel: () => Promise<unknown>;
   onDecided?: () => void;
+  /** What is asked for, as the card's heading and its first rows. */
+  heading: (request: Request) => string;
+  rows: (request: Request) => ReactNode;
+  /** Under the card. */
   children: (request: Request) => ReactNode;
 }
 
 /** A request, which its owner can cancel and anyone else who sees it can decide. */
-export function RequestDetail<Request extends Correction | LeaveRequest>({
-  title,
-  query,
-  read,
-  decide,
-  cancel,
-  onDecided,
-  children,
-}: Props<Request>) {
+export function RequestDetail<Request extends Correction | LeaveRequest>(
+  props: Props<Request>,
+) {
+  const {t} = useTranslation();
+  const {title, query, read, decide, cancel, onDecided} = props;
   const me = useMe();
   const other = query.data?.employeeId === me.id ? undefined : query.data;
   const pending = query.data?.status === 'pending';
@@ -46,7 +50,18 @@ export function RequestDetail<Request extends Correction | LeaveRequest>({
     return request.status === 'cancelled' ? request : undefined;
   }
   const cancelButton = (
-    <CancelButton cancel={() => sendChecked(cancel, findCancelled)} />
+    <ActionButton
+      variant="dangerOutline"
+      label={t('approvals.cancel.action')}
+      ask={{
+        title: t('approvals.cancel.question'),
+        confirmLabel: t('approvals.cancel.yes'),
+        cancelLabel: t('approvals.cancel.no'),
+        danger: true,
+      }}
+      work={() => sendChecked(cancel, findCancelled)}
+      done={t('approvals.cancel.done')}
+    />
   );
   const footer = other ? (
     <DecisionBar
@@ -65,7 +80,15 @@ export function RequestDetail<Request extends Correction | LeaveRequest>({
       footer={pending && footer}>
       {(request) => (
         <>
-          {children(request)}
+          <Card flush>
+            <Row wrap gap={2} paddingX={4} paddingY={3} justify="space-between">
+              <Text variant="heading">{props.heading(request)}</Text>
+              <RequestChip status={request.status} />
+            </Row>
+            {props.rows(request)}
+            <CommonRows request={request} />
+          </Card>
+          {props.children(request)}
           {pending && other?.requestedBy === me.id && cancelButton}
         </>
       )}
@@ -73,27 +96,33 @@ export function RequestDetail<Request extends Correction | LeaveRequest>({
   );
 }
 
-function CancelButton({cancel}: {cancel: () => Promise<unknown>}) {
+/** The rows that every request has: why, who asked, and who decided. */
+function CommonRows({request}: {request: Correction | LeaveRequest}) {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-  const tell = useSnackbar();
-  const {run, busy} = useAction(async () => {
-    const sure = await confirm({
-      title: t('approvals.cancel.question'),
-      confirmLabel: t('approvals.cancel.yes'),
-      cancelLabel: t('approvals.cancel.no'),
-      danger: true,
-    });
-    if (!sure) return;
-    await cancel();
-    tell(t('approvals.cancel.done'));
-  });
+  const format = useFormat();
+  const {reason, status, decidedByName, decidedAt, comment} = request;
+
   return (
-    <Button
-      variant="dangerOutline"
-      label={t('approvals.cancel.action')}
-      busy={busy}
-      onPress={run}
-    />
+    <>
+      {reason ? (
+        <ValueRow label={t('approvals.reason')} value={reason} />
+      ) : null}
+      <ValueRow
+        label={t('approvals.askedBy')}
+        value={dotted(
+          request.requestedByName,
+          format.dateTime(request.createdAt),
+        )}
+      />
+      {status !== 'pending' && decidedByName && decidedAt ? (
+        <ValueRow
+          label={t(`approvals.closedBy.${status}`)}
+          value={dotted(decidedByName, format.dateTime(decidedAt))}
+        />
+      ) : null}
+      {comment ? (
+        <ValueRow label={t('approvals.comment')} value={comment} />
+      ) : null}
+    </>
   );
 }

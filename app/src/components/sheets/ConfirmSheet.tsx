@@ -13,7 +13,7 @@ import {Row} from '../Flex';
 import {Text} from '../Text';
 import {Sheet} from './Sheet';
 
-interface Question {
+export interface Confirmation {
   title: string;
   message?: string;
   /** Names the action: "Delete", never "OK". */
@@ -22,8 +22,7 @@ interface Question {
   danger?: boolean;
 }
 
-interface Props extends Question {
-  visible?: boolean;
+interface Props extends Confirmation {
   busy?: boolean;
   children?: ReactNode;
   onConfirm: () => unknown;
@@ -34,7 +33,6 @@ export function ConfirmSheet(props: Props) {
   const {t} = useTranslation();
   return (
     <Sheet
-      visible={props.visible}
       title={props.title}
       onClose={props.onClose}
       footer={
@@ -60,7 +58,7 @@ export function ConfirmSheet(props: Props) {
   );
 }
 
-type Ask = (question: Question) => Promise<boolean>;
+type Ask = (question: Confirmation) => Promise<boolean>;
 
 const AskContext = createContext<Ask>(async () => false);
 
@@ -71,12 +69,14 @@ const AskContext = createContext<Ask>(async () => false);
 export const useConfirm = () => useContext(AskContext);
 
 export function ConfirmProvider({children}: {children: ReactNode}) {
-  const [open, setOpen] = useState<Question & {resolve(yes: boolean): void}>();
+  const [open, setOpen] = useState<
+    Confirmation & {resolve(yes: boolean): void}
+  >();
   const ask = useCallback<Ask>(
     (question) => new Promise((resolve) => setOpen({...question, resolve})),
     [],
   );
-  // A7: a question does not outlast the sign-in under which it was asked.
+  // A question does not outlast the sign-in under which it was asked (A7).
   const person = useAccount()?.me.id;
   useEffect(() => setOpen(undefined), [person]);
   const answer = (yes: boolean) => {

@@ -1,6 +1,6 @@
-import {discardQuestion} from 'lib/forms/useLeaveGuard';
 import {useState, type ComponentProps, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {discardQuestion} from 'lib/forms/useLeaveGuard';
 import {asApiError} from 'services/api/errors';
 import {Button, type ButtonProps} from '../Button';
 import {SubmitButton} from '../fields/SubmitButton';
@@ -47,12 +47,13 @@ export function FormSheet(props: Props) {
         </SubmitButton>
       }>
       {props.children}
-      <ConfirmSheet
-        {...discardQuestion(form.unsure)}
-        visible={leaving}
-        onConfirm={onClose}
-        onClose={() => setLeaving(false)}
-      />
+      {leaving && (
+        <ConfirmSheet
+          {...discardQuestion(form.unsure)}
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Sheet>
   );
 }

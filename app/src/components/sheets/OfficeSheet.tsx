@@ -5,13 +5,12 @@ import {
   type SentOffice,
 } from '@hrms/core';
 import {mdiCrosshairsGps} from '@mdi/js';
-import {useForm, type Form} from 'lib/forms/useForm';
-import {useAction} from 'lib/useAction';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useForm, type Form} from 'lib/forms/useForm';
 import {readLocation} from 'services/device/location';
 import type {LocationReading} from 'services/device/types';
-import {Button} from '../Button';
+import {ActionButton} from '../ActionButton';
 import {NumberField} from '../fields/NumberField';
 import {Slider} from '../fields/Slider';
 import {TextField} from '../fields/TextField';
@@ -70,13 +69,13 @@ interface FormProps extends SheetProps {
 export function OfficeFormSheet({form, named, ...sheet}: FormProps) {
   const {t} = useTranslation();
   const [reading, setReading] = useState<LocationReading>();
-  const locate = useAction(async () => {
+  async function locate() {
     const found = await readLocation();
     setReading(found);
     if (!found.fix) return;
     form.change('lat', rounded(found.fix.lat));
     form.change('lng', rounded(found.fix.lng));
-  });
+  }
   const radiusM = form.values.radiusM || RADIUS.min;
 
   return (
@@ -85,14 +84,25 @@ export function OfficeFormSheet({form, named, ...sheet}: FormProps) {
       {named && (
         <TextField {...form.field('name')} label={t('workplace.officeName')} />
       )}
-      <Button
+      <ActionButton
         variant="secondary"
         icon={mdiCrosshairsGps}
         label={t('workplace.usePosition')}
-        busy={locate.busy}
-        onPress={locate.run}
+        work={locate}
       />
-      {reading && <ReadingNotice reading={reading} />}
+      {reading?.fix && (
+        <Notice
+          message={t('workplace.found', {
+            metres: Math.round(reading.fix.accuracyM),
+          })}
+        />
+      )}
+      {reading?.reason && (
+        <Notice
+          tone="warning"
+          message={t(`workplace.noFix.${reading.reason}`)}
+        />
+      )}
       <Row gap={3} align="flex-start">
         {(['lat', 'lng'] as const).map((axis) => (
           <Column grow key={axis}>
@@ -116,15 +126,4 @@ export function OfficeFormSheet({form, named, ...sheet}: FormProps) {
       </Column>
     </FormSheet>
   );
-}
-
-function ReadingNotice({reading}: {reading: LocationReading}) {
-  const {t} = useTranslation();
-  if (!reading.fix) {
-    return (
-      <Notice tone="warning" message={t(`workplace.noFix.${reading.reason}`)} />
-    );
-  }
-  const metres = Math.round(reading.fix.accuracyM);
-  return <Notice message={t('workplace.found', {metres})} />;
 }

@@ -13,7 +13,6 @@ export interface Option<Value> {
 }
 
 interface Props<Value> {
-  visible?: boolean;
   title: string;
   options: Option<Value>[];
   /** The option to tick. A menu of actions has none. */
@@ -42,7 +41,7 @@ export function OptionSheet<Value>(props: Props<Value>) {
   return (
     <Sheet
       flush
-      visible={props.visible}
+
       title={props.title}
       leaveFor={waiting}
       onClose={onClose}>

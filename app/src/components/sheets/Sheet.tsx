@@ -1,6 +1,4 @@
 import {mdiClose} from '@mdi/js';
-import {useShieldOnOpenAndClose} from 'lib/lastTap';
-import {useKeyboardOpen} from 'lib/useKeyboardOpen';
 import {
   createContext,
   useContext,
@@ -23,6 +21,8 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import {useShieldOnOpenAndClose} from 'lib/lastTap';
+import {useKeyboardOpen} from 'lib/useKeyboardOpen';
 import {color, radius, size, space} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {Column, Row} from '../Flex';
@@ -32,8 +32,6 @@ import {TapShield} from '../TapShield';
 import {Text} from '../Text';
 
 interface Props {
-  /** Leave it out where the sheet is only rendered while it is open. */
-  visible?: boolean;
   title: string;
   onClose: () => void;
   children?: ReactNode;
@@ -47,15 +45,11 @@ interface Props {
   leaveFor?: () => void;
 }
 
-/** Rises from the bottom of a phone, and is a centred dialog at desk width. */
-export function Sheet({visible = true, ...props}: Props) {
-  return visible ? <OpenSheet {...props} /> : null;
-}
-
 /** How a sheet tells the one that it is rendered in that it lies on top. */
 const CoverSheetBelow = createContext<(covered: boolean) => void>(() => {});
 
-function OpenSheet(props: Props) {
+/** Rises from the bottom of a phone, and is a centred dialog at desk width. Render it only while it is open. */
+export function Sheet(props: Props) {
   const [covered, setCovered] = useState(false);
   const coverBelow = useContext(CoverSheetBelow);
   useLayoutEffect(() => {

@@ -1,4 +1,4 @@
-import {describeIssues, message} from '@hrms/core';
+import {describeIssues} from '@hrms/core';
 import {mapValues} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {
@@ -9,15 +9,16 @@ import {
   type Path,
   type PathValue,
 } from 'react-hook-form';
-import {asApiError, type ApiError} from 'services/api/errors';
 import type {z} from 'zod';
-import {currentLanguage} from '../i18n';
+import {useSnackbar} from 'components/Snackbar';
+import {asApiError, type ApiError} from 'services/api/errors';
+import {coreText, currentLanguage} from '../i18n';
 import {shieldLastTap} from '../lastTap';
 import {questionOf} from './question';
 import type {Saving, Versioned} from './saving';
 import {useEdit} from './useEdit';
-import {useOnce} from './useOnce';
 import {useLeaveGuard} from './useLeaveGuard';
+import {useOnce} from './useOnce';
 
 type Messages = Record<string, string | undefined>;
 
@@ -30,6 +31,8 @@ interface Options<Values, Schema extends z.ZodType, Result> {
   /** Rules beyond the schema, as a message by field name. */
   check?: (values: Values) => Messages;
   saving: Saving<Values, z.output<Schema>, Result>;
+  /** Shown in the snackbar after a save. */
+  done?: string;
   /** Navigate from here: by now, leaving asks no question. */
   onSaved?: (result: Result, values: Values) => unknown;
   /** False where nothing is lost by leaving. */
@@ -45,9 +48,8 @@ const faultAt = (faults: Messages, field: string) =>
 
 /** An empty field is asked for, rather than told that its format is wrong. */
 function describe(error: z.ZodError, input: unknown) {
-  const language = currentLanguage();
-  return mapValues(describeIssues(error, language), (text, path) =>
-    get(input, path) === '' ? message(language, 'required') : text,
+  return mapValues(describeIssues(error, currentLanguage()), (text, path) =>
+    get(input, path) === '' ? coreText('required') : text,
   );
 }
 
@@ -63,6 +65,7 @@ export function useForm<
   const [unsure, setUnsure] = useState(false);
   const [refusal, setRefusal] = useState<ApiError>();
   const [faults, setFaults] = useState<Messages>({});
+  const tell = useSnackbar();
   const inputs = useRef(new Map<string, {focus(): void} | null>());
   const running = useRef(false);
   // Not react-hook-form's `isSubmitting`, which ends at a reset in mid-save.
@@ -131,6 +134,7 @@ export function useForm<
       if (!saved) return;
       release();
       shieldLastTap();
+      if (options.done) tell(options.done);
       await options.onSaved?.(saved.result, current);
     } catch (thrown) {
       const error = asApiError(thrown);
@@ -179,7 +183,7 @@ export function useForm<
     const shown = [...inputs.current.keys()];
     const homeless = paths.find((path) => !shown.some(covers(path)));
     if (homeless !== undefined) return faults[homeless];
-    if (paths.length > 0) return message(currentLanguage(), 'invalid');
+    if (paths.length > 0) return coreText('invalid');
     return refusal?.message;
   }
 

@@ -61,7 +61,5 @@ export const attendance = {
     open: 'Show the month',
     totals: 'Month’s totals',
     week: 'Hours by week',
-    previousWeek: 'Previous week',
-    nextWeek: 'Next week',
   },
 };

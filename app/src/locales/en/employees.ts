@@ -26,7 +26,6 @@ export const employees = {
   },
   list: {
     search: 'Search people',
-    add: 'Add employee',
     count_one: '{{total}} person',
     count_other: '{{total}} people',
     reports: 'Your direct reports',
@@ -35,7 +34,6 @@ export const employees = {
     current: 'Current staff',
     currentHint: 'Active and invited',
     clear: 'Clear filters',
-    none: 'Nobody found',
     noneHint:
       'Search looks in name, email, code, phone, department and job title.',
     noneFiltered: 'Nobody fits these filters.',

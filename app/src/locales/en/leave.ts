@@ -19,7 +19,6 @@ export const leave = {
   pickLast: 'Choose the last day, or keep just this one.',
   holidayKey: 'Holidays are starred, and cost no leave.',
   halfDay: 'Half day',
-  reason: 'Reason',
   attachment: 'Attachment',
   openAttachment: 'Open attachment',
   cost: 'Days requested',

@@ -63,7 +63,5 @@ export const attendance: typeof english = {
     open: 'Ver el mes',
     totals: 'Totales del mes',
     week: 'Horas por semana',
-    previousWeek: 'Semana anterior',
-    nextWeek: 'Semana siguiente',
   },
 };

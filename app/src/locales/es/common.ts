@@ -23,8 +23,16 @@ export const common: typeof english = {
   no: 'No',
   notSet: 'Sin indicar',
   optional: 'opcional',
-  previous: {month: 'Mes anterior', year: 'Año anterior'},
-  next: {month: 'Mes siguiente', year: 'Año siguiente'},
+  previous: {
+    week: 'Semana anterior',
+    month: 'Mes anterior',
+    year: 'Año anterior',
+  },
+  next: {
+    week: 'Semana siguiente',
+    month: 'Mes siguiente',
+    year: 'Año siguiente',
+  },
   showPassword: 'Mostrar la contraseña',
   hidePassword: 'Ocultar la contraseña',
   passwordHint: 'Al menos 10 caracteres. Varias palabras sueltas van bien.',

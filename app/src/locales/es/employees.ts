@@ -28,7 +28,6 @@ export const employees: typeof english = {
   },
   list: {
     search: 'Buscar personas',
-    add: 'Añadir empleado',
     count_one: '{{total}} persona',
     count_other: '{{total}} personas',
     reports: 'Personas a tu cargo',
@@ -37,7 +36,6 @@ export const employees: typeof english = {
     current: 'Plantilla actual',
     currentHint: 'En activo y con invitación',
     clear: 'Quitar filtros',
-    none: 'No se ha encontrado a nadie',
     noneHint:
       'Se busca por nombre, correo, código, teléfono, departamento y puesto.',
     noneFiltered: 'Nadie cumple estos filtros.',

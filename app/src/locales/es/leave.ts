@@ -21,7 +21,6 @@ export const leave: typeof english = {
   pickLast: 'Elige el último día o quédate solo con este.',
   holidayKey: 'Los festivos llevan un asterisco y no descuentan días.',
   halfDay: 'Medio día',
-  reason: 'Motivo',
   attachment: 'Justificante',
   openAttachment: 'Abrir el justificante',
   cost: 'Días solicitados',

@@ -1,5 +1,7 @@
 import {isTimeZone, routes, type Geofence, type RouteRequest} from '@hrms/core';
 import {mdiMapMarkerRadiusOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Divider} from 'components/Divider';
 import {PickerRow} from 'components/fields/PickerRow';
 import {ScheduleFields} from 'components/fields/ScheduleFields';
@@ -10,8 +12,6 @@ import {OfficeSheet} from 'components/sheets/OfficeSheet';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
 import {codeIn} from 'lib/links';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {request} from 'services/api/client';
 import {signInIfFits, useEnter, useServerInfo} from 'store/account';
 import {AccountCard} from './components/AccountCard';
@@ -46,7 +46,7 @@ function OrganisationForm({linkCode}: {linkCode: string}) {
   const enter = useEnter();
   const [defaults] = useState(() => usualStart(linkCode));
   const asksForCode = useServerInfo().data?.setupCodeNeeded;
-  const [locating, setLocating] = useState(false);
+
   const form = useForm({
     schema: routes.createOrganisation.body,
     defaults,
@@ -106,17 +106,17 @@ function OrganisationForm({linkCode}: {linkCode: string}) {
           })
         }
         error={form.field('geofence').error}
-        onPress={() => setLocating(true)}
+
         onClear={() => form.change('geofence', null)}
+        sheet={(close) => (
+          <OfficeSheet
+            title={t('account.create.office')}
+            value={geofence}
+            onSave={({name, ...place}) => form.change('geofence', place)}
+            onClose={close}
+          />
+        )}
       />
-      {locating && (
-        <OfficeSheet
-          title={t('account.create.office')}
-          value={geofence}
-          onSave={({name, ...place}) => form.change('geofence', place)}
-          onClose={() => setLocating(false)}
-        />
-      )}
       <Divider />
       <Text variant="heading" level={2}>
         {t('account.create.admin')}

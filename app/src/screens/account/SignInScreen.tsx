@@ -1,4 +1,7 @@
-import {message, routes, type SignIn} from '@hrms/core';
+import {routes, type SignIn} from '@hrms/core';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
 import {Button} from 'components/Button';
 import {Divider} from 'components/Divider';
 import {SubmitButton} from 'components/fields/SubmitButton';
@@ -8,29 +11,26 @@ import {Notice} from 'components/Notice';
 import {OptionSheet} from 'components/sheets/OptionSheet';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
+import {coreText} from 'lib/i18n';
 import {hostOf} from 'lib/links';
 import type {ScreenProps} from 'navigation/routes';
-import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {request} from 'services/api/client';
 import {ApiError} from 'services/api/errors';
 import {canChooseServer, serverAddress} from 'services/api/server';
 import {useEnter, useServerInfo} from 'store/account';
 import {useAppSelector} from 'store/hooks';
-import {useLanguage} from 'store/session/hooks';
-import * as z from 'zod';
 import {AccountCard} from './components/AccountCard';
 
 const organisations = z.array(z.object({id: z.string(), name: z.string()}));
 
 function WhySignedOut() {
   const {t} = useTranslation();
-  const language = useLanguage();
+
   const reason = useAppSelector(({session}) => session.endedBecause);
   if (!reason) return null;
   const text =
     reason === 'deactivated'
-      ? message(language, 'deactivated')
+      ? coreText('deactivated')
       : t('account.signIn.expired');
   return <Notice tone="warning" message={text} />;
 }
@@ -42,7 +42,7 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const [choices, setChoices] = useState<z.infer<typeof organisations>>();
   const chosen = useRef<string>(undefined);
 
-  /** A2: where the email and password fit several organisations, the person says which. */
+  /** Where the email and password fit several organisations, the person says which (A2). */
   function askWhich(error: unknown) {
     if (!(error instanceof ApiError) || error.status !== 409) throw error;
     setChoices(organisations.parse(error.body.organisations));

@@ -1,8 +1,6 @@
 import {mdiCheckDecagramOutline} from '@mdi/js';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Person} from 'components/fields/PersonField';
-import {ManagerFilter} from 'components/people/ManagerFilter';
+import {useManagerFilter} from 'components/people/useManagerFilter';
 import {Tabs} from 'components/Tabs';
 import {ScreenFrame} from 'layouts/ScreenFrame';
 import {SplitView} from 'layouts/SplitView';
@@ -17,10 +15,12 @@ export default function ApprovalsScreen({
   navigation,
 }: ScreenProps<'Approvals'>) {
   const {t} = useTranslation();
-  const {desk} = useWidth();
-  const [manager, setManager] = useState<Person | null>(null);
-  const counts = useTabCounts(manager?.id);
+
+  const {managerId, header} = useManagerFilter();
+  const counts = useTabCounts(managerId);
   const {value: tab, List, Detail} = useOpenTab({route, navigation});
+
+  const {desk} = useWidth();
   const selected = desk ? route.params?.selected : undefined;
   const open = (id: string) =>
     desk
@@ -33,10 +33,7 @@ export default function ApprovalsScreen({
         <ScreenFrame
           wide
           title={t('common.menu.Approvals')}
-          subtitle={
-            manager ? t('approvals.teamOf', {name: manager.name}) : undefined
-          }
-          actions={<ManagerFilter value={manager} onChange={setManager} />}
+          {...header}
           top={
             <Tabs
               tabs={tabs.map(({value}) => ({
@@ -51,8 +48,8 @@ export default function ApprovalsScreen({
             />
           }>
           <List
-            key={manager?.id}
-            managerId={manager?.id}
+            key={managerId}
+            managerId={managerId}
             selected={selected}
             open={open}
           />

@@ -4,10 +4,9 @@ import {CorrectionDetail} from 'components/requests/CorrectionDetail';
 import {LeaveDetail} from 'components/requests/LeaveDetail';
 import type {DetailProps} from 'components/requests/RequestDetail';
 import type {ApprovalTab} from 'navigation/routes';
-import {CorrectionQueue} from './components/CorrectionQueue';
 import {DayQueue} from './components/DayQueue';
-import {LeaveQueue} from './components/LeaveQueue';
 import type {QueueProps} from './components/Queue';
+import {CorrectionQueue, LeaveQueue} from './components/RequestQueues';
 
 interface Tab {
   /** Also the key of its label in `approvals.tab`, and of its count in Home. */

@@ -15,7 +15,7 @@ export function useDaySelection(listed: PendingDay[]) {
     days,
     has,
     all: plain.length > 0 && plain.every(has),
-    /** P12: the flagged days that are still to be ticked one by one. */
+    /** The flagged days that are still to be ticked one by one (P12). */
     leftOut: listed.filter((day) => needsOwnLook(day) && !has(day)).length,
     set(day: PendingDay, ticked: boolean) {
       const others = days.filter(({id}) => id !== day.id);

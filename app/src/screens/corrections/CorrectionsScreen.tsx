@@ -4,12 +4,11 @@ import {ListRow} from 'components/ListRow';
 import {CorrectionDetail} from 'components/requests/CorrectionDetail';
 import {RequestChip} from 'components/requests/RequestChip';
 import {ListScreen} from 'layouts/ListScreen';
-import {SplitView} from 'layouts/SplitView';
+import {SplitView, useSelected} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
 import {useCorrections} from 'store/corrections';
 import {useMe} from 'store/session/hooks';
-import {useWidth} from 'theme/useWidth';
 import {useOwnerName} from './useOwnerName';
 
 export default function CorrectionsScreen({
@@ -18,19 +17,18 @@ export default function CorrectionsScreen({
 }: ScreenProps<'Corrections'>) {
   const {t} = useTranslation();
   const format = useFormat();
-  const {desk} = useWidth();
+
   const me = useMe();
   const employeeId = route.params?.employeeId;
-  const selected = desk ? route.params?.selected : undefined;
+
   const mayAsk = !employeeId || employeeId === me.id || me.role === 'admin';
   const ask = {
     label: t('attendance.requestCorrection'),
     onPress: () => navigation.navigate('NewCorrection', {employeeId}),
   };
-  const open = (id: string) =>
-    desk
-      ? navigation.setParams({selected: id})
-      : navigation.navigate('Correction', {id});
+  const {selected, open} = useSelected((id) =>
+    navigation.navigate('Correction', {id}),
+  );
 
   return (
     <SplitView

@@ -6,18 +6,17 @@ import {
   routes,
   type Correction,
 } from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {RadioGroup, SwitchField} from 'components/fields/Choice';
 import {DateField, TimeField} from 'components/fields/DateField';
 import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
-import {useSnackbar} from 'components/Snackbar';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {readCorrection, useRequestCorrection} from 'store/corrections';
 import {useMe} from 'store/session/hooks';
 import {Preview, PreviewLine} from './components/Preview';
@@ -30,7 +29,7 @@ export default function NewCorrectionScreen({
 }: ScreenProps<'NewCorrection'>) {
   const {t} = useTranslation();
   const me = useMe();
-  const tell = useSnackbar();
+
   const format = useFormat();
   const today = format.today();
   const send = useRequestCorrection();
@@ -40,7 +39,7 @@ export default function NewCorrectionScreen({
     date: fields.date.safeParse(given.date).data ?? today,
     type: punchType.safeParse(given.type).data ?? 'out',
     time: '',
-    /** C2: the server's choice, until the person makes their own. */
+    /** The server's choice, until the person makes their own (C2). */
     nextDay: null as boolean | null,
     reason: '',
   };
@@ -58,8 +57,8 @@ export default function NewCorrectionScreen({
       send: ({id, body}) => send({body: {...body, id}}),
       findSaved: ({id}): Promise<Correction> => readCorrection(id),
     },
+    done: t('corrections.form.sent'),
     onSaved({id, employeeId}) {
-      tell(t('corrections.form.sent'));
       navigation.popTo('Corrections', {
         selected: id,
         employeeId: employeeId === me.id ? undefined : employeeId,

@@ -2,7 +2,7 @@ import {routes} from '@hrms/core';
 import {useDebounced} from 'lib/useDebounced';
 import {useCorrectionPreview} from 'store/corrections';
 
-/** C4: the day as the form's input would leave it. It never answers for earlier input. */
+/** The day as the form's input would leave it. It never answers for earlier input (C4). */
 export function useLivePreview(input: unknown) {
   const body = routes.previewCorrection.body.safeParse(input).data;
   const typed = JSON.stringify(body);

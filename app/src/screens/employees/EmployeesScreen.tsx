@@ -1,22 +1,20 @@
 import {mdiCardAccountDetailsOutline} from '@mdi/js';
-import {SplitView} from 'layouts/SplitView';
-import type {ScreenProps} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
-import {useWidth} from 'theme/useWidth';
+import {SplitView, useSelected} from 'layouts/SplitView';
+import type {ScreenProps} from 'navigation/routes';
 import {EmployeeList} from './components/list/EmployeeList';
 import {useListView} from './components/list/useListView';
 import {EmployeeRecord} from './components/record/EmployeeRecord';
 
 export default function EmployeesScreen(props: ScreenProps<'Employees'>) {
   const {t} = useTranslation();
-  const {route, navigation} = props;
-  const {desk} = useWidth();
+  const {navigation} = props;
+
   const view = useListView(props);
-  const selected = desk ? route.params?.selected : undefined;
-  const open = (id: string) =>
-    desk
-      ? navigation.setParams({selected: id})
-      : navigation.navigate('Employee', {id});
+
+  const {selected, open} = useSelected((id) =>
+    navigation.navigate('Employee', {id}),
+  );
   return (
     <SplitView
       list={<EmployeeList view={view} openId={selected} onOpen={open} />}

@@ -1,15 +1,15 @@
+import {useContext} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {CountBadge} from 'components/CountBadge';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {SignOutButton} from 'components/SignOutButton';
 import {Screen} from 'layouts/Screen';
 import {inGroups, MenuContext} from 'navigation/menu';
 import type {ScreenProps} from 'navigation/routes';
-import {useContext} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useAccount, useMe} from 'store/session/hooks';
 
 /** On a phone, the part of the menu that the bottom bar has no room for. */
@@ -31,20 +31,21 @@ export default function MoreScreen({navigation}: ScreenProps<'More'>) {
         />
       </Card>
       {inGroups(more).map((group) => (
-        <Section key={group.name} title={t(`common.menu.group.${group.name}`)}>
-          <Card flush>
-            {group.items.map(({name, label, icon, count}) => (
-              <ListRow
-                chevron
-                key={name}
-                title={label}
-                leading={<Icon path={icon} color="accent" />}
-                trailing={<CountBadge count={count} />}
-                onPress={() => navigation.navigate(name)}
-              />
-            ))}
-          </Card>
-        </Section>
+        <CardSection
+          flush
+          key={group.name}
+          title={t(`common.menu.group.${group.name}`)}>
+          {group.items.map(({name, label, icon, count}) => (
+            <ListRow
+              chevron
+              key={name}
+              title={label}
+              leading={<Icon path={icon} color="accent" />}
+              trailing={<CountBadge count={count} />}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+        </CardSection>
       ))}
       <SignOutButton />
     </Screen>

@@ -8,6 +8,7 @@ import {
   mdiClose,
   mdiFileDocumentOutline,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
 import {Row} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
@@ -18,7 +19,6 @@ import {ListScreen} from 'layouts/ListScreen';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {useInbox, useMarkRead} from 'store/inbox';
 import type {Tone} from 'theme/theme';
 
@@ -65,7 +65,7 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
 
   function open(item: Notification) {
     // Offline the item still opens, and simply stays unread.
-    if (!item.read) markRead({body: {ids: [item.id]}}).catch(() => {});
+    if (!item.read) markRead({body: {ids: [item.id]}}).catch(console.warn);
     openItem(navigation, item);
   }
 

@@ -8,13 +8,13 @@ import {FileField} from 'components/fields/FileField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
 import {BalanceTiles} from 'components/requests/BalanceTiles';
-import {useSnackbar} from 'components/Snackbar';
 import {EmptyState} from 'components/States';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation, type ScreenProps} from 'navigation/routes';
 import type {PickedFile} from 'services/device/files';
+import {usePerson} from 'store/employees';
 import {useUpload} from 'store/files';
 import {
   readLeaveRequest,
@@ -22,7 +22,6 @@ import {
   useLeaveTypes,
   useRequestLeave,
 } from 'store/leave';
-import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
 import {DateRangeField} from './components/DateRangeField';
 import {LeaveCost} from './components/LeaveCost';
@@ -38,7 +37,7 @@ const BLANK = {
 function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const tell = useSnackbar();
+
   const upload = useUpload();
   const requestLeave = useRequestLeave();
   // With one type on offer there is nothing to choose.
@@ -66,10 +65,8 @@ function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
         }),
       findSaved: ({id}) => readLeaveRequest(id),
     },
-    onSaved() {
-      tell(t('leave.sent'));
-      navigation.popTo('Leave', {employeeId});
-    },
+    done: t('leave.sent'),
+    onSaved: () => navigation.popTo('Leave', {employeeId}),
   });
   // The field that a refusal is about may lie below the fold.
   const summary = () => form.refusal?.message ?? form.summary();
@@ -124,7 +121,7 @@ export default function ApplyLeaveScreen({route}: ScreenProps<'ApplyLeave'>) {
           {...form.field('reason')}
           multiline
           optional
-          label={t('leave.reason')}
+          label={t('approvals.reason')}
         />
         <FileField
           {...file}

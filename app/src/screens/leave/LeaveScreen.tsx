@@ -6,34 +6,30 @@ import {ListRow} from 'components/ListRow';
 import {BalanceTiles} from 'components/requests/BalanceTiles';
 import {LeaveDetail} from 'components/requests/LeaveDetail';
 import {RequestChip} from 'components/requests/RequestChip';
-import {useDaysText} from 'components/requests/useDaysText';
 import {Section} from 'components/Section';
 import {ListScreen} from 'layouts/ListScreen';
-import {SplitView} from 'layouts/SplitView';
+import {SplitView, useSelected} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
+import {usePerson} from 'store/employees';
 import {useBalances, useLeaveRequests} from 'store/leave';
-import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
-import {useWidth} from 'theme/useWidth';
 
 export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
   const {t} = useTranslation();
   const format = useFormat();
-  const daysText = useDaysText();
-  const {desk} = useWidth();
+
   const me = useMe();
-  const {employeeId, selected} = route.params ?? {};
+  const employeeId = route.params?.employeeId;
   const person = usePerson(employeeId);
   const year = yearOf(format.today());
   const requests = useLeaveRequests({query: {employeeId}});
   const balances = useBalances({query: {employeeId, year}});
   const tiles = balances.data?.items ?? [];
   const mayApply = me.role === 'admin' || (employeeId ?? me.id) === me.id;
-  const open = (id: string) =>
-    desk
-      ? navigation.setParams({selected: id})
-      : navigation.navigate('LeaveRequest', {id});
+  const {selected, open} = useSelected((id) =>
+    navigation.navigate('LeaveRequest', {id}),
+  );
 
   const list = (
     <ListScreen
@@ -68,10 +64,10 @@ export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
       renderItem={(request) => (
         <ListRow
           title={request.leaveTypeName}
-          subtitle={daysText(request.days)}
+          subtitle={format.days(request.days)}
           date={format.dateRange(request.startDate, request.endDate)}
           trailing={<RequestChip status={request.status} />}
-          selected={desk && request.id === selected}
+          selected={request.id === selected}
           onPress={() => open(request.id)}
         />
       )}

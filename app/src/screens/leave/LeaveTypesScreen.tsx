@@ -3,9 +3,10 @@ import {mdiBeach} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListRow} from 'components/ListRow';
-import {useDaysText} from 'components/requests/useDaysText';
 import {StatusChip} from 'components/StatusChip';
 import {ListScreen} from 'layouts/ListScreen';
+import {dotted} from 'lib/dotted';
+import {useFormat} from 'lib/useFormat';
 import {useLeaveTypes} from 'store/leave';
 import {LeaveTypeSheet} from './components/LeaveTypeSheet';
 
@@ -13,7 +14,7 @@ const RULES = ['allowHalfDay', 'requiresAttachment'] as const;
 
 export default function LeaveTypesScreen() {
   const {t} = useTranslation();
-  const daysText = useDaysText();
+  const format = useFormat();
   const types = useLeaveTypes({query: {archived: true}});
   const [editing, setEditing] = useState<{type?: LeaveType}>();
   return (
@@ -31,10 +32,12 @@ export default function LeaveTypesScreen() {
           <ListRow
             chevron
             title={type.name}
-            subtitle={RULES.filter((rule) => type[rule])
-              .map((rule) => t(`leave.types.${rule}`))
-              .join(' · ')}
-            date={t('leave.types.perYear', {days: daysText(type.yearlyQuota)})}
+            subtitle={dotted(
+              ...RULES.map((rule) => type[rule] && t(`leave.types.${rule}`)),
+            )}
+            date={t('leave.types.perYear', {
+              days: format.days(type.yearlyQuota),
+            })}
             trailing={
               type.archived && <StatusChip label={t('leave.types.archived')} />
             }

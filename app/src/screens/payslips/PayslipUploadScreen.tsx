@@ -1,4 +1,5 @@
-import {message} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Field} from 'components/fields/Field';
@@ -9,13 +10,11 @@ import {useSnackbar} from 'components/Snackbar';
 import {MonthStepper} from 'components/Stepper';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
+import {coreText} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {PickedFile} from 'services/device/files';
-import {usePerson} from 'store/person';
-import {useLanguage} from 'store/session/hooks';
+import {usePerson} from 'store/employees';
 import {filledIn, useGivePayslip} from './useGivePayslip';
 
 export default function PayslipUploadScreen({
@@ -23,7 +22,7 @@ export default function PayslipUploadScreen({
   navigation,
 }: ScreenProps<'PayslipUpload'>) {
   const {t} = useTranslation();
-  const language = useLanguage();
+
   const format = useFormat();
   const tell = useSnackbar();
   const [last, setLast] = useState<Person>();
@@ -39,7 +38,7 @@ export default function PayslipUploadScreen({
     toInput: (values) => ({...values, employee: values.employee ?? given}),
     check: ({employee, file}) => ({
       employee: (employee ?? given) ? undefined : t('payslips.chooseEmployee'),
-      file: file ? undefined : message(language, 'file_missing'),
+      file: file ? undefined : coreText('file_missing'),
     }),
     saving: useGivePayslip(),
     onSaved(payslip, {month, employee}) {

@@ -4,6 +4,10 @@ import {
   mdiTrayArrowDown,
   mdiTrayArrowUp,
 } from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {useTheme} from 'styled-components/native';
 import {IconAvatar} from 'components/Avatar';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
@@ -12,15 +16,10 @@ import {currentLanguage} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {download} from 'services/api/client';
-import {LONG_TIMEOUT_MS} from 'services/api/http';
+import {usePerson} from 'store/employees';
 import {usePayslips} from 'store/payslips';
-import {usePerson} from 'store/person';
 import {useMe} from 'store/session/hooks';
-import {useTheme} from 'styled-components/native';
 import {DeletePayslip} from './components/DeletePayslip';
 
 export default function PayslipsScreen({
@@ -44,7 +43,6 @@ export default function PayslipsScreen({
       {
         mime: 'application/pdf',
         fileName: payslipFileName(currentLanguage(), periodOf(payslip)),
-        timeoutMs: LONG_TIMEOUT_MS,
       },
     );
   });

@@ -1,30 +1,25 @@
-import {LANGUAGES, type Employee, type Language} from '@hrms/core';
+import type {Language} from '@hrms/core';
 import {mdiLockOutline, mdiPencilOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {RadioGroup} from 'components/fields/Choice';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
+import {useEmployeeText} from 'components/people/useEmployeeText';
+import {CardSection} from 'components/Section';
 import {SignOutButton} from 'components/SignOutButton';
 import {ValueRow} from 'components/ValueRow';
 import {Screen} from 'layouts/Screen';
 import {sendChecked} from 'lib/forms/outcome';
-import {languageNames} from 'lib/i18n';
+import {LANGUAGE_OPTIONS} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
-import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {readMe} from 'store/profile';
+import {readMe} from 'store/account';
 import {useMe, useMyRecord, useUpdateMe} from 'store/session/hooks';
 import {ContactSheet} from './components/ContactSheet';
 import {PasswordSheet} from './components/PasswordSheet';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({
-  value,
-  label: languageNames[value],
-}));
 
 /** Drawn from the stored sign-in, so that signing out needs no network. */
 export default function ProfileScreen() {
@@ -33,6 +28,7 @@ export default function ProfileScreen() {
   const record = useMyRecord();
   const updateMe = useUpdateMe();
   const [sheet, setSheet] = useState<'contact' | 'password'>();
+  const wording = useEmployeeText();
   const close = () => setSheet(undefined);
   const chooseLanguage = useAction((language: Language) =>
     sendChecked(
@@ -42,6 +38,13 @@ export default function ProfileScreen() {
         return saved.language === language ? saved : undefined;
       },
     ),
+  );
+
+  const row = (field: string, text: string | null) => (
+    <ValueRow
+      label={wording.label(field)}
+      value={wording.valueIfSet(field, text)}
+    />
   );
 
   return (
@@ -54,8 +57,9 @@ export default function ProfileScreen() {
             leading={<Avatar large name={me.name} />}
           />
         </Card>
-        <Section
-          title={t('profile.contact')}
+        <CardSection
+          flush
+          title={t('employees.form.contact')}
           action={
             <IconButton
               icon={mdiPencilOutline}
@@ -63,15 +67,23 @@ export default function ProfileScreen() {
               onPress={() => setSheet('contact')}
             />
           }>
-          <Card flush>
-            <ValueRow label={t('profile.phone')} value={me.phone} />
-            <ValueRow label={t('profile.address')} value={me.address} />
-          </Card>
-        </Section>
-        <WorkDetails me={me} />
+          {row('phone', me.phone)}
+          {row('address', me.address)}
+        </CardSection>
+        <CardSection
+          flush
+          title={t('profile.work')}
+          hint={t('profile.workHint')}>
+          {row('email', me.email)}
+          {row('code', me.code)}
+          {row('role', me.role)}
+          {row('department', me.department)}
+          {row('managerId', me.managerName)}
+          {row('joinDate', me.joinDate)}
+        </CardSection>
         <Card>
           <RadioGroup
-            label={t('profile.language')}
+            label={t('employees.field.language')}
             options={LANGUAGE_OPTIONS}
             value={me.language}
             onChange={chooseLanguage.run}
@@ -88,28 +100,5 @@ export default function ProfileScreen() {
       {sheet === 'contact' && <ContactSheet me={me} onClose={close} />}
       {sheet === 'password' && <PasswordSheet onClose={close} />}
     </>
-  );
-}
-
-function WorkDetails({me}: {me: Employee}) {
-  const {t} = useTranslation();
-  const format = useFormat();
-  return (
-    <Section title={t('profile.work')} hint={t('profile.workHint')}>
-      <Card flush>
-        <ValueRow label={t('account.email')} value={me.email} />
-        <ValueRow label={t('profile.code')} value={me.code} />
-        <ValueRow
-          label={t('profile.role')}
-          value={t(`common.role.${me.role}`)}
-        />
-        <ValueRow label={t('profile.department')} value={me.department} />
-        <ValueRow label={t('profile.manager')} value={me.managerName} />
-        <ValueRow
-          label={t('profile.joinDate')}
-          value={format.date(me.joinDate)}
-        />
-      </Card>
-    </Section>
   );
 }

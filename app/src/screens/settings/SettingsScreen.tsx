@@ -1,5 +1,8 @@
 import {routes, type Organisation} from '@hrms/core';
 import {mdiBeach, mdiCalendarStarOutline} from '@mdi/js';
+import {pick} from 'es-toolkit';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {ScheduleFields} from 'components/fields/ScheduleFields';
 import {SubmitButton} from 'components/fields/SubmitButton';
@@ -8,17 +11,12 @@ import {TimeZoneField} from 'components/fields/TimeZoneField';
 import {Icon} from 'components/Icon';
 import {ListRow} from 'components/ListRow';
 import {Notice} from 'components/Notice';
-import {useSnackbar} from 'components/Snackbar';
 import {Loading} from 'components/States';
 import {Text} from 'components/Text';
-import {pick} from 'es-toolkit';
 import {Screen} from 'layouts/Screen';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
-import {workDaysText} from 'lib/workDaysText';
 import {useAppNavigation} from 'navigation/routes';
-import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {Query} from 'store/api/query';
 import {useOrganisation} from 'store/session/hooks';
 import {readOrganisation, useUpdateOrganisation} from 'store/settings';
@@ -64,7 +62,7 @@ function Settings({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-  const tell = useSnackbar();
+
   const update = useUpdateOrganisation();
   const form = useForm({
     schema: routes.updateOrganisation.body,
@@ -79,15 +77,12 @@ function Settings({
       describe: (values) => ({
         name: [t('account.create.name'), values.name],
         timeZone: [t('workplace.timeZone'), values.timeZone],
-        workDays: [
-          t('workplace.workDays'),
-          workDaysText(values.workDays, format),
-        ],
+        workDays: [t('workplace.workDays'), format.workDays(values.workDays)],
         shiftStart: [t('workplace.shiftStart'), values.shiftStart],
         shiftEnd: [t('workplace.shiftEnd'), values.shiftEnd],
       }),
     },
-    onSaved: () => tell(t('common.saved')),
+    done: t('common.saved'),
   });
   const {changesFrom} = organisation;
 

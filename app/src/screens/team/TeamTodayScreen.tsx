@@ -3,10 +3,9 @@ import {mdiAccountMultipleCheckOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddressedDay, dayAddress} from 'components/attendance/AddressedDay';
-import type {Person} from 'components/fields/PersonField';
 import {SearchField} from 'components/fields/SearchField';
 import {Column} from 'components/Flex';
-import {ManagerFilter} from 'components/people/ManagerFilter';
+import {useManagerFilter} from 'components/people/useManagerFilter';
 import {ListScreen} from 'layouts/ListScreen';
 import {SplitView} from 'layouts/SplitView';
 import {useDebounced} from 'lib/useDebounced';
@@ -23,11 +22,11 @@ export default function TeamTodayScreen({
   const {t} = useTranslation();
   const {desk} = useWidth();
   const [state, setState] = useState<TeamState>();
-  const [manager, setManager] = useState<Person | null>(null);
+  const {managerId, header} = useManagerFilter();
   const [search, setSearch] = useState('');
   const q = useDebounced(search.trim()) || undefined;
-  const team = useTeamToday({query: {state, q, managerId: manager?.id}});
-  const narrowed = Boolean(state ?? q ?? manager);
+  const team = useTeamToday({query: {state, q, managerId}});
+  const narrowed = Boolean(state ?? q ?? managerId);
   const selected = desk ? route.params?.selected : undefined;
   const open = ({id, date}: TeamMember) =>
     desk
@@ -39,10 +38,7 @@ export default function TeamTodayScreen({
       list={
         <ListScreen
           title={t('common.menu.TeamToday')}
-          subtitle={
-            manager ? t('approvals.teamOf', {name: manager.name}) : undefined
-          }
-          actions={<ManagerFilter value={manager} onChange={setManager} />}
+          {...header}
           top={
             <Column gap={2} padding={3}>
               <TeamCounts

@@ -1,17 +1,15 @@
 import {SHEET_MIMES} from '@hrms/core';
 import {mdiDownload} from '@mdi/js';
-import {Button} from 'components/Button';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from 'components/ActionButton';
 import {Card} from 'components/Card';
 import {RadioGroup} from 'components/fields/Choice';
 import {Notice} from 'components/Notice';
 import {MonthStepper} from 'components/Stepper';
 import {Screen} from 'layouts/Screen';
-import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {download} from 'services/api/client';
-import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useUnresolved} from 'store/attendance';
 import {Unresolved} from './components/Unresolved';
 
@@ -29,17 +27,15 @@ export default function TimesheetScreen() {
   const [kind, setKind] = useState<(typeof kinds)[number]>(kinds[0]);
   const query = useUnresolved({query: {month}});
   const {format, detail} = kind;
-  const exporting = useAction(() =>
+  const exportFile = () =>
     download(
       'exportTimesheet',
       {query: {month, format, detail}},
       {
         fileName: `${t(detail ? 'timesheet.detailFile' : 'timesheet.file')}-${month}.${format}`,
         mime: SHEET_MIMES[format],
-        timeoutMs: LONG_TIMEOUT_MS,
       },
-    ),
-  );
+    );
 
   return (
     <Screen
@@ -48,11 +44,10 @@ export default function TimesheetScreen() {
       query={query}
       footer={
         query.data && (
-          <Button
+          <ActionButton
             icon={mdiDownload}
             label={t('timesheet.export')}
-            busy={exporting.busy}
-            onPress={exporting.run}
+            work={exportFile}
           />
         )
       }>

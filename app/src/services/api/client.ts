@@ -9,8 +9,8 @@ import {downloadAndShare, type PickedFile} from '../device/files';
 import {refusalOf, unreachable} from './errors';
 import {
   headersFor,
+  LONG_TIMEOUT_MS,
   send,
-  TIMEOUT_MS,
   urlOf,
   whileBusy,
   type Call,
@@ -57,12 +57,12 @@ export function request<Name extends RouteName>(
 export function download<Name extends RouteName>(
   name: Name,
   input: Input<Name>,
-  file: {fileName: string; mime: string; timeoutMs?: number},
+  file: {fileName: string; mime: string},
 ) {
   return asPerson(async (accessToken) => {
     await requireUnchanged((input as Call).file);
     const result = await downloadAndShare({
-      timeoutMs: TIMEOUT_MS,
+      timeoutMs: LONG_TIMEOUT_MS,
       ...file,
       url: urlOf(name, input as Call),
       headers: headersFor(accessToken),

@@ -1,5 +1,4 @@
-import {message} from '@hrms/core';
-import {currentLanguage} from 'lib/i18n';
+import {coreText} from 'lib/i18n';
 import {hasChanged, type PickedFile} from '../device/files';
 import {ApiError} from './errors';
 
@@ -7,6 +6,6 @@ import {ApiError} from './errors';
 export async function requireUnchanged(file: PickedFile | undefined) {
   if (!file || !(await hasChanged(file))) return;
   const code = 'file_changed';
-  const sentence = message(currentLanguage(), code);
+  const sentence = coreText(code);
   throw new ApiError(422, {code, message: sentence, fields: {file: sentence}});
 }

@@ -50,7 +50,8 @@ async function save(download: Download, path: string): Promise<DownloadResult> {
     }
     const body: unknown = await response.json().catch(() => null);
     return {outcome: 'refused', status, body};
-  } catch {
+  } catch (error) {
+    console.warn(error);
     void task.cancel();
     return {outcome: 'unreachable'};
   }
@@ -77,12 +78,14 @@ export async function downloadAndShare(
   return result;
 }
 
-/** Rule A7: nothing downloaded or picked outlasts a sign-out. It never rejects. */
+/** Never rejects. Nothing downloaded or picked may outlast a sign-out (A7). */
 export async function wipeDownloads(): Promise<void> {
-  const names = await fs.ls(fs.dirs.CacheDir).catch(() => []);
-  await Promise.allSettled(
-    names
+  const names = await fs.ls(fs.dirs.CacheDir).catch(console.warn);
+  await Promise.all(
+    (names ?? [])
       .filter((name) => USERS_FILE.test(name))
-      .map((name) => fs.unlink(`${fs.dirs.CacheDir}/${name}`)),
+      .map((name) =>
+        fs.unlink(`${fs.dirs.CacheDir}/${name}`).catch(console.warn),
+      ),
   );
 }

@@ -45,7 +45,8 @@ export async function downloadAndShare(
     }
     handToBrowser(await response.blob(), download);
     return {outcome: 'delivered'};
-  } catch {
+  } catch (error) {
+    console.warn(error);
     return {outcome: 'unreachable'};
   }
 }

@@ -1,7 +1,7 @@
 import type {LocationReading, NoFixReason} from './types';
 import {within} from './within';
 
-/** Rule P8: a punch waits this long for a fix, questions to the user included. */
+/** A punch waits this long for a fix, questions to the user included (P8). */
 const FIX_TIMEOUT_MS = 8000;
 
 /** A fix that is older than this may be from the way to work. */

@@ -71,7 +71,8 @@ export async function pickPhoto(
       file &&
       toPicked(withExtension(file.name, 'jpg'), await toScaledJpeg(file))
     );
-  } catch {
+  } catch (error) {
+    console.warn(error);
     throw new PickError('unreadable');
   }
 }

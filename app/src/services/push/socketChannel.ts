@@ -36,7 +36,7 @@ export function createSocketChannel(): PushChannel {
     own.onclose = async ({code}) => {
       if (code === LIVE_SIGNED_OUT && socket === own) {
         // Any signed-in call either renews the token or ends the sign-in.
-        await request('getMe', {}).catch(() => {});
+        await request('getMe', {}).catch(console.warn);
       }
       if (socket === own) timer = setTimeout(connect, waitAfter(failures++));
     };

@@ -1,5 +1,4 @@
 import type {RouteInput, RouteName, RouteReply} from '@hrms/core';
-import {skipToken} from '@reduxjs/toolkit/query';
 import {useCallback} from 'react';
 import {request, type Input} from 'services/api/client';
 import type {Call, CallOptions} from 'services/api/http';
@@ -10,7 +9,7 @@ import {api, isSearch} from './api';
 import type {Page} from './pages';
 import type {PagedQuery} from './query';
 import {usePages} from './usePages';
-import {useQueryState} from './useQueryState';
+import {useRead, type ReadOptions} from './useRead';
 
 /** Null skips the read. A route that takes nothing needs no argument. */
 type ReadArgs<Name extends RouteName> =
@@ -21,11 +20,6 @@ type ReadArgs<Name extends RouteName> =
 type ItemOf<Name extends RouteName> =
   RouteReply<Name> extends {items: (infer Item)[]} ? Item : never;
 
-interface ReadOptions {
-  /** A reply this young is not asked for again when a second reader appears. */
-  shareForSeconds?: number;
-}
-
 const readingOf = (name: RouteName, input: unknown) =>
   input === null ? null : {name, input: (input ?? {}) as Call};
 
@@ -33,17 +27,14 @@ const readingOf = (name: RouteName, input: unknown) =>
 export function defineRead<Name extends RouteName>(
   name: Name,
   tags: Tag[],
-  options: ReadOptions = {},
+  options?: ReadOptions,
 ) {
-  return function useRead(...[input]: ReadArgs<Name>) {
+  return function useReply(...[input]: ReadArgs<Name>) {
     const dispatch = useAppDispatch();
     const reading = readingOf(name, input);
-    const result = api.useReadQuery(reading ?? skipToken, {
-      refetchOnMountOrArgChange: options.shareForSeconds ?? true,
-    });
-    const reply = result.currentData;
+
     return {
-      ...useQueryState<RouteReply<Name>>({reading, tags, reply, result}),
+      ...useRead<RouteReply<Name>>(reading, tags, options).query,
       /** Shows what a write has answered, without waiting for another read. */
       replace(data: RouteReply<Name>) {
         if (!reading) return;
@@ -59,15 +50,14 @@ export function defineList<Name extends RouteName>(name: Name, tags: Tag[]) {
     ...[input]: ReadArgs<Name>
   ): PagedQuery<ItemOf<Name>, RouteReply<Name>> {
     const reading = readingOf(name, input);
-    const result = api.useReadQuery(reading ?? skipToken);
-    const reply = result.currentData;
-    const query = useQueryState<Page>({reading, tags, reply, result});
+    const {query, key, result} = useRead<Page>(reading, tags);
     // While a search is on its way, the last one's rows stay in place.
     const searching = isSearch(reading) && result.isFetching;
     const earlier = searching ? (result.data as Page | undefined) : undefined;
     const data = query.data ?? earlier;
-    const key = JSON.stringify(reading);
-    const round = reply === undefined ? 0 : (result.fulfilledTimeStamp ?? 0);
+
+    const round =
+      result.currentData === undefined ? 0 : (result.fulfilledTimeStamp ?? 0);
     const {items, failure, hasMore, ...paging} = usePages(key, data, round);
     const outdatedSince = failure?.since ?? query.outdatedSince;
     return {

@@ -38,3 +38,7 @@ export const cacheSlice = createSlice({
     },
   },
 });
+
+/** The last reply of Home, from the server or from the device. */
+export const selectKeptHome = ({cache}: {cache: CacheEntry[]}) =>
+  cache.find(({name}) => name === 'getHome');

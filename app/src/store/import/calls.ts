@@ -1,5 +1,5 @@
-import {SHEET_MIMES, message, type MessageKey} from '@hrms/core';
-import {currentLanguage} from 'lib/i18n';
+import {SHEET_MIMES, type MessageKey} from '@hrms/core';
+import {coreText} from 'lib/i18n';
 import {download, type Input} from 'services/api/client';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {defineWrite} from '../api/define';
@@ -17,9 +17,8 @@ export const useApplyImport = defineWrite(
 );
 
 const sheetFile = (name: MessageKey, format: SheetFormat, suffix = '') => ({
-  fileName: `${message(currentLanguage(), name)}${suffix}.${format}`,
+  fileName: `${coreText(name)}${suffix}.${format}`,
   mime: SHEET_MIMES[format],
-  ...long,
 });
 
 export const downloadTemplate = (format: SheetFormat) =>

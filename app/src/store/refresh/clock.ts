@@ -1,11 +1,11 @@
 import {minuteOf, type Home} from '@hrms/core';
+import {AppState} from 'react-native';
 import type {SagaIterator} from 'redux-saga';
 import {delay, put, select, takeEvery} from 'redux-saga/effects';
-import {AppState} from 'react-native';
 import {freshServerTime, hearServerTime} from 'services/serverTime';
 import {api} from '../api/api';
+import {selectKeptHome} from '../cache/slice';
 import type {RootState} from '../reducer';
-import {selectKeptHome} from '../session/home';
 import {CLOCK_TOLERANCE_MS} from '../session/slice';
 import {refreshSlice} from './slice';
 import type {Tag} from './tags';

@@ -4,7 +4,7 @@ import type {CacheEntry} from '../cache/slice';
 import type {Account} from './slice';
 
 /** What the device remembers of one person, as one value so that it is never mixed. */
-interface Memory {
+export interface Memory {
   account: Account;
   cache: CacheEntry[];
 }

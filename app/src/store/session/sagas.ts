@@ -1,5 +1,4 @@
 import {createAction, type Action} from '@reduxjs/toolkit';
-import {i18n, loadChosenLanguage} from 'lib/i18n';
 import {buffers, type SagaIterator, type Task} from 'redux-saga';
 import {
   actionChannel,
@@ -13,6 +12,7 @@ import {
   spawn,
   take,
 } from 'redux-saga/effects';
+import {i18n, loadChosenLanguage} from 'lib/i18n';
 import {request} from 'services/api/client';
 import {
   chooseServer,
@@ -34,13 +34,12 @@ import {wipeDownloads} from 'services/device/files';
 import type {PushChannel} from 'services/push/PushChannel';
 import {watchOtherTabs} from 'services/tabs';
 import {api} from '../api/api';
-import {cacheSlice, type CacheEntry} from '../cache/slice';
+import {cacheSlice, selectKeptHome, type CacheEntry} from '../cache/slice';
 import {listen} from '../listen';
 import type {RootState} from '../reducer';
 import {followClock} from '../refresh/clock';
 import {pushSaga, untilDone} from '../refresh/sagas';
-import {selectKeptHome} from './home';
-import {memory, recall} from './memory';
+import {memory, recall, type Memory} from './memory';
 import {
   sessionSlice,
   signedIn,
@@ -85,9 +84,7 @@ function* remember(): SagaIterator {
 function* repairMemory(): SagaIterator {
   const {account, cache}: ReturnType<typeof selectMemory> =
     yield select(selectMemory);
-  const found: Awaited<ReturnType<typeof memory.read>> = yield call(
-    memory.read,
-  );
+  const found: Memory | null = yield call(memory.read);
   if (!account || found?.account.me.id === account.me.id) return;
   if (yield call(isSignedIn, account.me.id))
     yield call(memory.write, {account, cache});
@@ -113,10 +110,7 @@ function* staySignedIn(account: Account, push: PushChannel): SagaIterator {
 /** Gives whoever is signed in on this device, with the replies that it has kept for them. */
 function* restore(): SagaIterator<Account | null> {
   const tokens: Tokens | null = yield call(storedTokens);
-  const found: Awaited<ReturnType<typeof recall>> = yield call(
-    recall,
-    tokens?.employeeId,
-  );
+  const found: Memory | null = yield call(recall, tokens?.employeeId);
   adoptTokens(found && tokens);
   yield put(cacheSlice.actions.loaded(found?.cache ?? []));
   return found?.account ?? null;

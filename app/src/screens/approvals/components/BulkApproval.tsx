@@ -1,20 +1,20 @@
 import type {PendingDay} from '@hrms/core';
 import {mdiCheckAll} from '@mdi/js';
+import {chunk} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import {Divider} from 'components/Divider';
 import {Column} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
-import {chunk} from 'es-toolkit';
 import {dotted} from 'lib/dotted';
 import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useApproveDays} from 'store/attendance';
-import styled from 'styled-components/native';
 import {color} from 'theme/tokens';
 
 /** Well under the route's limit, so that each call ends within the timeout. */
@@ -25,7 +25,7 @@ interface Report {
   skipped: {day: PendingDay; message: string}[];
 }
 
-/** P12: approves the ticked days, and says which were skipped and why. */
+/** Approves the ticked days, and says which were skipped and why (P12). */
 export function BulkApproval({
   days,
   onDone,

@@ -6,6 +6,7 @@ import {DayChips} from 'components/attendance/chips';
 import {Checkbox} from 'components/fields/Choice';
 import {Column, Row} from 'components/Flex';
 import {ListRow} from 'components/ListRow';
+import {dotted} from 'lib/dotted';
 import {useBackButton} from 'lib/useBackButton';
 import {useFormat} from 'lib/useFormat';
 import {usePendingDays} from 'store/attendance';
@@ -42,7 +43,7 @@ export function DayQueue({managerId, selected, open}: QueueProps) {
           <ListRow
             chevron
             title={day.employee.name}
-            date={`${format.day(day.date)} · ${format.minutes(day.workedMin)}`}
+            date={dotted(format.day(day.date), format.minutes(day.workedMin))}
             selected={addressOf(day) === selected}
             onPress={() => open(addressOf(day))}
             before={

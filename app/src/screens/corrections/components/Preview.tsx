@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {DayChips} from 'components/attendance/chips';
 import {DayChange} from 'components/attendance/DayChange';
 import {Timeline} from 'components/attendance/Timeline';
-import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useDay} from 'store/attendance';
@@ -16,34 +15,25 @@ interface Props {
   input: {employeeId?: string; date: string};
 }
 
-/** C4: the day before and after, or until there is a time, the punches that it has. */
+/** The day before and after, or until there is a time, the punches that it has (C4). */
 export function Preview({preview: {data, error}, input}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {day} = useDay(input.employeeId, input.date);
-  if (data) {
-    return (
-      <Section
-        title={t('corrections.effect', {day: format.day(data.after.date)})}>
-        <DayChange before={data.before} after={data.after} />
-      </Section>
-    );
-  }
+  if (data) return <DayChange before={data.before} after={data.after} />;
   // A refusal that names a field is shown there.
   if (error && Object.keys(error.fields).length === 0) {
     return <Notice tone="warning" message={error.message} />;
   }
   if (!day) return null;
   return (
-    <Section title={format.longDate(day.date)}>
-      <Card>
-        {day.punches.length > 0 ? (
-          <Timeline day={day} />
-        ) : (
-          <Text color="muted">{t('attendance.day.noPunches')}</Text>
-        )}
-      </Card>
-    </Section>
+    <CardSection title={format.longDate(day.date)}>
+      {day.punches.length > 0 ? (
+        <Timeline day={day} />
+      ) : (
+        <Text color="muted">{t('attendance.day.noPunches')}</Text>
+      )}
+    </CardSection>
   );
 }
 

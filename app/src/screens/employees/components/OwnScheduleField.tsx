@@ -9,7 +9,7 @@ import {useOrganisation} from 'store/session/hooks';
 
 type Props = Omit<FieldProps<Schedule | null>, 'label'>;
 
-/** P13: null follows the organisation, whose schedule is also where an own one starts from. */
+/** Null follows the organisation, whose schedule is also where an own one starts from (P13). */
 export function OwnScheduleField({value, onChange, error}: Props) {
   const {t} = useTranslation();
   const wording = useEmployeeText();

@@ -1,16 +1,16 @@
 import {foldText} from '@hrms/core';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {TextField, type TextFieldProps} from 'components/fields/TextField';
 import {Column, Row} from 'components/Flex';
 import {StatusChip} from 'components/StatusChip';
 import {Touchable} from 'components/Touchable';
-import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import {radius, size} from 'theme/tokens';
 
 const SHOWN = 4;
 
-/** E3: free text that offers the values in use, so that one thing keeps one spelling. */
+/** Free text that offers the values in use, so that one thing keeps one spelling (E3). */
 export function SuggestField({
   inUse = [],
   ...field

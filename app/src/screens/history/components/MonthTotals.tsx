@@ -4,14 +4,13 @@ import {sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Hours} from 'components/attendance/Hours';
 import {statusLooks} from 'components/attendance/looks';
-import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 
-/** P9: half a day of leave counts a half. */
+/** Half a day of leave counts a half (P9). */
 const countOf = (days: AttendanceDay[], status: DayStatus) =>
   sumBy(
     days.filter((day) => day.status === status),
@@ -26,28 +25,26 @@ export function MonthTotals({days}: {days: AttendanceDay[]}) {
     flags.some((flag) => flag !== status),
   );
   return (
-    <Section title={t('attendance.history.totals')}>
-      <Card gap={3}>
-        <Row wrap gap={2}>
-          {dayStatus.options.map((status) => (
-            <StatusChip
-              key={status}
-              {...statusLooks[status]}
-              label={`${t(`attendance.status.${status}`)} ${format.number(countOf(days, status))}`}
-            />
-          ))}
-          {flagged.length > 0 && (
-            <StatusChip
-              icon={mdiFlagOutline}
-              label={`${t('attendance.history.flagged')} ${flagged.length}`}
-            />
-          )}
-        </Row>
-        <Row wrap gap={2} justify="space-between" align="baseline">
-          <Text color="muted">{t('attendance.day.worked')}</Text>
-          <Hours minutes={sumBy(days, ({workedMin}) => workedMin)} />
-        </Row>
-      </Card>
-    </Section>
+    <CardSection gap={3} title={t('attendance.history.totals')}>
+      <Row wrap gap={2}>
+        {dayStatus.options.map((status) => (
+          <StatusChip
+            key={status}
+            {...statusLooks[status]}
+            label={`${t(`attendance.status.${status}`)} ${format.number(countOf(days, status))}`}
+          />
+        ))}
+        {flagged.length > 0 && (
+          <StatusChip
+            icon={mdiFlagOutline}
+            label={`${t('attendance.history.flagged')} ${flagged.length}`}
+          />
+        )}
+      </Row>
+      <Row wrap gap={2} justify="space-between" align="baseline">
+        <Text color="muted">{t('attendance.day.worked')}</Text>
+        <Hours minutes={sumBy(days, ({workedMin}) => workedMin)} />
+      </Row>
+    </CardSection>
   );
 }

@@ -5,19 +5,17 @@ import {
   weekdayOf,
   type AttendanceDay,
 } from '@hrms/core';
-import {mdiChevronLeft, mdiChevronRight} from '@mdi/js';
-import {Card} from 'components/Card';
-import {Column, Row} from 'components/Flex';
-import {IconButton} from 'components/IconButton';
-import {Section} from 'components/Section';
-import {Text} from 'components/Text';
 import {sum} from 'es-toolkit';
-import {useFormat} from 'lib/useFormat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useDays} from 'store/attendance';
 import styled from 'styled-components/native';
+import {Column, Row} from 'components/Flex';
+import {CardSection} from 'components/Section';
+import {Stepper} from 'components/Stepper';
+import {Text} from 'components/Text';
+import {useFormat} from 'lib/useFormat';
+import {useDays} from 'store/attendance';
 import {color, radius, size, space} from 'theme/tokens';
 
 interface Props {
@@ -52,37 +50,25 @@ export function WeekChart({employeeId, month, days, start}: Props) {
   const whole = !beyond || neighbour.data;
 
   return (
-    <Section title={t('attendance.history.week')}>
-      <Card flush>
-        <Row paddingY={1}>
-          <IconButton
-            icon={mdiChevronLeft}
-            label={t('attendance.history.previousWeek')}
-            disabled={!addDays(monday, -1).startsWith(month)}
-            onPress={() => setMonday(addDays(monday, -7))}
-          />
-          <Column grow aria-live="polite">
-            <Text color="accent" align="center">
-              {format.dateRange(monday, sunday)}
-            </Text>
-            <Text variant="heading" align="center">
-              {whole ? format.minutes(sum(dates.map(minutesOn))) : '…'}
-            </Text>
-          </Column>
-          <IconButton
-            icon={mdiChevronRight}
-            label={t('attendance.history.nextWeek')}
-            disabled={!addDays(sunday, 1).startsWith(month)}
-            onPress={() => setMonday(addDays(monday, 7))}
-          />
-        </Row>
-        <Row padding={3} align="flex-end">
-          {dates.map((date) => (
-            <Bar key={date} date={date} minutes={minutesOn(date)} top={top} />
-          ))}
-        </Row>
-      </Card>
-    </Section>
+    <CardSection flush title={t('attendance.history.week')}>
+      <Column paddingY={1}>
+        <Stepper
+          unit="week"
+          value={monday}
+          min={`${month}-01`}
+          max={mondayOf(days.at(-1)?.date ?? start)}
+          step={(by) => addDays(monday, 7 * by)}
+          onChange={setMonday}
+          above={format.dateRange(monday, sunday)}
+          label={whole ? format.minutes(sum(dates.map(minutesOn))) : '…'}
+        />
+      </Column>
+      <Row padding={3} align="flex-end">
+        {dates.map((date) => (
+          <Bar key={date} date={date} minutes={minutesOn(date)} top={top} />
+        ))}
+      </Row>
+    </CardSection>
   );
 }
 

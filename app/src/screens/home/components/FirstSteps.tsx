@@ -5,12 +5,11 @@ import {
   mdiCheck,
   mdiMapMarkerRadiusOutline,
 } from '@mdi/js';
-import {IconAvatar} from 'components/Avatar';
-import {Card} from 'components/Card';
-import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
-import {useAppNavigation} from 'navigation/routes';
 import {useTranslation} from 'react-i18next';
+import {IconAvatar} from 'components/Avatar';
+import {ListRow} from 'components/ListRow';
+import {CardSection} from 'components/Section';
+import {useAppNavigation} from 'navigation/routes';
 
 const steps = [
   {name: 'people', icon: mdiAccountPlusOutline, screen: 'Employees'},
@@ -24,24 +23,22 @@ export function FirstSteps({done}: {done: NonNullable<Home['setup']>}) {
   // An organisation can do without an office, and is then not asked for ever.
   if (done.people && done.leaveTypes) return null;
   return (
-    <Section title={t('home.setup.title')}>
-      <Card flush>
-        {steps.map(({name, icon, screen}) => (
-          <ListRow
-            chevron
-            key={name}
-            title={t(`home.setup.${name}.title`)}
-            subtitle={t(done[name] ? 'common.done' : `home.setup.${name}.hint`)}
-            leading={
-              <IconAvatar
-                icon={done[name] ? mdiCheck : icon}
-                tone={done[name] ? 'success' : 'accent'}
-              />
-            }
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
-      </Card>
-    </Section>
+    <CardSection flush title={t('home.setup.title')}>
+      {steps.map(({name, icon, screen}) => (
+        <ListRow
+          chevron
+          key={name}
+          title={t(`home.setup.${name}.title`)}
+          subtitle={t(done[name] ? 'common.done' : `home.setup.${name}.hint`)}
+          leading={
+            <IconAvatar
+              icon={done[name] ? mdiCheck : icon}
+              tone={done[name] ? 'success' : 'accent'}
+            />
+          }
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+    </CardSection>
   );
 }

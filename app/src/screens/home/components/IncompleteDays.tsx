@@ -1,17 +1,17 @@
 import type {Home} from '@hrms/core';
 import {mdiClockAlertOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 const SHOWN_AT_FIRST = 2;
 
-/** P14: each forgotten punch leads to its correction, filled in. */
+/** Each forgotten punch leads to its correction, filled in (P14). */
 export function IncompleteDays({days}: {days: Home['incompleteDays']}) {
   const {t} = useTranslation();
   const format = useFormat();

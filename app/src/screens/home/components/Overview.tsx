@@ -6,17 +6,17 @@ import {
   mdiClockEditOutline,
   mdiTimerSand,
 } from '@mdi/js';
+import {sum} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {CountBadge} from 'components/CountBadge';
 import {ListRow} from 'components/ListRow';
 import {Notice} from 'components/Notice';
 import {OptionSheet} from 'components/sheets/OptionSheet';
-import {sum} from 'es-toolkit';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 const requestLists = [
   {value: 'Leave', icon: mdiBeach},
@@ -69,16 +69,17 @@ export function Overview({home}: {home: Home}) {
         />
       </Card>
       {home.noApprover && <Notice message={t('home.noApprover')} />}
-      <OptionSheet
-        visible={choosing}
-        title={t('home.myRequests')}
-        options={requestLists.map((list) => ({
-          ...list,
-          label: t(`common.menu.${list.value}`),
-        }))}
-        onChange={(screen) => navigation.navigate(screen)}
-        onClose={() => setChoosing(false)}
-      />
+      {choosing && (
+        <OptionSheet
+          title={t('home.myRequests')}
+          options={requestLists.map((list) => ({
+            ...list,
+            label: t(`common.menu.${list.value}`),
+          }))}
+          onChange={(screen) => navigation.navigate(screen)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -61,7 +61,7 @@ function Failed({error, type, before, unconfirmed, today}: FailedProps) {
     );
   }
   if (today.state !== type) return null;
-  // P6: only the reply was lost, as the next read of Home has shown.
+  // Only the reply was lost, as the next read of Home has shown (P6).
   return (
     <Notice
       tone="success"

@@ -1,19 +1,18 @@
-import {IMPORT_FIELDS, message, type ColumnUse} from '@hrms/core';
+import {IMPORT_FIELDS, type ColumnUse} from '@hrms/core';
+import {chunk, uniq} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {SelectField} from 'components/fields/SelectField';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import type {Option} from 'components/sheets/OptionSheet';
 import {Text} from 'components/Text';
-import {chunk, uniq} from 'es-toolkit';
 import {dotted} from 'lib/dotted';
+import {coreText} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {columnsWith, withUse} from 'store/import/reading';
-import type {ImportFlow, Source} from 'store/import/useImport';
-import {useLanguage} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
-import {Step} from './Step';
+import {Step, type StepProps} from './Step';
 
 const ENCODINGS = [
   'utf-8',
@@ -33,15 +32,10 @@ const ENCODINGS = [
   'euc-kr',
 ];
 
-interface Props {
-  flow: ImportFlow;
-  source: Source;
-}
-
-export function ColumnsStep({flow, source}: Props) {
+export function ColumnsStep({flow, source}: StepProps) {
   const {t} = useTranslation();
-  const language = useLanguage();
-  const {number} = useFormat();
+
+  const {counted} = useFormat();
   const {layout, options} = source;
   const columns = columnsWith(layout, options);
   const hasEmail = columns.some(({use}) => use === 'email');
@@ -50,7 +44,7 @@ export function ColumnsStep({flow, source}: Props) {
     {value: 'ignore', label: t('imports.columns.ignore')},
     ...IMPORT_FIELDS.map((value) => ({
       value,
-      label: message(language, `column_${value}`),
+      label: coreText(`column_${value}`),
     })),
   ];
 
@@ -72,20 +66,17 @@ export function ColumnsStep({flow, source}: Props) {
   return (
     <Step
       flow={flow}
-      back={{label: t('common.back'), onPress: flow.restart}}
+
       action={{
         label: t('imports.next'),
         disabled: !hasEmail,
         onPress: () => flow.proceed(source),
       }}>
       <Text color="muted">
-        {t('imports.columns.found', {
-          count: layout.rowCount,
-          total: number(layout.rowCount),
-        })}
+        {t('imports.columns.found', counted(layout.rowCount))}
       </Text>
       {!hasEmail && (
-        <Notice tone="warning" message={message(language, 'no_email_column')} />
+        <Notice tone="warning" message={coreText('no_email_column')} />
       )}
       <Card>
         {chunk(columns, perRow).map((pair, index) => (
@@ -105,7 +96,7 @@ export function ColumnsStep({flow, source}: Props) {
 }
 
 /** Either choice can change the headers, so the columns are recognised anew. */
-function FileChoices({flow, source}: Props) {
+function FileChoices({flow, source}: StepProps) {
   const {t} = useTranslation();
   const {encoding, sheet, sheets} = source.layout;
   if (!encoding && sheets.length < 2) return null;

@@ -1,22 +1,17 @@
 import type {DateExample, DateOrder} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {RadioGroup} from 'components/fields/Choice';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {ImportFlow, Source} from 'store/import/useImport';
-import {Step} from './Step';
+import {Step, type StepProps} from './Step';
 
 const ORDERS = ['dmy', 'mdy'] as const;
 
-interface Props {
-  flow: ImportFlow;
-  source: Source;
-  example: DateExample;
-}
+type Props = StepProps & {example: DateExample};
 
-/** I3: neither order is chosen beforehand, as that would be a guess. */
+/** Neither order is chosen beforehand, as that would be a guess (I3). */
 export function DatesStep({flow, source, example}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -24,10 +19,7 @@ export function DatesStep({flow, source, example}: Props) {
   return (
     <Step
       flow={flow}
-      back={{
-        label: t('common.back'),
-        onPress: () => flow.backToColumns(source),
-      }}
+
       action={{
         label: t('imports.next'),
         disabled: !dateOrder,

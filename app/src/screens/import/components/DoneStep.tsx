@@ -5,17 +5,18 @@ import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
+import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
 import {useMailEnabled} from 'store/session/hooks';
 import {ErrorsButton} from './ErrorsButton';
-import {useCounted, type ReportProps} from './PreviewStep';
+import type {ReportProps} from './PreviewStep';
 import {Step} from './Step';
 import {Totals} from './Totals';
 
 export function DoneStep({flow, source, report}: ReportProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const counted = useCounted();
+  const {counted} = useFormat();
   const mailEnabled = useMailEnabled();
   const {invited, invitable, failed} = report;
   const aboutInvites = () => {
@@ -25,7 +26,7 @@ export function DoneStep({flow, source, report}: ReportProps) {
   return (
     <Step
       flow={flow}
-      back={{label: t('imports.another'), onPress: flow.restart}}
+
       action={{
         label: t('imports.done.see'),
         onPress: () => navigation.popTo('Employees'),

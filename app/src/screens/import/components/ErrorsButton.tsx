@@ -1,34 +1,26 @@
 import {mdiDownload} from '@mdi/js';
-import {Button} from 'components/Button';
-import {useAction} from 'lib/useAction';
 import {useTranslation} from 'react-i18next';
+import {ActionButton} from 'components/ActionButton';
 import {asApiError} from 'services/api/errors';
 import {downloadErrors} from 'store/import/calls';
 import {queryOf} from 'store/import/reading';
-import type {ImportFlow, Source} from 'store/import/useImport';
+import type {StepProps} from './Step';
 
-/** I1: downloads the rows with errors, in the format that the file came in. */
-export function ErrorsButton({
-  flow,
-  source: {file, options, layout},
-}: {
-  flow: ImportFlow;
-  source: Source;
-}) {
+/** Downloads the rows with errors, in the format that the file came in (I1). */
+export function ErrorsButton({flow, source}: StepProps) {
+  const {file, options, layout} = source;
   const {t} = useTranslation();
   const format = layout.encoding ? 'csv' : 'xlsx';
-  const {run, busy} = useAction(() =>
+  const save = () =>
     downloadErrors({file, query: queryOf(options)}, format).catch(
       (error: unknown) => flow.report(asApiError(error)),
-    ),
-  );
+    );
   return (
-    <Button
+    <ActionButton
       variant="secondary"
       icon={mdiDownload}
       label={t('imports.preview.download')}
-      busy={busy}
-      onPress={run}
+      work={save}
     />
   );
 }

@@ -6,16 +6,15 @@ import {
   mdiFileUploadOutline,
   mdiSync,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import {ActionButton} from 'components/ActionButton';
 import {IconAvatar} from 'components/Avatar';
-import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Column, Row} from 'components/Flex';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import {downloadTemplate, type SheetFormat} from 'store/import/calls';
+import {downloadTemplate} from 'store/import/calls';
 import type {ImportFlow} from 'store/import/useImport';
 import {Step} from './Step';
 
@@ -56,25 +55,18 @@ export function PickStep({flow}: {flow: ImportFlow}) {
         title={t('imports.pick.template')}
         hint={t('imports.pick.templateHint')}>
         <Row wrap gap={2}>
-          <Template format="xlsx" />
-          <Template format="csv" />
+          {(['xlsx', 'csv'] as const).map((format) => (
+            <ActionButton
+              grow
+              key={format}
+              variant="secondary"
+              icon={mdiDownload}
+              label={t(`imports.pick.${format}`)}
+              work={() => downloadTemplate(format)}
+            />
+          ))}
         </Row>
       </Section>
     </Step>
-  );
-}
-
-function Template({format}: {format: SheetFormat}) {
-  const {t} = useTranslation();
-  const {run, busy} = useAction(() => downloadTemplate(format));
-  return (
-    <Button
-      grow
-      variant="secondary"
-      icon={mdiDownload}
-      label={t(`imports.pick.${format}`)}
-      busy={busy}
-      onPress={run}
-    />
   );
 }

@@ -6,28 +6,17 @@ import {Checkbox} from 'components/fields/Choice';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import type {ImportFlow, Source} from 'store/import/useImport';
 import {useMailEnabled} from 'store/session/hooks';
 import {ErrorsButton} from './ErrorsButton';
 import {Rows} from './Rows';
-import {Step} from './Step';
+import {Step, type StepProps} from './Step';
 import {Totals} from './Totals';
 
-export interface ReportProps {
-  flow: ImportFlow;
-  source: Source;
-  report: ImportReport;
-}
-
-/** For a plural whose number is written with its thousands apart. */
-export function useCounted() {
-  const {number} = useFormat();
-  return (count: number) => ({count, total: number(count)});
-}
+export type ReportProps = StepProps & {report: ImportReport};
 
 export function PreviewStep({flow, source, report}: ReportProps) {
   const {t} = useTranslation();
-  const counted = useCounted();
+  const {counted} = useFormat();
   const mailEnabled = useMailEnabled();
   const [invite, setInvite] = useState(false);
   const [skipErrors, setSkipErrors] = useState(false);
@@ -40,10 +29,7 @@ export function PreviewStep({flow, source, report}: ReportProps) {
   return (
     <Step
       flow={flow}
-      back={{
-        label: t('common.back'),
-        onPress: () => flow.backToColumns(source),
-      }}
+
       action={
         changing > 0
           ? {

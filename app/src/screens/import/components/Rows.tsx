@@ -113,7 +113,7 @@ function OutcomeRow({row, outcome, name, email, changes}: RowOutcome) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name}
-      subtitle={`${place} · ${email}`}>
+      subtitle={dotted(place, email)}>
       {lines.map((line) => (
         <Text key={line}>{line}</Text>
       ))}

@@ -1,27 +1,33 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button, type ButtonProps} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {Screen} from 'layouts/Screen';
 import {useBackButton} from 'lib/useBackButton';
-import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
-import type {ImportFlow, Work} from 'store/import/useImport';
-import styled from 'styled-components/native';
+import type {ImportFlow, Source, Work} from 'store/import/useImport';
 import {color, radius, space} from 'theme/tokens';
 
 const NUMBERS = {pick: 1, columns: 2, dates: 2, preview: 3, done: 4};
 const STEPS = 3;
 
+/** What each step takes once a file has been read. */
+export interface StepProps {
+  flow: ImportFlow;
+  source: Source;
+}
+
 interface Props {
   flow: ImportFlow;
   action: ButtonProps;
-  back?: Pick<ButtonProps, 'label' | 'onPress'>;
+
   children: ReactNode;
 }
 
 /** What every step has: where it stands, its buttons, and its progress or refusal. */
-export function Step({flow, action, back, children}: Props) {
+export function Step({flow, action, children}: Props) {
   const {t} = useTranslation();
   const {stage, work, problem} = flow;
   const number = NUMBERS[stage.step];
@@ -30,7 +36,8 @@ export function Step({flow, action, back, children}: Props) {
       label: t('files.chooseAgain'),
       onPress: () => flow.pickAgain(stage.source),
     };
-  useBackButton(work || stage.step === 'done' ? undefined : back?.onPress);
+  const back = wayBack(flow);
+  useBackButton(work || stage.step === 'done' ? undefined : back);
   return (
     <Screen
       wide={stage.step === 'columns'}
@@ -41,7 +48,16 @@ export function Step({flow, action, back, children}: Props) {
           {problem && <Notice tone="danger" message={problem.message} />}
           {work && <Progress {...work} />}
           <Row wrap gap={2}>
-            {back && <Button {...back} variant="secondary" disabled={!!work} />}
+            {back && (
+              <Button
+                label={t(
+                  stage.step === 'done' ? 'imports.another' : 'common.back',
+                )}
+                onPress={back}
+                variant="secondary"
+                disabled={!!work}
+              />
+            )}
             <Button {...(pickAgain || action)} grow busy={!!work} />
           </Row>
         </>
@@ -59,6 +75,12 @@ export function Step({flow, action, back, children}: Props) {
       {children}
     </Screen>
   );
+}
+
+function wayBack({stage, restart, backToColumns}: ImportFlow) {
+  if (stage.step === 'pick') return undefined;
+  if (stage.step === 'columns' || stage.step === 'done') return restart;
+  return () => backToColumns(stage.source);
 }
 
 /** Sending can be measured. The server's part cannot, so it is only named. */

@@ -1,5 +1,8 @@
 import {yearOf, type Period} from '@hrms/core';
 import {mdiCalendarRangeOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import type {FieldProps} from 'components/fields/Field';
 import {PickerRow} from 'components/fields/PickerRow';
@@ -10,38 +13,28 @@ import {MonthStepper} from 'components/Stepper';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useHolidays} from 'store/holidays';
-import styled from 'styled-components/native';
 import {color, radius, size} from 'theme/tokens';
 
 type Props = FieldProps<Period>;
 
 export function DateRangeField(props: Props) {
   const format = useFormat();
-  const [open, setOpen] = useState(false);
+
   const {value} = props;
   return (
-    <>
-      <PickerRow
-        {...props}
-        icon={mdiCalendarRangeOutline}
-        text={value && format.dateRange(value.from, value.to)}
-        onPress={() => setOpen(true)}
-      />
-      {open && <RangeSheet {...props} onClose={() => setOpen(false)} />}
-    </>
+    <PickerRow
+      {...props}
+      icon={mdiCalendarRangeOutline}
+      text={value && format.dateRange(value.from, value.to)}
+      sheet={(close) => <RangeSheet {...props} onClose={close} />}
+    />
   );
 }
 
 /** One tap chooses a day, and a second one on a later day makes it a range. */
-function RangeSheet({
-  label,
-  value,
-  onChange,
-  onClose,
-}: Props & {onClose: () => void}) {
+function RangeSheet(props: Props & {onClose: () => void}) {
+  const {label, value, onChange, onClose} = props;
   const {t} = useTranslation();
   const format = useFormat();
   const today = format.today();

@@ -1,13 +1,13 @@
-import {message, type PlannedLeave} from '@hrms/core';
+import type {PlannedLeave} from '@hrms/core';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
-import {useDaysText} from 'components/requests/useDaysText';
 import {Loading} from 'components/States';
 import {Text} from 'components/Text';
+import {coreText} from 'lib/i18n';
+import {useFormat} from 'lib/useFormat';
 import {useLeavePreview} from 'store/leave';
-import {useLanguage} from 'store/session/hooks';
 
 interface Props {
   leave: PlannedLeave;
@@ -18,7 +18,7 @@ interface Props {
 /** What the server would charge, and what would remain of each year's balance. */
 export function LeaveCost({leave, quiet}: Props) {
   const {t} = useTranslation();
-  const language = useLanguage();
+
   const {data, error} = useLeavePreview({body: leave});
   const warn = (text: string) =>
     !quiet && <Notice tone="warning" message={text} />;
@@ -37,20 +37,20 @@ export function LeaveCost({leave, quiet}: Props) {
         ))}
       </Card>
       {data.years.some(({remaining}) => remaining < 0) &&
-        warn(message(language, 'not_enough_balance'))}
+        warn(coreText('not_enough_balance'))}
     </>
   );
 }
 
 function Line({label, days}: {label: string; days: number}) {
-  const daysText = useDaysText();
+  const format = useFormat();
   return (
     <Row accessible gap={3} aria-live="polite">
       <Text grow variant="large">
         {label}
       </Text>
       <Text bold variant="large" color={days < 0 ? 'danger' : 'text'}>
-        {daysText(days)}
+        {format.days(days)}
       </Text>
     </Row>
   );

@@ -1,12 +1,10 @@
 import {periodOf, type Payslip} from '@hrms/core';
 import {mdiDeleteOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {IconButton} from 'components/IconButton';
-import {useConfirm} from 'components/sheets/ConfirmSheet';
-import {useSnackbar} from 'components/Snackbar';
 import {removeChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {findPayslip, useRemovePayslip} from 'store/payslips';
 
 interface Props {
@@ -16,25 +14,26 @@ interface Props {
 
 export function DeletePayslip({payslip, ownerName}: Props) {
   const {t} = useTranslation();
-  const confirm = useConfirm();
-  const tell = useSnackbar();
+
   const remove = useRemovePayslip();
   const {id, employeeId, version} = payslip;
   const words = {name: ownerName, month: useFormat().month(periodOf(payslip))};
-  const deleting = useAction(async () => {
-    const sure = await confirm({
-      title: t('payslips.remove.title'),
-      message: t('payslips.remove.message', words),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (!sure) return;
-    await removeChecked(
-      () => remove({params: {id}, query: {version}}),
-      () => findPayslip(employeeId, (other) => other.id === id),
-    );
-    tell(t('payslips.remove.done', words));
-  });
+  const deleting = useAction(
+    () =>
+      removeChecked(
+        () => remove({params: {id}, query: {version}}),
+        () => findPayslip(employeeId, (other) => other.id === id),
+      ),
+    {
+      ask: {
+        title: t('payslips.remove.title'),
+        message: t('payslips.remove.message', words),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      },
+      done: t('payslips.remove.done', words),
+    },
+  );
   return (
     <IconButton
       icon={mdiDeleteOutline}

@@ -1,10 +1,10 @@
 import {routes, type Employee} from '@hrms/core';
+import {pick} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
 import {TextField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
-import {pick} from 'es-toolkit';
 import {useForm} from 'lib/forms/useForm';
-import {useTranslation} from 'react-i18next';
-import {readMe} from 'store/profile';
+import {readMe} from 'store/account';
 import {useUpdateMe} from 'store/session/hooks';
 
 const valuesOf = ({phone, address}: Employee) => ({
@@ -32,8 +32,8 @@ export function ContactSheet({
       send: ({body, guard, changed}) =>
         updateMe({...pick(body, changed), ...guard}),
       describe: ({phone, address}) => ({
-        phone: [t('profile.phone'), phone],
-        address: [t('profile.address'), address],
+        phone: [t('employees.field.phone'), phone],
+        address: [t('employees.field.address'), address],
       }),
     },
     onSaved: onClose,
@@ -45,14 +45,14 @@ export function ContactSheet({
         optional
         kind="phone"
         autoComplete="tel"
-        label={t('profile.phone')}
+        label={t('employees.field.phone')}
       />
       <TextField
         {...form.field('address')}
         optional
         multiline
         autoComplete="street-address"
-        label={t('profile.address')}
+        label={t('employees.field.address')}
       />
     </FormSheet>
   );

@@ -1,16 +1,15 @@
 import {routes, type RouteInput} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {PasswordField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
-import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
 import {mayHaveArrived} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
-import {useTranslation} from 'react-i18next';
-import {useChangePassword} from 'store/profile';
+import {useChangePassword} from 'store/account';
 
 export function PasswordSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
-  const tell = useSnackbar();
+
   const changePassword = useChangePassword();
   const change = (body: RouteInput<'changePassword'>['body']) =>
     changePassword({body}).then(() => true);
@@ -29,10 +28,8 @@ export function PasswordSheet({onClose}: {onClose: () => void}) {
       amend: (_saved, {body}, earlier) =>
         change({current: earlier.body.password, password: body.password}),
     },
-    onSaved() {
-      onClose();
-      tell(t('profile.passwordChanged'));
-    },
+    done: t('profile.passwordChanged'),
+    onSaved: onClose,
   });
   return (
     <FormSheet

@@ -5,15 +5,14 @@ import {
   type Organisation,
   type SentOffice,
 } from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {
   OfficeFormSheet,
   officeValues,
   type OfficeValues,
 } from 'components/sheets/OfficeSheet';
-import {useSnackbar} from 'components/Snackbar';
 import type {Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
-import {useTranslation} from 'react-i18next';
 import {ApiError} from 'services/api/errors';
 import {readOrganisation, useUpdateOrganisation} from 'store/settings';
 
@@ -81,16 +80,14 @@ function useSaving({
 
 export function StoredOfficeSheet(props: Props) {
   const {t} = useTranslation();
-  const tell = useSnackbar();
+
   const {opened, onClose} = props;
   const form = useForm({
     schema: office,
     defaults: officeValues(opened),
     saving: useSaving(props),
-    onSaved() {
-      onClose();
-      tell(t('common.saved'));
-    },
+    done: t('common.saved'),
+    onSaved: onClose,
   });
   return (
     <OfficeFormSheet

@@ -1,12 +1,11 @@
 import type {RouteReply} from '@hrms/core';
-import {Card} from 'components/Card';
+import {useTranslation} from 'react-i18next';
 import {ListRow} from 'components/ListRow';
 import {Notice} from 'components/Notice';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {StatusChip} from 'components/StatusChip';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation, type ApprovalTab} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 
 type Counts = RouteReply<'getUnresolved'>;
 
@@ -19,7 +18,7 @@ const rows: {name: keyof Counts; tab?: ApprovalTab}[] = [
   {name: 'rejectedDays'},
 ];
 
-/** P15: what could still change the month's figures. */
+/** What could still change the month's figures (P15). */
 export function Unresolved({counts}: {counts: Counts}) {
   const {t} = useTranslation();
   const format = useFormat();
@@ -28,23 +27,22 @@ export function Unresolved({counts}: {counts: Counts}) {
   if (open.length === 0)
     return <Notice tone="success" message={t('timesheet.resolved')} />;
   return (
-    <Section
+    <CardSection
+      flush
       title={t('timesheet.unresolved')}
       hint={t('timesheet.unresolvedHint')}>
-      <Card flush>
-        {open.map(({name, tab}) => (
-          <ListRow
-            key={name}
-            title={t(`timesheet.open.${name}`)}
-            subtitle={tab ? null : t('timesheet.inDetail')}
-            trailing={
-              <StatusChip tone="warning" label={format.number(counts[name])} />
-            }
-            chevron={Boolean(tab)}
-            onPress={tab && (() => navigation.navigate('Approvals', {tab}))}
-          />
-        ))}
-      </Card>
-    </Section>
+      {open.map(({name, tab}) => (
+        <ListRow
+          key={name}
+          title={t(`timesheet.open.${name}`)}
+          subtitle={tab ? null : t('timesheet.inDetail')}
+          trailing={
+            <StatusChip tone="warning" label={format.number(counts[name])} />
+          }
+          chevron={Boolean(tab)}
+          onPress={tab && (() => navigation.navigate('Approvals', {tab}))}
+        />
+      ))}
+    </CardSection>
   );
 }

@@ -7,7 +7,7 @@ import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {Notice} from 'components/Notice';
 import {useEmployeeText} from 'components/people/useEmployeeText';
-import {Section} from 'components/Section';
+import {CardSection, Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useMailEnabled} from 'store/session/hooks';
 import {draftOf, textOf} from '../form/draft';
@@ -82,20 +82,20 @@ export function BulkOutcome({
         />
       )}
       {skipped.length > 0 && (
-        <Section title={t('employees.bulk.skipped', {count: skipped.length})}>
-          <Card gap={3}>
-            {skipped.map(({id, name, message, current}) => (
-              <Column key={id}>
-                <Text bold>{name ?? t('employees.bulk.unknown')}</Text>
-                {current && action !== 'invite' ? (
-                  <Overtaken action={action} record={current} />
-                ) : (
-                  <Text color="muted">{message}</Text>
-                )}
-              </Column>
-            ))}
-          </Card>
-        </Section>
+        <CardSection
+          gap={3}
+          title={t('employees.bulk.skipped', {count: skipped.length})}>
+          {skipped.map(({id, name, message, current}) => (
+            <Column key={id}>
+              <Text bold>{name ?? t('employees.bulk.unknown')}</Text>
+              {current && action !== 'invite' ? (
+                <Overtaken action={action} record={current} />
+              ) : (
+                <Text color="muted">{message}</Text>
+              )}
+            </Column>
+          ))}
+        </CardSection>
       )}
       {invites.length > 0 && (
         <Section

@@ -1,12 +1,12 @@
+import {useTranslation} from 'react-i18next';
 import {SwitchField} from 'components/fields/Choice';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {useLeavingPreview} from 'store/employees';
 import {Consequences} from '../leaving/Consequences';
 import {rejoinDate} from './draft';
 import type {Editing} from './useEmployeeForm';
 
-/** E9 and E10: the switch deactivates or rehires, and says what follows before the save. */
+/** The switch deactivates or rehires, and says what follows before the save (E9, E10). */
 export function ActiveField({editing: {id, base, form}}: {editing: Editing}) {
   const {t} = useTranslation();
   const today = useFormat().today();

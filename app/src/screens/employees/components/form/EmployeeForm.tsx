@@ -1,4 +1,4 @@
-import {fields, LANGUAGES} from '@hrms/core';
+import {fields} from '@hrms/core';
 import {mdiShieldAccountOutline, mdiTranslate} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
@@ -9,9 +9,9 @@ import {PersonField} from 'components/fields/PersonField';
 import {SelectField} from 'components/fields/SelectField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {Screen} from 'layouts/Screen';
-import {languageNames} from 'lib/i18n';
+import {LANGUAGE_OPTIONS} from 'lib/i18n';
 import {useSuggestions} from 'store/employees';
 import {useMailEnabled} from 'store/session/hooks';
 import {useWidth} from 'theme/useWidth';
@@ -90,79 +90,70 @@ export function EmployeeForm({
         />
         {holder('email')}
       </Card>
-      <Section title={t('employees.form.job')}>
-        <Card>
-          <SuggestField
-            {...field('jobTitle')}
-            optional
-            inUse={suggestions?.jobTitles}
-          />
-          <SuggestField
-            {...field('department')}
-            optional
-            inUse={suggestions?.departments}
-          />
-          <PersonField
-            {...field('managerId')}
-            optional
-            filter={{managerFor: id}}
-            placeholder={t('employees.form.noManager')}
-            hint={t('employees.form.managerHint')}
-          />
-          <SelectField
-            {...field('role')}
-            icon={mdiShieldAccountOutline}
-            hint={t(`employees.form.role.${form.values.role}`)}
-            options={fields.role.options.map((value) => ({
-              value,
-              label: t(`common.role.${value}`),
-              hint: t(`employees.form.role.${value}`),
-            }))}
-          />
-        </Card>
-      </Section>
-      <Section title={t('employees.form.contact')}>
-        <Card>
-          <TextField
-            {...field('phone')}
-            optional
-            kind="phone"
-            autoComplete="off"
-          />
-          <TextField
-            {...field('address')}
-            optional
-            multiline
-            autoComplete="off"
-          />
-          <SelectField
-            {...field('language')}
-            icon={mdiTranslate}
-            options={LANGUAGES.map((value) => ({
-              value,
-              label: languageNames[value],
-            }))}
-          />
-        </Card>
-      </Section>
-      <Section title={t('employees.form.employment')}>
-        <Card>
-          <TextField
-            {...field('code')}
-            kind="code"
-            {...(!base && {
-              optional: true,
-              placeholder: suggestions?.nextCode,
-              hint: t('employees.form.codeHint'),
-            })}
-          />
-          {holder('code')}
-          <DateField {...field('joinDate')} />
-          <OwnScheduleField {...form.field('schedule')} />
-          <Divider />
-          <ActiveField editing={editing} />
-        </Card>
-      </Section>
+      <CardSection title={t('employees.form.job')}>
+        <SuggestField
+          {...field('jobTitle')}
+          optional
+          inUse={suggestions?.jobTitles}
+        />
+        <SuggestField
+          {...field('department')}
+          optional
+          inUse={suggestions?.departments}
+        />
+        <PersonField
+          {...field('managerId')}
+          optional
+          filter={{managerFor: id}}
+          placeholder={t('employees.form.noManager')}
+          hint={t('employees.form.managerHint')}
+        />
+        <SelectField
+          {...field('role')}
+          icon={mdiShieldAccountOutline}
+          hint={t(`employees.form.role.${form.values.role}`)}
+          options={fields.role.options.map((value) => ({
+            value,
+            label: t(`common.role.${value}`),
+            hint: t(`employees.form.role.${value}`),
+          }))}
+        />
+      </CardSection>
+      <CardSection title={t('employees.form.contact')}>
+        <TextField
+          {...field('phone')}
+          optional
+          kind="phone"
+          autoComplete="off"
+        />
+        <TextField
+          {...field('address')}
+          optional
+          multiline
+          autoComplete="off"
+        />
+        <SelectField
+          {...field('language')}
+          icon={mdiTranslate}
+          options={LANGUAGE_OPTIONS}
+        />
+      </CardSection>
+      <CardSection title={t('employees.form.employment')}>
+        <TextField
+          {...field('code')}
+          kind="code"
+          {...(!base && {
+            optional: true,
+            placeholder: suggestions?.nextCode,
+            hint: t('employees.form.codeHint'),
+          })}
+        />
+        {holder('code')}
+        <DateField {...field('joinDate')} />
+        <OwnScheduleField {...form.field('schedule')} />
+        <Divider />
+        <ActiveField editing={editing} />
+      </CardSection>
     </Screen>
   );
 }

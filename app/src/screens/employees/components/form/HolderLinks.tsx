@@ -3,14 +3,14 @@ import {
   mdiAccountArrowRightOutline,
   mdiAccountReactivateOutline,
 } from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import {Row} from 'components/Flex';
 import {useAppNavigation} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {ApiError} from 'services/api/errors';
-import {useEmployee} from 'store/employees';
-import styled from 'styled-components/native';
+import {usePerson} from 'store/employees';
 import {space} from 'theme/tokens';
 import {RehireSheet} from '../leaving/RehireSheet';
 
@@ -21,14 +21,14 @@ interface Props {
   onRehired?: (id: string) => void;
 }
 
-/** E1: under a clash, the way to the record that holds the value. The form stays as it is. */
+/** Under a clash, the way to the record that holds the value. The form stays as it is (E1). */
 export function HolderLinks({refusal, onRehired}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [rehiring, setRehiring] = useState(false);
   const holder = holderShape.safeParse(refusal.body.holder).data;
   const left = holder?.status === 'inactive';
-  const leaver = useEmployee(left ? {params: {id: holder.id}} : null).data;
+  const leaver = usePerson(left ? holder.id : undefined);
   if (!holder) return null;
   const {id, name} = holder;
   return (

@@ -5,8 +5,8 @@ import {
   type Role,
   type Schedule,
 } from '@hrms/core';
-import type {Person} from 'components/fields/PersonField';
 import {pick} from 'es-toolkit';
+import type {Person} from 'components/fields/PersonField';
 
 /** What the form holds, under the contract's names. */
 export interface Draft {
@@ -92,7 +92,7 @@ export function textOf(draft: Draft, field: DraftField) {
   return String(draft[field] ?? '') || null;
 }
 
-/** E10: today, unless the earlier employment reaches that far. */
+/** Today, unless the earlier employment reaches that far (E10). */
 export const rejoinDate = (
   {lastDay}: Pick<Employee, 'lastDay'>,
   today: string,

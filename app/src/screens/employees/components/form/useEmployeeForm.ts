@@ -1,5 +1,4 @@
 import {
-  message,
   routes,
   type EditGuard,
   type Employee,
@@ -11,7 +10,7 @@ import {useRef} from 'react';
 import {useEmployeeText} from 'components/people/useEmployeeText';
 import type {Described, Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
-import {currentLanguage} from 'lib/i18n';
+import {coreText} from 'lib/i18n';
 import {readEmployee, useSaveEmployee} from 'store/employees';
 import {useUnmailedInvite} from '../invite/useInviting';
 import {draftOf, inputOf, textOf, type Draft, type DraftField} from './draft';
@@ -86,10 +85,7 @@ export function useEmployeeForm({record, draft, onSaved}: FormStart) {
     defaults: draft,
     toInput: inputOf,
     check: ({code}) => ({
-      code:
-        record && !code.trim()
-          ? message(currentLanguage(), 'required')
-          : undefined,
+      code: record && !code.trim() ? coreText('required') : undefined,
     }),
     saving: useSaving(record),
     onSaved: finish,

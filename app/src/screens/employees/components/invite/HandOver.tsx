@@ -90,7 +90,7 @@ export const handOverContent = (props: Props) => ({
   footer: <Buttons {...props} />,
 });
 
-/** E8: an invite as a QR code, a code to type, and a link to copy or share. */
+/** An invite as a QR code, a code to type, and a link to copy or share (E8). */
 export function HandOverSheet({
   onClose,
   ...props

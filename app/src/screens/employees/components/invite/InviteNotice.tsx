@@ -2,34 +2,30 @@ import type {Employee, Invite, IssuedInvite} from '@hrms/core';
 import {mdiEmailOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button} from 'components/Button';
+import {ActionButton} from 'components/ActionButton';
 import {Notice} from 'components/Notice';
-import {useConfirm} from 'components/sheets/ConfirmSheet';
-import {useSnackbar} from 'components/Snackbar';
 import {sendChecked, sendRepeatable} from 'lib/forms/outcome';
-import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {readEmployee, useInvite, useRevokeInvite} from 'store/employees';
 import {useMailEnabled} from 'store/session/hooks';
 import {HandOverSheet} from './HandOver';
 
-/** E7: where an invite stands, and what can be done about it. */
-export function InviteNotice({
-  person,
-  invite,
-}: {
+interface Props {
   person: Employee;
   invite: Invite;
-}) {
+}
+
+/** Where an invite stands, and what can be done about it (E7). */
+export function InviteNotice({person, invite}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-  const tell = useSnackbar();
-  const confirm = useConfirm();
+
   const mailEnabled = useMailEnabled();
   const issue = useInvite();
   const revokeInvite = useRevokeInvite();
   const [issued, setIssued] = useState<IssuedInvite>();
   const {id, name, email} = person;
+  const {state, expiresAt, error} = invite;
 
   /** The stored invite, if it is as a write meant to leave it. */
   const findInvite = (wanted: (stored: Invite) => boolean) => async () => {
@@ -37,33 +33,19 @@ export function InviteNotice({
     return stored && wanted(stored) ? stored : undefined;
   };
 
-  const handOver = useAction(async () =>
-    setIssued(await sendRepeatable(() => issue({params: {id}}))),
-  );
-  const resend = useAction(async () => {
-    await sendChecked<unknown>(
+  const handOver = async () =>
+    setIssued(await sendRepeatable(() => issue({params: {id}})));
+  const resend = () =>
+    sendChecked<unknown>(
       () => issue({params: {id}}),
-      findInvite(
-        (stored) => (stored.expiresAt ?? '') > (invite.expiresAt ?? ''),
-      ),
+      findInvite((stored) => (stored.expiresAt ?? '') > (expiresAt ?? '')),
     );
-    tell(t('employees.invite.sending', {email}));
-  });
-  const revoke = useAction(async () => {
-    const yes = await confirm({
-      title: t('employees.invite.revokeTitle'),
-      message: t('employees.invite.revokeMessage', {name}),
-      confirmLabel: t('employees.invite.revoke'),
-      danger: true,
-    });
-    if (!yes) return;
-    await sendChecked<unknown>(
+  const revoke = () =>
+    sendChecked<unknown>(
       () => revokeInvite({params: {id}}),
       findInvite((stored) => stored.state === 'revoked'),
     );
-  });
 
-  const {state, expiresAt, error} = invite;
   const until =
     state !== 'expired' &&
     state !== 'revoked' &&
@@ -88,26 +70,31 @@ export function InviteNotice({
         )}
         message={sentences.filter(Boolean).join(' ')}>
         {mailEnabled && (
-          <Button
+          <ActionButton
             variant="link"
             label={t(
               until ? 'employees.invite.resend' : 'employees.invite.send',
             )}
-            busy={resend.busy}
-            onPress={resend.run}
+            work={resend}
+            done={t('employees.invite.sending', {email})}
           />
         )}
-        <Button
+        <ActionButton
           variant="link"
           label={t('employees.invite.handOver')}
-          busy={handOver.busy}
-          onPress={handOver.run}
+          work={handOver}
         />
         {until && (
-          <Button
+          <ActionButton
             variant="link"
             label={t('employees.invite.revoke')}
-            onPress={revoke.run}
+            ask={{
+              title: t('employees.invite.revokeTitle'),
+              message: t('employees.invite.revokeMessage', {name}),
+              confirmLabel: t('employees.invite.revoke'),
+              danger: true,
+            }}
+            work={revoke}
           />
         )}
       </Notice>

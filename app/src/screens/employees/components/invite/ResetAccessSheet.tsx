@@ -1,14 +1,14 @@
 import {routes, type Employee, type IssuedInvite} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readEmployee, useInvite, useResetAccess} from 'store/employees';
 import {handOverContent} from './HandOver';
 
-/** E7: asks first, and then shows the new invite. */
+/** Asks first, and then shows the new invite (E7). */
 export function ResetAccessSheet({
   person,
   onClose,

@@ -11,8 +11,8 @@ import {useOrganisation} from 'store/session/hooks';
 export type Invitee = Pick<Employee, 'name' | 'email'>;
 
 /**
- * E8: for a record that was just invited, gives an invite to hand over if no mail
- * will carry one. A failure here is no failure of the save: the record offers it again.
+ * For a record that was just invited, gives an invite to hand over if no mail will
+ * carry one. A failure here is no failure of the save: the record offers it again (E8).
  */
 export function useUnmailedInvite() {
   const invite = useInvite();

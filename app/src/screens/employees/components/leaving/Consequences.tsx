@@ -7,6 +7,7 @@ import {
   mdiCheckDecagramOutline,
   mdiLogout,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {Button} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Icon} from 'components/Icon';
@@ -15,7 +16,6 @@ import {Loading} from 'components/States';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import type {Query} from 'store/api/query';
 import {useMe} from 'store/session/hooks';
 
@@ -97,7 +97,7 @@ function Effects({employeeId, onLeave, data}: Props & {data: LeavingPreview}) {
   );
 }
 
-/** E9: what a deactivation would do, or why it would be refused. */
+/** What a deactivation would do, or why it would be refused (E9). */
 export function Consequences(props: Props) {
   const {t} = useTranslation();
   const {data, error, fetching, refetch} = props.preview;

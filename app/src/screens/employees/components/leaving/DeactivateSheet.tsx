@@ -1,10 +1,10 @@
 import {routes, type Employee, type RouteReply} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {Divider} from 'components/Divider';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {readEmployee, useDeactivate, useLeavingPreview} from 'store/employees';
 import {Consequences} from './Consequences';
 import {
@@ -23,7 +23,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** E9: when, who takes over, and what follows. Nothing can be confirmed before that is on screen. */
+/** When, who takes over, and what follows. Nothing can be confirmed before that is on screen (E9). */
 export function DeactivateSheet({person, onClose}: Props) {
   const {t} = useTranslation();
   const tell = useSnackbar();

@@ -1,11 +1,11 @@
 import type {EmployeeFilters} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {RadioGroup} from 'components/fields/Choice';
 import {DateField} from 'components/fields/DateField';
 import type {FieldProps} from 'components/fields/Field';
 import {PersonSheet, type Person} from 'components/fields/PersonField';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 type Successor = 'ownManager' | 'nobody' | Person;
 
@@ -108,7 +108,7 @@ export function SuccessorField({
         <PersonSheet
           title={label}
           filter={filter}
-          onPick={({id, name}) => onChange({id, name})}
+          onPick={onChange}
           onClose={() => setPicking(false)}
         />
       )}

@@ -1,4 +1,6 @@
 import {routes, type Employee, type IssuedInvite} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {DateField} from 'components/fields/DateField';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
@@ -6,8 +8,6 @@ import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {readEmployee, useReactivate} from 'store/employees';
 import {rejoinDate} from '../form/draft';
 import {handOverContent} from '../invite/HandOver';
@@ -19,7 +19,7 @@ interface Props {
   onDone: () => void;
 }
 
-/** E10: the same record, from a new join date. */
+/** The same record, from a new join date (E10). */
 export function RehireSheet({person, onClose, onDone}: Props) {
   const {t} = useTranslation();
   const tell = useSnackbar();

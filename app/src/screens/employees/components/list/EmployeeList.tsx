@@ -4,6 +4,8 @@ import {
   mdiAccountSearchOutline,
   mdiClose,
 } from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Checkbox} from 'components/fields/Choice';
 import {Column} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
@@ -12,10 +14,8 @@ import {ListScreen} from 'layouts/ListScreen';
 import type {FrameProps} from 'layouts/ScreenFrame';
 import {useBackButton} from 'lib/useBackButton';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
-import {useEmployeeList} from 'store/people';
+import {useEmployeeList} from 'store/employees';
 import {useMe} from 'store/session/hooks';
-import styled from 'styled-components/native';
 import {space} from 'theme/tokens';
 import {BulkBar} from '../bulk/BulkBar';
 import {PersonRow} from '../PersonRow';
@@ -61,7 +61,7 @@ export function EmployeeList({view, openId, onOpen}: Props) {
       title,
       actions: <ListActions view={view} onSelect={selection.begin} />,
       floating: {
-        label: t('employees.list.add'),
+        label: t('employees.form.add'),
         onPress: () => navigation.navigate('EmployeeForm'),
       },
     };
@@ -70,7 +70,7 @@ export function EmployeeList({view, openId, onOpen}: Props) {
   function empty(): EmptyStateProps {
     const nobody = {
       icon: mdiAccountSearchOutline,
-      title: t('employees.list.none'),
+      title: t('common.person.none'),
     };
     if (view.filtered) {
       const action = {label: t('employees.list.clear'), onPress: view.clear};

@@ -2,6 +2,9 @@ import {
   mdiCheckboxMultipleMarkedOutline,
   mdiDotsVertical,
   mdiEmailFastOutline,
+  mdiFileDelimitedOutline,
+  mdiFileExcelOutline,
+  mdiFileUploadOutline,
 } from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,11 +14,18 @@ import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
+import {useFormat} from 'lib/useFormat';
+import {useAppNavigation} from 'navigation/routes';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useInviteWaiting} from 'store/employees';
+import {downloadExport, type SheetFormat} from 'store/import/calls';
 import {useMailEnabled} from 'store/session/hooks';
-import {useImportAndExport} from './useImportAndExport';
 import type {ListView} from './useListView';
+
+const FORMATS = [
+  {format: 'xlsx', icon: mdiFileExcelOutline},
+  {format: 'csv', icon: mdiFileDelimitedOutline},
+] as const;
 
 interface Props {
   view: ListView;
@@ -25,10 +35,30 @@ interface Props {
 /** The header's actions, for an admin. `view.filter` is what the list shows. */
 export function ListActions({view, onSelect}: Props) {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const tell = useSnackbar();
+  const {today} = useFormat();
   const [open, setOpen] = useState(false);
   const inviteWaiting = useInviteEveryone({view, onSelect});
+  const exporting = useAction(async (format: SheetFormat) => {
+    tell(t('imports.export.preparing'));
+    await downloadExport(view.filter, format, today());
+    tell(t('imports.export.ready'));
+  });
+  const filtered = Object.values(view.filter).some(Boolean);
   const menu: Option<() => unknown>[] = [
-    ...useImportAndExport(view.filter),
+    {
+      icon: mdiFileUploadOutline,
+      label: t('employees.list.import'),
+      hint: t('imports.hint'),
+      value: () => navigation.navigate('EmployeeImport'),
+    },
+    ...FORMATS.map(({format, icon}) => ({
+      icon,
+      label: t(`imports.export.${format}`),
+      hint: t(filtered ? 'imports.export.filtered' : 'imports.export.everyone'),
+      value: () => exporting.run(format),
+    })),
     {
       icon: mdiEmailFastOutline,
       label: t('employees.invite.waiting.action'),
@@ -48,13 +78,14 @@ export function ListActions({view, onSelect}: Props) {
         label={t('employees.list.more')}
         onPress={() => setOpen(true)}
       />
-      <OptionSheet
-        visible={open}
-        title={t('employees.list.more')}
-        options={menu}
-        onChange={(act) => act()}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <OptionSheet
+          title={t('employees.list.more')}
+          options={menu}
+          onChange={(act) => act()}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }

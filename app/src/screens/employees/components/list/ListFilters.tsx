@@ -5,7 +5,7 @@ import {PersonSheet} from 'components/fields/PersonField';
 import {FilterChip, FilterChips} from 'components/FilterChip';
 import {ANY_MANAGER} from 'components/people/managers';
 import {OptionSheet, type Option} from 'components/sheets/OptionSheet';
-import {useEmployee, useSuggestions} from 'store/employees';
+import {usePerson, useSuggestions} from 'store/employees';
 import type {ListView} from './useListView';
 
 interface MenuProps {
@@ -27,17 +27,18 @@ function MenuChip({title, options, value, onChange}: MenuProps) {
         selected={value !== undefined}
         onPress={() => setOpen(true)}
       />
-      <OptionSheet<string | undefined>
-        visible={open}
-        title={title}
-        options={[
-          {value: undefined, label: t('employees.list.any')},
-          ...options,
-        ]}
-        value={value}
-        onChange={onChange}
-        onClose={() => setOpen(false)}
-      />
+      {open && (
+        <OptionSheet<string | undefined>
+          title={title}
+          options={[
+            {value: undefined, label: t('employees.list.any')},
+            ...options,
+          ]}
+          value={value}
+          onChange={onChange}
+          onClose={() => setOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -47,7 +48,7 @@ function ManagerChip({view}: {view: ListView}) {
   const {t} = useTranslation();
   const [open, setOpen] = useState(false);
   const id = view.filter.managerId;
-  const name = useEmployee(id ? {params: {id}} : null).data?.name;
+  const name = usePerson(id)?.name;
   const title = t('employees.field.managerId');
   return (
     <>

@@ -1,5 +1,7 @@
 import {MAX_BULK, type RouteReply} from '@hrms/core';
 import {mdiAccountMultiplePlusOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
+import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
@@ -7,9 +9,7 @@ import {EmptyState} from 'components/States';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation} from 'navigation/routes';
-import {useTranslation} from 'react-i18next';
 import {useMe} from 'store/session/hooks';
-import styled from 'styled-components/native';
 import {size} from 'theme/tokens';
 import type {ListView} from './useListView';
 import type {Selection} from './useSelection';
@@ -79,7 +79,7 @@ export function ListSummary({page, view, selection}: Props) {
     <Line wrap paddingX={2} justify="space-between">
       <Column paddingX={2}>
         <Text color="muted" aria-live="polite">
-          {t('employees.list.count', {count, total: format.number(count)})}
+          {t('employees.list.count', format.counted(count))}
         </Text>
       </Column>
       {button && <Button variant="link" {...button} />}

@@ -2,12 +2,11 @@ import type {HistoryEntry} from '@hrms/core';
 import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {Button} from 'components/Button';
-import {Card} from 'components/Card';
 import {CutShort} from 'components/CutShort';
 import {Column} from 'components/Flex';
 import {useEmployeeText} from 'components/people/useEmployeeText';
-import {Section} from 'components/Section';
-import {ErrorState, Loading} from 'components/States';
+import {CardSection} from 'components/Section';
+import {Awaiting} from 'components/States';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useEmployeeHistory} from 'store/employees';
@@ -38,36 +37,29 @@ function Entry({entry}: {entry: HistoryEntry}) {
   );
 }
 
-/** E11: who changed what and when, newest first. */
+/** Who changed what and when, newest first (E11). */
 export function ChangeHistory({id}: {id: string}) {
   const {t} = useTranslation();
   const history = useEmployeeHistory({params: {id}, query: {limit: 10}});
-  const {data, error, items} = history;
+  const {data, items} = history;
   // The oldest entry is always the record's creation.
   const more = data?.nextCursor && items.at(-1)?.action !== 'created';
   return (
-    <Section title={t('employees.history.title')}>
-      <Card>
-        {!data &&
-          (error ? (
-            <ErrorState error={error} onRetry={history.refetch} />
-          ) : (
-            <Loading />
-          ))}
-        {items.map((entry) => (
-          <Entry key={entry.id} entry={entry} />
-        ))}
-        {history.cutShort && <CutShort />}
-        {more && !history.cutShort && (
-          <Button
-            variant="link"
-            label={t('employees.history.more')}
-            busy={history.loadingMore}
-            onPress={history.loadMore}
-          />
-        )}
-      </Card>
-    </Section>
+    <CardSection title={t('employees.history.title')}>
+      {!data && <Awaiting query={history} />}
+      {items.map((entry) => (
+        <Entry key={entry.id} entry={entry} />
+      ))}
+      {history.cutShort && <CutShort />}
+      {more && !history.cutShort && (
+        <Button
+          variant="link"
+          label={t('employees.history.more')}
+          busy={history.loadingMore}
+          onPress={history.loadMore}
+        />
+      )}
+    </CardSection>
   );
 }
 

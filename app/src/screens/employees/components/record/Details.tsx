@@ -10,10 +10,9 @@ import {
   mdiTranslate,
 } from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {Card} from 'components/Card';
 import {Column} from 'components/Flex';
 import {useEmployeeText} from 'components/people/useEmployeeText';
-import {Section} from 'components/Section';
+import {CardSection} from 'components/Section';
 import {useSnackbar} from 'components/Snackbar';
 import {ValueRow} from 'components/ValueRow';
 import {callPhone, writeMail} from 'services/device/links';
@@ -34,42 +33,40 @@ export function Details({person}: {person: Employee}) {
   const reach = async (opening: Promise<boolean>) =>
     (await opening) || tell(t('employees.record.noApp'));
   return (
-    <Section title={t('employees.record.details')}>
-      <Card flush>
-        <Column paddingY={1.5}>
-          <ValueRow
-            icon={mdiEmailOutline}
-            label={wording.label('email')}
-            value={email}
-            onPress={() => reach(writeMail(email))}
-          />
-          <ValueRow
-            icon={mdiPhoneOutline}
-            label={wording.label('phone')}
-            value={phone}
-            onPress={() => phone && reach(callPhone(phone))}
-          />
-          {plain
-            .filter(({field}) => person[field])
-            .map(({field, icon}) => (
-              <ValueRow
-                key={field}
-                icon={icon}
-                label={wording.label(field)}
-                value={wording.value(field, person[field])}
-              />
-            ))}
-          <ValueRow
-            icon={mdiClockOutline}
-            label={wording.label('schedule')}
-            value={
-              schedule
-                ? wording.schedule(schedule)
-                : t('employees.record.usualSchedule')
-            }
-          />
-        </Column>
-      </Card>
-    </Section>
+    <CardSection flush title={t('employees.record.details')}>
+      <Column paddingY={1.5}>
+        <ValueRow
+          icon={mdiEmailOutline}
+          label={wording.label('email')}
+          value={email}
+          onPress={() => reach(writeMail(email))}
+        />
+        <ValueRow
+          icon={mdiPhoneOutline}
+          label={wording.label('phone')}
+          value={phone}
+          onPress={() => phone && reach(callPhone(phone))}
+        />
+        {plain
+          .filter(({field}) => person[field])
+          .map(({field, icon}) => (
+            <ValueRow
+              key={field}
+              icon={icon}
+              label={wording.label(field)}
+              value={wording.value(field, person[field])}
+            />
+          ))}
+        <ValueRow
+          icon={mdiClockOutline}
+          label={wording.label('schedule')}
+          value={
+            schedule
+              ? wording.schedule(schedule)
+              : t('employees.record.usualSchedule')
+          }
+        />
+      </Column>
+    </CardSection>
   );
 }

@@ -31,7 +31,7 @@ export function Identity({person}: {person: Employee}) {
   const navigation = useAppNavigation();
   const me = useMe();
   const job = jobOf(person);
-  // E13: a manager does not see a report's payslips.
+  // A manager does not see a report's payslips (E13).
   const screens = theirScreens.filter(
     ({name}) => name !== 'Payslips' || me.role === 'admin',
   );

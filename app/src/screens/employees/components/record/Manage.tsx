@@ -1,14 +1,11 @@
 import type {RouteReply} from '@hrms/core';
 import {mdiAccountOffOutline, mdiLockReset, mdiTrashCanOutline} from '@mdi/js';
+import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
-import {Card} from 'components/Card';
 import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
-import {useConfirm} from 'components/sheets/ConfirmSheet';
-import {useSnackbar} from 'components/Snackbar';
+import {CardSection} from 'components/Section';
 import {removeChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
-import {useTranslation} from 'react-i18next';
 import {readEmployee, useDeleteEmployee} from 'store/employees';
 
 interface Props {
@@ -21,29 +18,29 @@ interface Props {
 /** The weighty actions, of which only those that can apply are offered. */
 export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
   const {t} = useTranslation();
-  const tell = useSnackbar();
-  const confirm = useConfirm();
+
   const deleteEmployee = useDeleteEmployee();
   const {id, name, version} = person;
-  const remove = useAction(async () => {
-    const yes = await confirm({
-      title: t('employees.record.deleteTitle', {name}),
-      message: t('employees.record.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-    });
-    if (!yes) return;
-    await removeChecked(
-      () => deleteEmployee({params: {id}, query: {version}}),
-      () => readEmployee(id),
-    );
-    tell(t('employees.record.deleted', {name}));
-    onDeleted();
-  });
+  const remove = useAction(
+    () =>
+      removeChecked(
+        () => deleteEmployee({params: {id}, query: {version}}),
+        () => readEmployee(id),
+      ).then(onDeleted),
+    {
+      ask: {
+        title: t('employees.record.deleteTitle', {name}),
+        message: t('employees.record.deleteMessage'),
+        confirmLabel: t('common.delete'),
+        danger: true,
+      },
+      done: t('employees.record.deleted', {name}),
+    },
+  );
 
   const rows = [
     {
-      // E7: admins use "Forgot password".
+      // Admins use "Forgot password" (E7).
       offered: person.status === 'active' && person.role !== 'admin',
       title: t('employees.reset.action'),
       subtitle: t('employees.reset.hint'),
@@ -67,12 +64,10 @@ export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
   ].filter(({offered}) => offered);
   if (rows.length === 0) return null;
   return (
-    <Section title={t('employees.record.manage')}>
-      <Card flush>
-        {rows.map(({offered, ...row}) => (
-          <ListRow key={row.title} {...row} />
-        ))}
-      </Card>
-    </Section>
+    <CardSection flush title={t('employees.record.manage')}>
+      {rows.map(({offered, ...row}) => (
+        <ListRow key={row.title} {...row} />
+      ))}
+    </CardSection>
   );
 }

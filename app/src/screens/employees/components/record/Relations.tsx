@@ -1,15 +1,15 @@
 import type {PersonRef, RouteReply} from '@hrms/core';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {PersonSheet} from 'components/fields/PersonField';
 import {ListRow} from 'components/ListRow';
-import {Section} from 'components/Section';
+import {CardSection, Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useEmployeeList} from 'store/people';
+import {useEmployeeList} from 'store/employees';
 import {PersonRow} from '../PersonRow';
 
 const REPORTS_SHOWN = 5;
@@ -20,27 +20,27 @@ type Open = (id: string) => void;
 export function Managers({chain, onOpen}: {chain: PersonRef[]; onOpen?: Open}) {
   const {t} = useTranslation();
   return (
-    <Section title={t('employees.record.managers')}>
-      <Card flush={chain.length > 0}>
-        {chain.length === 0 && (
-          <Text color="muted">{t('employees.record.noManager')}</Text>
-        )}
-        {chain.map(({id, name}, index) => (
-          <ListRow
-            key={id}
-            title={name}
-            subtitle={
-              index === 0
-                ? t('employees.record.direct')
-                : t('employees.record.above', {name: chain[index - 1]?.name})
-            }
-            leading={<Avatar name={name} />}
-            chevron={Boolean(onOpen)}
-            onPress={onOpen && (() => onOpen(id))}
-          />
-        ))}
-      </Card>
-    </Section>
+    <CardSection
+      flush={chain.length > 0}
+      title={t('employees.record.managers')}>
+      {chain.length === 0 && (
+        <Text color="muted">{t('employees.record.noManager')}</Text>
+      )}
+      {chain.map(({id, name}, index) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={
+            index === 0
+              ? t('employees.record.direct')
+              : t('employees.record.above', {name: chain[index - 1]?.name})
+          }
+          leading={<Avatar name={name} />}
+          chevron={Boolean(onOpen)}
+          onPress={onOpen && (() => onOpen(id))}
+        />
+      ))}
+    </CardSection>
   );
 }
 
