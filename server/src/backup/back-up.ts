@@ -12,7 +12,7 @@ import {type batch, type header, toCell} from './format';
 
 const ROWS_PER_BATCH = 500;
 
-/** In an order that can be restored. The type makes sure that no table is forgotten. */
+/** Listed after the tables that they refer to, so they restore in order. The type lets none be forgotten. */
 const TABLES: Record<Exclude<keyof Schema, 'migrations'>, string> = owners;
 
 const line = (value: z.infer<typeof header | typeof batch>) =>
@@ -46,7 +46,7 @@ export async function backUp(database: Database, file: string) {
   async function* lines(read: ReadTable) {
     yield line({hrmsBackup: 1, migrations});
     for (const table of Object.keys(TABLES)) {
-      // Set-up codes are this server's own.
+      // A set-up code must open only the server that printed it (A9).
       if (!present.includes(table) || table === 'setupCodes') continue;
       const size = table === 'files' ? 1 : ROWS_PER_BATCH;
       for await (const rows of batchesOf(read, table, size)) {
@@ -61,7 +61,7 @@ export async function backUp(database: Database, file: string) {
     }
   }
 
-  // Under its real name, the file is always whole.
+  // It gets its real name once it is whole, so half a backup never passes for one.
   const partial = `${file}.${process.pid}.partial`;
   try {
     await database.snapshot((read) =>

@@ -14,7 +14,7 @@ import type {Database, Store, Transaction} from '../platform/database/store';
 import {OperatorError, reasonOf} from '../platform/refusal';
 import {batch, fromCell, header} from './format';
 
-/** Not readline, which runs a thousand lines ahead, where one can hold a whole file. */
+/** Node's readline would buffer a thousand lines, and one line can hold a 5 MB upload. */
 async function* readLines(file: string): AsyncGenerator<unknown> {
   // A failure on the way reaches the reader through the last stream.
   const lines = pipeline(
@@ -58,7 +58,7 @@ async function fill(transaction: Transaction, file: string) {
   const lines = readLines(file);
   const migrations = readHeader((await lines.next()).value);
   await refuseUsed(transaction.store, migrations);
-  // The rows go into the tables that they came from, and are then migrated.
+  // The rows fit the tables of the backup's own version, so newer migrations run after them.
   await applyMigrations(transaction, migrations);
   let count = 0;
   for await (const line of lines) {

@@ -48,7 +48,7 @@ export async function detachFile(db: Tx, id: string) {
   await db.delete('files').where('id', '=', id).where(UNUSED).execute();
 }
 
-/** F2: the caller has checked access to what the file is attached to. */
+/** Checks no access: a file is read through its request or payslip, whose job does that (F2). */
 export const readFile = async (db: Db, id: string) =>
   found(
     await db

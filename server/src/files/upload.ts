@@ -10,7 +10,7 @@ import {UNUSED} from './store';
 const MAX_UNUSED_FILES = 200;
 const MAX_UNUSED_BYTES = 100 * MEGABYTE;
 
-/** F1: the content decides, whatever the name or the sender says. */
+/** A file's content decides its type, whatever its name or its sender says (F1). */
 async function typeOf(data: Buffer) {
   const detected = await fileTypeFromBuffer(data).catch(() => undefined);
   const {data: mime} = fileMime.safeParse(detected?.mime);

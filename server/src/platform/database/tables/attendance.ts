@@ -2,6 +2,7 @@ import type {DayVerdict, PunchType} from '@hrms/core';
 import type {Flag, Instant, Json, Owned} from './columns';
 import type {RequestRow} from './leave';
 
+/** A punch as it is stored. Days on record hold these positions, so they never change. */
 export type PackedPunch = [
   id: string,
   at: Instant,

@@ -29,9 +29,12 @@ export interface EmployeeRow extends Owned {
   name: string;
   email: string;
   code: string;
+  /** The code without letter case, which is what must be unique (E1). */
   codeKey: string;
+  /** The code split into its pattern and number, to find the next free one (E2). */
   codePattern: string | null;
   codeNumber: number | null;
+  /** The name and the searched fields, folded for sorting and for search (E12). */
   sortKey: string;
   searchText: string;
   role: Role;
@@ -49,6 +52,7 @@ export interface EmployeeRow extends Owned {
   pastPeriods: Json<Employment['pastPeriods']>;
   schedules: Json<Employment['schedules']>;
   acceptedAt: Instant | null;
+  /** When an approved correction gave them a tracked day before they had accepted an invite (P13). */
   correctedAt: Instant | null;
   passwordHash: string | null;
   inviteState: Exclude<Invite['state'], 'expired'>;

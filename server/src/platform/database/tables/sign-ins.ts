@@ -5,15 +5,15 @@ export interface TokenRow extends Owned {
   kind: 'access' | 'refresh';
   employeeId: string;
   signInId: string;
-  /** With a refresh token itself, this yields the one that follows it. */
+  /** Mixed with a refresh token, it gives the next one, so a repeated refresh gets the same (A5). */
   salt: string | null;
   /** Null for a token from release 0.1.0. */
   issuedAt: Instant | null;
   /** When a refresh token was first exchanged for the one that follows it. */
   usedAt: Instant | null;
-  /** When that one, or its access token, was first used (A5). */
+  /** When the next refresh token, or its access token, was first used, which ends this one (A5). */
   spentAt: Instant | null;
-  /** The hash of the refresh token that this one's first use spends. */
+  /** The hash of the refresh token before this one, which is spent when this one is first used. */
   replaces: string | null;
   expiresAt: Instant;
 }
