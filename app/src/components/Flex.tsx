@@ -1,6 +1,7 @@
 import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import {useTheme} from 'styled-components/native';
+import type {ColorName, Theme, Tone} from 'theme/theme';
 
 /** Gaps and paddings are in steps of the theme's spacing. */
 type Props = ComponentProps<typeof View> & {
@@ -12,6 +13,12 @@ type Props = ComponentProps<typeof View> & {
   justify?: 'flex-start' | 'center' | 'flex-end' | 'space-between';
   grow?: boolean;
   wrap?: boolean;
+  /** The background: a colour, or else the soft fill of `tone`. */
+  ground?: ColorName;
+  tone?: Tone;
+  rounded?: keyof Theme['radius'];
+  /** The side that has a dividing line. */
+  line?: 'Top' | 'Right' | 'Bottom';
 };
 
 function Flex({
@@ -24,13 +31,17 @@ function Flex({
   justify,
   grow,
   wrap,
+  ground,
+  tone,
+  rounded,
+  line,
   style,
   ...rest
 }: Props & {direction: 'row' | 'column'}) {
-  const {space} = useTheme();
+  const theme = useTheme();
   // What is not asked for stays unset: in a browser, a zero here would win over `style`.
   const spaced = (steps?: number) =>
-    steps === undefined ? undefined : space(steps);
+    steps === undefined ? undefined : theme.space(steps);
   return (
     <View
       {...rest}
@@ -45,6 +56,10 @@ function Flex({
         },
         grow && {flex: 1},
         wrap && {flexWrap: 'wrap'},
+        ground && {backgroundColor: theme.color[ground]},
+        tone && {backgroundColor: theme.tone[tone].fill},
+        rounded && {borderRadius: theme.radius[rounded]},
+        line && {[`border${line}Width`]: 1, borderColor: theme.color.divider},
         style,
       ]}
     />

@@ -1,9 +1,8 @@
 import {mdiCloudOffOutline} from '@mdi/js';
-import {useFormat} from 'lib/useFormat';
 import {useTranslation} from 'react-i18next';
+import {useFormat} from 'lib/useFormat';
 import type {Query} from 'store/api/query';
 import {useScreenFailures} from 'store/refresh/failures';
-import styled from 'styled-components/native';
 import {Button} from './Button';
 import {Row} from './Flex';
 import {Icon} from './Icon';
@@ -20,7 +19,7 @@ export function LastUpdated({query}: {query: Query<unknown>}) {
   if (since === undefined && !parts.partMissing) return null;
   const when = since && format.dateTime(format.onServerClock(since));
   return (
-    <Strip gap={2} paddingX={4}>
+    <Row tone="neutral" gap={2} paddingX={4}>
       <Icon path={mdiCloudOffOutline} size="small" tone="neutral" />
       <Text grow tone="neutral" aria-live="polite">
         {when ? t('common.lastUpdated', {when}) : t('home.partMissing')}
@@ -31,10 +30,6 @@ export function LastUpdated({query}: {query: Query<unknown>}) {
         busy={query.fetching}
         onPress={parts.retry}
       />
-    </Strip>
+    </Row>
   );
 }
-
-const Strip = styled(Row)`
-  background-color: ${({theme}) => theme.tone.neutral.fill};
-`;

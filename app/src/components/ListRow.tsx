@@ -1,7 +1,7 @@
 import {mdiChevronRight} from '@mdi/js';
 import type {ReactNode} from 'react';
 import styled from 'styled-components/native';
-import {color, size, space} from 'theme/tokens';
+import {size, space} from 'theme/tokens';
 import {useTextRoom} from 'theme/useTextRoom';
 import {Column, Row} from './Flex';
 import {Icon} from './Icon';
@@ -54,7 +54,7 @@ export function ListRow(props: Props) {
     </Content>
   );
   return (
-    <Frame $selected={selected}>
+    <Row ground={selected ? 'selected' : 'surface'}>
       {props.before}
       <Column grow>
         {onPress ? (
@@ -69,14 +69,9 @@ export function ListRow(props: Props) {
         )}
       </Column>
       {props.after}
-    </Frame>
+    </Row>
   );
 }
-
-const Frame = styled(Row)<{$selected: boolean}>`
-  background-color: ${({$selected}) =>
-    color($selected ? 'selected' : 'surface')};
-`;
 
 const Content = styled(Row)`
   min-height: ${size('header')};

@@ -5,9 +5,7 @@ import {
   mdiInformationOutline,
 } from '@mdi/js';
 import type {ReactNode} from 'react';
-import styled from 'styled-components/native';
 import type {Tone} from 'theme/theme';
-import {radius} from 'theme/tokens';
 import {Column, Row} from './Flex';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -30,7 +28,7 @@ interface Props {
 export function Notice({message, title, tone = 'info', icon, children}: Props) {
   const urgent = tone === 'danger';
   return (
-    <Box $tone={tone} gap={3} padding={3} align="flex-start">
+    <Row rounded="card" tone={tone} gap={3} padding={3} align="flex-start">
       <Icon
         path={icon ?? icons[tone] ?? mdiInformationOutline}
         size="small"
@@ -51,11 +49,6 @@ export function Notice({message, title, tone = 'info', icon, children}: Props) {
           </Row>
         ) : null}
       </Column>
-    </Box>
+    </Row>
   );
 }
-
-const Box = styled(Row)<{$tone: Tone}>`
-  border-radius: ${radius('card')};
-  background-color: ${({theme, $tone}) => theme.tone[$tone].fill};
-`;

@@ -29,7 +29,7 @@ export interface EmptyStateProps {
   title: string;
   /** Says what to do next. */
   message?: string;
-  action?: ButtonProps;
+  action?: ButtonProps | false;
   tone?: Tone;
 }
 

@@ -48,3 +48,8 @@ export function Text({
     />
   );
 }
+
+/** Small grey text: a label above a value, or a hint. */
+export const Caption = (props: Props) => (
+  <Text variant="caption" color="muted" {...props} />
+);

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Row} from './Flex';
 import {Icon} from './Icon';
-import {Text} from './Text';
+import {Caption, Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface Props {
@@ -24,9 +24,7 @@ export function ValueRow({label, value, children, icon, onPress}: Props) {
     <Row gap={4} paddingX={4} paddingY={2.5}>
       {icon ? <Icon path={icon} size="small" /> : null}
       <Column grow>
-        <Text variant="caption" color="muted">
-          {label}
-        </Text>
+        <Caption>{label}</Caption>
         {children ?? (
           <Text
             variant="large"

@@ -4,10 +4,10 @@ import {ScreenFrame, type FrameProps} from './ScreenFrame';
 
 /** A screen that is one endless list, with its loading, empty, error and offline states. */
 export function ListScreen<Item>(props: FrameProps & PagedListProps<Item>) {
-  const {list, floating, wide = true} = props;
+  const {list, floating} = props;
   return (
-    <ScreenFrame {...props} wide={wide} query={list}>
-      <Centred grow $width={wide ? 'page' : 'form'}>
+    <ScreenFrame {...props} wide query={list}>
+      <Centred grow $width="page">
         <PagedList {...props} clearance={Boolean(floating)} />
       </Centred>
     </ScreenFrame>

@@ -1,13 +1,12 @@
 import type {ReactNode} from 'react';
 import {Centred} from 'components/Centred';
-import {Column} from 'components/Flex';
 import {FormScroll} from 'components/FormScroll';
 import {Awaiting} from 'components/States';
 import {usePullToRefresh} from 'components/usePullToRefresh';
 import type {Query} from 'store/api/query';
 import {ScreenFrame, type FrameProps} from './ScreenFrame';
 
-interface Props<Data> extends FrameProps {
+interface Props<Data> extends Omit<FrameProps, 'floating'> {
   /** Gives the screen its loading, error and offline states, and pull to refresh. */
   query?: Query<Data>;
   /** A function is called with the query's data, once there is some. */
@@ -27,7 +26,6 @@ export function Screen<Data>({query, children, ...frame}: Props<Data>) {
       <FormScroll tabIndex={0} refreshControl={refreshControl}>
         <Centred $width={frame.wide ? 'page' : 'form'} gap={4} padding={4}>
           {content()}
-          {frame.floating && <Column padding={7} />}
         </Centred>
       </FormScroll>
     </ScreenFrame>

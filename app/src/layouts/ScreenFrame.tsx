@@ -1,13 +1,11 @@
 import type {ReactNode} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import {Centred} from 'components/Centred';
 import {Column} from 'components/Flex';
 import {FloatingButton, type FloatingAction} from 'components/FloatingButton';
 import {LastUpdated} from 'components/LastUpdated';
 import {useShieldOnOpenAndClose} from 'lib/lastTap';
 import type {Query} from 'store/api/query';
-import {color} from 'theme/tokens';
 import {Header, type HeaderProps} from './Header';
 
 export interface FrameProps extends HeaderProps {
@@ -15,7 +13,7 @@ export interface FrameProps extends HeaderProps {
   top?: ReactNode;
   /** The main action, pinned to the bottom and above the keyboard. */
   footer?: ReactNode;
-  floating?: FloatingAction;
+  floating?: FloatingAction | false;
   /** As wide as a page, where the default is as wide as a form. */
   wide?: boolean;
 }
@@ -32,12 +30,12 @@ export function ScreenFrame(props: Props) {
   const width = wide ? 'page' : 'form';
   useShieldOnOpenAndClose();
   return (
-    <Page grow $bottom={footer ? 0 : bottom}>
+    <Column ground="page" grow style={{paddingBottom: footer ? 0 : bottom}}>
       <Header {...props} />
       {top ? (
-        <Top>
+        <Column ground="surface" line="Bottom">
           <Centred $width={width}>{top}</Centred>
-        </Top>
+        </Column>
       ) : null}
       {query && <LastUpdated query={query} />}
       <Column grow>
@@ -45,30 +43,12 @@ export function ScreenFrame(props: Props) {
         {floating && <FloatingButton {...floating} />}
       </Column>
       {footer ? (
-        <Footer $bottom={bottom}>
+        <Column ground="surface" line="Top" style={{paddingBottom: bottom}}>
           <Centred $width={width} gap={2} paddingX={4} paddingY={3}>
             {footer}
           </Centred>
-        </Footer>
+        </Column>
       ) : null}
-    </Page>
+    </Column>
   );
 }
-
-const Page = styled(Column)<{$bottom: number}>`
-  padding-bottom: ${({$bottom}) => $bottom}px;
-  background-color: ${color('page')};
-`;
-
-const Top = styled(Column)`
-  border-bottom-width: 1px;
-  border-color: ${color('divider')};
-  background-color: ${color('surface')};
-`;
-
-const Footer = styled(Column)<{$bottom: number}>`
-  padding-bottom: ${({$bottom}) => $bottom}px;
-  border-top-width: 1px;
-  border-color: ${color('divider')};
-  background-color: ${color('surface')};
-`;

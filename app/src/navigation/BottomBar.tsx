@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import {Column, Row} from 'components/Flex';
-import {color} from 'theme/tokens';
 import type {MenuItem, MenuProps} from './menu';
 import {MenuTile} from './MenuButton';
 
@@ -18,7 +17,12 @@ export function BottomBar({menu, current, open}: MenuProps) {
   };
   const active = menu.bar.find(({name}) => name === current) ?? more;
   return (
-    <Bar role="navigation" aria-label={t('common.menu.label')} $bottom={bottom}>
+    <Row
+      ground="surface"
+      line="Top"
+      role="navigation"
+      aria-label={t('common.menu.label')}
+      style={{paddingBottom: bottom}}>
       {[...menu.bar, more].map((item) => (
         <Slot key={item.name}>
           <MenuTile
@@ -28,7 +32,7 @@ export function BottomBar({menu, current, open}: MenuProps) {
           />
         </Slot>
       ))}
-    </Bar>
+    </Row>
   );
 }
 
@@ -36,11 +40,4 @@ export function BottomBar({menu, current, open}: MenuProps) {
 const Slot = styled(Column)`
   flex-grow: 1;
   flex-shrink: 1;
-`;
-
-const Bar = styled(Row)<{$bottom: number}>`
-  padding-bottom: ${({$bottom}) => $bottom}px;
-  border-top-width: 1px;
-  border-color: ${color('divider')};
-  background-color: ${color('surface')};
 `;

@@ -2,13 +2,12 @@ import {mdiAccountCircleOutline, mdiLogout} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import styled, {useTheme} from 'styled-components/native';
 import {Avatar} from 'components/Avatar';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
 import {useAccount, useMe, useSignOut} from 'store/session/hooks';
-import {color, size} from 'theme/tokens';
 import {useWidth} from 'theme/useWidth';
 import {inGroups, type MenuProps} from './menu';
 import {MenuLine, MenuTile} from './MenuButton';
@@ -17,6 +16,7 @@ import {MenuLine, MenuTile} from './MenuButton';
 export function SidePane({menu, current, open}: MenuProps) {
   const {t} = useTranslation();
   const {wide} = useWidth();
+  const width = useTheme().size[wide ? 'pane' : 'rail'];
   const {top, bottom} = useSafeAreaInsets();
   const me = useMe();
   const organisationName = useAccount()?.organisationName;
@@ -24,12 +24,12 @@ export function SidePane({menu, current, open}: MenuProps) {
   const Entry = wide ? MenuLine : MenuTile;
   const Foot = wide ? Row : Column;
   return (
-    <Pane
+    <Column
+      ground="surface"
+      line="Right"
       role="navigation"
       aria-label={t('common.menu.label')}
-      $wide={wide}
-      $top={top}
-      $bottom={bottom}>
+      style={{width, paddingTop: top, paddingBottom: bottom}}>
       <Row gap={3} paddingX={3} paddingY={2} justify="center">
         <Avatar name={me.name} />
         {wide && (
@@ -81,19 +81,10 @@ export function SidePane({menu, current, open}: MenuProps) {
           />
         </Foot>
       </ScrollView>
-    </Pane>
+    </Column>
   );
 }
 
 const Spacer = styled(Column)`
   flex-grow: 1;
-`;
-
-const Pane = styled(Column)<{$wide: boolean; $top: number; $bottom: number}>`
-  width: ${({$wide}) => size($wide ? 'pane' : 'rail')};
-  padding-top: ${({$top}) => $top}px;
-  padding-bottom: ${({$bottom}) => $bottom}px;
-  border-right-width: 1px;
-  border-color: ${color('divider')};
-  background-color: ${color('surface')};
 `;

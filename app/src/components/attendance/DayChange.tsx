@@ -4,7 +4,7 @@ import {useFormat} from 'lib/useFormat';
 import {Divider} from '../Divider';
 import {Column, Row} from '../Flex';
 import {CardSection} from '../Section';
-import {Text} from '../Text';
+import {Caption} from '../Text';
 import {DayChips} from './chips';
 import {Hours} from './Hours';
 import {Timeline} from './Timeline';
@@ -33,9 +33,7 @@ export function DayChange({before, after}: Props) {
 function Version({title, day}: {title: string; day: AttendanceDay}) {
   return (
     <Column grow gap={1} role="group" aria-label={title}>
-      <Text variant="caption" color="muted">
-        {title}
-      </Text>
+      <Caption>{title}</Caption>
       <Row wrap gap={1}>
         <DayChips day={day} />
       </Row>

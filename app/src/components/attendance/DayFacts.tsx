@@ -7,7 +7,7 @@ import {Notice} from '../Notice';
 import {requestTones} from '../requests/RequestChip';
 import {CardSection} from '../Section';
 import {StatusChip} from '../StatusChip';
-import {Text} from '../Text';
+import {Caption, Text} from '../Text';
 import {DayChips} from './chips';
 import {Hours} from './Hours';
 import {Timeline} from './Timeline';
@@ -37,9 +37,7 @@ export function DayFacts({day}: {day: AttendanceDay}) {
           ) : null}
         </Column>
         <Column>
-          <Text variant="caption" color="muted">
-            {t('attendance.day.worked')}
-          </Text>
+          <Caption>{t('attendance.day.worked')}</Caption>
           <Hours minutes={day.workedMin} />
         </Column>
         {(day.status || day.punches.length > 0) && (

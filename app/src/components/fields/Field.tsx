@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import styled from 'styled-components/native';
 import {color, radius, size} from 'theme/tokens';
 import {Column, Row} from '../Flex';
-import {Text} from '../Text';
+import {Caption, Text} from '../Text';
 
 export interface FieldLabels {
   label: string;
@@ -31,11 +31,7 @@ export function Field(props: FieldLabels & {children: ReactNode}) {
     <Column gap={1.5}>
       <Row gap={2} align="baseline">
         <Text bold>{props.label}</Text>
-        {props.optional && (
-          <Text variant="caption" color="muted">
-            {t('common.optional')}
-          </Text>
-        )}
+        {props.optional && <Caption>{t('common.optional')}</Caption>}
       </Row>
       {props.children}
       <FieldNote error={props.error} hint={props.hint} />
@@ -51,11 +47,7 @@ export function FieldNote({error, hint}: {error?: string; hint?: string}) {
       </Text>
     );
   }
-  return hint ? (
-    <Text variant="caption" color="muted">
-      {hint}
-    </Text>
-  ) : null;
+  return hint ? <Caption>{hint}</Caption> : null;
 }
 
 export const FieldBox = styled(Row)<{$invalid?: boolean; $focused?: boolean}>`

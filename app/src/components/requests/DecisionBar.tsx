@@ -1,7 +1,7 @@
 import {decision, type Decision} from '@hrms/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {sendChecked} from 'lib/forms/outcome';
+import {savedIf, sendChecked} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useAction} from 'lib/useAction';
 import {useMe} from 'store/session/hooks';
@@ -29,12 +29,11 @@ export function DecisionBar({name, decide, read, onDecided}: Props) {
   // The item counts as pending until it has been read again.
   const [done, setDone] = useState(false);
 
-  async function findOwn(status: Decision['status']) {
-    const item = await read();
-    return item.status === status && item.decidedBy === me.id
-      ? item
-      : undefined;
-  }
+  const findOwn = (status: Decision['status']) =>
+    savedIf(
+      read(),
+      (item) => item.status === status && item.decidedBy === me.id,
+    );
 
   function finish(status: Decision['status']) {
     setRejecting(false);

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from 'layouts/Screen';
 import {dotted} from 'lib/dotted';
-import {sendChecked} from 'lib/forms/outcome';
+import {savedIf, sendChecked} from 'lib/forms/outcome';
 import {useFormat} from 'lib/useFormat';
 import type {Query} from 'store/api/query';
 import {useMe} from 'store/session/hooks';
@@ -45,10 +45,8 @@ export function RequestDetail<Request extends Correction | LeaveRequest>(
   const me = useMe();
   const other = query.data?.employeeId === me.id ? undefined : query.data;
   const pending = query.data?.status === 'pending';
-  async function findCancelled() {
-    const request = await read();
-    return request.status === 'cancelled' ? request : undefined;
-  }
+  const findCancelled = () =>
+    savedIf(read(), ({status}) => status === 'cancelled');
   const cancelButton = (
     <ActionButton
       variant="dangerOutline"

@@ -45,6 +45,12 @@ export async function sendChecked<Result>(
   }
 }
 
+/** The record, if it is as a write was meant to leave it: for a `findSaved`. */
+export const savedIf = <Stored>(
+  reading: Promise<Stored>,
+  isSaved: (record: Stored) => unknown,
+) => reading.then((record) => (isSaved(record) ? record : undefined));
+
 /** Deletes a record. If it is gone, it does not matter which press removed it. */
 export const removeChecked = (
   remove: () => Promise<unknown>,

@@ -37,7 +37,7 @@ export default function CorrectionsScreen({
           title={t('common.menu.Corrections')}
           subtitle={useOwnerName(employeeId)}
           list={useCorrections({query: {employeeId}})}
-          floating={mayAsk ? ask : undefined}
+          floating={mayAsk && ask}
           empty={{
             icon: mdiClockEditOutline,
             title: t('corrections.empty'),

@@ -1,12 +1,12 @@
 import {yearOf, type Holiday} from '@hrms/core';
 import {mdiCalendarStarOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
 import {YearStepper} from 'components/Stepper';
 import {ListScreen} from 'layouts/ListScreen';
 import {useFormat} from 'lib/useFormat';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useHolidays} from 'store/holidays';
 import {useMe} from 'store/session/hooks';
 import {HolidaySheet} from './components/HolidaySheet';
@@ -32,9 +32,7 @@ export default function HolidaysScreen() {
           ),
         }}
         floating={
-          admin
-            ? {label: t('holidays.add'), onPress: () => setEditing({})}
-            : undefined
+          admin && {label: t('holidays.add'), onPress: () => setEditing({})}
         }
         renderItem={(holiday) => (
           <ListRow

@@ -14,7 +14,7 @@ import {Row} from 'components/Flex';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/ListRow';
 import {StatusChip} from 'components/StatusChip';
-import {Text} from 'components/Text';
+import {Caption, Text} from 'components/Text';
 import {ListScreen} from 'layouts/ListScreen';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
@@ -107,9 +107,7 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
             {!item.read && (
               <StatusChip tone="accent" label={t('inbox.unread')} />
             )}
-            <Text variant="caption" color="muted">
-              {format.dateTime(item.createdAt)}
-            </Text>
+            <Caption>{format.dateTime(item.createdAt)}</Caption>
           </Row>
         </ListRow>
       )}

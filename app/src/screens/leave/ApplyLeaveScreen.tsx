@@ -161,12 +161,10 @@ function NoTypes() {
         admin ? 'leave.types.noneForAdmin' : 'leave.types.noneForOthers',
       )}
       action={
-        admin
-          ? {
-              label: t('leave.types.setUp'),
-              onPress: () => navigation.navigate('LeaveTypes'),
-            }
-          : undefined
+        admin && {
+          label: t('leave.types.setUp'),
+          onPress: () => navigation.navigate('LeaveTypes'),
+        }
       }
     />
   );

@@ -54,12 +54,10 @@ export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
         message: t('leave.noneHint'),
       }}
       floating={
-        mayApply
-          ? {
-              label: t('leave.apply'),
-              onPress: () => navigation.navigate('ApplyLeave', {employeeId}),
-            }
-          : undefined
+        mayApply && {
+          label: t('leave.apply'),
+          onPress: () => navigation.navigate('ApplyLeave', {employeeId}),
+        }
       }
       renderItem={(request) => (
         <ListRow

@@ -62,7 +62,7 @@ export default function PayslipsScreen({
         title: t('payslips.none'),
         message: t('payslips.noneHint'),
       }}
-      floating={admin ? upload : undefined}
+      floating={admin && upload}
       renderItem={(payslip) => (
         <ListRow
           title={format.month(periodOf(payslip))}

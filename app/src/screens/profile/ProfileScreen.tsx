@@ -13,7 +13,7 @@ import {CardSection} from 'components/Section';
 import {SignOutButton} from 'components/SignOutButton';
 import {ValueRow} from 'components/ValueRow';
 import {Screen} from 'layouts/Screen';
-import {sendChecked} from 'lib/forms/outcome';
+import {savedIf, sendChecked} from 'lib/forms/outcome';
 import {LANGUAGE_OPTIONS} from 'lib/i18n';
 import {useAction} from 'lib/useAction';
 import {readMe} from 'store/account';
@@ -33,10 +33,7 @@ export default function ProfileScreen() {
   const chooseLanguage = useAction((language: Language) =>
     sendChecked(
       () => updateMe({language, version: me.version}),
-      async () => {
-        const saved = await readMe();
-        return saved.language === language ? saved : undefined;
-      },
+      () => savedIf(readMe(), (saved) => saved.language === language),
     ),
   );
 

@@ -39,7 +39,7 @@ export function AccountCard({title, children, links, onLanguage}: Props) {
   useShieldOnOpenAndClose();
   useScreenTitle(title);
   return (
-    <Page grow $top={top}>
+    <Column ground="page" grow style={{paddingTop: top}}>
       <FormScroll
         contentContainerStyle={{
           flexGrow: 1,
@@ -83,14 +83,9 @@ export function AccountCard({title, children, links, onLanguage}: Props) {
           </Column>
         </Centred>
       </FormScroll>
-    </Page>
+    </Column>
   );
 }
-
-const Page = styled(Column)<{$top: number}>`
-  padding-top: ${({$top}) => $top}px;
-  background-color: ${color('page')};
-`;
 
 const Head = styled(Row)`
   min-height: ${size('header')};

@@ -3,7 +3,6 @@ import {mdiCheckAll} from '@mdi/js';
 import {chunk} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import {Button} from 'components/Button';
 import {Divider} from 'components/Divider';
 import {Column} from 'components/Flex';
@@ -15,7 +14,6 @@ import {sendRepeatable} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
 import {useFormat} from 'lib/useFormat';
 import {useApproveDays} from 'store/attendance';
-import {color} from 'theme/tokens';
 
 /** Well under the route's limit, so that each call ends within the timeout. */
 const DAYS_A_CALL = 200;
@@ -62,14 +60,14 @@ export function BulkApproval({
       {days.length > 0 && (
         <>
           <Divider />
-          <Bar paddingX={4} paddingY={3}>
+          <Column ground="surface" paddingX={4} paddingY={3}>
             <Button
               icon={mdiCheckAll}
               label={t('approvals.approveDays', {count: days.length})}
               busy={approval.busy}
               onPress={approval.run}
             />
-          </Bar>
+          </Column>
         </>
       )}
       {report && (
@@ -93,7 +91,3 @@ export function BulkApproval({
     </>
   );
 }
-
-const Bar = styled(Column)`
-  background-color: ${color('surface')};
-`;

@@ -1,10 +1,8 @@
+import {useTranslation} from 'react-i18next';
 import {Checkbox} from 'components/fields/Choice';
 import {Column, Row} from 'components/Flex';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
-import {color} from 'theme/tokens';
 import type {DaySelection} from '../useDaySelection';
 
 interface Props {
@@ -20,7 +18,7 @@ export function SelectAll({selection, shown, total = shown}: Props) {
   const {all, leftOut} = selection;
   const none = leftOut === shown;
   return (
-    <Bar gap={2} paddingX={4}>
+    <Row line="Bottom" gap={2} paddingX={4}>
       <Column grow>
         <Checkbox
           label={t('approvals.selectAll')}
@@ -41,11 +39,6 @@ export function SelectAll({selection, shown, total = shown}: Props) {
               })}
         </Text>
       </Column>
-    </Bar>
+    </Row>
   );
 }
-
-const Bar = styled(Row)`
-  border-bottom-width: 1px;
-  border-color: ${color('divider')};
-`;

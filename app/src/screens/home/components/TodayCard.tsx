@@ -1,16 +1,14 @@
 import {FULL_DAY_MIN, minutesSoFar, type Today} from '@hrms/core';
 import {mdiBriefcaseOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import styled from 'styled-components/native';
 import {FlagChips, PresenceChip} from 'components/attendance/chips';
 import {IconAvatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
+import {ProgressBar} from 'components/ProgressBar';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {color, radius, space} from 'theme/tokens';
 
 export function TodayCard({today, now}: {today: Today; now: number}) {
   const {t} = useTranslation();
@@ -46,23 +44,13 @@ export function TodayCard({today, now}: {today: Today; now: number}) {
             </Text>
             <Text variant="heading">{format.minutes(minutes)}</Text>
           </Row>
-          <Track aria-hidden>
-            <Fill $share={Math.min(1, minutes / FULL_DAY_MIN)} />
-          </Track>
+          <ProgressBar
+            aria-hidden
+            thickness={1.5}
+            share={Math.min(1, minutes / FULL_DAY_MIN)}
+          />
         </Column>
       </Row>
     </Card>
   );
 }
-
-const Track = styled(View)`
-  overflow: hidden;
-  border-radius: ${radius('round')};
-  background-color: ${color('divider')};
-`;
-
-const Fill = styled(View)<{$share: number}>`
-  width: ${({$share}) => Math.round($share * 100)}%;
-  height: ${space(1.5)};
-  background-color: ${color('action')};
-`;

@@ -1,14 +1,13 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import styled from 'styled-components/native';
 import {Button, type ButtonProps} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
+import {ProgressBar} from 'components/ProgressBar';
 import {Text} from 'components/Text';
 import {Screen} from 'layouts/Screen';
 import {useBackButton} from 'lib/useBackButton';
 import type {ImportFlow, Source, Work} from 'store/import/useImport';
-import {color, radius, space} from 'theme/tokens';
 
 const NUMBERS = {pick: 1, columns: 2, dates: 2, preview: 3, done: 4};
 const STEPS = 3;
@@ -95,27 +94,15 @@ function Progress({kind, sent}: Work) {
         {label}
       </Text>
       {percent < 100 && (
-        <Track
+        <ProgressBar
+          thickness={1}
+          share={sent}
           accessible
           role="progressbar"
           aria-label={label}
-          aria-valuenow={percent}>
-          <Fill $percent={percent} />
-        </Track>
+          aria-valuenow={percent}
+        />
       )}
     </Column>
   );
 }
-
-const Track = styled(Column)`
-  height: ${space(1)};
-  border-radius: ${radius('control')};
-  background-color: ${color('divider')};
-  overflow: hidden;
-`;
-
-const Fill = styled(Column)<{$percent: number}>`
-  flex: 1;
-  width: ${({$percent}) => $percent}%;
-  background-color: ${color('action')};
-`;

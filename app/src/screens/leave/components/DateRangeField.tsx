@@ -10,7 +10,7 @@ import {Column} from 'components/Flex';
 import {MonthGrid} from 'components/MonthGrid';
 import {Sheet} from 'components/sheets/Sheet';
 import {MonthStepper} from 'components/Stepper';
-import {Text} from 'components/Text';
+import {Caption, Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {useFormat} from 'lib/useFormat';
 import {useHolidays} from 'store/holidays';
@@ -86,9 +86,7 @@ function RangeSheet(props: Props & {onClose: () => void}) {
         <MonthStepper value={month} onChange={setMonth} />
         <MonthGrid month={month} renderDay={renderDay} />
       </Column>
-      <Text variant="caption" color="muted">
-        {t('leave.holidayKey')}
-      </Text>
+      <Caption>{t('leave.holidayKey')}</Caption>
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import {
   officeValues,
   type OfficeValues,
 } from 'components/sheets/OfficeSheet';
+import {savedIf} from 'lib/forms/outcome';
 import type {Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
 import {ApiError} from 'services/api/errors';
@@ -45,10 +46,8 @@ function useSaving({
     return {
       kind: 'once',
       send: async ({id, body}) => put(await readOrganisation(), {...body, id}),
-      async findSaved({id}) {
-        const current = await readOrganisation();
-        return officeIn(current, id) && current;
-      },
+      findSaved: ({id}) =>
+        savedIf(readOrganisation(), (current) => officeIn(current, id)),
       amend: (current, {id, body}) => put(current, {...body, id}),
     };
   }

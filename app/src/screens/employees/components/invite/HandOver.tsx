@@ -5,7 +5,7 @@ import {Button} from 'components/Button';
 import {Column, Row} from 'components/Flex';
 import {Notice} from 'components/Notice';
 import {Sheet} from 'components/sheets/Sheet';
-import {Text} from 'components/Text';
+import {Caption, Text} from 'components/Text';
 import {i18n} from 'lib/i18n';
 import {useFormat} from 'lib/useFormat';
 import {useMailEnabled} from 'store/session/hooks';
@@ -36,22 +36,16 @@ function Ways({person, invite}: Props) {
         </Text>
       </Column>
       <Column>
-        <Text variant="caption" color="muted">
-          {t('employees.invite.code')}
-        </Text>
+        <Caption>{t('employees.invite.code')}</Caption>
         <Text selectable variant="heading">
           {invite.code}
         </Text>
       </Column>
       <Column>
-        <Text variant="caption" color="muted">
-          {t('employees.invite.link')}
-        </Text>
+        <Caption>{t('employees.invite.link')}</Caption>
         <Text selectable>{invite.link}</Text>
       </Column>
-      <Text variant="caption" color="muted">
-        {t('employees.invite.once', {until, name})}
-      </Text>
+      <Caption>{t('employees.invite.once', {until, name})}</Caption>
       <PrintSlips slips={[{...invite, name, email}]} />
     </>
   );

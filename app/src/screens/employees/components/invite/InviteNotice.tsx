@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from 'components/ActionButton';
 import {Notice} from 'components/Notice';
-import {sendChecked, sendRepeatable} from 'lib/forms/outcome';
+import {savedIf, sendChecked, sendRepeatable} from 'lib/forms/outcome';
 import {useFormat} from 'lib/useFormat';
 import {readEmployee, useInvite, useRevokeInvite} from 'store/employees';
 import {useMailEnabled} from 'store/session/hooks';
@@ -28,10 +28,11 @@ export function InviteNotice({person, invite}: Props) {
   const {state, expiresAt, error} = invite;
 
   /** The stored invite, if it is as a write meant to leave it. */
-  const findInvite = (wanted: (stored: Invite) => boolean) => async () => {
-    const stored = (await readEmployee(id)).invite;
-    return stored && wanted(stored) ? stored : undefined;
-  };
+  const findInvite = (wanted: (stored: Invite) => boolean) => () =>
+    savedIf(
+      readEmployee(id),
+      (record) => record.invite && wanted(record.invite),
+    );
 
   const handOver = async () =>
     setIssued(await sendRepeatable(() => issue({params: {id}})));

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {ActionButton} from 'components/ActionButton';
 import {Button} from 'components/Button';
 import {Notice} from 'components/Notice';
-import {sendChecked} from 'lib/forms/outcome';
+import {savedIf, sendChecked} from 'lib/forms/outcome';
 import {useFormat} from 'lib/useFormat';
 import {readEmployee, useReactivate} from 'store/employees';
 
@@ -26,10 +26,7 @@ export function LeavingNotice({person, lastDay, onChange, onRehire}: Props) {
   const callOff = () =>
     sendChecked<Employee>(
       () => reactivate({params: {id}, body: {callOff: true, version}}),
-      async () => {
-        const record = await readEmployee(id);
-        return record.lastDay ? undefined : record;
-      },
+      () => savedIf(readEmployee(id), (record) => !record.lastDay),
     );
 
   if (!person.active) {

@@ -6,6 +6,7 @@ import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
+import {savedIf} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import {readEmployee, useReactivate} from 'store/employees';
@@ -36,12 +37,11 @@ export function RehireSheet({person, onClose, onDone}: Props) {
     saving: {
       kind: 'once',
       send: ({body}) => reactivate({params: {id}, body: {...body, version}}),
-      async findSaved({body}) {
-        const record = await readEmployee(id);
-        return record.active && record.joinDate === body.joinDate
-          ? record
-          : undefined;
-      },
+      findSaved: ({body}) =>
+        savedIf(
+          readEmployee(id),
+          ({active, joinDate}) => active && joinDate === body.joinDate,
+        ),
     },
     async onSaved(rehired: Employee) {
       const issued = await unmailedInvite(rehired);

@@ -7,7 +7,7 @@ import {Column} from 'components/Flex';
 import {useEmployeeText} from 'components/people/useEmployeeText';
 import {CardSection} from 'components/Section';
 import {Awaiting} from 'components/States';
-import {Text} from 'components/Text';
+import {Caption, Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 import {useEmployeeHistory} from 'store/employees';
 import {color} from 'theme/tokens';
@@ -30,9 +30,7 @@ function Entry({entry}: {entry: HistoryEntry}) {
       {changes.map((change) => (
         <Text key={change.field}>{wording.change(change)}</Text>
       ))}
-      <Text variant="caption" color="muted">
-        {format.dateTime(entry.at)}
-      </Text>
+      <Caption>{format.dateTime(entry.at)}</Caption>
     </Step>
   );
 }
