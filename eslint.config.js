@@ -1,9 +1,11 @@
 import {readFileSync} from 'node:fs';
 import js from '@eslint/js';
+import vitest from '@vitest/eslint-plugin';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import {awaited} from './scripts/lint-awaited.js';
 
 const owners = JSON.parse(
   readFileSync(
@@ -92,6 +94,39 @@ export default defineConfig(
     files: ['**/*.cjs', 'app/*.js', 'app/__tests__/**', 'app/__mocks__/**'],
     languageOptions: {globals: globals.jest},
     rules: {'@typescript-eslint/no-require-imports': 'off'},
+  },
+  {
+    // Vitest's rules read Jest's tests too, whose globals have the same names.
+    files: [
+      '{core,server}/test/**',
+      'app/__tests__/**',
+      'e2e/**',
+      'scripts/*.test.js',
+    ],
+    plugins: {vitest, hrms: {rules: {awaited}}},
+    rules: {
+      'hrms/awaited': 'error',
+      'vitest/expect-expect': [
+        'error',
+        {
+          assertFunctionNames: [
+            'expect',
+            'expect*',
+            'see',
+            'atHome',
+            '**.waitFor',
+          ],
+        },
+      ],
+      'vitest/no-commented-out-tests': 'error',
+      'vitest/no-disabled-tests': 'error',
+      'vitest/no-focused-tests': 'error',
+      'vitest/no-identical-title': 'error',
+      'vitest/require-awaited-expect-poll': 'error',
+      'vitest/valid-describe-callback': 'error',
+      'vitest/valid-expect': ['error', {maxArgs: 2}],
+      'vitest/valid-expect-in-promise': 'error',
+    },
   },
   {files: ['e2e/**', 'bench/**'], languageOptions: {globals: globals.browser}},
 );

@@ -18,7 +18,7 @@ const project = (name, test) => ({
 export default defineConfig({
   test: {
     projects: [
-      project('core', {include: ['core/test/**/*.test.js']}),
+      project('core', {include: ['{core/test,scripts}/**/*.test.js']}),
       project('sqlite', {include: API_TESTS}),
       project('postgres', {
         include: API_TESTS,

@@ -14,8 +14,9 @@ const showsFocus = (locator) =>
     return parseFloat(getComputedStyle(element.parentElement).outlineWidth) > 0;
   });
 
-export const expectFocusOn = (locator) =>
-  expect.poll(() => hasFocus(locator)).toBe(true);
+export async function expectFocusOn(locator) {
+  await expect.poll(() => hasFocus(locator)).toBe(true);
+}
 
 /** Presses Tab until the control has the focus, which must show. */
 async function tabTo(locator) {

@@ -27,9 +27,10 @@ export function watchCalls(page) {
 }
 
 /** Waits until a page has fetched the code of its other screens, which ends in the service worker's registration. */
-export const preloaded = (page) =>
-  expect
+export async function preloaded(page) {
+  await expect
     .poll(async () =>
       (await page.consoleMessages()).map((entry) => entry.text()).join('\n'),
     )
     .toContain('Service Worker registration blocked');
+}

@@ -22,11 +22,11 @@ test("a copy of an idle server's hrms.sqlite holds the company", async () => {
       copy.close();
     }
   }
-  const copied = () => expect.poll(namesInCopy, {interval: 500});
+  const slowly = {interval: 500};
 
-  await copied().toEqual(['Ada Lind']);
+  await expect.poll(namesInCopy, slowly).toEqual(['Ada Lind']);
   await addEmployee(admin, {name: 'Bo Berg'});
-  await copied().toEqual(['Ada Lind', 'Bo Berg']);
+  await expect.poll(namesInCopy, slowly).toEqual(['Ada Lind', 'Bo Berg']);
 });
 
 test('a second server on one data folder is refused, until the first is killed', async () => {

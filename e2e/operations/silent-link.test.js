@@ -44,7 +44,7 @@ async function twoNodes() {
 
 const announce = (node, kind) =>
   node.write(async ({broadcasts}) => broadcasts.push({kind}));
-const patiently = (read) => expect.poll(read, {timeout: 90_000});
+const PATIENTLY = {timeout: 90_000};
 
 test("a node whose link goes silent loses its lock and its lead, and recovers when it's back", async () => {
   const {proxy, far, near} = await twoNodes();
@@ -67,14 +67,16 @@ test("a node whose link goes silent loses its lock and its lead, and recovers wh
   ]);
 
   await near.write(({lock}) => lock('payroll'));
-  await patiently(near.leads).toBe(true);
+  await expect.poll(near.leads, PATIENTLY).toBe(true);
   expect(far.leads()).toBe(false);
   expect(far.heard.errors).toEqual(['Query read timeout']);
   for (const {reason} of await outcomes)
     expect(reason).toBeInstanceOf(DatabaseUnavailable);
 
   proxy.resume();
-  await patiently(() => far.heard.interruptions).toBeGreaterThan(0);
+  await expect
+    .poll(() => far.heard.interruptions, PATIENTLY)
+    .toBeGreaterThan(0);
   await announce(near, 'again');
   await expect.poll(() => far.heard.kinds).toContain('again');
   expect(

@@ -94,12 +94,12 @@ export async function startLoad(urls) {
     /** Waits until this many more writes have been acknowledged. */
     async advance(count) {
       const goal = load.acknowledged + count;
-      await Promise.race([
-        running,
-        expect
+      async function reached() {
+        await expect
           .poll(() => load.acknowledged, {interval: 5, timeout: 90_000})
-          .toBeGreaterThanOrEqual(goal),
-      ]);
+          .toBeGreaterThanOrEqual(goal);
+      }
+      await Promise.race([running, reached()]);
     },
     async verify() {
       stopping = true;

@@ -25,9 +25,13 @@ import {
 const server = useServer({mail: true});
 const mailTo = ({email}) => server.mailbox.next(email);
 const inviteOf = async (admin, person) => (await open(admin, person)).invite;
-const untilInvite = (admin, person, state) =>
-  expect.poll(async () => (await inviteOf(admin, person)).state).toBe(state);
 const daysLater = (days) => server.setClock(Date.now() + days * 86_400_000);
+
+async function untilInvite(admin, person, state) {
+  await expect
+    .poll(async () => (await inviteOf(admin, person)).state)
+    .toBe(state);
+}
 
 async function ownServer(env) {
   const own = await startServer(env);
@@ -261,6 +265,25 @@ test('E9, E10 a leaver is mailed nothing and their invite ends; a rehire is invi
   expect(server.mailbox.mails.map(({recipient}) => recipient)).not.toContain(
     left.email,
   );
+});
+
+// On SQLite an edit runs on the writer thread, which shares no memory with the mailer.
+test('E10 a rehire by an edit leaves one live code, which is the mailed one', async () => {
+  const admin = await foundCompany(server);
+  const bo = await addEmployee(admin);
+  await mailTo(bo);
+  await act(admin, bo, 'deactivate');
+  expect((await edit(admin, bo, {active: true})).body.status).toBe('invited');
+  const {code} = await mailTo(bo);
+  await untilInvite(admin, bo, 'sent');
+  expect(
+    await server.database.reader.kysely
+      .selectFrom('codes')
+      .select('kind')
+      .where('employeeId', '=', bo.id)
+      .execute(),
+  ).toEqual([{kind: 'invite'}]);
+  expect((await accept(server, code)).status).toBe(200);
 });
 
 test('E11 a language chosen on accepting is a change like any other', async () => {

@@ -2,7 +2,14 @@ import {once} from 'node:events';
 import {request} from 'node:http';
 import {setTimeout} from 'node:timers/promises';
 import {range, uniq} from 'es-toolkit';
-import {beforeAll, describe, expect, onTestFinished, test} from 'vitest';
+import {
+  beforeAll,
+  describe,
+  expect,
+  inject,
+  onTestFinished,
+  test,
+} from 'vitest';
 import {upload} from '../support/client.js';
 import {PASSWORD, addEmployee, foundCompany, hire} from '../support/company.js';
 import {pdfOfSize} from '../support/files.js';
@@ -183,20 +190,25 @@ describe('one person', () => {
   });
 });
 
-test('writes that wait for an import leave connections for punches and other organisations', async (context) => {
-  context.skip(Boolean(server.database.embedded), 'SQLite has one writer');
-  const people = await atOnce(20, () => hire(admin));
-  const stranger = await foundCompany(server);
-  const release = await holdLocks(await orgIdOf(admin));
-  const edits = people.map((person) => person.patch('/me', {address: 'Here'}));
-  await setTimeout(500);
+// SQLite has one writer.
+test.runIf(inject('postgresUrl'))(
+  'writes that wait for an import leave connections for punches and other organisations',
+  async () => {
+    const people = await atOnce(20, () => hire(admin));
+    const stranger = await foundCompany(server);
+    const release = await holdLocks(await orgIdOf(admin));
+    const edits = people.map((person) =>
+      person.patch('/me', {address: 'Here'}),
+    );
+    await setTimeout(500);
 
-  await expectPunch(people[0]);
-  await expectPunch(stranger);
-  await stranger.ok.patch('/me', {address: 'Elsewhere'});
-  await release();
-  expect(statusesOf(await Promise.all(edits))).toEqual([200]);
-});
+    await expectPunch(people[0]);
+    await expectPunch(stranger);
+    await stranger.ok.patch('/me', {address: 'Elsewhere'});
+    await release();
+    expect(statusesOf(await Promise.all(edits))).toEqual([200]);
+  },
+);
 
 describe('downloads', () => {
   test('of 300 that are not read few start, and a colleague gets theirs', async () => {

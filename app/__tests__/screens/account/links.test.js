@@ -82,6 +82,7 @@ test('a link opens on a fresh install, which has no server yet', async () => {
   const {code} = await inviteOn(server);
   await openApp({at: handOver(server.url, code)});
   await accept();
+  expect(await storedServer()).toBe(server.url);
 });
 
 test('a release build refuses a typed http:// address before any request', async () => {
