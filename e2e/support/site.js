@@ -1,7 +1,14 @@
 import {execFileSync} from 'node:child_process';
 import {resolve} from 'node:path';
 import {chromium} from 'playwright-core';
-import {afterAll, afterEach, beforeAll, expect, onTestFinished} from 'vitest';
+import {
+  afterAll,
+  afterEach,
+  beforeAll,
+  beforeEach,
+  expect,
+  onTestFinished,
+} from 'vitest';
 import {spawnServer} from '../../server/test/support/child.cjs';
 import {createClient} from '../../server/test/support/client.js';
 import {PASSWORD} from '../../server/test/support/company.js';
@@ -152,9 +159,13 @@ export function useSite({mail = true, env = {}} = {}) {
     site.url = site.server.url;
   });
 
+  beforeEach(() => site.server.markClock());
+
   afterEach(async ({task}) => {
     if (task.result?.state === 'fail') await picturesOf(contexts, task.name);
     await Promise.all(contexts.splice(0).map((context) => context.close()));
+    await site.server.restoreClock();
+    if (mail) site.mailbox.refusal = null;
     expect(faults.splice(0)).toEqual([]);
   });
 

@@ -18,8 +18,6 @@ const server = useServer();
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
 
-beforeEach(() => server.setClock(Date.now()));
-
 const refreshes = () =>
   requests.filter((line) => line === 'POST /auth/refresh');
 const atSignIn = () => screen.findByRole('heading', {name: 'Sign in'});

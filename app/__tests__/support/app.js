@@ -33,7 +33,11 @@ afterAll(() => new Promise(globalThis.requestAnimationFrame));
 export function useServer(env) {
   const server = {};
   beforeAll(async () => void Object.assign(server, await spawnServer(env)));
-  afterEach(() => server.setDelay(0));
+  beforeEach(() => server.markClock());
+  afterEach(async () => {
+    await server.setDelay(0);
+    await server.restoreClock();
+  });
   afterAll(() => server.stop());
   return server;
 }

@@ -1,5 +1,5 @@
 import {parse} from 'csv-parse/sync';
-import {beforeAll, expect, test} from 'vitest';
+import {beforeAll, expect, onTestFinished, test} from 'vitest';
 import {addEmployee, hire} from '../support/company.js';
 import {useServer} from '../support/server.js';
 import {openWorkplace} from './workplace.js';
@@ -161,11 +161,11 @@ test('P15 what is unresolved is counted for the same people', async () => {
 
 test("P15 the headers are in the caller's language, and the sheet also comes as XLSX", async () => {
   await w.manager.ok.patch('/me', {language: 'es'});
+  onTestFinished(() => w.manager.ok.patch('/me', {language: 'en'}));
   expect((await sheet(w.manager))[0]).toMatchObject({
     Nombre: 'Eli Roth',
     'Minutos aprobados': '510',
   });
-  await w.manager.ok.patch('/me', {language: 'en'});
   const {headers, body} = await w.admin.get(
     '/attendance-days/export?month=2027-03&format=xlsx',
   );

@@ -1,18 +1,19 @@
 import {addDays} from '@hrms/core';
 import {parse} from 'csv-parse/sync';
 import {chunk, countBy, sum, sumBy} from 'es-toolkit';
-import {beforeAll, expect, test} from 'vitest';
+import {beforeEach, expect, onTestFinished, test} from 'vitest';
 import {DEMO_PASSWORD, fillDemo} from '../../src/demo/fill.ts';
 import {SIGN_INS} from '../../src/demo/staff.ts';
 import {createClient} from '../support/client.js';
-import {useServer} from '../support/server.js';
+import {startServer} from '../support/server.js';
 import {allPages} from './workplace.js';
 
-const server = useServer();
 let admin;
 
 // More people than one batch holds, at a time when no day is about to close.
-beforeAll(async () => {
+beforeEach(async () => {
+  const server = await startServer();
+  onTestFinished(server.stop);
   server.setClock('2027-03-10T11:10:00Z');
   await fillDemo(server.database, {
     seed: 5,

@@ -45,39 +45,42 @@ async function readAll(client, query, betweenPages) {
   return {total: pages[0].total, items: pages.flatMap(({items}) => items)};
 }
 
+const NAMES = [
+  'María Soto',
+  'Maria Vega',
+  'José Pérez',
+  'Søren Kjær',
+  'Łukasz Nowak',
+  'Ute Strauß',
+  'Pat O’Brien',
+  '王小明',
+  'Οδυσσέας',
+  'Фёдор',
+  'प्रिया',
+  'محمد',
+  '𠮷田𠮷子',
+  'John Smith',
+  'Anne-Katrin Wulf',
+  '100% "Sure"_one\\',
+];
+
+const PEOPLE = [
+  ...NAMES.map((name) => ({name})),
+  {
+    name: 'Kim Yun',
+    email: 'ky@depot.example',
+    code: 'ZX-77',
+    phone: '+49 (30) 555-0199',
+    department: 'Logistics',
+    jobTitle: 'Forklift driver',
+  },
+  // Enough more to move the people above into the trigram index.
+  ...range(40).map(() => ({name: 'Filler'})),
+];
+
 beforeAll(async () => {
   admin = await foundCompany(server, {admin: {email: 'ada@example.com'}});
-  const names = [
-    'María Soto',
-    'Maria Vega',
-    'José Pérez',
-    'Søren Kjær',
-    'Łukasz Nowak',
-    'Ute Strauß',
-    'Pat O’Brien',
-    '王小明',
-    'Οδυσσέας',
-    'Фёдор',
-    'प्रिया',
-    'محمد',
-    '𠮷田𠮷子',
-    'John Smith',
-    'Anne-Katrin Wulf',
-    '100% "Sure"_one\\',
-  ];
-  await insertPeople(admin, [
-    ...names.map((name) => ({name})),
-    {
-      name: 'Kim Yun',
-      email: 'ky@depot.example',
-      code: 'ZX-77',
-      phone: '+49 (30) 555-0199',
-      department: 'Logistics',
-      jobTitle: 'Forklift driver',
-    },
-    // Enough more to move the people above into the trigram index.
-    ...range(40).map(() => ({name: 'Filler'})),
-  ]);
+  await insertPeople(admin, PEOPLE);
 });
 
 test.each([
@@ -236,11 +239,13 @@ test.each([
 );
 
 test('E12 the index is still right after a deletion and a VACUUM', async () => {
-  const [filler] = (await search(admin, {q: '#20'})).items;
-  await admin.ok.delete(`/employees/${filler.id}`);
+  const own = await foundCompany(server);
+  await insertPeople(own, PEOPLE);
+  const [filler] = (await search(own, {q: '#20'})).items;
+  await own.ok.delete(`/employees/${filler.id}`);
   await server.database.reader.execute({sql: 'vacuum'}, []);
-  expect((await search(admin, {q: 'filler'})).total).toBe(39);
-  expect(await namesFound(admin, {q: 'forklift'})).toEqual(['Kim Yun']);
+  expect((await search(own, {q: 'filler'})).total).toBe(39);
+  expect(await namesFound(own, {q: 'forklift'})).toEqual(['Kim Yun']);
 });
 
 test.runIf(inject('postgresUrl'))(

@@ -5,7 +5,7 @@ import {openDatabase} from '../../src/platform/database/open.ts';
 import {openSqlite} from '../../src/platform/database/sqlite.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import {assemble} from '../../src/start.ts';
-import {setClock} from './clock.js';
+import {markClock, setClock} from './clock.js';
 
 const {
   DATA_DIR,
@@ -38,7 +38,10 @@ node.server.addHook('onSend', async () => {
   if (delayMs) await setTimeout(delayMs);
 });
 
+let restoreClock;
 process.on('message', (order) => {
+  if (order.markClock) restoreClock = markClock();
+  if (order.restoreClock) restoreClock();
   if ('clock' in order) setClock(order.clock);
   if ('delayMs' in order) delayMs = order.delayMs;
   process.send('done');

@@ -29,6 +29,9 @@ async function spawnServer(env = {}) {
     url,
     pid: child.pid,
     setClock: (instant) => order({clock: new Date(instant).toISOString()}),
+    /** `restoreClock` undoes every `setClock` since `markClock`. */
+    markClock: () => order({markClock: true}),
+    restoreClock: () => order({restoreClock: true}),
     /** Holds every reply back, after its work is done. */
     setDelay: (delayMs) => order({delayMs}),
     /** As `kill -9`. */

@@ -1,11 +1,14 @@
-import {afterAll, beforeAll} from 'vitest';
+import {afterAll, beforeAll, beforeEach} from 'vitest';
 import {openDatabase} from '../../src/platform/database/open.ts';
 import {readSettings} from '../../src/platform/settings.ts';
 import {assemble} from '../../src/start.ts';
 import {createClient} from './client.js';
-import {setClock} from './clock.js';
+import {markClock, setClock} from './clock.js';
 import {startMailbox} from './mailbox.js';
 import {emptyStorage} from './storage.js';
+
+// No test finds the clock where another has left it.
+beforeEach(markClock);
 
 /** The real server in this process, on an empty database. */
 export async function startServer(env = {}) {
