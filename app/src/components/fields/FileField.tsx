@@ -8,14 +8,9 @@ import {
 } from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {coreText} from 'lib/i18n';
+import {pickFile} from 'lib/pickFile';
 import {useAction} from 'lib/useAction';
-import {
-  PickError,
-  pickPdf,
-  pickPhoto,
-  type PickedFile,
-} from 'services/device/files';
+import {pickPdf, pickPhoto, type PickedFile} from 'services/device/files';
 import {Button} from '../Button';
 import {Row} from '../Flex';
 import {Icon} from '../Icon';
@@ -42,17 +37,9 @@ export function FileField(
   const [problem, setProblem] = useState<string>();
   const pick = useAction(async (source: Source) => {
     setProblem(undefined);
-    try {
-      const file = await SOURCES[source].pick();
-      if ((file?.sizeBytes ?? 0) > MAX_FILE_BYTES) {
-        setProblem(coreText('file_too_large', LIMIT));
-      } else if (file) {
-        onChange(file);
-      }
-    } catch (error) {
-      if (!(error instanceof PickError)) throw error;
-      setProblem(t(`files.${error.problem}`));
-    }
+    const picked = await pickFile(SOURCES[source].pick, LIMIT.megabytes);
+    setProblem(picked.problem);
+    if (picked.file) onChange(picked.file);
   });
 
   return (

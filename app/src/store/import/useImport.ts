@@ -1,20 +1,15 @@
 import {
   IMPORT_LIMITS,
-  MEGABYTE,
-  message,
   type DateExample,
   type ImportReport,
   type ReadingOptions,
 } from '@hrms/core';
-import {mayHaveArrived} from 'lib/forms/outcome';
-import {currentLanguage, i18n} from 'lib/i18n';
 import {useRef, useState} from 'react';
+import {mayHaveArrived} from 'lib/forms/outcome';
+import {i18n} from 'lib/i18n';
+import {pickFile} from 'lib/pickFile';
 import {asApiError} from 'services/api/errors';
-import {
-  PickError,
-  pickSpreadsheet,
-  type PickedFile,
-} from 'services/device/files';
+import {pickSpreadsheet, type PickedFile} from 'services/device/files';
 import {useApplyImport, usePreviewImport} from './calls';
 import {queryOf, readingIn, readingOf, stillIn, type Reading} from './reading';
 
@@ -110,18 +105,9 @@ export function useImport() {
     });
 
   async function pickFor(take: (file: PickedFile) => Promise<void>) {
-    const {megabytes} = IMPORT_LIMITS;
-    try {
-      const file = await pickSpreadsheet();
-      if ((file?.sizeBytes ?? 0) > megabytes * MEGABYTE)
-        setProblem({
-          message: message(currentLanguage(), 'file_too_large', {megabytes}),
-        });
-      else if (file) await take(file);
-    } catch (error) {
-      if (!(error instanceof PickError)) throw error;
-      setProblem({message: i18n.t('files.unreadable')});
-    }
+    const picked = await pickFile(pickSpreadsheet, IMPORT_LIMITS.megabytes);
+    if (picked.problem) setProblem({message: picked.problem});
+    if (picked.file) await take(picked.file);
   }
 
   const apply = (source: Source, seen: ImportReport, choices: Choices) =>

@@ -1,14 +1,14 @@
-import {holidayFields, type EditGuard, type Holiday} from '@hrms/core';
+import {holidayFields, type Holiday} from '@hrms/core';
+import {useTranslation} from 'react-i18next';
 import {SwitchField} from 'components/fields/Choice';
 import {DateField} from 'components/fields/DateField';
 import {TextField} from 'components/fields/TextField';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {yesOrNo} from 'lib/changeText';
+import {addOrEdit} from 'lib/forms/addOrEdit';
 import {removeChecked} from 'lib/forms/outcome';
-import type {Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
-import {useTranslation} from 'react-i18next';
 import {
   readHoliday,
   useAddHoliday,
@@ -29,44 +29,26 @@ const valuesOf = (holiday?: Holiday) => ({
   optional: holiday?.optional ?? false,
 });
 
-type Values = ReturnType<typeof valuesOf>;
-
-function useSaving(holiday?: Holiday): Saving<Values, Values, Holiday> {
-  const {t} = useTranslation();
-  const format = useFormat();
-  const add = useAddHoliday();
-  const update = useUpdateHoliday();
-  const put = ({id, version}: Holiday, body: Values & EditGuard) =>
-    update({params: {id}, body: {...body, version}});
-  if (!holiday) {
-    return {
-      kind: 'once',
-      send: ({id, body}) => add({body: {...body, id}}),
-      findSaved: ({id}) => readHoliday(id),
-      amend: (saved, {body}) => put(saved, body),
-    };
-  }
-  return {
-    kind: 'edit',
-    record: holiday,
-    valuesOf,
-    read: () => readHoliday(holiday.id),
-    send: ({base, body, guard}) => put(base, {...body, ...guard}),
-    describe: ({name, date, optional}) => ({
-      name: [t('holidays.name'), name],
-      date: [t('holidays.date'), format.date(date)],
-      optional: [t('holidays.optional'), yesOrNo(optional)],
-    }),
-  };
-}
-
 export function HolidaySheet({holiday, onSaved, onClose}: Props) {
   const {t} = useTranslation();
+  const format = useFormat();
+  const calls = {
+    add: useAddHoliday(),
+    update: useUpdateHoliday(),
+    read: readHoliday,
+  };
   const remove = useRemoveHoliday();
   const form = useForm({
     schema: holidayFields,
     defaults: valuesOf(holiday),
-    saving: useSaving(holiday),
+    saving: addOrEdit(holiday, calls, {
+      valuesOf,
+      describe: ({name, date, optional}) => ({
+        name: [t('holidays.name'), name],
+        date: [t('holidays.date'), format.date(date)],
+        optional: [t('holidays.optional'), yesOrNo(optional)],
+      }),
+    }),
     onSaved(saved) {
       onSaved(saved);
       onClose();

@@ -1,31 +1,29 @@
-import {routes, type EditGuard, type LeaveType} from '@hrms/core';
+import {routes, type LeaveType} from '@hrms/core';
+import {isEqual} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {SwitchField} from 'components/fields/Choice';
 import {NumberField} from 'components/fields/NumberField';
 import {TextField} from 'components/fields/TextField';
 import {Notice} from 'components/Notice';
 import {FormSheet} from 'components/sheets/FormSheet';
-import {isEqual} from 'es-toolkit';
 import {yesOrNo} from 'lib/changeText';
+import {addOrEdit} from 'lib/forms/addOrEdit';
 import {removeChecked} from 'lib/forms/outcome';
-import type {Described, Saving} from 'lib/forms/saving';
+import type {Described} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   readLeaveType,
   useAddLeaveType,
   useRemoveLeaveType,
   useUpdateLeaveType,
 } from 'store/leave';
-import type {z} from 'zod';
 
 interface Props {
   /** Left out, a new one. Saving an archived one restores it. */
   type?: LeaveType;
   onClose: () => void;
 }
-
-const schema = routes.updateLeaveType.body;
 
 const valuesOf = (type?: LeaveType) => ({
   name: type?.name ?? '',
@@ -35,55 +33,38 @@ const valuesOf = (type?: LeaveType) => ({
   archived: type?.archived ?? false,
 });
 
-type Values = ReturnType<typeof valuesOf>;
-type Body = z.output<typeof schema>;
-
-function useSaving(type?: LeaveType): Saving<Values, Body, LeaveType> {
-  const {t} = useTranslation();
-  const add = useAddLeaveType();
-  const update = useUpdateLeaveType();
-  const put = ({id, version}: LeaveType, body: Body & EditGuard) =>
-    update({params: {id}, body: {...body, version}});
-  if (!type) {
-    return {
-      kind: 'once',
-      send: ({id, body}) => add({body: {...body, id}}),
-      findSaved: ({id}) => readLeaveType(id),
-      amend: (saved, {body}) => put(saved, body),
-    };
-  }
-  return {
-    kind: 'edit',
-    record: type,
-    valuesOf,
-    read: () => readLeaveType(type.id),
-    send: ({base, body, guard}) => put(base, {...body, ...guard}),
-    holds: (record, body) => isEqual(valuesOf(record), body),
-    describe: (values) => {
-      const flag = (
-        name: 'allowHalfDay' | 'requiresAttachment' | 'archived',
-      ): Described => [t(`leave.types.${name}`), yesOrNo(values[name])];
-      return {
-        name: [t('leave.types.name'), values.name],
-        yearlyQuota: [t('leave.types.quota'), String(values.yearlyQuota)],
-        allowHalfDay: flag('allowHalfDay'),
-        requiresAttachment: flag('requiresAttachment'),
-        archived: flag('archived'),
-      };
-    },
-  };
-}
-
 export function LeaveTypeSheet({type, onClose}: Props) {
   const {t} = useTranslation();
+  const calls = {
+    add: useAddLeaveType(),
+    update: useUpdateLeaveType(),
+    read: readLeaveType,
+  };
   const remove = useRemoveLeaveType();
   // One that is archived while the sheet is open stays archived.
   const [restoring] = useState(type?.archived);
+  const flag = (
+    name: 'allowHalfDay' | 'requiresAttachment' | 'archived',
+    on: boolean,
+  ): Described => [t(`leave.types.${name}`), yesOrNo(on)];
   const form = useForm({
-    schema,
+    schema: routes.updateLeaveType.body,
     defaults: valuesOf(type),
     toInput: (values) => ({...values, archived: values.archived && !restoring}),
-    saving: useSaving(type),
+    saving: addOrEdit(type, calls, {
+      valuesOf,
+      holds: (record, body) => isEqual(valuesOf(record), body),
+      describe: (values) => ({
+        name: [t('leave.types.name'), values.name],
+        yearlyQuota: [t('leave.types.quota'), String(values.yearlyQuota)],
+        allowHalfDay: flag('allowHalfDay', values.allowHalfDay),
+        requiresAttachment: flag(
+          'requiresAttachment',
+          values.requiresAttachment,
+        ),
+        archived: flag('archived', values.archived),
+      }),
+    }),
     onSaved: onClose,
   });
   const {archived} = form.values;
