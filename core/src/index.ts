@@ -1,3 +1,4 @@
+export * from './access';
 export * from './attendance';
 export * from './calendar/dates';
 export * from './calendar/work-calendar';
@@ -19,6 +20,7 @@ export * from './contract/payslips';
 export * from './contract/requests';
 export * from './contract/route';
 export * from './contract/routes';
+export * from './employees/actions';
 export * from './employees/codes';
 export * from './employees/decisions';
 export * from './employees/search';

@@ -1,4 +1,4 @@
-import {addDays, daysBetween} from '../calendar/dates';
+import {addDays} from '../calendar/dates';
 import {
   type WorkCalendar,
   hoursOn,
@@ -51,11 +51,16 @@ function defaultNextDay(
   return gap <= LONGEST_SHIFT_MS;
 }
 
-function refusalOfDate({calendar, today}: CalendarAtInstant, date: string) {
-  if (date > today) return 'correction_date_future';
-  if (daysBetween(date, today) > CORRECTABLE_DAYS) return 'correction_too_old';
-  if (!isEmployedOn(calendar.person, date)) return 'correction_not_employed';
-  return undefined;
+/** Gives the function that says why a date can't be corrected, if it can't (C1). */
+export function correctionDateCheck({calendar, today}: CalendarAtInstant) {
+  const earliest = addDays(today, -CORRECTABLE_DAYS);
+  return (date: string) => {
+    if (date > today) return 'correction_date_future';
+    if (date < earliest) return 'correction_too_old';
+    return isEmployedOn(calendar.person, date)
+      ? undefined
+      : 'correction_not_employed';
+  };
 }
 
 /** C1, C2: the instant that a request means, or why it can't be made. */
@@ -67,7 +72,7 @@ export function placeCorrection(
   | {at: number; nextDay: boolean}
   | {refusal: CorrectionRefusal; field: 'date' | 'time'} {
   const {date, time} = missed;
-  const refusal = refusalOfDate(view, date);
+  const refusal = correctionDateCheck(view)(date);
   if (refusal) return {refusal, field: 'date'};
   const day = dayOn(days, date);
   if (day && day.punches.length >= MAX_PUNCHES_A_DAY) {

@@ -1,9 +1,14 @@
-import type {DayStatus} from '../contract/attendance-records';
-import {type DateFacts, type CalendarAtInstant, judgeDate} from './status';
+import type {MonthTotals} from '../contract/attendance-records';
+import {
+  type CalendarAtInstant,
+  type DateFacts,
+  type JudgedDate,
+  judgeDate,
+} from './status';
 
-/** P15: one person's month, for payroll. */
-export function sumMonth(view: CalendarAtInstant, dates: DateFacts[]) {
-  const days: Record<DayStatus | 'untracked', number> = {
+/** What a month adds up to, for its person and for the timesheet alike. */
+export function totalsOf(dates: JudgedDate[]): MonthTotals {
+  const days = {
     present: 0,
     half_day: 0,
     absent: 0,
@@ -11,18 +16,30 @@ export function sumMonth(view: CalendarAtInstant, dates: DateFacts[]) {
     holiday: 0,
     weekend: 0,
     incomplete: 0,
-    untracked: 0,
   };
+  const totals = {days, flaggedDays: 0, workedMin: 0};
+  for (const {status, leaveDays, flags, workedMin} of dates) {
+    if (status) days[status] += status === 'leave' ? leaveDays : 1;
+    if (flags.some((flag) => flag !== status)) totals.flaggedDays++;
+    totals.workedMin += workedMin;
+  }
+  return totals;
+}
+
+/** One person's month, with all that payroll needs beyond its totals (P15). */
+export function sumMonth(view: CalendarAtInstant, dates: DateFacts[]) {
   const minutes = {approved: 0, pending: 0, rejected: 0};
   const offDayMinutes = {weekend: 0, holiday: 0};
   const leaveByType = new Map<string, number>();
+  const judged = [];
+  let untracked = 0;
   let missingPunches = 0;
 
   for (const facts of dates) {
-    const {status, approval, workedMin, leaveDays, flags, employed, tracked} =
-      judgeDate(view, facts);
-    if (status) days[status] += status === 'leave' ? leaveDays : 1;
-    else if (employed && !tracked && facts.date < view.today) days.untracked++;
+    const date = judgeDate(view, facts);
+    judged.push(date);
+    const {status, approval, workedMin, leaveDays, employed, tracked} = date;
+    if (!status && employed && !tracked && facts.date < view.today) untracked++;
 
     // The hours of a day that is still open are not approved yet either.
     minutes[approval ?? 'pending'] += workedMin;
@@ -33,8 +50,9 @@ export function sumMonth(view: CalendarAtInstant, dates: DateFacts[]) {
       const type = facts.leave.leaveTypeId;
       leaveByType.set(type, (leaveByType.get(type) ?? 0) + leaveDays);
     }
-    if (flags.includes('incomplete')) missingPunches++;
+    if (date.flags.includes('incomplete')) missingPunches++;
   }
+  const days = {...totalsOf(judged).days, untracked};
   return {days, minutes, offDayMinutes, leaveByType, missingPunches};
 }
 

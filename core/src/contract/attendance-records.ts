@@ -69,8 +69,19 @@ export const attendanceDay = z.object({
   approvedBy: id.nullable(),
   comment: z.string().nullable(),
   punches: z.array(punch),
+  /** What the caller may do with it. */
+  actions: z.array(z.enum(['decide', 'correct'])),
 });
 export type AttendanceDay = z.infer<typeof attendanceDay>;
+
+export const monthTotals = z.object({
+  /** Half a day of leave counts a half (P9). */
+  days: z.record(dayStatus, z.number()),
+  /** The days with a flag that their status does not already show. */
+  flaggedDays: z.int(),
+  workedMin: z.int(),
+});
+export type MonthTotals = z.infer<typeof monthTotals>;
 
 export const pendingDay = attendanceDay.extend({employee: personRef});
 export type PendingDay = z.infer<typeof pendingDay>;

@@ -3,6 +3,7 @@ import {
   attendanceDay,
   correctedDay,
   correction,
+  monthTotals,
   pendingDay,
   punch,
   punchType,
@@ -75,7 +76,11 @@ export const attendanceRoutes = {
     summary: "Each date of a person's month, with its punches",
     access: 'signed_in',
     query: z.object({month, employeeId: id.optional()}),
-    reply: z.object({items: z.array(attendanceDay), employee: personRef}),
+    reply: z.object({
+      items: z.array(attendanceDay),
+      employee: personRef,
+      totals: monthTotals,
+    }),
   },
   decideDay: {
     method: 'POST',

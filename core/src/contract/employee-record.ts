@@ -76,6 +76,21 @@ export const employee = z.object({
 });
 export type Employee = z.infer<typeof employee>;
 
+/** What can be done with a record. `request` is asking for leave or a correction for its person. */
+export const employeeAction = z.enum([
+  'edit',
+  'invite',
+  'resetAccess',
+  'deactivate',
+  'reactivate',
+  'delete',
+  'history',
+  'request',
+  'payslips',
+  'managePayslips',
+]);
+export type EmployeeAction = z.infer<typeof employeeAction>;
+
 /** An invite to hand over directly. The code is shown this once. */
 export const issuedInvite = z.object({
   code: z.string(),

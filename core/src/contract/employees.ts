@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {
   employee,
+  employeeAction,
   employeeFields,
   employeeStatus,
   historyEntry,
@@ -137,6 +138,8 @@ export const employeeRoutes = {
       reportCount: z.int(),
       /** Never signed into, and nothing refers to it (E11). */
       deletable: z.boolean(),
+      /** What the caller may do with it. */
+      actions: z.array(employeeAction),
     }),
   },
   saveEmployee: {

@@ -24,6 +24,8 @@ export const requestFields = {
   decidedAt: instant.nullable(),
   comment: z.string().nullable(),
   createdAt: instant,
+  /** What the caller may do with it. */
+  actions: z.array(z.enum(['decide', 'cancel'])),
 };
 
 export const decision = z

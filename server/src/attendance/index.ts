@@ -1,9 +1,6 @@
-export {
-  decidableCorrections,
-  decidableDays,
-  pendingCorrections,
-} from './approvals/pending';
+export {decidableDays} from './approvals/pending';
 export {readOpenRequests} from './approvals/unresolved';
+export {CORRECTION} from './corrections/read';
 export {buildDayRow, devicePunch, toWorkDay} from './days/day-row';
 export {
   type DatesOfPerson,

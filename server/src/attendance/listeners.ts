@@ -1,16 +1,17 @@
 import {closableDay} from '@hrms/core';
 import type {Listeners} from '../platform/events';
 import {countRows, hasRows} from '../platform/paging';
-import {decidableCorrections, decidableDays} from './approvals/pending';
+import {decidableRequests} from '../requests';
+import {decidableDays} from './approvals/pending';
+import {CORRECTION} from './corrections/read';
 import {readSituation} from './days/day-store';
 
 export const attendanceListeners: Listeners = {
   async 'leaving.effects?'({db, now}, {person}) {
     const manager = {id: person.id, role: 'manager'} as const;
     const days = await countRows(decidableDays(db, manager, now));
-    return {
-      pendingItems: days + (await countRows(decidableCorrections(db, manager))),
-    };
+    const corrections = decidableRequests(db, CORRECTION, manager);
+    return {pendingItems: days + (await countRows(corrections))};
   },
   async 'person.openIn?'(scope, person) {
     const day = closableDay(await readSituation(scope, person));

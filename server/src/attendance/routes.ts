@@ -1,20 +1,13 @@
 import type {attendanceRoutes, correctionRoutes} from '@hrms/core';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
+import {cancelRequest, listPendingRequests, listRequests} from '../requests';
 import {approveDays, decideDay} from './approvals/decide-day';
 import {listPendingDays} from './approvals/pending-days';
 import {getUnresolved} from './approvals/unresolved';
 import {previewCorrection} from './corrections/preview';
-import {
-  getCorrection,
-  listCorrections,
-  listPendingCorrections,
-} from './corrections/read';
-import {
-  cancelCorrection,
-  decideCorrection,
-  requestCorrection,
-} from './corrections/request';
+import {CORRECTION, getCorrection} from './corrections/read';
+import {decideCorrection, requestCorrection} from './corrections/request';
 import {listDays, listPunches} from './days/history';
 import {recordPunch} from './punches/punch';
 import {listTeamToday} from './team/team';
@@ -33,9 +26,9 @@ export const attendanceHandlers: Handlers<
   listTeamToday: (call, {query}) => listTeamToday(call, query),
   getUnresolved: (call, {query}) => getUnresolved(call, query.month),
 
-  listCorrections: (call, {query}) => listCorrections(call, query),
+  listCorrections: (call, {query}) => listRequests(call, CORRECTION, query),
   listPendingCorrections: (call, {query}) =>
-    listPendingCorrections(call, query),
+    listPendingRequests(call, CORRECTION, query),
   getCorrection: (call, {params}) => getCorrection(call, params.id),
   previewCorrection: (call, {body}) => previewCorrection(call, body),
   requestCorrection: (call, {body}) =>
@@ -43,5 +36,5 @@ export const attendanceHandlers: Handlers<
   decideCorrection: (call, {params, body}) =>
     write(call, (context) => decideCorrection(context, params.id, body)),
   cancelCorrection: (call, {params}) =>
-    write(call, (context) => cancelCorrection(context, params.id)),
+    write(call, (context) => cancelRequest(context, CORRECTION, params.id)),
 };

@@ -1,11 +1,11 @@
-import type {Role} from '@hrms/core';
+import {REACH, type Role} from '@hrms/core';
 import {type Expression, sql} from 'kysely';
-import {decidableCorrections, decidableDays} from '../attendance';
-import {pendingLeave} from '../leave';
+import {CORRECTION, decidableDays} from '../attendance';
+import {LEAVE} from '../leave';
 import {unreadNotices} from '../notifications';
 import type {Context} from '../platform/context';
 import {prepare} from '../platform/database/prepare';
-import {decidableBy} from '../requests';
+import {decidableRequests, pendingRequests} from '../requests';
 
 /** A badge stops here, so that Home costs the same in any workforce. */
 const BADGE_LIMIT = 100;
@@ -23,19 +23,15 @@ const countsFor = (role: Role) =>
   prepare((db, {id, now}: {id: string; now: number}) => {
     const me = {id, role};
     const badge = (query: Parameters<typeof countUpTo>[1]) =>
-      role === 'employee' ? NONE : countUpTo(BADGE_LIMIT, query);
+      REACH[role] === 'nobody' ? NONE : countUpTo(BADGE_LIMIT, query);
     // The order leads the planner to the index that has the fewest rows to pass.
     const by = (column: string) =>
-      sql.ref(role === 'admin' ? column : 'employeeId');
+      sql.ref(REACH[role] === 'everyone' ? column : 'employeeId');
     const exists = (query: Parameters<typeof countUpTo>[1]) =>
       role === 'admin' ? countUpTo(1, query) : NONE;
     const colleagues = db.from('employees').where('id', '!=', id);
-    const leaveToDecide = decidableBy(
-      {me, org: {id: db.orgId}},
-      'leaveRequests',
-    );
     return db.from('organisations').select([
-      pendingLeave(db)
+      pendingRequests(db, LEAVE)
         .select(sql<number>`count(*)`.as('count'))
         .where('employeeId', '=', id)
         .$asScalar()
@@ -44,10 +40,10 @@ const countsFor = (role: Role) =>
       badge(decidableDays(db, me, now).orderBy(by('startedAt'))).as(
         'attendance',
       ),
-      badge(decidableCorrections(db, me).orderBy(by('id'))).as('corrections'),
-      badge(pendingLeave(db).where(leaveToDecide).orderBy(by('id'))).as(
-        'leave',
+      badge(decidableRequests(db, CORRECTION, me).orderBy(by('id'))).as(
+        'corrections',
       ),
+      badge(decidableRequests(db, LEAVE, me).orderBy(by('id'))).as('leave'),
       exists(colleagues).as('colleagues'),
       exists(
         colleagues

@@ -12,10 +12,10 @@ import {
 } from '@hrms/core';
 import {sql} from 'kysely';
 import {
+  CORRECTION,
   type DatesOfPerson,
   datesAround,
   daysIn,
-  pendingCorrections,
   toWorkDay,
 } from '../attendance';
 import {balancesOf, holidaysOf, leaveTypesOf} from '../leave';
@@ -24,6 +24,7 @@ import {prepare} from '../platform/database/prepare';
 import {organisationClock} from '../platform/organisations';
 import {calendarOf} from '../platform/people';
 import {found} from '../platform/refusal';
+import {pendingRequests} from '../requests';
 import {readCounts} from './counts';
 
 const selectDays = prepare((db, params: DatesOfPerson & {recent: string}) =>
@@ -33,7 +34,9 @@ const selectDays = prepare((db, params: DatesOfPerson & {recent: string}) =>
 );
 
 const selectCorrections = prepare((db, {id}: {id: string}) =>
-  pendingCorrections(db).select(['date', 'type']).where('employeeId', '=', id),
+  pendingRequests(db, CORRECTION)
+    .select(['date', 'type'])
+    .where('employeeId', '=', id),
 );
 
 /** The days around today, and the incomplete ones that can still be corrected. */

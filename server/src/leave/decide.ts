@@ -2,8 +2,7 @@ import type {Decision} from '@hrms/core';
 import type {WriteContext} from '../platform/context';
 import type {Tx} from '../platform/database/scope';
 import {cancelRequest, decideRequest} from '../requests';
-import {LEAVE} from './queries';
-import {readLeave, showLeave} from './read';
+import {LEAVE} from './read';
 
 /** Gives a request's days back to the balance. */
 const freeDays = (db: Tx, employeeId: string, id: string) =>
@@ -19,8 +18,7 @@ export async function decideLeave(
   decision: Decision,
 ) {
   const {db} = context;
-  const {startDate: date} = await readLeave(db, id);
-  const owner = await decideRequest(context, LEAVE, {id, date}, decision);
+  const {owner, row} = await decideRequest(context, LEAVE, id, decision);
   if (decision.status === 'approved') {
     await db
       .update('leaveDays')
@@ -31,13 +29,13 @@ export async function decideLeave(
   } else {
     await freeDays(db, owner.id, id);
   }
-  return readLeave(db, id);
+  return LEAVE.describe(context, row);
 }
 
 export async function cancelLeave(context: WriteContext, id: string) {
   const {db} = context;
-  const owner = await cancelRequest(context, LEAVE, id);
-  await freeDays(db, owner.id, id);
-  db.publish(owner.id, 'leave_changed', id);
-  return showLeave(context, await readLeave(db, id));
+  const request = await cancelRequest(context, LEAVE, id);
+  await freeDays(db, request.employeeId, id);
+  db.publish(request.employeeId, 'leave_changed', id);
+  return request;
 }

@@ -4,6 +4,6 @@ export {
   approvedLeave,
   dayRows,
   leaveDatesIn,
-  pendingLeave,
   pendingLeaveDays,
 } from './queries';
+export {LEAVE} from './read';

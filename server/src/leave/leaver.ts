@@ -3,8 +3,9 @@ import type {Scope, WriteScope} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {countRows} from '../platform/paging';
 import type {Person} from '../platform/people';
-import {decidableBy} from '../requests';
-import {pendingLeave, standingRequests} from './queries';
+import {decidableRequests} from '../requests';
+import {standingRequests} from './queries';
+import {LEAVE} from './read';
 
 const leaveBeyond = (db: Db, employeeId: string, lastDay: string) =>
   standingRequests(db)
@@ -15,23 +16,21 @@ const leaveBeyond = (db: Db, employeeId: string, lastDay: string) =>
 
 /** What a last day would do to a person's leave, and how much of their team's waits for them (E9). */
 export async function effectsOfLeaving(
-  {db, org}: Scope,
+  {db}: Scope,
   {id}: Person,
   lastDay: string,
 ) {
   const requests = await leaveBeyond(db, id, lastDay);
   const cancelled = requests.filter((one) => one.startDate > lastDay).length;
-  const me = {id, role: 'manager'} as const;
+  const manager = {id, role: 'manager'} as const;
   return {
     leaveCancelled: cancelled,
     leaveShortened: requests.length - cancelled,
-    pendingItems: await countRows(
-      pendingLeave(db).where(decidableBy({me, org}, 'leaveRequests')),
-    ),
+    pendingItems: await countRows(decidableRequests(db, LEAVE, manager)),
   };
 }
 
-/** E9: leave after the last day is cancelled, and leave across it is cut short. */
+/** Leave after the last day is cancelled, and leave across it is cut short (E9). */
 export async function endLeaveAfter(
   {db, me, now}: Pick<WriteScope, 'db' | 'me' | 'now'>,
   person: {id: string},

@@ -3,9 +3,6 @@ import {sql} from 'kysely';
 import type {Db, NewRow} from '../platform/database/scope';
 import {flag} from '../platform/database/tables/columns';
 import type {LeaveRequestRow} from '../platform/database/tables/leave';
-import type {RequestKind} from '../requests';
-
-export const LEAVE: RequestKind = {name: 'leave', table: 'leaveRequests'};
 
 /**
  * The pending and approved requests: those that hold days. Written as "not in",
@@ -49,9 +46,6 @@ export const approvedLeave = (db: Db) =>
         .as('name'),
     )
     .where('approved', '=', sql.lit(1 as const));
-
-export const pendingLeave = (db: Db) =>
-  db.from('leaveRequests').where('status', '=', sql.lit('pending' as const));
 
 export const pendingLeaveDays = (db: Db) =>
   db.from('leaveDays').where('approved', '=', sql.lit(0 as const));

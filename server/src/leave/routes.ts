@@ -1,18 +1,14 @@
 import type {leaveRoutes} from '@hrms/core';
-import {visiblePerson} from '../platform/access';
+import {requireAccess} from '../platform/access';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
+import {listPendingRequests, listRequests} from '../requests';
 import {previewLeave, requestLeave} from './apply';
 import {balancesOf} from './balances';
 import {cancelLeave, decideLeave} from './decide';
 import {addHoliday, removeHoliday, updateHoliday} from './edit-holidays';
 import {currentYear, getHoliday, listHolidays} from './holidays';
-import {
-  downloadAttachment,
-  getLeaveRequest,
-  listLeaveRequests,
-  listPendingLeave,
-} from './read';
+import {LEAVE, downloadAttachment, getLeaveRequest} from './read';
 import {
   addLeaveType,
   getLeaveType,
@@ -22,7 +18,7 @@ import {
 } from './types';
 
 export const leaveHandlers: Handlers<typeof leaveRoutes> = {
-  listLeaveRequests: (call, {query}) => listLeaveRequests(call, query),
+  listLeaveRequests: (call, {query}) => listRequests(call, LEAVE, query),
   previewLeave: (call, {body}) => previewLeave(call, body),
   requestLeave: (call, {body}) =>
     write(call, (context) => requestLeave(context, body)),
@@ -32,9 +28,9 @@ export const leaveHandlers: Handlers<typeof leaveRoutes> = {
     write(call, (context) => decideLeave(context, params.id, body)),
   cancelLeave: (call, {params}) =>
     write(call, (context) => cancelLeave(context, params.id)),
-  listPendingLeave: (call, {query}) => listPendingLeave(call, query),
+  listPendingLeave: (call, {query}) => listPendingRequests(call, LEAVE, query),
   async listLeaveBalances(call, {query}) {
-    const person = await visiblePerson(call, query.employeeId);
+    const person = await requireAccess(call, 'balance.read', query);
     return {
       items: await balancesOf(call, person, query.year ?? currentYear(call)),
     };

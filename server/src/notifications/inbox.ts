@@ -1,11 +1,12 @@
-import {type Notification, isoInstant} from '@hrms/core';
+import {type Actor, type Notification, isoInstant} from '@hrms/core';
 import {type SqlBool, sql} from 'kysely';
+import {overseenBy, overseesEveryone} from '../platform/access';
 import type {Context, WriteContext} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import {type PageQuery, countRows, readPage} from '../platform/paging';
 import type {Person} from '../platform/people';
 
-type Reader = {db: Db; me: Pick<Person, 'id' | 'role'>};
+type Reader = {db: Db; me: Actor};
 
 const ofSubject = <Value>({orgId}: Db, column: keyof Person) =>
   sql<Value>`(select ${sql.ref(column)} from employees
@@ -13,14 +14,10 @@ const ofSubject = <Value>({orgId}: Db, column: keyof Person) =>
 
 /** A notice about someone else shows only while its reader oversees them (L4). */
 function inboxOf({db, me}: Reader) {
-  const own = sql<SqlBool>`"aboutId" is null`;
   const inbox = db.from('notifications').where('employeeId', '=', me.id);
-  if (me.role === 'admin') return inbox;
-  return inbox.where(
-    me.role === 'manager'
-      ? sql<SqlBool>`(${own} or ${ofSubject(db, 'managerId')} = ${me.id})`
-      : own,
-  );
+  if (overseesEveryone(me)) return inbox;
+  const overseen = overseenBy(me, ofSubject(db, 'managerId'));
+  return inbox.where(sql<SqlBool>`("aboutId" is null or ${overseen})`);
 }
 
 export const unreadNotices = (reader: Reader) =>

@@ -1,10 +1,10 @@
 import {type RouteRequest, periodOf} from '@hrms/core';
 import {claimFile, detachFile} from '../files';
 import {notify} from '../notifications';
+import {lockForChange} from '../platform/access';
 import type {WriteContext} from '../platform/context';
 import {newId} from '../platform/ids';
-import {findPerson} from '../platform/people';
-import {Refusal, found} from '../platform/refusal';
+import {Refusal} from '../platform/refusal';
 import {refuseStale} from '../platform/versions';
 import {describePayslip} from './read';
 
@@ -21,8 +21,7 @@ export async function addPayslip(
 ) {
   const {db, now} = context;
   const period = periodOf(month);
-  await db.lockPerson(employeeId);
-  const {name} = found(await findPerson(db, employeeId));
+  const {name} = await lockForChange(context, 'payslip.manage', {employeeId});
   const old = await db
     .from('payslips')
     .selectAll()

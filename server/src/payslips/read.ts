@@ -7,7 +7,7 @@ import {
 } from '@hrms/core';
 import type {Selectable} from 'kysely';
 import {readFile} from '../files';
-import {selfOrAnyAsAdmin} from '../platform/access';
+import {requireAccess} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Db} from '../platform/database/scope';
 import type {PayslipRow} from '../platform/database/tables/files';
@@ -39,7 +39,7 @@ export async function listPayslips(
   context: Context,
   {employeeId, ...page}: RouteRequest<'listPayslips'>['query'],
 ) {
-  const {id} = await selfOrAnyAsAdmin(context, employeeId);
+  const {id} = await requireAccess(context, 'payslip.read', {employeeId});
   const {rows, nextCursor} = await readPage(
     context.db.from('payslips').selectAll().where('employeeId', '=', id),
     page,
@@ -48,11 +48,10 @@ export async function listPayslips(
   return {items: rows.map(describePayslip), nextCursor};
 }
 
-/** F2: a payslip is read by its employee and the admins, and not by a manager. */
 export async function downloadPayslip(context: Context, id: string) {
   const {db, language} = context;
   const {employeeId, period, fileId} = await readPayslip(db, id);
-  await selfOrAnyAsAdmin(context, employeeId);
+  await requireAccess(context, 'payslip.read', {employeeId});
   return {
     ...(await readFile(db, fileId)),
     name: payslipFileName(language, period),

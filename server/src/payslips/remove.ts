@@ -1,5 +1,6 @@
 import {detachFile} from '../files';
 import {retractNotices} from '../notifications';
+import {lockForChange} from '../platform/access';
 import type {WriteContext} from '../platform/context';
 import {refuseStale} from '../platform/versions';
 import {describePayslip, readPayslip} from './read';
@@ -12,7 +13,7 @@ export async function removePayslip(
 ) {
   const {db} = context;
   const {employeeId} = await readPayslip(db, id);
-  await db.lockPerson(employeeId);
+  await lockForChange(context, 'payslip.manage', {employeeId});
   const payslip = await readPayslip(db, id);
   refuseStale(describePayslip(payslip), version);
   await db.delete('payslips').where('id', '=', id).execute();

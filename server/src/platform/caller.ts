@@ -1,22 +1,14 @@
-import type {Access, Role} from '@hrms/core';
+import {type Access, type Role, hasAccess} from '@hrms/core';
+import type {Call, WriteContext} from './context';
 import {prepare} from './database/prepare';
 import {type Db, Tx} from './database/scope';
 import type {Result, Transaction} from './database/store';
-import {PERSON_COLUMNS, type Person, toPerson} from './people';
+import {readOrganisation} from './organisations';
+import {PERSON_COLUMNS, toPerson} from './people';
 import {Refusal} from './refusal';
 
-/** Who a call was admitted as. */
-interface Admitted {
-  org: {id: string};
-  me: Person;
-  signInId: string;
-  /** The least that they must still be. Left out, it is all that they were. */
-  access?: Access | undefined;
-}
-
 export function requireRole(role: Role, access: Access) {
-  const allowed = access === 'signed_in' || role === 'admin' || role === access;
-  if (!allowed) throw new Refusal(403, 'forbidden');
+  if (!hasAccess(role, access)) throw new Refusal(403, 'forbidden');
 }
 
 const accessOf = (role: Role) => (role === 'employee' ? 'signed_in' : role);
@@ -26,7 +18,7 @@ const selectCaller = prepare(
     db
       .from('employees')
       .select(PERSON_COLUMNS)
-      .select(
+      .select([
         db
           .from('tokens')
           .select('signInId')
@@ -34,42 +26,55 @@ const selectCaller = prepare(
           .where('signInId', '=', signInId)
           .limit(1)
           .as('signIn'),
-      )
+        db.from('organisations').select('version').as('orgVersion'),
+      ])
       .where('id', '=', id),
 );
 
-/** Gives the caller as they are at this moment, or refuses one who has lost their access (A12). */
-export async function judgeCaller(
+/** Who a call was admitted as. With no `access`, they must still be all that they were. */
+type Admitted = Pick<Call, 'me' | 'signInId' | 'access'>;
+
+async function readCaller(
   db: Db,
-  {me, signInId, access = accessOf(me.role)}: Omit<Admitted, 'org'>,
+  {me, signInId, access = accessOf(me.role)}: Admitted,
 ) {
   const [row] = await selectCaller(db, {id: me.id, signInId});
   if (row?.status === 'inactive') throw new Refusal(403, 'deactivated');
   if (!row?.signIn) throw new Refusal(401, 'not_signed_in');
   requireRole(row.role, access);
-  return toPerson(row);
+  return row;
 }
 
+/** Gives the caller as they are at this moment, or refuses one who has lost their access (A12). */
+export const judgeCaller = async (db: Db, call: Admitted) =>
+  toPerson(await readCaller(db, call));
+
 /**
- * A write on a caller's behalf (A12). On PostgreSQL they can lose their access after
- * it has begun, until it holds the organisation's lock or their own, so they are
- * judged again then. Taking either up front would break the order of locks.
+ * A write on a caller's behalf (A12). On PostgreSQL they and the organisation can change
+ * after it has begun, until it holds the organisation's lock or their own, so both are
+ * read again then. Taking either lock up front would break the order of locks.
  */
 export class CallerTx extends Tx {
-  readonly me: Person;
+  /** What the job gets. Its `me` and `org` are brought up to date in place. */
+  readonly context: WriteContext;
   private holdsOrganisation = false;
   private holdsCaller = false;
 
   constructor(
     transaction: Transaction,
-    private readonly call: Admitted,
+    private readonly call: Call,
   ) {
     super(transaction, call.org.id);
-    this.me = {...call.me};
+    this.context = {...call, db: this, me: {...call.me}};
   }
 
-  async judge() {
-    Object.assign(this.me, await judgeCaller(this, this.call));
+  private async judge() {
+    const {context} = this;
+    const row = await readCaller(this, this.call);
+    Object.assign(context.me, toPerson(row));
+    // Not through the cache, which must hold only what is committed.
+    if (row.orgVersion !== context.org.version)
+      context.org = await readOrganisation(this);
   }
 
   private thenJudge(lock: Promise<Result> | undefined) {
@@ -80,14 +85,14 @@ export class CallerTx extends Tx {
   }
 
   override lockOrganisation(mode?: 'shared') {
-    const lock = super.lockOrganisation(mode);
-    if (this.holdsOrganisation) return lock;
+    if (this.holdsOrganisation)
+      return mode ? undefined : super.lockOrganisation();
     this.holdsOrganisation = true;
-    return this.thenJudge(lock);
+    return this.thenJudge(super.lockOrganisation(mode));
   }
 
   override lockEmployee(employeeId: string) {
-    if (employeeId !== this.me.id) return super.lockEmployee(employeeId);
+    if (employeeId !== this.call.me.id) return super.lockEmployee(employeeId);
     if (this.holdsCaller) return undefined;
     this.holdsCaller = true;
     const lock = super.lockEmployee(employeeId);
@@ -96,7 +101,7 @@ export class CallerTx extends Tx {
 
   /** Judges the caller before the job starts, under their own lock if it is wanted. */
   async open(lockCaller = false) {
-    const judgedUnderLock = lockCaller && this.lockEmployee(this.me.id);
+    const judgedUnderLock = lockCaller && this.lockEmployee(this.call.me.id);
     await (judgedUnderLock || this.judge());
   }
 }

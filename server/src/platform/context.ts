@@ -72,5 +72,5 @@ export const write = <Value>(
   call.services.database.write(async (transaction) => {
     const db = new CallerTx(transaction, call);
     await db.open(options?.lockCaller);
-    return job({...call, db, me: db.me});
+    return job(db.context);
   }, options);

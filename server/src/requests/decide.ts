@@ -1,35 +1,13 @@
-import {
-  type Decision,
-  type NotificationKind,
-  type RequestStatus,
-  workDateAt,
-} from '@hrms/core';
+import {type Decision, type RequestStatus, workDateAt} from '@hrms/core';
 import {notify} from '../notifications';
-import {oversees, selfOrAnyAsAdmin} from '../platform/access';
+import {lockForChange} from '../platform/access';
 import type {Context, WriteContext} from '../platform/context';
 import {emit} from '../platform/events';
+import {newId} from '../platform/ids';
 import {type Person, calendarOf, findPerson} from '../platform/people';
 import {Refusal, found} from '../platform/refusal';
-
-/** A kind of request: how its notices are named, and its owner's table, which has the columns of `RequestRow`. */
-export interface RequestKind {
-  name: 'correction' | 'leave';
-  table: 'corrections' | 'leaveRequests';
-}
-
-type RequestRef = {id: string; date: string};
-
-// Both tables have the columns that this file uses.
-const tableOf = (kind: RequestKind) => kind.table as 'leaveRequests';
-
-/** R1: the owner's current manager or any admin decides, never the owner. */
-export function requireDecider(
-  me: Person,
-  owner: Pick<Person, 'id' | 'managerId'>,
-) {
-  if (owner.id === me.id) throw new Refusal(403, 'own_request');
-  if (!oversees(me, owner)) throw new Refusal(403, 'forbidden');
-}
+import {type NamedRow, type RequestKind, tableOf} from './kind';
+import {findRequest} from './read';
 
 /** Makes the approvals of everyone who may decide the owner's items refresh. */
 export function announceToDeciders(
@@ -54,25 +32,35 @@ async function hasManagerAtHand(context: Context, {managerId}: Person) {
 }
 
 const noticeOf =
-  (kind: NotificationKind, owner: Person, {id, date}: RequestRef) =>
+  (kind: RequestKind, row: NamedRow, event: 'requested' | Decision['status']) =>
   (employeeId: string) => ({
     employeeId,
-    kind,
-    refId: id,
-    date,
-    aboutId: owner.id,
+    kind: `${kind.name}_${event}` as const,
+    refId: row.id,
+    date: kind.dateOf(row),
+    aboutId: row.employeeId,
   });
 
+/** The columns that every kind of request starts with. */
+export const newRequest = ({me, now}: WriteContext, owner: Person) => ({
+  serial: newId(),
+  employeeId: owner.id,
+  requestedBy: me.id,
+  status: 'pending' as const,
+  createdAt: now,
+});
+
 /**
- * Tells the manager of a new request, and the admins if the manager is away (R1).
- * Its owner is told when someone else made it for them.
+ * Tells the manager of a request that was just stored, and the admins if the manager
+ * is away (R1). Its owner is told when someone else made it for them.
  */
-export async function notifyDeciders(
+export async function announceRequest<Row extends NamedRow, Reply>(
   context: WriteContext,
-  kind: RequestKind,
+  kind: RequestKind<Row, Reply>,
   owner: Person,
-  request: RequestRef,
+  id: string,
 ) {
+  const row = found(await findRequest(context.db, kind, id));
   const recipients = new Set(owner.managerId ? [owner.managerId] : []);
   if (!(await hasManagerAtHand(context, owner))) {
     const admins = await context.db
@@ -81,87 +69,62 @@ export async function notifyDeciders(
       .where('role', '=', 'admin')
       .where('status', '=', 'active')
       .execute();
-    for (const {id} of admins) recipients.add(id);
+    for (const admin of admins) recipients.add(admin.id);
   }
   recipients.delete(owner.id);
-  const notice = noticeOf(`${kind.name}_requested`, owner, request);
+  const notice = noticeOf(kind, row, 'requested');
   await notify(context, [
-    ...[...recipients].map((id) => ({...notice(id), actorName: owner.name})),
+    ...[...recipients].map((to) => ({...notice(to), actorName: owner.name})),
     ...(owner.id === context.me.id ? [] : [notice(owner.id)]),
   ]);
-  announceToDeciders(context, owner, request.id);
+  announceToDeciders(context, owner, id);
+  return kind.describe(context, row);
 }
 
-async function lockOwner({db}: WriteContext, kind: RequestKind, id: string) {
-  const {employeeId} = found(
-    await db
-      .from(tableOf(kind))
-      .select('employeeId')
-      .where('id', '=', id)
-      .executeTakeFirst(),
-  );
-  await db.lockOrganisation('shared');
-  await db.lockEmployee(employeeId);
-  return found(await findPerson(db, employeeId));
-}
-
-/** R2: only a pending request changes, so of two racing calls the second is refused. */
-async function close(
+/** Only a pending request changes, so of two racing calls the second is refused (R2). */
+async function close<Row extends NamedRow>(
   context: WriteContext,
-  kind: RequestKind,
+  kind: RequestKind<Row>,
   id: string,
-  status: RequestStatus,
-  comment?: string | null,
+  {status, comment}: {status: RequestStatus; comment?: Decision['comment']},
 ) {
   const {db, me, now} = context;
-  const closed = await db
+  const owner = await lockForChange(
+    context,
+    status === 'cancelled' ? 'request.cancel' : 'request.decide',
+    found(await findRequest(db, kind, id)),
+  );
+  const {numUpdatedRows} = await db
     .update(tableOf(kind))
     .set({status, comment: comment ?? null, decidedBy: me.id, decidedAt: now})
     .where('id', '=', id)
     .where('status', '=', 'pending')
-    .returning('requestedBy')
-    .executeTakeFirst();
-  if (!closed) throw new Refusal(409, 'not_pending');
-  return closed;
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Refusal(409, 'not_pending');
+  return {owner, row: found(await findRequest(db, kind, id))};
 }
 
 /** Decides a request and tells its owner and its sender. The owner stays locked. */
-export async function decideRequest(
+export async function decideRequest<Row extends NamedRow>(
   context: WriteContext,
-  kind: RequestKind,
-  request: RequestRef,
-  {status, comment}: Decision,
+  kind: RequestKind<Row>,
+  id: string,
+  decision: Decision,
 ) {
-  const owner = await lockOwner(context, kind, request.id);
-  requireDecider(context.me, owner);
-  const {requestedBy} = await close(context, kind, request.id, status, comment);
-  const told = new Set([owner.id, requestedBy]);
+  const {owner, row} = await close(context, kind, id, decision);
+  const told = new Set([owner.id, row.requestedBy]);
   told.delete(context.me.id);
-  await notify(
-    context,
-    [...told].map(noticeOf(`${kind.name}_${status}`, owner, request)),
-  );
-  announceToDeciders(context, owner, request.id);
-  return owner;
+  await notify(context, [...told].map(noticeOf(kind, row, decision.status)));
+  announceToDeciders(context, owner, id);
+  return {owner, row};
 }
 
-/** The owner withdraws a request, or an admin one that they made for someone. */
-export async function cancelRequest(
+export async function cancelRequest<Row extends NamedRow, Reply>(
   context: WriteContext,
-  kind: RequestKind,
+  kind: RequestKind<Row, Reply>,
   id: string,
 ) {
-  const {db, me} = context;
-  const owner = await lockOwner(context, kind, id);
-  await selfOrAnyAsAdmin(context, owner.id);
-  const {requestedBy} = await db
-    .from(tableOf(kind))
-    .select('requestedBy')
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (me.id !== owner.id && me.id !== requestedBy)
-    throw new Refusal(403, 'forbidden');
-  await close(context, kind, id, 'cancelled');
+  const {owner, row} = await close(context, kind, id, {status: 'cancelled'});
   announceToDeciders(context, owner, id);
-  return owner;
+  return kind.describe(context, row);
 }

@@ -1,10 +1,20 @@
 export {
-  type RequestKind,
+  announceRequest,
   announceToDeciders,
   cancelRequest,
   decideRequest,
-  notifyDeciders,
-  requireDecider,
+  newRequest,
 } from './decide';
-export {decidableBy, describeRequest, requestNames} from './describe';
-export {pageOfRequests} from './page';
+export {type RequestKind, describeRequest, requestNames} from './kind';
+export {
+  decidableBy,
+  decidableRequests,
+  decidesForEveryone,
+  pendingRequests,
+} from './pending';
+export {
+  findRequest,
+  listPendingRequests,
+  listRequests,
+  readRequest,
+} from './read';

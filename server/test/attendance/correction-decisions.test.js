@@ -20,7 +20,7 @@ test('an approved "out" makes an incomplete day present, and both sides are told
     .toContainEqual({kind: 'correction_requested', refId: body.id});
   expect(await w.manager.ok.get('/approvals/corrections')).toMatchObject({
     total: 1,
-    items: [body],
+    items: [{...body, actions: ['decide']}],
   });
   expect((await w.home(w.manager)).approvals.corrections).toBe(1);
 
@@ -55,7 +55,7 @@ test('C4 requester and approver see the day as it is and as it would be', async 
   await w.approve('corrections', body.id);
   expect(await w.employee.ok.get(path)).toMatchObject({
     ...change,
-    after: await w.day(MONDAY),
+    after: {...(await w.day(MONDAY)), actions: ['correct']},
   });
   expect((await (await hire(w.admin)).get(path)).status).toBe(403);
   expect((await (await foundCompany(server)).get(path)).status).toBe(404);

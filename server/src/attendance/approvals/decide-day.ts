@@ -1,29 +1,24 @@
 import {type Decision, type WorkDay, approvalOfDay} from '@hrms/core';
 import {chunk, groupBy, sortBy, uniqBy} from 'es-toolkit';
 import {type Notice, notify} from '../../notifications';
+import {lockForChange} from '../../platform/access';
 import {type Call, type WriteContext, write} from '../../platform/context';
-import {type Person, findPerson} from '../../platform/people';
+import type {Person} from '../../platform/people';
 import {Refusal, found} from '../../platform/refusal';
-import {announceToDeciders, requireDecider} from '../../requests';
+import {announceToDeciders} from '../../requests';
 import {type DayRef, findDayRefs} from '../days/day-id';
 import {readDays, saveDays} from '../days/day-store';
 import {dateDescriber} from '../days/history';
 
 const PEOPLE_PER_WRITE = 50;
 
-async function lockPerson({db}: WriteContext, employeeId: string) {
-  await db.lockEmployee(employeeId);
-  return found(await findPerson(db, employeeId));
-}
-
-/** R1, R2, P10. It refuses before it writes anything. */
+/** Decides a closed day of a locked person, or refuses before it writes anything (P10, R2). */
 async function decide(
   {db, me, now}: WriteContext,
   owner: Person,
   date: string,
   {status, comment}: Decision,
 ): Promise<WorkDay> {
-  requireDecider(me, owner);
   const dates = {employeeId: owner.id, from: date, to: date};
   const [day] = await readDays(db, dates);
   if (!day) throw new Refusal(409, 'day_without_punches');
@@ -55,8 +50,7 @@ export async function decideDay(
   decision: Decision,
 ) {
   const ref = found((await findDayRefs(context.db, [id]))[0]);
-  await context.db.lockOrganisation('shared');
-  const owner = await lockPerson(context, ref.employeeId);
+  const owner = await lockForChange(context, 'day.decide', ref);
   const day = await decide(context, owner, ref.date, decision);
   await notify(context, [noticeOf(ref, decision.status)]);
   announceToDeciders(context, owner, id);
@@ -65,6 +59,11 @@ export async function decideDay(
 
 /** Each day's refusal, or null where it was approved. */
 type Outcomes = [id: string, refusal: Refusal | null][];
+
+function keepRefusal(error: unknown) {
+  if (error instanceof Refusal) return error;
+  throw error;
+}
 
 function noticeOfApproved(first: DayRef, later: DayRef[]) {
   const lastDate = later.at(-1)?.date;
@@ -76,24 +75,21 @@ function noticeOfApproved(first: DayRef, later: DayRef[]) {
 
 /** Approves what it can. A person gets one notice for all their days. */
 async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
-  await context.db.lockOrganisation('shared');
   const outcomes: Outcomes = [];
   const told: {owner: Person; notice: Notice}[] = [];
   for (const [employeeId, refs] of people) {
-    const owner = await lockPerson(context, employeeId);
+    const locking = lockForChange(context, 'day.decide', {employeeId});
     const approved: DayRef[] = [];
     for (const ref of refs) {
-      try {
-        await decide(context, owner, ref.date, {status: 'approved'});
-        outcomes.push([ref.id, null]);
-        approved.push(ref);
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        outcomes.push([ref.id, error]);
-      }
+      const refusal = await locking
+        .then((owner) => decide(context, owner, ref.date, {status: 'approved'}))
+        .then(() => null, keepRefusal);
+      outcomes.push([ref.id, refusal]);
+      if (!refusal) approved.push(ref);
     }
     const [first, ...later] = approved;
-    if (first) told.push({owner, notice: noticeOfApproved(first, later)});
+    if (first)
+      told.push({owner: await locking, notice: noticeOfApproved(first, later)});
   }
   await notify(
     context,
@@ -105,7 +101,7 @@ async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
   return outcomes;
 }
 
-/** P12. Several short writes, so that nobody's punch waits for a long one. */
+/** Approves in several short writes, so that nobody's punch waits for a long one (P12). */
 export async function approveDays(call: Call, givenIds: string[]) {
   const ids = [...new Set(givenIds)];
   // Locks are taken in one order, so two bulk approvals can't deadlock.

@@ -5,10 +5,11 @@ import type {Context} from '../../platform/context';
 import {countRows, decodeCursor, encodeCursor} from '../../platform/paging';
 import {type Person, findPerson} from '../../platform/people';
 import {Refusal, found} from '../../platform/refusal';
+import {decidesForEveryone} from '../../requests';
 import {readDays} from '../days/day-store';
 import {personRefOf} from '../days/describe';
 import {dateDescriber} from '../days/history';
-import {decidableDays, decidesForEveryone} from './pending';
+import {decidableDays} from './pending';
 
 const ROWS_PER_COUNT = 20_000;
 

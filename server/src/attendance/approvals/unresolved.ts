@@ -2,10 +2,12 @@ import {setImmediate} from 'node:timers/promises';
 import {type Period, monthRange} from '@hrms/core';
 import {type Expression, type SqlBool, sql} from 'kysely';
 import {pendingLeaveDays} from '../../leave';
+import {overseesEveryone} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
+import {pendingRequests} from '../../requests';
+import {CORRECTION} from '../corrections/read';
 import {datedRowsOf, inBatches, overseenPeople} from '../days/workforce';
-import {pendingCorrections} from './pending';
 
 const PEOPLE_PER_BATCH = 250;
 const PEOPLE_PER_RUN = 1000;
@@ -16,7 +18,7 @@ const TROUBLED = sql<SqlBool>`(decision = 'rejected' or (decision = 'approved' a
 
 /** The pending requests about these rows' dates, each with its owner. */
 export const readOpenRequests = async (db: Db, rows: Expression<SqlBool>) => ({
-  corrections: await pendingCorrections(db)
+  corrections: await pendingRequests(db, CORRECTION)
     .select('employeeId')
     .where(rows)
     .execute(),
@@ -57,10 +59,10 @@ async function* rowsOfTeam(context: Context, dates: Period) {
     yield datedRowsOf(context.db, people, dates);
 }
 
-/** P15: what payroll should know before it takes a month's timesheet. */
+/** What payroll should know before it takes a month's timesheet (P15). */
 export async function getUnresolved(context: Context, month: string) {
   const {db, now} = context;
-  const partsOf = context.me.role === 'admin' ? rowsOfEveryone : rowsOfTeam;
+  const partsOf = overseesEveryone(context.me) ? rowsOfEveryone : rowsOfTeam;
   const total = {
     pendingDays: 0,
     rejectedDays: 0,

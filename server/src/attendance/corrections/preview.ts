@@ -11,7 +11,7 @@ import {
   placeCorrection,
   withPunch,
 } from '@hrms/core';
-import {selfOrAnyAsAdmin} from '../../platform/access';
+import {requireAccess} from '../../platform/access';
 import type {Context, Scope} from '../../platform/context';
 import {newId} from '../../platform/ids';
 import {type Person, calendarOf} from '../../platform/people';
@@ -114,9 +114,9 @@ export async function tryCorrection(
   return {...addition, nextDay: place.nextDay, before, after};
 }
 
-/** C4 */
+/** Shows the day before and after, so that a mistake is seen before it is sent (C4). */
 export async function previewCorrection(context: Context, missed: MissedPunch) {
-  const owner = await selfOrAnyAsAdmin(context, missed.employeeId);
+  const owner = await requireAccess(context, 'request.make', missed);
   const tried = await tryCorrection(context, owner, missed);
   const describe = await dateDescriber(context, owner, missed.date);
   return {

@@ -1,12 +1,16 @@
 import {type Decision, type RouteRequest, trackedAt} from '@hrms/core';
 import {storeUnlogged} from '../../employees';
-import {selfOrAnyAsAdmin} from '../../platform/access';
+import {lockForChange} from '../../platform/access';
 import type {WriteContext} from '../../platform/context';
 import {createOnce} from '../../platform/create-once';
 import {flag} from '../../platform/database/tables/columns';
-import {newId} from '../../platform/ids';
 import type {Person} from '../../platform/people';
-import {cancelRequest, decideRequest, notifyDeciders} from '../../requests';
+import {
+  announceRequest,
+  decideRequest,
+  findRequest,
+  newRequest,
+} from '../../requests';
 import {saveDays} from '../days/day-store';
 import {announcePunch} from '../punches/punch';
 import {
@@ -15,12 +19,7 @@ import {
   tryCorrection,
   withCorrection,
 } from './preview';
-import {describeCorrection, findCorrection, readCorrection} from './read';
-
-const CORRECTION = {name: 'correction', table: 'corrections'} as const;
-
-const replyFor = async ({db}: WriteContext, id: string) =>
-  describeCorrection(await readCorrection(db, id));
+import {CORRECTION} from './read';
 
 type NewCorrection = RouteRequest<'requestCorrection'>['body'];
 
@@ -29,30 +28,13 @@ async function insertCorrection(
   owner: Person,
   body: NewCorrection & {id: string},
 ) {
-  const {db, me, now} = context;
-  const {id, date, type, at, nextDay} = await tryCorrection(
-    context,
-    owner,
-    body,
-  );
-  await db.insert('corrections', [
-    {
-      id,
-      serial: newId(),
-      employeeId: owner.id,
-      requestedBy: me.id,
-      reason: body.reason,
-      status: 'pending',
-      createdAt: now,
-      date,
-      type,
-      time: body.time,
-      nextDay: flag(nextDay),
-      at,
-    },
+  const {id, date, type, time, reason} = body;
+  const {at, nextDay} = await tryCorrection(context, owner, body);
+  const asked = {id, date, type, time, reason, at, nextDay: flag(nextDay)};
+  await context.db.insert('corrections', [
+    {...asked, ...newRequest(context, owner)},
   ]);
-  await notifyDeciders(context, CORRECTION, owner, {id, date});
-  return replyFor(context, id);
+  return announceRequest(context, CORRECTION, owner, id);
 }
 
 /** Asks for a missed punch, for oneself or as an admin for anyone (C1, C2, C5). */
@@ -60,15 +42,12 @@ export async function requestCorrection(
   context: WriteContext,
   body: NewCorrection,
 ) {
-  const {db} = context;
-  await db.lockOrganisation('shared');
-  const owner = await selfOrAnyAsAdmin(context, body.employeeId);
-  await db.lockEmployee(owner.id);
+  const owner = await lockForChange(context, 'request.make', body);
   return createOnce(context, {
     sent: {...body, employeeId: owner.id},
     async find(id) {
-      const row = await findCorrection(db, id);
-      return row && describeCorrection(row);
+      const row = await findRequest(context.db, CORRECTION, id);
+      return row && CORRECTION.describe(context, row);
     },
     create: (id) => insertCorrection(context, owner, {...body, id}),
   });
@@ -80,23 +59,17 @@ export async function decideCorrection(
   id: string,
   decision: Decision,
 ) {
-  const request = await readCorrection(context.db, id);
-  const owner = await decideRequest(context, CORRECTION, request, decision);
+  const {owner, row} = await decideRequest(context, CORRECTION, id, decision);
   if (decision.status === 'approved') {
-    const before = await readNeighbours(context, owner, request.date);
-    const after = withCorrection(context, owner, before, request);
+    const before = await readNeighbours(context, owner, row.date);
+    const after = withCorrection(context, owner, before, row);
     // Punches made since the request can have taken its hours.
-    refuseOverlap(after, request.date, 409);
+    refuseOverlap(after, row.date, 409);
     await saveDays(context.db, owner.id, before, after);
     // From their first day on, a change of hours leaves a person's past alone (P13).
     if (trackedAt(owner) === null)
       await storeUnlogged(context.db, owner.id, {correctedAt: context.now});
     announcePunch(context, owner);
   }
-  return replyFor(context, id);
-}
-
-export async function cancelCorrection(context: WriteContext, id: string) {
-  await cancelRequest(context, CORRECTION, id);
-  return replyFor(context, id);
+  return CORRECTION.describe(context, row);
 }

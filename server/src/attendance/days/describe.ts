@@ -5,12 +5,14 @@ import {
   type Punch,
   type WorkDay,
   calendarAt,
+  correctionDateCheck,
   hasChangedZone,
   hoursOn,
   isoInstant,
   judgeDate,
+  may,
 } from '@hrms/core';
-import type {Scope} from '../../platform/context';
+import type {Context} from '../../platform/context';
 import {type Person, calendarOf} from '../../platform/people';
 import {dayId, stemOf} from './day-id';
 
@@ -43,11 +45,27 @@ const counts = (type: Punch['type']) => (punch: Punch) =>
 const countsAsIn = counts('in');
 const countsAsOut = counts('out');
 
+type Actions = AttendanceDay['actions'];
+
+// Shared by every reply, so that a month allocates none.
+const NONE: Actions = [];
+const DECIDE: Actions = ['decide'];
+const CORRECT: Actions = ['correct'];
+const BOTH: Actions = ['decide', 'correct'];
+
+function actionsOf(decide: boolean, correct: boolean) {
+  if (decide) return correct ? BOTH : DECIDE;
+  return correct ? CORRECT : NONE;
+}
+
 /** Gives the function that turns any of a person's dates into its reply. */
-export function dayDescriber({org, now}: Scope, person: Person) {
+export function dayDescriber({org, me, now}: Context, person: Person) {
   const view = calendarAt(calendarOf(org, person), now);
   const stem = stemOf(person.id);
   const moved = hasChangedZone(org.hours);
+  const decides = may(me, 'day.decide', person);
+  const corrects = may(me, 'request.make', person);
+  const refusalOfDate = correctionDateCheck(view);
   return (facts: DateFacts): AttendanceDay => {
     const {date, day} = facts;
     const judged = judgeDate(view, facts);
@@ -73,6 +91,10 @@ export function dayDescriber({org, now}: Scope, person: Person) {
       approvedBy: day?.verdict.decidedBy ?? null,
       comment: day?.verdict.comment ?? null,
       punches,
+      actions: actionsOf(
+        decides && judged.approval === 'pending',
+        corrects && !refusalOfDate(date),
+      ),
     };
   };
 }

@@ -3,10 +3,11 @@ import {
   type WorkDay,
   datesBetween,
   monthRange,
+  totalsOf,
 } from '@hrms/core';
 import {memoize} from 'es-toolkit';
-import {visiblePerson} from '../../platform/access';
-import type {Context, Scope} from '../../platform/context';
+import {requireAccess} from '../../platform/access';
+import type {Context} from '../../platform/context';
 import {decodeCursor, encodeCursor} from '../../platform/paging';
 import type {Person} from '../../platform/people';
 import {DAY_COLUMNS, toWorkDay} from './day-row';
@@ -23,27 +24,25 @@ export async function listDays(
   context: Context,
   {month, employeeId}: RouteRequest<'listDays'>['query'],
 ) {
-  const person = await visiblePerson(context, employeeId);
+  const person = await requireAccess(context, 'day.read', {employeeId});
   const {from, to} = monthRange(month);
   const dates = {employeeId: person.id, from, to};
   const days = await readDays(context.db, dates);
   const factsOn = await factFinderFor(context, dates);
   const describe = dayDescriber(context, person);
-  return {
-    items: datesOf(month).map((date) => describe(factsOn(date, days))),
-    employee: personRefOf(person),
-  };
+  const items = datesOf(month).map((date) => describe(factsOn(date, days)));
+  return {items, employee: personRefOf(person), totals: totalsOf(items)};
 }
 
 /** Gives the function that describes one date, as any version of the days has it. */
 export async function dateDescriber(
-  scope: Scope,
+  context: Context,
   person: Person,
   date: string,
 ) {
   const dates = {employeeId: person.id, from: date, to: date};
-  const factsOn = await factFinderFor(scope, dates);
-  const describe = dayDescriber(scope, person);
+  const factsOn = await factFinderFor(context, dates);
+  const describe = dayDescriber(context, person);
   return (days: WorkDay[]) => describe(factsOn(date, days));
 }
 
@@ -53,7 +52,7 @@ export async function listPunches(
   {employeeId, limit, cursor}: RouteRequest<'listPunches'>['query'],
 ) {
   const {db, org} = context;
-  const {id} = await visiblePerson(context, employeeId);
+  const {id} = await requireAccess(context, 'day.read', {employeeId});
   const [date = '9', lastId] = cursor ? decodeCursor(cursor, 2) : [];
   // Every row has a punch, so these fill the page and show whether more follow.
   const rows = await db

@@ -8,6 +8,7 @@ import {
   sql,
 } from 'kysely';
 import {approvedLeave} from '../../leave';
+import {overseenBy} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import type {Schema} from '../../platform/database/schema';
 import type {Db} from '../../platform/database/scope';
@@ -20,13 +21,8 @@ interface NameKey {
   id: string;
 }
 
-/** E13: an admin's whole workforce, or a manager's reports. */
-export function overseenPeople({db, me}: Context) {
-  const everyone = db.from('employees').select(['id', 'sortKey']);
-  return me.role === 'admin'
-    ? everyone
-    : everyone.where('managerId', '=', me.id);
-}
+export const overseenPeople = ({db, me}: Context) =>
+  db.from('employees').select(['id', 'sortKey']).where(overseenBy(me));
 
 /** As `overseenPeople`, with what it takes to name them and judge their dates. */
 export const overseenStaff = (context: Context) =>

@@ -1,6 +1,6 @@
-import {isoInstant, managersAbove} from '@hrms/core';
+import {isoInstant, managersAbove, recordActions} from '@hrms/core';
 import {pick, sortBy} from 'es-toolkit';
-import {visiblePerson} from '../../platform/access';
+import {requireAccess} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';
 import {fromJson} from '../../platform/database/tables/columns';
@@ -15,16 +15,19 @@ const MAX_SUGGESTIONS = 500;
 
 export async function getEmployee(context: Context, id: string) {
   const {db} = context;
-  await visiblePerson(context, id);
+  await requireAccess(context, 'employee.read', {employeeId: id});
   const record = found(await findRecord(db, id));
   const above = await loadChains(db, record.managerId);
+  const deletable =
+    record.acceptedAt === null && !(await isReferredTo(context, id));
   return {
     ...showEmployee(context, record),
     managers: managersAbove(above, record).map((manager) =>
       pick(manager, ['id', 'name', 'code']),
     ),
     reportCount: await countRows(currentReports(db, id)),
-    deletable: record.acceptedAt === null && !(await isReferredTo(context, id)),
+    deletable,
+    actions: recordActions(context.me, record, deletable),
   };
 }
 
@@ -33,7 +36,7 @@ export async function listHistory(
   id: string,
   page: PageQuery,
 ) {
-  await visiblePerson(context, id);
+  await requireAccess(context, 'employee.manage', {employeeId: id});
   const entries = context.db
     .from('history')
     .select(['id', 'at', 'actorId', 'action', 'changes'])

@@ -1,4 +1,4 @@
-import {type Employee, type Invite, isoInstant} from '@hrms/core';
+import {type Employee, type Invite, isoInstant, may} from '@hrms/core';
 import type {SelectQueryBuilder} from 'kysely';
 import type {Context} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';
@@ -111,10 +111,9 @@ export const toEmployee = (row: ShownRow, {db, now}: Moment): Employee => ({
 export const readEmployee = async (moment: Moment, id: string) =>
   toEmployee(found(await findRecord(moment.db, id)), moment);
 
-/** E13: a manager reads a report's record without the address. */
+/** A manager reads a report's record without the address (E13). */
 export function showEmployee(context: Context, row: ShownRow) {
-  const {me} = context;
   const employee = toEmployee(row, context);
-  if (me.role !== 'admin' && me.id !== row.id) employee.address = null;
+  if (!may(context.me, 'employee.readAddress', row)) employee.address = null;
   return employee;
 }

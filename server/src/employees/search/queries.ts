@@ -5,6 +5,7 @@ import {
   type SqlBool,
   sql,
 } from 'kysely';
+import {overseenBy} from '../../platform/access';
 import {prepare} from '../../platform/database/prepare';
 import type {Db} from '../../platform/database/scope';
 import {
@@ -21,7 +22,7 @@ type Maybe<Values> = {[Key in keyof Values]?: Values[Key] | undefined};
 export type Criteria = Maybe<
   Omit<EmployeeFilters, 'q' | 'current'> & {
     notStatus: 'inactive';
-    /** A direct report of the caller, who is no admin. */
+    /** The caller, where that is a manager, who finds only their reports (E13). */
     overseer: string;
     /** For the trigram index. Without it, the records are read in name order. */
     hint: string;
@@ -97,14 +98,15 @@ function wordConditions(db: Db, criteria: Criteria) {
 }
 
 function conditionsOf(db: Db, criteria: Criteria) {
-  const {managerFor, successorFor, afterKey, afterId, literal} = criteria;
+  const {managerFor, successorFor, overseer, afterKey, afterId, literal} =
+    criteria;
   const equal = (name: string, value: string | undefined) =>
     value && sql`${column(name)} = ${value}`;
   const conditions = [
     equal('status', criteria.status),
     equal('role', criteria.role),
     equal('managerId', criteria.managerId),
-    equal('managerId', criteria.overseer),
+    overseer && overseenBy({id: overseer, role: 'manager'}),
     equal('department', criteria.department),
     criteria.notStatus && sql`status != ${criteria.notStatus}`,
     (managerFor ?? successorFor) && sql`role != 'employee'`,

@@ -6,6 +6,7 @@ import {
   searchWords,
 } from '@hrms/core';
 import {compact, differenceBy} from 'es-toolkit';
+import {overseesEveryone} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
 import {indexHint} from '../../platform/database/search';
@@ -62,7 +63,6 @@ function placeAt(cursor: string | undefined): Place {
 const cursorAt = ({way, exactShown}: Omit<Place, 'after'>, last?: ShownRow) =>
   encodeCursor([way, `${exactShown}`, last?.sortKey ?? '', last?.id ?? '']);
 
-/** E13: a manager finds only their direct reports. */
 const criteriaOf = ({me}: Context, filters: EmployeeFilters): Criteria => ({
   status: filters.status,
   role: filters.role,
@@ -74,7 +74,7 @@ const criteriaOf = ({me}: Context, filters: EmployeeFilters): Criteria => ({
     filters.current || filters.managerFor || filters.successorFor
       ? 'inactive'
       : undefined,
-  overseer: me.role === 'admin' ? undefined : me.id,
+  overseer: overseesEveryone(me) ? undefined : me.id,
 });
 
 function matchCriteria(db: Db, {q, words, filters, place}: Search): Criteria {
