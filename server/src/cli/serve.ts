@@ -1,13 +1,11 @@
 import {fileURLToPath} from 'node:url';
 import {issueSetupLink} from '../accounts';
 import {openDatabase} from '../platform/database/open';
-import {tuneHeaps} from '../platform/heap';
 import type {Settings} from '../platform/settings';
 import {stopInTime} from '../shutdown';
 import {assemble} from '../start';
 
 export async function serve(settings: Settings) {
-  tuneHeaps();
   const database = await openDatabase(settings, {toServe: true});
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const node = await assemble({settings, database, webRoot});

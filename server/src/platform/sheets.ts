@@ -1,11 +1,12 @@
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
+import {serialize} from 'node:v8';
 import {SHEET_MIMES} from '@hrms/core';
 import {stringify} from 'csv-stringify/sync';
 import type {Download} from './http/handlers';
 import {type Cell, guardFormula} from './sheet-cells';
-import type {SheetMessage} from './sheets.worker';
-import {withWorker} from './threads/lend';
+import type writeWorkbook from './sheets.worker';
+import {runInWorker} from './threads/worker-pool';
 
 export type {Cell};
 
@@ -34,17 +35,22 @@ async function* csvOf({header, rows}: Sheet) {
   }
 }
 
-const xlsxOf = ({header, rows}: Sheet) =>
-  withWorker(new URL('sheets.worker.ts', import.meta.url), async (thread) => {
-    for await (const batch of rows) {
-      thread.send({rows: batch} satisfies SheetMessage);
-      await setImmediate();
-    }
-    const bytes = await thread.ask<Uint8Array>({header} satisfies SheetMessage);
-    return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  });
+async function xlsxOf({header, rows}: Sheet) {
+  const bytes = await runInWorker<typeof writeWorkbook>(
+    new URL('sheets.worker.ts', import.meta.url),
+    async () => {
+      const parts = [];
+      for await (const batch of rows) {
+        parts.push(serialize(batch));
+        await setImmediate();
+      }
+      return {header, parts};
+    },
+  );
+  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+}
 
-/** I7: a file that opens properly in a spreadsheet, with nothing run as a formula. */
+/** A file that opens properly in a spreadsheet, with nothing run as a formula (I7). */
 export async function sheetDownload(sheet: Sheet): Promise<Download> {
   const name = `${sheet.name}.${sheet.format}`;
   return sheet.format === 'csv'

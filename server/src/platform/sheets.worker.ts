@@ -1,9 +1,6 @@
-import {parentPort} from 'node:worker_threads';
+import {deserialize} from 'node:v8';
 import writeXlsx, {type Row} from 'write-excel-file/node';
 import type {Cell} from './sheet-cells';
-
-/** Batches of rows, and last the header, which asks for the workbook. */
-export type SheetMessage = {rows: Cell[][]} | {header: string[]};
 
 const ROWS_MEASURED = 200;
 const WIDTH = {least: 12, most: 45};
@@ -31,8 +28,16 @@ function widthOf(rows: Row[], title: string, column: number) {
   return {width: Math.min(Math.max(longest, WIDTH.least), WIDTH.most)};
 }
 
-const workbookOf = (header: string[], rows: Row[]) =>
-  writeXlsx(
+/** The rows come in packed parts, since copying them all at once would stall the server. */
+export default function writeWorkbook(sheet: {
+  header: string[];
+  parts: Uint8Array[];
+}): Promise<Uint8Array> {
+  const {header, parts} = sheet;
+  const rows = parts.flatMap((part) =>
+    (deserialize(part) as Cell[][]).map((row) => row.map(toXlsx)),
+  );
+  return writeXlsx(
     [header.map((value) => ({value, fontWeight: 'bold' as const})), ...rows],
     {
       dateFormat: 'yyyy-mm-dd',
@@ -40,12 +45,4 @@ const workbookOf = (header: string[], rows: Row[]) =>
       columns: header.map((title, column) => widthOf(rows, title, column)),
     },
   ).toBuffer();
-
-const rows: Row[] = [];
-parentPort?.on('message', async (message: SheetMessage) => {
-  if ('rows' in message) {
-    for (const row of message.rows) rows.push(row.map(toXlsx));
-  } else {
-    parentPort?.postMessage(await workbookOf(message.header, rows.splice(0)));
-  }
-});
+}

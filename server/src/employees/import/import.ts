@@ -12,7 +12,6 @@ import {
   type WriteContext,
   write,
 } from '../../platform/context';
-import {withRoomyHeap} from '../../platform/heap';
 import type {Upload} from '../../platform/http/handlers';
 import {organisationClock} from '../../platform/organisations';
 import {Refusal} from '../../platform/refusal';
@@ -31,8 +30,6 @@ type ErrorsQuery = RouteRequest<'downloadImportErrors'>['query'];
 
 const ROWS_PER_BATCH = 1000;
 
-type Job<Value> = (sheet: Sheet, seen: Snapshot) => Promise<Value>;
-
 /** The file is read on another thread, and the records meanwhile on this one. */
 async function readBoth(
   {db, org, now, language}: Call,
@@ -46,18 +43,6 @@ async function readBoth(
     readUpload(request),
     takeSnapshot(db, refused.signal),
   ]).finally(() => refused.abort());
-}
-
-/** Each import holds its rows and the whole workforce in memory until it ends. */
-async function withSheet<Value>(
-  call: Call,
-  file: Upload,
-  options: ReadingOptions & {keepCells: boolean},
-  job: Job<Value>,
-) {
-  return withRoomyHeap(async () =>
-    job(...(await readBoth(call, file, options))),
-  );
 }
 
 async function check(context: Context, sheet: Sheet, {records}: Snapshot) {
@@ -108,45 +93,54 @@ async function commit(
   return write(call, store, {size: 'huge'});
 }
 
-export const importEmployees = (call: Call, file: Upload, query: ImportQuery) =>
-  withSheet(call, file, {...query, keepCells: false}, async (sheet, seen) =>
-    query.commit
-      ? commit(call, sheet, seen, query)
-      : (await check(call, sheet, seen)).report,
-  );
+export async function importEmployees(
+  call: Call,
+  file: Upload,
+  query: ImportQuery,
+) {
+  const [sheet, seen] = await readBoth(call, file, {
+    ...query,
+    keepCells: false,
+  });
+  return query.commit
+    ? commit(call, sheet, seen, query)
+    : (await check(call, sheet, seen)).report;
+}
 
 /** I1: the rows with errors as they were written, to correct and import again. */
-export const downloadErrors = (call: Call, file: Upload, query: ErrorsQuery) =>
-  withSheet(
-    call,
-    file,
-    {...query, keepCells: true},
-    async ({layout, rows}, {records}) => {
-      const {language} = call;
-      const {failed} = await planImport(call, rows, records);
-      const written = new Map(rows.map(({row, cells = []}) => [row, cells]));
-      function* batches() {
-        for (const part of chunk(failed, ROWS_PER_BATCH)) {
-          yield part.map((draft) => [
-            ...(written.get(draft.row) ?? []),
-            draft.row,
-            errorsOf(layout, draft)
-              .map(({column, message}) =>
-                column ? `${column}: ${message}` : message,
-              )
-              .join(' '),
-          ]);
-        }
-      }
-      return sheetDownload({
-        name: message(language, 'sheet_errors'),
-        format: query.format,
-        header: [
-          ...layout.columns.map(({header}) => header),
-          message(language, 'column_source_row'),
-          message(language, 'column_problem'),
-        ],
-        rows: batches(),
-      });
-    },
-  );
+export async function downloadErrors(
+  call: Call,
+  file: Upload,
+  query: ErrorsQuery,
+) {
+  const [{layout, rows}, {records}] = await readBoth(call, file, {
+    ...query,
+    keepCells: true,
+  });
+  const {language} = call;
+  const {failed} = await planImport(call, rows, records);
+  const written = new Map(rows.map(({row, cells = []}) => [row, cells]));
+  function* batches() {
+    for (const part of chunk(failed, ROWS_PER_BATCH)) {
+      yield part.map((draft) => [
+        ...(written.get(draft.row) ?? []),
+        draft.row,
+        errorsOf(layout, draft)
+          .map(({column, message}) =>
+            column ? `${column}: ${message}` : message,
+          )
+          .join(' '),
+      ]);
+    }
+  }
+  return sheetDownload({
+    name: message(language, 'sheet_errors'),
+    format: query.format,
+    header: [
+      ...layout.columns.map(({header}) => header),
+      message(language, 'column_source_row'),
+      message(language, 'column_problem'),
+    ],
+    rows: batches(),
+  });
+}

@@ -1,3 +1,4 @@
+import {Worker} from 'node:worker_threads';
 import {MINUTE_MS, type RouteName, type RouteSpec, routes} from '@hrms/core';
 import {throttle} from 'es-toolkit';
 import type {Call} from '../context';
@@ -12,7 +13,7 @@ import {type AnyHandler, Created} from '../http/handlers';
 import {repeat} from '../repeat';
 import {link} from './link';
 import {type MainThread, type RouteThread, packCall} from './messages';
-import {startThread} from './start';
+import {threadFile, threadOptions} from './thread-file';
 
 // With V8's default, each thread would hold 40 MB more.
 const YOUNG_HEAP_MB = 6;
@@ -30,11 +31,9 @@ interface Options {
 }
 
 function startOne(shared: SharedFile, {source, listener}: Options) {
-  const worker = startThread(source, {
+  const worker = new Worker(threadFile(source), {
+    ...threadOptions(),
     workerData: shared,
-    // It needs no setting, and none of what the operator preloads.
-    env: {},
-    execArgv: [],
     resourceLimits: {maxYoungGenerationSizeMb: YOUNG_HEAP_MB},
   });
   let alive = true;
