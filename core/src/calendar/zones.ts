@@ -1,15 +1,14 @@
-import {memoize} from 'es-toolkit';
 import moment from 'moment-timezone';
 import {MINUTE_MS, isoInstant, utcDate, utcMidnight} from './dates';
 
 export const isTimeZone = (name: string) =>
   /^[A-Z][\w+/-]*$/.test(name) && moment.tz.zone(name) !== null;
 
-const zoneNamed = memoize((name: string) => {
+function zoneNamed(name: string) {
   const zone = moment.tz.zone(name);
   if (!zone) throw new RangeError(`Unknown time zone ${name}`);
   return zone;
-});
+}
 
 const wallClock = (instant: number, timeZone: string) =>
   instant - zoneNamed(timeZone).utcOffset(instant) * MINUTE_MS;

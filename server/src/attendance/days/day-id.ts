@@ -1,6 +1,5 @@
 import {hash} from 'node:crypto';
 import {DAY_MS, utcDate, utcMidnight} from '@hrms/core';
-import {memoize} from 'es-toolkit';
 import {prepare} from '../../platform/database/prepare';
 import type {Db} from '../../platform/database/scope';
 
@@ -21,13 +20,11 @@ export function stemOf(employeeId: string) {
   return `${employeeId.slice(0, LEAD_LENGTH)}-8${mark.slice(0, 3)}-8${mark.slice(3, 6)}-${mark.slice(6, 13)}`;
 }
 
-const digitsOf = memoize((date: string) =>
+export const dayId = (stem: string, date: string) =>
+  stem +
   ((utcMidnight(date) - FIRST_DAY) / DAY_MS)
     .toString(16)
-    .padStart(DATE_DIGITS, '0'),
-);
-
-export const dayId = (stem: string, date: string) => stem + digitsOf(date);
+    .padStart(DATE_DIGITS, '0');
 
 export interface DayRef {
   id: string;
