@@ -21,10 +21,11 @@ export const noCounts = (): Counts => ({
 });
 
 /** The next people by id, in groups that are sure to share a state. */
-function readGroups({db, now}: Context, team: Members, after: string) {
+function readGroups(context: Context, team: Members, after: string) {
+  const {db, now} = context;
   const part = team
     .clearSelect()
-    .select(['orgId', 'id', punchedAt(now).as('punched')])
+    .select(['orgId', 'id', punchedAt(context).as('punched')])
     .select(calendarKind(now).as('kind'))
     .where('id', '>', after)
     .orderBy('id')

@@ -6,6 +6,7 @@ import {
   utcDate,
 } from '@hrms/core';
 import {type SqlBool, sql} from 'kysely';
+import type {Scope} from '../../platform/context';
 import {datesAround} from '../days/day-store';
 
 /*
@@ -31,17 +32,26 @@ export function isRunning(now: number) {
 
 const OWN_ROWS = sql`"orgId" = employees."orgId" and "employeeId" = employees.id`;
 
+/** For `days`: whether a punch is too far ahead to be believed (P23). A packed one has its time second. */
+function hasFuturePunch({db, now}: Scope) {
+  const punches =
+    db.store.dialect === 'postgres'
+      ? sql`json_array_elements(punches::json)`
+      : sql`json_each(punches)`;
+  return sql`exists (select 1 from ${punches}
+    where cast(value ->> 1 as bigint) > ${now + CLOCK_SLACK_MS})`;
+}
+
 /**
  * What the latest running day says. Until its date ends, `incompleteAt` tells
- * whether an "in" is open, or is 0 where the day starts with an "out". One that
- * starts in the future says nothing (P23).
+ * whether an "in" is open, or is 0 where the day starts with an "out".
  */
-export const punchedAt = (now: number) =>
+export const punchedAt = (scope: Scope) =>
   sql<'in' | 'out' | 'unclear' | 'none'>`coalesce((
-    select case when "endsAt" <= ${now} or "incompleteAt" = 0
-      or "startedAt" > ${now + CLOCK_SLACK_MS} then 'unclear'
+    select case when "endsAt" <= ${scope.now} or "incompleteAt" = 0
+      or ${hasFuturePunch(scope)} then 'unclear'
       when "incompleteAt" is null then 'out' else 'in' end
-    from days where ${OWN_ROWS} and ${isRunning(now)}
+    from days where ${OWN_ROWS} and ${isRunning(scope.now)}
     order by date desc limit 1), 'none')`;
 
 /**

@@ -36,10 +36,10 @@ function teamOf(context: Context, {managerId, q = ''}: Query) {
 }
 
 /** Leaves out the people whose punches rule the state out. */
-function candidatesFor(team: Members, now: number, state?: TeamState) {
+function candidatesFor(context: Context, team: Members, state?: TeamState) {
   if (!state) return team;
   const punched = state === 'in' || state === 'out' ? state : 'none';
-  return team.where(punchedAt(now), 'in', [punched, 'unclear']);
+  return team.where(punchedAt(context), 'in', [punched, 'unclear']);
 }
 
 const describeMember = ({row, state, date, day}: Standing): TeamMember => ({
@@ -66,14 +66,14 @@ const inState = (standings: Standing[], state?: TeamState) =>
 
 /** Goes through people by name until the page is full. */
 async function fillPage(
-  {now}: Context,
+  context: Context,
   judge: TeamJudge,
   team: Members,
   {state, limit, cursor}: Query,
 ) {
   const matches: Standing[] = [];
   const batch = state ? PEOPLE_PER_BATCH : limit + 1;
-  const candidates = candidatesFor(team, now, state);
+  const candidates = candidatesFor(context, team, state);
   for await (const rows of inBatches(candidates, batch, cursor)) {
     matches.push(...inState(await judge.standings(rows), state));
     if (matches.length > limit) break;
