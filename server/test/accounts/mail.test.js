@@ -1,7 +1,7 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {knownCodes} from '../../src/employees/invites/mail-queue.ts';
 import {connectSmtp} from '../../src/platform/smtp.ts';
-import {accept, act, open} from '../employees/support.js';
+import {accept, act, edit, open} from '../employees/support.js';
 import {addEmployee, foundCompany, hire} from '../support/company.js';
 import {useServer} from '../support/server.js';
 
@@ -70,6 +70,17 @@ test('E7 a person is told of a reset access, even if someone uses its code befor
     );
   await expect.poll(notice).toMatchObject({code: undefined});
   expect(await rowsOf('codes', bo)).toEqual([]);
+});
+
+test('E7 a rehire by an edit, which runs on another thread than the mailer, leaves one live code', async () => {
+  const admin = await foundCompany(server);
+  const bo = await addEmployee(admin);
+  await server.mailbox.next(bo.email);
+  expect((await edit(admin, bo, {active: false})).body.status).toBe('inactive');
+  expect((await edit(admin, bo, {active: true})).body.status).toBe('invited');
+  const {code} = await server.mailbox.next(bo.email);
+  expect(await rowsOf('codes', bo)).toHaveLength(1);
+  expect((await accept(server, code)).status).toBe(200);
 });
 
 test('E8 a long outage does not pile up codes', async () => {

@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+import {isMainThread} from 'node:worker_threads';
 import {HOUR_MS} from '@hrms/core';
 import {LRUCache} from 'lru-cache';
 import type {WriteScope} from '../../platform/context';
@@ -13,12 +15,12 @@ type NewMail = Pick<
 };
 
 /**
- * A4: the queue holds no code. This node remembers the ones that it has made, by
- * mail id; where it has none, as after a restart, the mailer mints another.
+ * The queue holds no code (A4). The mailer's thread remembers the ones that it has
+ * made, by mail id; where it has none, as after a restart, the mailer mints another.
  */
 export const knownCodes = new LRUCache<string, string>({max: 10_000});
 
-/** E8: queues mail in the caller's transaction. Does nothing without a mail server. */
+/** Queues mail in the caller's transaction, or does nothing without a mail server (E8). */
 export async function queueMail(
   {db, now, services}: Pick<WriteScope, 'db' | 'now' | 'services'>,
   mails: NewMail[],
@@ -26,6 +28,10 @@ export async function queueMail(
   if (!services.mailEnabled) return;
   const rows = mails.map(({code, ...mail}) => {
     const id = newId();
+    assert(
+      !code || isMainThread,
+      'A route that shows a code must run beside the mailer',
+    );
     if (code) knownCodes.set(id, code);
     // Someone is waiting for a short-lived code, so it goes ahead of a mass of invites.
     return {

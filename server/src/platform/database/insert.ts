@@ -37,8 +37,8 @@ async function followGrowth(store: Store, count: number) {
 }
 
 /**
- * Inserts rows that have the same columns, each with the `shared` values added.
- * The text is cached, since a query builder takes longer than the insert itself.
+ * Inserts rows, each with the `shared` values added. A column that only some have is
+ * null in the others. The text is cached, since a query builder takes longer than the insert.
  */
 export async function insertRows(
   store: Store,
@@ -46,9 +46,9 @@ export async function insertRows(
   rows: object[],
   shared: object = {},
 ) {
-  const own = Object.keys(rows[0] ?? {}).filter(
-    (column) => !(column in shared),
-  );
+  const named = new Set<string>();
+  for (const row of rows) for (const column in row) named.add(column);
+  const own = [...named].filter((column) => !(column in shared));
   const columns = [...Object.keys(shared), ...own];
   const key = `${store.dialect} ${table} ${rows.length} ${columns.join()}`;
   let sql = statements.get(key);

@@ -68,7 +68,7 @@ export class Tx extends Db {
     return query as DeleteQueryBuilder<Schema, Table, DeleteResult>;
   }
 
-  /** Any number of rows with the same columns. Many let reads run in between. */
+  /** Any number of rows. Many let reads run in between. */
   async insert<Table extends OwnedTable>(table: Table, rows: NewRow<Table>[]) {
     for (const part of chunk(rows, ROWS_PER_INSERT)) {
       await insertRows(this.store, table, part, {orgId: this.orgId});
