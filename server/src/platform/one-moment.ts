@@ -1,13 +1,9 @@
-import {Readable, addAbortSignal} from 'node:stream';
+import {Readable} from 'node:stream';
 import {finished} from 'node:stream/promises';
-import {MINUTE_MS} from '@hrms/core';
 import type {Call, Context} from './context';
 import {Db} from './database/scope';
 import type {Download} from './http/handlers';
 import {readOrganisation} from './organisations';
-
-// While a snapshot is held, the database must keep all that has been overwritten.
-const LONGEST_MS = 30 * MINUTE_MS;
 
 /**
  * Makes a download from the records as they are at one moment, whatever changes while
@@ -25,10 +21,7 @@ export const ofOneMoment = (
         const download = await make({...call, db, org});
         resolve(download);
         const {content} = download;
-        if (!(content instanceof Readable)) return;
-        await finished(
-          addAbortSignal(AbortSignal.timeout(LONGEST_MS), content),
-        );
+        if (content instanceof Readable) await finished(content);
       })
       // Once the download is handed over, its failure is the reply's to report.
       .catch(reject);

@@ -2,9 +2,27 @@ import type {Server, Socket} from 'node:net';
 import {setImmediate} from 'node:timers/promises';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {busy} from '../refusal';
+import {networkOf} from './transport';
 
 const MAX_UNANSWERED = 8;
 const MAX_ACCEPTING_MS = 100;
+// Room for an office of 5,000, whose apps each hold a few.
+const MAX_PER_ADDRESS = 20_000;
+
+/** An idle connection is kept for minutes, so one address could otherwise hold them all. */
+export function limitConnections(server: Server, limit = MAX_PER_ADDRESS) {
+  const open = new Map<string, Set<Socket>>();
+  server.on('connection', (socket) => {
+    const address = networkOf(socket.remoteAddress ?? '');
+    const own = open.get(address) ?? new Set();
+    if (own.size >= limit) return void socket.destroy();
+    open.set(address, own.add(socket));
+    socket.once('close', () => {
+      own.delete(socket);
+      if (own.size === 0) open.delete(address);
+    });
+  });
+}
 
 /**
  * Node accepts one connection on each turn of its loop. Behind one caller's hundreds,

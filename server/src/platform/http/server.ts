@@ -12,7 +12,7 @@ import type {AnonymousCall, Services} from '../context';
 import {OperatorError, Refusal, reasonOf} from '../refusal';
 import type {Settings} from '../settings';
 import {TimedMessage} from './arrival';
-import {limitPipelining, watchAccepts} from './connections';
+import {limitConnections, limitPipelining, watchAccepts} from './connections';
 import {InvalidInput, describeError, languageOf, sendFailure} from './errors';
 import {JSON_TYPE} from './handlers';
 import {createQueues} from './shares';
@@ -100,6 +100,8 @@ export async function createHttpServer(
     frameworkErrors: sendFailure,
   }) as unknown as FastifyInstance;
 
+  // Through a proxy, all connections come from one address.
+  if (!settings.trustProxy) limitConnections(server.server);
   const headers = securityHeaders(settings);
   server.decorate('queues', createQueues(services.database.reader.dialect));
   server.decorate('accepting', watchAccepts(server.server));
