@@ -1,5 +1,4 @@
-import type {Role} from '@hrms/core';
-import {hasAccess} from 'store/session/hooks';
+import {hasAccess, type Role} from '@hrms/core';
 import * as features from './features';
 import {lazyScreen} from './lazyScreen';
 import type {ScreenName, ScreenTable} from './routes';

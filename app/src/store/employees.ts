@@ -1,9 +1,13 @@
+import type {RouteReply} from '@hrms/core';
 import {request} from 'services/api/client';
 import {defineList, defineRead, defineWrite} from './api/define';
 import {tagsByPush} from './refresh/tags';
 
 // A record decides who approves, who is expected at work, and whose leave stands.
 const people = [...tagsByPush.employee_changed, 'Leave' as const];
+
+/** A record with its managers, and with what its viewer may do. */
+export type EmployeeDetail = RouteReply<'getEmployee'>;
 
 export const readEmployee = (id: string) =>
   request('getEmployee', {params: {id}});

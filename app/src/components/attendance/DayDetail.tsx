@@ -1,4 +1,4 @@
-import {isCorrectable, likelyMissing, type AttendanceDay} from '@hrms/core';
+import {likelyMissing, type AttendanceDay} from '@hrms/core';
 import {
   mdiCalendarMonthOutline,
   mdiCalendarRemoveOutline,
@@ -47,7 +47,7 @@ export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
 
   const own = !employeeId || employeeId === me.id;
   const name = month.data?.employee.name ?? '';
-  const decision = !own && day?.approval === 'pending' && (
+  const decision = day?.actions.includes('decide') && (
     <DecisionBar
       name={name}
       read={() => readApproval(day)}
@@ -55,9 +55,9 @@ export function DayDetail({employeeId, date, inHistory, onDecided}: Props) {
       onDecided={onDecided}
     />
   );
-  const correct = day &&
-    (own || me.role === 'admin') &&
-    isCorrectable(day, format.today()) && <CorrectButton day={day} own={own} />;
+  const correct = day?.actions.includes('correct') && (
+    <CorrectButton day={day} own={own} />
+  );
 
   return (
     <Screen

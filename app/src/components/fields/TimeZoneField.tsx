@@ -66,7 +66,6 @@ function ZoneSheet(props: FieldProps<string> & {onClose: () => void}) {
 
 export function TimeZoneField(props: Omit<FieldProps<string>, 'label'>) {
   const {t} = useTranslation();
-
   const field = {...props, label: t('workplace.timeZone')};
   return (
     <PickerRow

@@ -1,7 +1,7 @@
 import {mdiAccountFilterOutline, mdiFilterRemoveOutline} from '@mdi/js';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useMe} from 'store/session/hooks';
+import {ANYONE, useMay} from 'store/session/hooks';
 import {PersonSheet, type Person} from '../fields/PersonField';
 import {IconButton} from '../IconButton';
 import {ANY_MANAGER} from './managers';
@@ -11,7 +11,7 @@ export function useManagerFilter() {
   const {t} = useTranslation();
   const [manager, setManager] = useState<Person>();
   const [choosing, setChoosing] = useState(false);
-  const actions = useMe().role === 'admin' && (
+  const actions = useMay('employee.read', ANYONE) && (
     <>
       <IconButton
         icon={manager ? mdiFilterRemoveOutline : mdiAccountFilterOutline}

@@ -36,7 +36,7 @@ interface Props<Request> {
   children: (request: Request) => ReactNode;
 }
 
-/** A request, which its owner can cancel and anyone else who sees it can decide. */
+/** A request, with the actions that the server offers its viewer. */
 export function RequestDetail<Request extends Correction | LeaveRequest>(
   props: Props<Request>,
 ) {
@@ -44,10 +44,10 @@ export function RequestDetail<Request extends Correction | LeaveRequest>(
   const {title, query, read, decide, cancel, onDecided} = props;
   const me = useMe();
   const other = query.data?.employeeId === me.id ? undefined : query.data;
-  const pending = query.data?.status === 'pending';
+  const actions = query.data?.actions ?? [];
   const findCancelled = () =>
     savedIf(read(), ({status}) => status === 'cancelled');
-  const cancelButton = (
+  const cancelButton = actions.includes('cancel') && (
     <ActionButton
       variant="dangerOutline"
       label={t('approvals.cancel.action')}
@@ -61,21 +61,19 @@ export function RequestDetail<Request extends Correction | LeaveRequest>(
       done={t('approvals.cancel.done')}
     />
   );
-  const footer = other ? (
+  const decision = other && actions.includes('decide') && (
     <DecisionBar
       name={other.employee.name}
       read={read}
       decide={decide}
       onDecided={onDecided}
     />
-  ) : (
-    cancelButton
   );
   return (
     <Screen
       title={other?.employee.name ?? title}
       query={query}
-      footer={pending && footer}>
+      footer={decision || cancelButton}>
       {(request) => (
         <>
           <Card flush>
@@ -87,7 +85,7 @@ export function RequestDetail<Request extends Correction | LeaveRequest>(
             <CommonRows request={request} />
           </Card>
           {props.children(request)}
-          {pending && other?.requestedBy === me.id && cancelButton}
+          {decision && cancelButton}
         </>
       )}
     </Screen>
@@ -99,7 +97,6 @@ function CommonRows({request}: {request: Correction | LeaveRequest}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {reason, status, decidedByName, decidedAt, comment} = request;
-
   return (
     <>
       {reason ? (

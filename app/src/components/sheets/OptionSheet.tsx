@@ -41,7 +41,6 @@ export function OptionSheet<Value>(props: Props<Value>) {
   return (
     <Sheet
       flush
-
       title={props.title}
       leaveFor={waiting}
       onClose={onClose}>

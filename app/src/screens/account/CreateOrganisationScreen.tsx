@@ -46,7 +46,6 @@ function OrganisationForm({linkCode}: {linkCode: string}) {
   const enter = useEnter();
   const [defaults] = useState(() => usualStart(linkCode));
   const asksForCode = useServerInfo().data?.setupCodeNeeded;
-
   const form = useForm({
     schema: routes.createOrganisation.body,
     defaults,
@@ -106,7 +105,6 @@ function OrganisationForm({linkCode}: {linkCode: string}) {
           })
         }
         error={form.field('geofence').error}
-
         onClear={() => form.change('geofence', null)}
         sheet={(close) => (
           <OfficeSheet

@@ -25,7 +25,6 @@ const organisations = z.array(z.object({id: z.string(), name: z.string()}));
 
 function WhySignedOut() {
   const {t} = useTranslation();
-
   const reason = useAppSelector(({session}) => session.endedBecause);
   if (!reason) return null;
   const text =

@@ -15,11 +15,9 @@ export default function ApprovalsScreen({
   navigation,
 }: ScreenProps<'Approvals'>) {
   const {t} = useTranslation();
-
   const {managerId, header} = useManagerFilter();
   const counts = useTabCounts(managerId);
   const {value: tab, List, Detail} = useOpenTab({route, navigation});
-
   const {desk} = useWidth();
   const selected = desk ? route.params?.selected : undefined;
   const open = (id: string) =>

@@ -8,8 +8,8 @@ import {SplitView, useSelected} from 'layouts/SplitView';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
 import {useCorrections} from 'store/corrections';
-import {useMe} from 'store/session/hooks';
-import {useOwnerName} from './useOwnerName';
+import {usePerson} from 'store/employees';
+import {useMay} from 'store/session/hooks';
 
 export default function CorrectionsScreen({
   route,
@@ -17,11 +17,8 @@ export default function CorrectionsScreen({
 }: ScreenProps<'Corrections'>) {
   const {t} = useTranslation();
   const format = useFormat();
-
-  const me = useMe();
   const employeeId = route.params?.employeeId;
-
-  const mayAsk = !employeeId || employeeId === me.id || me.role === 'admin';
+  const mayAsk = useMay('request.make', employeeId);
   const ask = {
     label: t('attendance.requestCorrection'),
     onPress: () => navigation.navigate('NewCorrection', {employeeId}),
@@ -35,7 +32,7 @@ export default function CorrectionsScreen({
       list={
         <ListScreen
           title={t('common.menu.Corrections')}
-          subtitle={useOwnerName(employeeId)}
+          subtitle={usePerson(employeeId)?.name}
           list={useCorrections({query: {employeeId}})}
           floating={mayAsk && ask}
           empty={{

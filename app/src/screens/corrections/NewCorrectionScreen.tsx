@@ -18,10 +18,10 @@ import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
 import {readCorrection, useRequestCorrection} from 'store/corrections';
-import {useMe} from 'store/session/hooks';
+import {usePerson} from 'store/employees';
+import {ANYONE, useMay, useMe} from 'store/session/hooks';
 import {Preview, PreviewLine} from './components/Preview';
 import {useLivePreview} from './useLivePreview';
-import {useOwnerName} from './useOwnerName';
 
 export default function NewCorrectionScreen({
   route,
@@ -29,7 +29,7 @@ export default function NewCorrectionScreen({
 }: ScreenProps<'NewCorrection'>) {
   const {t} = useTranslation();
   const me = useMe();
-
+  const forAnyone = useMay('request.make', ANYONE);
   const format = useFormat();
   const today = format.today();
   const send = useRequestCorrection();
@@ -83,7 +83,7 @@ export default function NewCorrectionScreen({
   return (
     <Screen
       title={t('attendance.requestCorrection')}
-      subtitle={useOwnerName(given.employeeId)}
+      subtitle={usePerson(given.employeeId)?.name}
       footer={
         <>
           <PreviewLine preview={preview} />
@@ -91,7 +91,7 @@ export default function NewCorrectionScreen({
         </>
       }>
       <Card>
-        {me.role === 'admin' && !given.employeeId && (
+        {forAnyone && !given.employeeId && (
           <PersonField
             optional
             {...form.field('person', 'employeeId')}

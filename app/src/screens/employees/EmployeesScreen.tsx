@@ -9,9 +9,7 @@ import {EmployeeRecord} from './components/record/EmployeeRecord';
 export default function EmployeesScreen(props: ScreenProps<'Employees'>) {
   const {t} = useTranslation();
   const {navigation} = props;
-
   const view = useListView(props);
-
   const {selected, open} = useSelected((id) =>
     navigation.navigate('Employee', {id}),
   );

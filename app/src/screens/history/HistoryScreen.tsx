@@ -55,7 +55,7 @@ export default function HistoryScreen({
             />
           }
           query={query}>
-          {({items}) => (
+          {({items, totals}) => (
             <>
               <MonthCalendar
                 month={month}
@@ -64,7 +64,7 @@ export default function HistoryScreen({
                 selected={selected}
                 open={open}
               />
-              <MonthTotals days={items} />
+              <MonthTotals totals={totals} />
               <WeekChart
                 key={chosen ?? month}
                 employeeId={employeeId}

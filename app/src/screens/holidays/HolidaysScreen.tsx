@@ -8,13 +8,13 @@ import {YearStepper} from 'components/Stepper';
 import {ListScreen} from 'layouts/ListScreen';
 import {useFormat} from 'lib/useFormat';
 import {useHolidays} from 'store/holidays';
-import {useMe} from 'store/session/hooks';
+import {useMayCall} from 'store/session/hooks';
 import {HolidaySheet} from './components/HolidaySheet';
 
 export default function HolidaysScreen() {
   const {t} = useTranslation();
   const format = useFormat();
-  const admin = useMe().role === 'admin';
+  const mayEdit = useMayCall('addHoliday');
   const [year, setYear] = useState(yearOf(format.today()));
   const [editing, setEditing] = useState<{holiday?: Holiday}>();
   const holidays = useHolidays({query: {year}});
@@ -28,11 +28,11 @@ export default function HolidaysScreen() {
           icon: mdiCalendarStarOutline,
           title: t('holidays.none', {year}),
           message: t(
-            admin ? 'holidays.noneForAdmin' : 'holidays.noneForOthers',
+            mayEdit ? 'holidays.noneForAdmin' : 'holidays.noneForOthers',
           ),
         }}
         floating={
-          admin && {label: t('holidays.add'), onPress: () => setEditing({})}
+          mayEdit && {label: t('holidays.add'), onPress: () => setEditing({})}
         }
         renderItem={(holiday) => (
           <ListRow
@@ -46,8 +46,8 @@ export default function HolidaysScreen() {
                 tone={holiday.optional ? 'neutral' : 'info'}
               />
             }
-            chevron={admin}
-            onPress={admin ? () => setEditing({holiday}) : undefined}
+            chevron={mayEdit}
+            onPress={mayEdit ? () => setEditing({holiday}) : undefined}
           />
         )}
       />

@@ -22,7 +22,7 @@ import {
   useLeaveTypes,
   useRequestLeave,
 } from 'store/leave';
-import {useMe} from 'store/session/hooks';
+import {useMayCall} from 'store/session/hooks';
 import {DateRangeField} from './components/DateRangeField';
 import {LeaveCost} from './components/LeaveCost';
 
@@ -37,7 +37,6 @@ const BLANK = {
 function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-
   const upload = useUpload();
   const requestLeave = useRequestLeave();
   // With one type on offer there is nothing to choose.
@@ -152,16 +151,16 @@ export default function ApplyLeaveScreen({route}: ScreenProps<'ApplyLeave'>) {
 function NoTypes() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const admin = useMe().role === 'admin';
+  const mayEdit = useMayCall('addLeaveType');
   return (
     <EmptyState
       icon={mdiBeach}
       title={t('leave.types.none')}
       message={t(
-        admin ? 'leave.types.noneForAdmin' : 'leave.types.noneForOthers',
+        mayEdit ? 'leave.types.noneForAdmin' : 'leave.types.noneForOthers',
       )}
       action={
-        admin && {
+        mayEdit && {
           label: t('leave.types.setUp'),
           onPress: () => navigation.navigate('LeaveTypes'),
         }

@@ -13,20 +13,18 @@ import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
 import {usePerson} from 'store/employees';
 import {useBalances, useLeaveRequests} from 'store/leave';
-import {useMe} from 'store/session/hooks';
+import {useMay} from 'store/session/hooks';
 
 export default function LeaveScreen({route, navigation}: ScreenProps<'Leave'>) {
   const {t} = useTranslation();
   const format = useFormat();
-
-  const me = useMe();
   const employeeId = route.params?.employeeId;
   const person = usePerson(employeeId);
   const year = yearOf(format.today());
   const requests = useLeaveRequests({query: {employeeId}});
   const balances = useBalances({query: {employeeId, year}});
   const tiles = balances.data?.items ?? [];
-  const mayApply = me.role === 'admin' || (employeeId ?? me.id) === me.id;
+  const mayApply = useMay('request.make', employeeId);
   const {selected, open} = useSelected((id) =>
     navigation.navigate('LeaveRequest', {id}),
   );

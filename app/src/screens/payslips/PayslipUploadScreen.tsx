@@ -22,7 +22,6 @@ export default function PayslipUploadScreen({
   navigation,
 }: ScreenProps<'PayslipUpload'>) {
   const {t} = useTranslation();
-
   const format = useFormat();
   const tell = useSnackbar();
   const [last, setLast] = useState<Person>();

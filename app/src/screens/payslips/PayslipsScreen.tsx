@@ -19,7 +19,7 @@ import type {ScreenProps} from 'navigation/routes';
 import {download} from 'services/api/client';
 import {usePerson} from 'store/employees';
 import {usePayslips} from 'store/payslips';
-import {useMe} from 'store/session/hooks';
+import {useMay, useMe} from 'store/session/hooks';
 import {DeletePayslip} from './components/DeletePayslip';
 
 export default function PayslipsScreen({
@@ -30,8 +30,8 @@ export default function PayslipsScreen({
   const format = useFormat();
   const theme = useTheme();
   const me = useMe();
-  const admin = me.role === 'admin';
   const employeeId = route.params?.employeeId;
+  const mayManage = useMay('payslip.manage', employeeId);
   const person = usePerson(employeeId);
   const payslips = usePayslips({query: {employeeId}});
   const [openedId, setOpenedId] = useState<string>();
@@ -62,7 +62,7 @@ export default function PayslipsScreen({
         title: t('payslips.none'),
         message: t('payslips.noneHint'),
       }}
-      floating={admin && upload}
+      floating={mayManage && upload}
       renderItem={(payslip) => (
         <ListRow
           title={format.month(periodOf(payslip))}
@@ -81,7 +81,7 @@ export default function PayslipsScreen({
             )
           }
           after={
-            admin && (
+            mayManage && (
               <DeletePayslip
                 payslip={payslip}
                 ownerName={(employeeId ? person : me)?.name ?? ''}

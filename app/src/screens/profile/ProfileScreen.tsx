@@ -43,7 +43,6 @@ export default function ProfileScreen() {
       value={wording.valueIfSet(field, text)}
     />
   );
-
   return (
     <>
       <Screen title={t('common.menu.Profile')} query={record}>

@@ -62,7 +62,6 @@ function Settings({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useAppNavigation();
-
   const update = useUpdateOrganisation();
   const form = useForm({
     schema: routes.updateOrganisation.body,

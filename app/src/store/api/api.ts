@@ -27,7 +27,6 @@ const baseQuery: BaseQueryFn<Reading, unknown, ApiError> = (reading) =>
 /** One endpoint serves every route of the contract; `define.ts` gives it their types. */
 export const api = createApi({
   baseQuery,
-
   // What is off screen lives on in the device's cache, which has a size limit.
   keepUnusedDataFor: 0,
   endpoints: (build) => ({

@@ -32,7 +32,6 @@ export function defineRead<Name extends RouteName>(
   return function useReply(...[input]: ReadArgs<Name>) {
     const dispatch = useAppDispatch();
     const reading = readingOf(name, input);
-
     return {
       ...useRead<RouteReply<Name>>(reading, tags, options).query,
       /** Shows what a write has answered, without waiting for another read. */
@@ -55,7 +54,6 @@ export function defineList<Name extends RouteName>(name: Name, tags: Tag[]) {
     const searching = isSearch(reading) && result.isFetching;
     const earlier = searching ? (result.data as Page | undefined) : undefined;
     const data = query.data ?? earlier;
-
     const round =
       result.currentData === undefined ? 0 : (result.fulfilledTimeStamp ?? 0);
     const {items, failure, hasMore, ...paging} = usePages(key, data, round);

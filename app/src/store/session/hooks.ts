@@ -1,4 +1,11 @@
-import type {Access, Role, RouteInput} from '@hrms/core';
+import {
+  hasAccess,
+  may,
+  routes,
+  type Action,
+  type RouteInput,
+  type RouteName,
+} from '@hrms/core';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {currentLanguage} from 'lib/i18n';
@@ -28,9 +35,18 @@ export function useMe() {
   return last.current;
 }
 
-export const hasAccess = (role: Role, access: Access) =>
-  role === 'admin' ||
-  (access !== 'admin' && (access !== 'manager' || role === 'manager'));
+/** Whether the signed-in person's role may call a route. */
+export const useMayCall = (name: RouteName) =>
+  hasAccess(useMe().role, routes[name].access);
+
+/** Core's policy, for a screen with no record whose `actions` it could draw. With no id, for oneself. */
+export function useMay(action: Action, employeeId?: string) {
+  const me = useMe();
+  return may(me, action, {id: employeeId || me.id, managerId: null});
+}
+
+/** For `useMay`: someone who is neither the signed-in person nor their report. */
+export const ANYONE = 'anyone';
 
 export const useTimeZone = () =>
   useAppSelector(({session}) => session.account?.timeZone ?? 'UTC');

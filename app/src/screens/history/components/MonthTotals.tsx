@@ -1,6 +1,5 @@
-import {dayStatus, type AttendanceDay, type DayStatus} from '@hrms/core';
+import {dayStatus, type RouteReply} from '@hrms/core';
 import {mdiFlagOutline} from '@mdi/js';
-import {sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {Hours} from 'components/attendance/Hours';
 import {statusLooks} from 'components/attendance/looks';
@@ -10,20 +9,10 @@ import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
 
-/** Half a day of leave counts a half (P9). */
-const countOf = (days: AttendanceDay[], status: DayStatus) =>
-  sumBy(
-    days.filter((day) => day.status === status),
-    (day) => (status === 'leave' ? day.leaveDays : 1),
-  );
-
 /** The month's totals, which are also the calendar's legend. */
-export function MonthTotals({days}: {days: AttendanceDay[]}) {
+export function MonthTotals({totals}: Pick<RouteReply<'listDays'>, 'totals'>) {
   const {t} = useTranslation();
   const format = useFormat();
-  const flagged = days.filter(({flags, status}) =>
-    flags.some((flag) => flag !== status),
-  );
   return (
     <CardSection gap={3} title={t('attendance.history.totals')}>
       <Row wrap gap={2}>
@@ -31,19 +20,19 @@ export function MonthTotals({days}: {days: AttendanceDay[]}) {
           <StatusChip
             key={status}
             {...statusLooks[status]}
-            label={`${t(`attendance.status.${status}`)} ${format.number(countOf(days, status))}`}
+            label={`${t(`attendance.status.${status}`)} ${format.number(totals.days[status])}`}
           />
         ))}
-        {flagged.length > 0 && (
+        {totals.flaggedDays > 0 && (
           <StatusChip
             icon={mdiFlagOutline}
-            label={`${t('attendance.history.flagged')} ${flagged.length}`}
+            label={`${t('attendance.history.flagged')} ${totals.flaggedDays}`}
           />
         )}
       </Row>
       <Row wrap gap={2} justify="space-between" align="baseline">
         <Text color="muted">{t('attendance.day.worked')}</Text>
-        <Hours minutes={sumBy(days, ({workedMin}) => workedMin)} />
+        <Hours minutes={totals.workedMin} />
       </Row>
     </CardSection>
   );

@@ -34,7 +34,6 @@ const ENCODINGS = [
 
 export function ColumnsStep({flow, source}: StepProps) {
   const {t} = useTranslation();
-
   const {counted} = useFormat();
   const {layout, options} = source;
   const columns = columnsWith(layout, options);
@@ -66,7 +65,6 @@ export function ColumnsStep({flow, source}: StepProps) {
   return (
     <Step
       flow={flow}
-
       action={{
         label: t('imports.next'),
         disabled: !hasEmail,

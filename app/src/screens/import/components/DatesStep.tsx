@@ -19,7 +19,6 @@ export function DatesStep({flow, source, example}: Props) {
   return (
     <Step
       flow={flow}
-
       action={{
         label: t('imports.next'),
         disabled: !dateOrder,

@@ -26,7 +26,6 @@ export function DoneStep({flow, source, report}: ReportProps) {
   return (
     <Step
       flow={flow}
-
       action={{
         label: t('imports.done.see'),
         onPress: () => navigation.popTo('Employees'),

@@ -29,7 +29,6 @@ export function PreviewStep({flow, source, report}: ReportProps) {
   return (
     <Step
       flow={flow}
-
       action={
         changing > 0
           ? {

@@ -21,7 +21,6 @@ export interface StepProps {
 interface Props {
   flow: ImportFlow;
   action: ButtonProps;
-
   children: ReactNode;
 }
 

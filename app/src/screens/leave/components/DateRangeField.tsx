@@ -20,7 +20,6 @@ type Props = FieldProps<Period>;
 
 export function DateRangeField(props: Props) {
   const format = useFormat();
-
   const {value} = props;
   return (
     <PickerRow

@@ -18,7 +18,6 @@ interface Props {
 /** What the server would charge, and what would remain of each year's balance. */
 export function LeaveCost({leave, quiet}: Props) {
   const {t} = useTranslation();
-
   const {data, error} = useLeavePreview({body: leave});
   const warn = (text: string) =>
     !quiet && <Notice tone="warning" message={text} />;

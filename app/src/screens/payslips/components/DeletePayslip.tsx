@@ -14,7 +14,6 @@ interface Props {
 
 export function DeletePayslip({payslip, ownerName}: Props) {
   const {t} = useTranslation();
-
   const remove = useRemovePayslip();
   const {id, employeeId, version} = payslip;
   const words = {name: ownerName, month: useFormat().month(periodOf(payslip))};

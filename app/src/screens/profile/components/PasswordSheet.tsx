@@ -9,7 +9,6 @@ import {useChangePassword} from 'store/account';
 
 export function PasswordSheet({onClose}: {onClose: () => void}) {
   const {t} = useTranslation();
-
   const changePassword = useChangePassword();
   const change = (body: RouteInput<'changePassword'>['body']) =>
     changePassword({body}).then(() => true);

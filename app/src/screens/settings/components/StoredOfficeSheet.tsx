@@ -79,7 +79,6 @@ function useSaving({
 
 export function StoredOfficeSheet(props: Props) {
   const {t} = useTranslation();
-
   const {opened, onClose} = props;
   const form = useForm({
     schema: office,

@@ -19,7 +19,6 @@ interface Props {
 export function InviteNotice({person, invite}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
-
   const mailEnabled = useMailEnabled();
   const issue = useInvite();
   const revokeInvite = useRevokeInvite();

@@ -1,11 +1,16 @@
-import {routes, type Employee, type RouteReply} from '@hrms/core';
+import {routes, type Employee} from '@hrms/core';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'components/Divider';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
-import {readEmployee, useDeactivate, useLeavingPreview} from 'store/employees';
+import {
+  readEmployee,
+  useDeactivate,
+  useLeavingPreview,
+  type EmployeeDetail,
+} from 'store/employees';
 import {Consequences} from './Consequences';
 import {
   LastDayField,
@@ -19,7 +24,7 @@ const schema = routes.deactivateEmployee.body;
 const valuesOf = ({lastDay}: Employee) => ({...LEAVING_NOW, lastDay});
 
 interface Props {
-  person: RouteReply<'getEmployee'>;
+  person: EmployeeDetail;
   onClose: () => void;
 }
 

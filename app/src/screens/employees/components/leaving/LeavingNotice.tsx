@@ -18,17 +18,14 @@ interface Props {
 /** For someone who has left or will leave, with the way back. */
 export function LeavingNotice({person, lastDay, onChange, onRehire}: Props) {
   const {t} = useTranslation();
-
   const reactivate = useReactivate();
   const date = useFormat().date(lastDay);
   const {id, name, version} = person;
-
   const callOff = () =>
     sendChecked<Employee>(
       () => reactivate({params: {id}, body: {callOff: true, version}}),
       () => savedIf(readEmployee(id), (record) => !record.lastDay),
     );
-
   if (!person.active) {
     return (
       <Notice

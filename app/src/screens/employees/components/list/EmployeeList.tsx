@@ -15,7 +15,7 @@ import type {FrameProps} from 'layouts/ScreenFrame';
 import {useBackButton} from 'lib/useBackButton';
 import {useAppNavigation} from 'navigation/routes';
 import {useEmployeeList} from 'store/employees';
-import {useMe} from 'store/session/hooks';
+import {useMayCall} from 'store/session/hooks';
 import {space} from 'theme/tokens';
 import {BulkBar} from '../bulk/BulkBar';
 import {PersonRow} from '../PersonRow';
@@ -36,14 +36,14 @@ interface Props {
 export function EmployeeList({view, openId, onOpen}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const admin = useMe().role === 'admin';
+  const mayEdit = useMayCall('saveEmployee');
   const list = useEmployeeList({query: view.filter});
   const selection = useSelection();
   useBackButton(selection.active ? selection.end : undefined);
 
   function frame(): FrameProps {
     const title = t('common.menu.Employees');
-    if (!admin) return {title, subtitle: t('employees.list.reports')};
+    if (!mayEdit) return {title, subtitle: t('employees.list.reports')};
     if (selection.active) {
       return {
         title: t('employees.bulk.selected', {count: selection.people.length}),
@@ -93,7 +93,7 @@ export function EmployeeList({view, openId, onOpen}: Props) {
           person={person}
           selected={person.id === openId}
           onPress={() => onOpen(person.id)}
-          onLongPress={admin ? toggle : undefined}
+          onLongPress={mayEdit ? toggle : undefined}
         />
       );
     }
@@ -129,10 +129,10 @@ export function EmployeeList({view, openId, onOpen}: Props) {
       }
       top={
         <>
-          <Search $last={!admin}>
+          <Search $last={!mayEdit}>
             <ListSearch view={view} />
           </Search>
-          {admin && <ListFilters view={view} />}
+          {mayEdit && <ListFilters view={view} />}
         </>
       }
     />

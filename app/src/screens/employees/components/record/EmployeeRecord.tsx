@@ -1,12 +1,11 @@
-import type {RouteReply} from '@hrms/core';
 import {mdiPencilOutline} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'layouts/Screen';
 import {useAppNavigation} from 'navigation/routes';
-import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {useEmployee} from 'store/employees';
-import {useMe} from 'store/session/hooks';
+import {useEmployee, type EmployeeDetail} from 'store/employees';
+import {ANYONE, useMay} from 'store/session/hooks';
 import {InviteNotice} from '../invite/InviteNotice';
 import {ResetAccessSheet} from '../invite/ResetAccessSheet';
 import {DeactivateSheet} from '../leaving/DeactivateSheet';
@@ -25,34 +24,44 @@ interface Props {
   onDeleted: () => void;
 }
 
-function AdminView({
+function Content({
   person,
   onOpen,
   onDeleted,
-}: Props & {person: RouteReply<'getEmployee'>}) {
+}: Props & {person: EmployeeDetail}) {
   const [sheet, setSheet] = useState<'reset' | 'deactivate' | 'rehire'>();
   const close = () => setSheet(undefined);
+  const {actions, lastDay, invite} = person;
+  const opensOthers = useMay('employee.read', ANYONE);
   return (
     <>
-      {person.lastDay && (
+      <Identity person={person} />
+      {lastDay && actions.includes('reactivate') && (
         <LeavingNotice
           person={person}
-          lastDay={person.lastDay}
+          lastDay={lastDay}
           onChange={() => setSheet('deactivate')}
           onRehire={() => setSheet('rehire')}
         />
       )}
-      {person.invite && <InviteNotice person={person} invite={person.invite} />}
+      {invite && actions.includes('invite') && (
+        <InviteNotice person={person} invite={invite} />
+      )}
       <Details person={person} />
-      <Managers chain={person.managers} onOpen={onOpen} />
-      {person.reportCount > 0 && <Reports person={person} onOpen={onOpen} />}
+      <Managers
+        chain={person.managers}
+        onOpen={opensOthers ? onOpen : undefined}
+      />
+      {opensOthers && person.reportCount > 0 && (
+        <Reports person={person} onOpen={onOpen} />
+      )}
       <Manage
         person={person}
         onReset={() => setSheet('reset')}
         onDeactivate={() => setSheet('deactivate')}
         onDeleted={onDeleted}
       />
-      <ChangeHistory id={person.id} />
+      {actions.includes('history') && <ChangeHistory id={person.id} />}
       {sheet === 'reset' && (
         <ResetAccessSheet person={person} onClose={close} />
       )}
@@ -71,15 +80,13 @@ export function EmployeeRecord(props: Props) {
   const {id} = props;
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const admin = useMe().role === 'admin';
   const record = useEmployee({params: {id}});
   return (
     <Screen
       title={record.data?.name ?? t('employees.record.title')}
       query={record}
       actions={
-        admin &&
-        record.data && (
+        record.data?.actions.includes('edit') && (
           <IconButton
             icon={mdiPencilOutline}
             label={t('common.edit')}
@@ -87,19 +94,7 @@ export function EmployeeRecord(props: Props) {
           />
         )
       }>
-      {(person) => (
-        <>
-          <Identity person={person} />
-          {admin ? (
-            <AdminView {...props} person={person} />
-          ) : (
-            <>
-              <Details person={person} />
-              <Managers chain={person.managers} />
-            </>
-          )}
-        </>
-      )}
+      {(person) => <Content {...props} person={person} />}
     </Screen>
   );
 }

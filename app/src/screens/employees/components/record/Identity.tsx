@@ -1,4 +1,3 @@
-import type {Employee} from '@hrms/core';
 import {
   mdiBeach,
   mdiCalendarMonthOutline,
@@ -14,6 +13,7 @@ import {jobOf} from 'components/people/useEmployeeText';
 import {StatusChip} from 'components/StatusChip';
 import {Text} from 'components/Text';
 import {useAppNavigation} from 'navigation/routes';
+import type {EmployeeDetail} from 'store/employees';
 import {useMe} from 'store/session/hooks';
 import {ActionTiles} from '../ActionTiles';
 import {StandingChip} from '../StandingChip';
@@ -26,14 +26,13 @@ const theirScreens = [
 ] as const;
 
 /** Who this is, and the way to their days, requests and payslips. */
-export function Identity({person}: {person: Employee}) {
+export function Identity({person}: {person: EmployeeDetail}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const me = useMe();
   const job = jobOf(person);
-  // A manager does not see a report's payslips (E13).
   const screens = theirScreens.filter(
-    ({name}) => name !== 'Payslips' || me.role === 'admin',
+    ({name}) => name !== 'Payslips' || person.actions.includes('payslips'),
   );
   return (
     <Card flush>

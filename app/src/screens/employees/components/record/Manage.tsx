@@ -1,4 +1,3 @@
-import type {RouteReply} from '@hrms/core';
 import {mdiAccountOffOutline, mdiLockReset, mdiTrashCanOutline} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {IconAvatar} from 'components/Avatar';
@@ -6,10 +5,14 @@ import {ListRow} from 'components/ListRow';
 import {CardSection} from 'components/Section';
 import {removeChecked} from 'lib/forms/outcome';
 import {useAction} from 'lib/useAction';
-import {readEmployee, useDeleteEmployee} from 'store/employees';
+import {
+  readEmployee,
+  useDeleteEmployee,
+  type EmployeeDetail,
+} from 'store/employees';
 
 interface Props {
-  person: RouteReply<'getEmployee'>;
+  person: EmployeeDetail;
   onReset: () => void;
   onDeactivate: () => void;
   onDeleted: () => void;
@@ -18,9 +21,8 @@ interface Props {
 /** The weighty actions, of which only those that can apply are offered. */
 export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
   const {t} = useTranslation();
-
   const deleteEmployee = useDeleteEmployee();
-  const {id, name, version} = person;
+  const {id, name, version, actions} = person;
   const remove = useAction(
     () =>
       removeChecked(
@@ -40,22 +42,22 @@ export function Manage({person, onReset, onDeactivate, onDeleted}: Props) {
 
   const rows = [
     {
-      // Admins use "Forgot password" (E7).
-      offered: person.status === 'active' && person.role !== 'admin',
+      offered: actions.includes('resetAccess'),
       title: t('employees.reset.action'),
       subtitle: t('employees.reset.hint'),
       leading: <IconAvatar icon={mdiLockReset} tone="neutral" />,
       onPress: onReset,
     },
     {
-      offered: person.active && !person.lastDay,
+      // A last day that is set already is changed from its notice.
+      offered: actions.includes('deactivate') && !person.lastDay,
       title: t('employees.leaving.action'),
       subtitle: t('employees.leaving.hint'),
       leading: <IconAvatar icon={mdiAccountOffOutline} tone="danger" />,
       onPress: onDeactivate,
     },
     {
-      offered: person.deletable,
+      offered: actions.includes('delete'),
       title: t('employees.record.delete'),
       subtitle: t('employees.record.deleteHint'),
       leading: <IconAvatar icon={mdiTrashCanOutline} tone="danger" />,

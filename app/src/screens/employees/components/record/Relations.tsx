@@ -1,4 +1,4 @@
-import type {PersonRef, RouteReply} from '@hrms/core';
+import type {PersonRef} from '@hrms/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from 'components/Avatar';
@@ -9,7 +9,7 @@ import {ListRow} from 'components/ListRow';
 import {CardSection, Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useFormat} from 'lib/useFormat';
-import {useEmployeeList} from 'store/employees';
+import {useEmployeeList, type EmployeeDetail} from 'store/employees';
 import {PersonRow} from '../PersonRow';
 
 const REPORTS_SHOWN = 5;
@@ -49,7 +49,7 @@ export function Reports({
   person,
   onOpen,
 }: {
-  person: RouteReply<'getEmployee'>;
+  person: EmployeeDetail;
   onOpen: Open;
 }) {
   const {t} = useTranslation();
