@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Row} from './Flex';
 import {Icon} from './Icon';
@@ -9,15 +8,13 @@ interface Props {
   label: string;
   /** Shown as "Not set" when empty. */
   value?: string | null;
-  /** In place of a text value. */
-  children?: ReactNode;
   icon?: string;
   /** Makes the value a link. */
   onPress?: () => unknown;
 }
 
 /** A label over its value, for a flush card. */
-export function ValueRow({label, value, children, icon, onPress}: Props) {
+export function ValueRow({label, value, icon, onPress}: Props) {
   const {t} = useTranslation();
   const linked = Boolean(onPress && value);
   const content = (
@@ -25,14 +22,12 @@ export function ValueRow({label, value, children, icon, onPress}: Props) {
       {icon ? <Icon path={icon} size="small" /> : null}
       <Column grow>
         <Caption>{label}</Caption>
-        {children ?? (
-          <Text
-            variant="large"
-            selectable={!linked}
-            color={linked ? 'accent' : value ? 'text' : 'muted'}>
-            {value || t('common.notSet')}
-          </Text>
-        )}
+        <Text
+          variant="large"
+          selectable={!linked}
+          color={linked ? 'accent' : value ? 'text' : 'muted'}>
+          {value || t('common.notSet')}
+        </Text>
       </Column>
     </Row>
   );

@@ -1,9 +1,10 @@
+import {View} from 'react-native';
+import styled from 'styled-components/native';
 import {CountBadge} from 'components/CountBadge';
+import {Column} from 'components/Flex';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {View} from 'react-native';
-import styled from 'styled-components/native';
 import {radius, size, space} from 'theme/tokens';
 import type {MenuItem} from './menu';
 
@@ -27,9 +28,13 @@ export function MenuTile(props: Props) {
   const ink = current ? 'accent' : 'muted';
   return (
     <Tile {...linkProps(props)}>
-      <Pill $current={current}>
+      <Column
+        paddingX={3}
+        paddingY={1}
+        rounded="chip"
+        tone={current ? 'accent' : undefined}>
         <Icon path={item.icon} color={ink} />
-      </Pill>
+      </Column>
       <Text
         variant="caption"
         color={ink}
@@ -68,13 +73,6 @@ const Tile = styled(Touchable)`
   align-items: center;
   gap: ${space(0.5)};
   padding: ${space(1.5)} ${space(0.5)};
-`;
-
-const Pill = styled(View)<{$current: boolean}>`
-  padding: ${space(1)} ${space(3)};
-  border-radius: ${radius('chip')};
-  background-color: ${({theme, $current}) =>
-    $current ? theme.tone.accent.fill : 'transparent'};
 `;
 
 const Corner = styled(View)`

@@ -2,7 +2,7 @@ import {mdiAccountCircleOutline, mdiLogout} from '@mdi/js';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import styled, {useTheme} from 'styled-components/native';
+import {useTheme} from 'styled-components/native';
 import {Avatar} from 'components/Avatar';
 import {Divider} from 'components/Divider';
 import {Column, Row} from 'components/Flex';
@@ -64,7 +64,7 @@ export function SidePane({menu, current, open}: MenuProps) {
             ))}
           </Column>
         ))}
-        <Spacer />
+        <Column grow />
         <Divider />
         <Foot wrap={wide} paddingX={wide ? 2 : 0} justify="space-between">
           <Entry
@@ -84,7 +84,3 @@ export function SidePane({menu, current, open}: MenuProps) {
     </Column>
   );
 }
-
-const Spacer = styled(Column)`
-  flex-grow: 1;
-`;

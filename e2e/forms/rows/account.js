@@ -73,7 +73,7 @@ export const accountRows = [
   },
   {
     name: 'Accept invite',
-    form: 'screens/account/components/CodeForm.tsx',
+    form: 'screens/account/CodeScreen.tsx',
     route: 'acceptInvite',
     async given({admin}) {
       const invited = await addEmployee(admin);

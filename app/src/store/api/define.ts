@@ -74,7 +74,7 @@ export function defineList<Name extends RouteName>(name: Name, tags: Tag[]) {
 /** A hook that gives a function to call the route with. It throws an `ApiError`. */
 export function defineWrite<Name extends RouteName>(
   name: Name,
-  tags: Tag[],
+  tags: readonly Tag[],
   defaults: CallOptions = {},
 ) {
   return function useWrite() {

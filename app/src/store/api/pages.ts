@@ -15,8 +15,10 @@ export interface LoadedPage extends Page {
 /** The places of the first and the last row on or near the screen. */
 export type RowRange = [first: number, last: number];
 
-/** A row that has moved may be on two pages. It stays where it was seen last. */
-function withoutRepeats(pages: LoadedPage[]) {
+/** The pages as they are shown: none after the list's end, and a row that has moved only where it was seen last. */
+export function joined(loaded: LoadedPage[]) {
+  const last = loaded.findIndex(({nextCursor}) => !nextCursor);
+  const pages = last < 0 ? loaded : loaded.slice(0, last + 1);
   const rows = pages.flatMap((page) => page.items.map((row) => ({row, page})));
   const newestFirst = [...rows].sort((a, b) => b.page.round - a.page.round);
   const staying = new Set(
@@ -26,12 +28,6 @@ function withoutRepeats(pages: LoadedPage[]) {
     ...page,
     items: page.items.filter((row) => staying.has(row)),
   }));
-}
-
-/** The pages as they are shown: none after the list's end, and no row twice. */
-export function joined(pages: LoadedPage[]) {
-  const last = pages.findIndex(({nextCursor}) => !nextCursor);
-  return withoutRepeats(last < 0 ? pages : pages.slice(0, last + 1));
 }
 
 /**

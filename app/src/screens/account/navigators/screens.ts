@@ -21,12 +21,12 @@ export const screens: ScreenTable = {
   AcceptInvite: {
     path: 'invite',
     access: 'public',
-    load: () => import('../AcceptInviteScreen'),
+    load: () => import('../CodeScreen'),
   },
   ResetPassword: {
     path: 'reset',
     access: 'public',
-    load: () => import('../ResetPasswordScreen'),
+    load: () => import('../CodeScreen'),
   },
   ...(canChooseServer && {
     Server: {

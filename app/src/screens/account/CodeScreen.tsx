@@ -1,27 +1,36 @@
 import {routes, type CodeHolder, type Language} from '@hrms/core';
-import {mdiAccountOutline} from '@mdi/js';
+import {mdiAccountOutline, mdiCellphone} from '@mdi/js';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {Button} from 'components/Button';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {PasswordField, TextField} from 'components/fields/TextField';
 import {Notice} from 'components/Notice';
 import {Text} from 'components/Text';
 import {useForm} from 'lib/forms/useForm';
-import {codeIn, hostOf, isSafeOrigin, originOf} from 'lib/links';
-import type {ScreenParams} from 'navigation/routes';
-import {useState, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
+import {
+  codeIn,
+  hostOf,
+  isSafeOrigin,
+  originOf,
+  phoneInviteLink,
+} from 'lib/links';
+import type {ScreenParams, ScreenProps} from 'navigation/routes';
 import {canChooseServer, serverAddress} from 'services/api/server';
 import {useEnter} from 'store/account';
 import {useCode} from 'store/codes';
 import {useAccount} from 'store/session/hooks';
-import {AccountCard} from './AccountCard';
-import {useLinkCode} from './useLinkCode';
+import {AccountCard} from './components/AccountCard';
+import {useLinkCode} from './components/useLinkCode';
 
 interface Props {
   /** Gives the screen its words. It takes either kind of code. */
   purpose: 'invite' | 'reset';
   /** What a link brought along. */
   link: ScreenParams['AcceptInvite'];
-  links?: (server: string, code: string) => ReactNode;
+  /** The code in that link. */
+  given: string;
 }
 
 /** A link may name any server, so it counts only on a phone, and only if it is secure. */
@@ -43,14 +52,18 @@ function Holder({kind, ...holder}: CodeHolder) {
 }
 
 /** Trades an invite or reset code and a new password for a sign-in. */
-export function CodeForm(props: Props) {
+export default function CodeScreen({
+  route,
+}: ScreenProps<'AcceptInvite'> | ScreenProps<'ResetPassword'>) {
+  const link = route.params;
+  const purpose = route.name === 'AcceptInvite' ? 'invite' : 'reset';
   const given = useLinkCode();
   // Nothing that was typed for one link may serve the next.
-  const key = `${props.link?.server} ${given}`;
-  return <FormFor key={key} given={given} {...props} />;
+  const key = `${link?.server} ${given}`;
+  return <CodeForm key={key} purpose={purpose} link={link} given={given} />;
 }
 
-function FormFor({purpose, link, links, given}: Props & {given: string}) {
+function CodeForm({purpose, link, given}: Props) {
   const {t} = useTranslation();
   const enter = useEnter();
   const signedIn = useAccount()?.me;
@@ -81,7 +94,18 @@ function FormFor({purpose, link, links, given}: Props & {given: string}) {
   return (
     <AccountCard
       title={title}
-      links={links?.(server, form.values.code)}
+      links={
+        purpose === 'invite' &&
+        !canChooseServer &&
+        code.value !== '' && (
+          <Button
+            variant="link"
+            icon={mdiCellphone}
+            label={t('account.invite.inApp')}
+            onPress={() => Linking.openURL(phoneInviteLink(server, code.value))}
+          />
+        )
+      }
       onLanguage={setLanguage}>
       {canChooseServer && link?.server ? (
         <Notice

@@ -1,8 +1,0 @@
-import type {ScreenProps} from 'navigation/routes';
-import {CodeForm} from './components/CodeForm';
-
-export default function ResetPasswordScreen({
-  route,
-}: ScreenProps<'ResetPassword'>) {
-  return <CodeForm purpose="reset" link={route.params} />;
-}
