@@ -1,10 +1,8 @@
-import {daysBetween} from '../calendar/dates';
 import type {
   AttendanceDay,
   PunchType,
   Today,
 } from '../contract/attendance-records';
-import {CORRECTABLE_DAYS} from './corrections';
 import {minuteOf} from './tally';
 
 /** What a client works out from the days that the API gives. */
@@ -18,10 +16,6 @@ export function minutesSoFar({state, since, workedMin}: Today, now: number) {
 /** P12: "Select all" leaves such a day out. */
 export const needsOwnLook = ({flags, status}: AttendanceDay) =>
   flags.length > 0 || status === 'incomplete';
-
-/** C1 */
-export const isCorrectable = ({date, employed}: AttendanceDay, today: string) =>
-  employed && date <= today && daysBetween(date, today) <= CORRECTABLE_DAYS;
 
 /** The punch that a correction of this day most likely adds. */
 export function likelyMissing({punches}: AttendanceDay): PunchType {
