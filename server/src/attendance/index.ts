@@ -1,7 +1,8 @@
 export {decidableDays} from './approvals/pending';
 export {readOpenRequests} from './approvals/unresolved';
 export {CORRECTION} from './corrections/read';
-export {buildDayRow, devicePunch, toWorkDay} from './days/day-row';
+export {dayId, stemOf} from './days/day-id';
+export {toWorkDay} from './days/day-row';
 export {
   type DatesOfPerson,
   NEWEST_DAY_START,
@@ -9,6 +10,7 @@ export {
   daysIn,
 } from './days/day-store';
 export {factFinder} from './days/facts';
+export {type PastDay, storePastDays} from './days/past-days';
 export {
   datedRowsOf,
   inBatches,

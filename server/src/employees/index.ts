@@ -11,7 +11,5 @@ export {
 export {queueMail} from './invites/mail-queue';
 export {settleDue} from './leaving/leaver-check';
 export {insertFounder, markAccepted, storeUnlogged} from './records/account';
-export {changesBetween, logHistory} from './records/history';
 export {type RecordRow, findRecord, readEmployee} from './records/record';
-export {newEmployeeRow} from './records/row';
 export {storeChange} from './records/store';

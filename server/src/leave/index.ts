@@ -1,9 +1,4 @@
 export {balancesOf, leaveTypesOf} from './balances';
 export {holidaysOf} from './holidays';
-export {
-  approvedLeave,
-  dayRows,
-  leaveDatesIn,
-  pendingLeaveDays,
-} from './queries';
+export {approvedLeave, leaveDatesIn, pendingLeaveDays} from './queries';
 export {LEAVE} from './read';

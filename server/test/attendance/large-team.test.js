@@ -1,6 +1,7 @@
 import {addDays, instantAt} from '@hrms/core';
 import {countBy, omitBy} from 'es-toolkit';
 import {beforeAll, expect, test} from 'vitest';
+import {HOURS} from '../../src/demo/company.ts';
 import {DEMO_PASSWORD, fillDemo} from '../../src/demo/fill.ts';
 import {SIGN_INS} from '../../src/demo/staff.ts';
 import {createClient} from '../support/client.js';
@@ -22,12 +23,11 @@ beforeAll(async () => {
   });
   const form = {email: SIGN_INS.admin, password: DEMO_PASSWORD};
   const signIn = await server.guest.ok.post('/auth/login', form);
-  const {timeZone} = demo.company.org.hours.initial;
   admin = createClient(server.url, signIn);
-  staff = demo.staff.map(({row}) => row);
+  staff = demo.staff;
   at = (days, time) =>
-    server.setClock(instantAt(addDays(THURSDAY, days), time, timeZone));
-}, 120_000);
+    server.setClock(instantAt(addDays(THURSDAY, days), time, HOURS.timeZone));
+});
 
 /** Counts come from groups, and a filter from sorted rows; pages judge each person. */
 async function expectAgreement(...states) {
@@ -47,7 +47,7 @@ async function expectAgreement(...states) {
 
 test("a large team's counts and filters agree with its pages, by day, by night and after new hours", async () => {
   at(0, '23:00');
-  const lone = staff.find(({status}) => status === 'invited');
+  const lone = staff.find(({accepts}) => accepts === 'never').row;
   await admin.ok.put(`/employees/${lone.id}`, {
     ...(await admin.ok.get(`/employees/${lone.id}`)),
     joinDate: '2027-01-04',

@@ -8,7 +8,7 @@ import {DEMO_PASSWORD, fillDemo} from '../../src/demo/fill.ts';
 import {renewFolder} from '../../src/demo/folder.ts';
 import {SIGN_INS, inventStaff} from '../../src/demo/staff.ts';
 import {createClient, upload} from '../support/client.js';
-import {useServer} from '../support/server.js';
+import {startServer, useServer} from '../support/server.js';
 import {emptyStorage} from '../support/storage.js';
 
 // The two months before it hold Christmas, New Year and their holidays.
@@ -17,8 +17,7 @@ const TODAY = '2027-01-20';
 const MONTHS = ['2026-11', '2026-12', '2027-01'];
 
 const server = useServer();
-const as = {};
-let people;
+let as, people;
 
 const itemsOf = async (path) => (await as.admin.ok.get(path)).items;
 
@@ -31,20 +30,19 @@ async function daysOf({id}) {
 
 const ofEveryone = async (read) => (await Promise.all(people.map(read))).flat();
 
-beforeAll(async () => {
-  server.setClock(NOW);
-  await fillDemo(server.database, {
-    seed: 1,
-    employees: 45,
-    now: Date.parse(NOW),
-  });
+async function fill({database, guest, url, setClock}, employees) {
+  setClock(NOW);
+  await fillDemo(database, {seed: 1, employees, now: Date.parse(NOW)});
+  const clients = {};
   for (const [role, email] of Object.entries(SIGN_INS)) {
-    const signIn = await server.guest.ok.post('/auth/login', {
-      email,
-      password: DEMO_PASSWORD,
-    });
-    as[role] = createClient(server.url, signIn);
+    const form = {email, password: DEMO_PASSWORD};
+    clients[role] = createClient(url, await guest.ok.post('/auth/login', form));
   }
+  return clients;
+}
+
+beforeAll(async () => {
+  as = await fill(server, 45);
   people = await itemsOf('/employees');
 });
 
@@ -164,16 +162,19 @@ test('a payslip is a PDF that an upload accepts, and the inbox points to it', as
 });
 
 test('E9 the scheduled leaver is deactivated when their last day has ended', async () => {
-  const {id, lastDay} = people.find(
+  const own = await startServer();
+  onTestFinished(own.stop);
+  const {admin} = await fill(own, 9);
+  const {id, lastDay} = (await admin.ok.get('/employees')).items.find(
     (person) => person.active && person.lastDay,
   );
-  server.setClock(`${addDays(lastDay, 1)}T12:00:00Z`);
-  expect((await as.admin.ok.get(`/employees/${id}`)).status).toBe('inactive');
+  own.setClock(`${addDays(lastDay, 1)}T12:00:00Z`);
+  expect((await admin.ok.get(`/employees/${id}`)).status).toBe('inactive');
 });
 
 test('one seed gives one company', () => {
   const rowsOf = (seed) =>
-    inventStaff(inventCompany(seed, Date.parse(NOW)), 30, 'hash').map(
+    inventStaff(inventCompany(seed, Date.parse(NOW)), 30, 'founder').map(
       ({row}) => row,
     );
   expect(rowsOf(7)).toEqual(rowsOf(7));

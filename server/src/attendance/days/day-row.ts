@@ -1,12 +1,9 @@
 import {
-  type DayVerdict,
   type KeptPunch,
   type Office,
   type PunchFix,
   type PunchType,
-  type WorkCalendar,
   type WorkDay,
-  buildWorkDay,
   incompleteFrom,
   locatePunch,
   tallyPunches,
@@ -112,15 +109,3 @@ export const devicePunch = (
   source: 'device',
   requestKey,
 });
-
-/**
- * The whole stored form of a person's day, for `db.insert('days', rows)`. Make
- * its punches with `devicePunch` and `correctionPunch`.
- */
-export const buildDayRow = (
-  calendar: WorkCalendar,
-  employeeId: string,
-  date: string,
-  punches: KeptPunch[],
-  verdict?: DayVerdict,
-) => toDayRow(employeeId, buildWorkDay(calendar, date, punches, verdict));
