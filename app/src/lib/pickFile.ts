@@ -1,6 +1,5 @@
 import {MEGABYTE} from '@hrms/core';
-import {PickError} from 'services/device/PickError';
-import type {PickedFile} from 'services/device/types';
+import {PickError, type PickedFile} from 'services/device/files';
 import {coreText, i18n} from './i18n';
 
 /** Opens a picker, and gives the file or the reason why it can't be used. After a cancel, neither. */
