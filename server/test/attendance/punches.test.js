@@ -92,7 +92,9 @@ test('P1 a punch keeps its time of arrival while it waits for its turn', async (
   });
   await once(gate, 'shut');
   const reply = w.employee.post('/punches', {type: 'in'});
-  await once(server.http, 'request');
+  const [incoming] = await once(server.http, 'request');
+  // A call has arrived when its last byte has.
+  await expect.poll(() => incoming.complete).toBe(true);
   w.at('2027-03-02 00:10');
   gate.emit('open');
   const {body} = await reply;

@@ -1,5 +1,5 @@
 import {routes} from '@hrms/core';
-import {expect, test} from 'vitest';
+import {beforeAll, beforeEach, expect, test} from 'vitest';
 import {foundCompany} from '../support/company.js';
 import {useServer} from '../support/server.js';
 import {buildWorld, pathOf} from '../support/world.js';
@@ -105,11 +105,20 @@ const EXPECTED = {
 
 const UNRELATED = ['colleague', 'otherManager', 'outsider'];
 const server = useServer({mail: true});
-let world;
 
 const freshWorld = async () => ({
   ...(await buildWorld(server)),
   outsider: await foundCompany(server),
+});
+
+let onlyRead;
+beforeAll(async () => void (onlyRead = await freshWorld()));
+
+// Wrong codes count against the one address that every test calls from.
+beforeEach(async () => {
+  await server.database.write(({store}) =>
+    store.kysely.deleteFrom('attempts').execute(),
+  );
 });
 
 /** What an unrelated caller must neither learn nor change. */
@@ -126,6 +135,7 @@ test.each(Object.entries(routes))(
   async (name, route) => {
     expect(EXPECTED[name], `Write down who may call ${name}`).toBeDefined();
     const statuses = [];
+    let world = route.method === 'GET' ? onlyRead : undefined;
     for (const caller of CALLERS) {
       world ??= await freshWorld();
       const request = await requestFor(name, world);
@@ -150,7 +160,6 @@ test.each(Object.entries(routes))(
         world = undefined;
       }
     }
-    if (route.method !== 'GET') world = undefined;
     expect(statuses).toEqual(EXPECTED[name]);
   },
 );
