@@ -1,9 +1,10 @@
 import {routes} from '@hrms/core';
-import {describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test} from 'vitest';
 import {issueSetupLink} from '../../src/accounts/setup-codes.ts';
 import {foundCompany, organisationForm} from '../support/company.js';
+import {startMailbox} from '../support/mailbox.js';
 import {postJson, rawRequest} from '../support/raw.js';
-import {useServer} from '../support/server.js';
+import {startServer, useServer} from '../support/server.js';
 
 describe('a local trial', () => {
   const server = useServer();
@@ -102,9 +103,16 @@ describe('a local trial', () => {
 });
 
 describe('a public server behind a proxy', () => {
-  const server = useServer({
-    mail: true,
-    env: {PUBLIC_URL: 'https://hr.example.com', TRUST_PROXY: '127.0.0.1'},
+  // It takes only one organisation, so each test has a server of its own.
+  let server, mailbox;
+  beforeEach(async () => {
+    mailbox = await startMailbox();
+    server = await startServer({
+      PUBLIC_URL: 'https://hr.example.com',
+      TRUST_PROXY: '127.0.0.1',
+      SMTP_URL: mailbox.url,
+    });
+    return () => server.stop().then(mailbox.stop);
   });
   const via = (address, proto = 'https') => ({
     host: 'other.example',
@@ -115,16 +123,21 @@ describe('a public server behind a proxy', () => {
     rawRequest(server.url + path, postJson(body, headers));
   const email = 'founder@example.com';
 
-  test('A9 takes only the first organisation, also when two race', async () => {
+  /** Gives a function that asks for the first organisation. */
+  async function withSetupCode() {
     const [, setupCode] = (await issueSetupLink(server.services)).split(
       '#code=',
     );
-    const create = () =>
+    return () =>
       post(
         '/auth/organisations',
         organisationForm({admin: {email}, setupCode}),
         via('203.0.113.1'),
       );
+  }
+
+  test('A9 takes only the first organisation, also when two race', async () => {
+    const create = await withSetupCode();
     const replies = await Promise.all([create(), create(), create()]);
     expect(replies.map(({status}) => status).sort()).toEqual([201, 403, 403]);
     expect(replies[0].headers['strict-transport-security']).toBe(
@@ -142,13 +155,17 @@ describe('a public server behind a proxy', () => {
   });
 
   test('builds links from PUBLIC_URL, never from the Host header', async () => {
+    const create = await withSetupCode();
+    await create();
     await post('/auth/password/forgot', {email}, via('203.0.113.1'));
-    expect((await server.mailbox.next(email)).link).toMatch(
+    expect((await mailbox.next(email)).link).toMatch(
       /^https:\/\/hr\.example\.com\/app\/reset#code=/,
     );
   });
 
   test("A8 a stranger's guesses do not lock the owner out", async () => {
+    const create = await withSetupCode();
+    await create();
     const {password} = organisationForm().admin;
     for (let n = 0; n < 10; n++)
       await post(
