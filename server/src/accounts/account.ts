@@ -29,7 +29,7 @@ export async function writeAs<Value>(
 // Bounds the hashing that one sign-in can ask for.
 export const MAX_ACCOUNTS_PER_EMAIL = 20;
 
-/** A2: the records, in any organisation, that have this email and a password. */
+/** The records, in any organisation, that have this email and a password (A2). */
 export function accountsOf(
   {services}: AnonymousCall,
   email: string,

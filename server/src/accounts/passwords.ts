@@ -1,5 +1,5 @@
 import {hash, verify} from '@node-rs/argon2';
-import {Semaphore, once} from 'es-toolkit';
+import {limitAsync, once} from 'es-toolkit';
 import commonPasswords from 'fxa-common-password-list';
 import {digest} from '../platform/authenticate';
 import {Refusal} from '../platform/refusal';
@@ -8,16 +8,7 @@ import {Refusal} from '../platform/refusal';
 const COST = {memoryCost: 19_456, timeCost: 2, parallelism: 1};
 
 // Leaves cores and threads for punches. The HTTP layer bounds who waits here, and takes callers in turn.
-const hashers = new Semaphore(2);
-
-async function inTurn<Value>(work: () => Promise<Value>) {
-  await hashers.acquire();
-  try {
-    return await work();
-  } finally {
-    hashers.release();
-  }
-}
+const inTurn = limitAsync(<Value>(work: () => Promise<Value>) => work(), 2);
 
 /** Keyboards differ in how they compose accents, so one form is hashed. */
 const canonical = (password: string) => password.normalize('NFKC');
@@ -25,7 +16,7 @@ const canonical = (password: string) => password.normalize('NFKC');
 const hashPassword = (password: string) =>
   inTurn(() => hash(canonical(password), COST));
 
-/** A3: refuses a common password, and hashes any other. */
+/** Refuses a common password, and hashes any other (A3). */
 export async function hashNewPassword(password: string, field = 'password') {
   if (commonPasswords.test(canonical(password).toLowerCase())) {
     throw new Refusal(422, 'common_password', {field});

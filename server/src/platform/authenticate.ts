@@ -51,7 +51,7 @@ const noteFirstUse = (
 /** Carries out what an organisation has scheduled, if that is due. */
 export type SettleDue = (services: Services, orgId: string) => Promise<void>;
 
-/** A6: reads the caller's role and state anew on every call. */
+/** Reads the caller's role and state anew on every call (A6). */
 export const createAuthenticator = (settleDue: SettleDue) =>
   async function authenticate(
     visit: AnonymousCall,

@@ -12,7 +12,7 @@ export interface Services {
   listeners: Listeners[];
   /** The address that links start with. Never taken from a request. */
   origin: string;
-  /** A9: there is no PUBLIC_URL, and only this machine can call. */
+  /** There is no PUBLIC_URL, and only this machine can call (A9). */
   trial: boolean;
   mailEnabled: boolean;
   signup: 'open' | 'first';

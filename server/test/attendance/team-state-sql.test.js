@@ -13,12 +13,10 @@ import {countBy, omitBy} from 'es-toolkit';
 import fc from 'fast-check';
 import {beforeAll, expect, inject, test} from 'vitest';
 import {devicePunch, toDayRow} from '../../src/attendance/days/day-row.ts';
+import {overseenStaff} from '../../src/attendance/days/workforce.ts';
 import {countTeam} from '../../src/attendance/team/team-counts.ts';
 import {punchedAt} from '../../src/attendance/team/team-state-sql.ts';
-import {
-  overseenMembers,
-  teamJudge,
-} from '../../src/attendance/team/team-states.ts';
+import {readStandings} from '../../src/attendance/team/team-states.ts';
 import {DEMO_PASSWORD, fillDemo} from '../../src/demo/fill.ts';
 import {SIGN_INS} from '../../src/demo/staff.ts';
 import {createAuthenticator} from '../../src/platform/authenticate.ts';
@@ -125,18 +123,14 @@ const storeLives = (lives) =>
 
 async function expectAgreement(now) {
   const context = {...admin, now};
-  const judge = await teamJudge(context);
-  const team = overseenMembers(context);
+  const team = overseenStaff(context);
   const rows = await team.select(punchedAt(context).as('punched')).execute();
-  // Without a kind, each person is judged by their own calendar.
-  const standings = await judge.standings(
-    rows.map((row) => ({...row, kind: null})),
-  );
+  const standings = await readStandings(context, rows);
   for (const {row, state} of standings) {
     const punched = state === 'in' || state === 'out' ? state : 'none';
     expect([punched, 'unclear']).toContain(row.punched);
   }
-  const counts = await countTeam(context, judge, team);
+  const counts = await countTeam(context, team);
   expect(omitBy(counts, (count) => count === 0)).toEqual(
     countBy(standings, ({state}) => state),
   );
@@ -173,9 +167,8 @@ test.skipIf(inject('postgresUrl'))(
       steps.push(...plan.rows.map(({detail}) => detail));
       return execute({sql}, values);
     });
-    const judge = await teamJudge(admin);
     const context = {...admin, db: new Db(store, admin.org.id)};
-    await countTeam(context, judge, overseenMembers(context));
+    await countTeam(context, overseenStaff(context));
     const stepsOn = (table) =>
       new Set(steps.filter((step) => step.split(' ')[1] === table));
     const byKey = expect.stringContaining(

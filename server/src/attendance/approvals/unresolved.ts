@@ -44,9 +44,8 @@ async function* rowsOfEveryone({db}: Context, {from, to}: Period) {
       .offset(PEOPLE_PER_RUN)
       .executeTakeFirst();
     const last = edge?.id ?? BEYOND_IDS;
-    // As an expression, the date leads no planner to the rows in place of an index.
     yield sql<SqlBool>`"employeeId" > ${after} and "employeeId" <= ${last}
-      and date || '' between ${from} and ${to}`;
+      and date between ${from} and ${to}`;
     after = last;
   }
 }

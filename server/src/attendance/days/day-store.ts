@@ -7,7 +7,7 @@ import {
 } from '@hrms/core';
 import {sql} from 'kysely';
 import type {Scope} from '../../platform/context';
-import {prepare, prepareWrite} from '../../platform/database/prepare';
+import {prepare} from '../../platform/database/prepare';
 import type {Db, NewRow, Tx} from '../../platform/database/scope';
 import {type Person, calendarOf} from '../../platform/people';
 import {DAY_COLUMNS, toDayRow, toWorkDay} from './day-row';
@@ -52,7 +52,7 @@ export async function readSituation(
   return {person, today, now, days: await readDays(db, dates)};
 }
 
-const updateDay = prepareWrite((db, row: NewRow<'days'>) =>
+const updateDay = prepare((db: Tx, row: NewRow<'days'>) =>
   db
     .update('days')
     .set({

@@ -5,7 +5,6 @@ import {
   monthRange,
   totalsOf,
 } from '@hrms/core';
-import {memoize} from 'es-toolkit';
 import {requireAccess} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import {decodeCursor, encodeCursor} from '../../platform/paging';
@@ -14,11 +13,6 @@ import {DAY_COLUMNS, toWorkDay} from './day-row';
 import {readDays} from './day-store';
 import {dayDescriber, describePunch, personRefOf} from './describe';
 import {factFinderFor} from './facts';
-
-const datesOf = memoize((month: string) => {
-  const {from, to} = monthRange(month);
-  return datesBetween(from, to);
-});
 
 export async function listDays(
   context: Context,
@@ -30,7 +24,9 @@ export async function listDays(
   const days = await readDays(context.db, dates);
   const factsOn = await factFinderFor(context, dates);
   const describe = dayDescriber(context, person);
-  const items = datesOf(month).map((date) => describe(factsOn(date, days)));
+  const items = datesBetween(from, to).map((date) =>
+    describe(factsOn(date, days)),
+  );
   return {items, employee: personRefOf(person), totals: totalsOf(items)};
 }
 

@@ -4,9 +4,9 @@ import {keyBy, sumBy} from 'es-toolkit';
 import {sql} from 'kysely';
 import {leaveDatesIn} from '../../leave';
 import type {Context} from '../../platform/context';
-import {isAmong} from '../days/workforce';
+import {isAmong, overseenStaff} from '../days/workforce';
 import {calendarKind, possibleTodays, punchedAt} from './team-state-sql';
-import {type Members, type TeamJudge, overseenMembers} from './team-states';
+import {type Members, readStandings, standingsWith} from './team-states';
 
 const PEOPLE_PER_PART = 2000;
 
@@ -47,17 +47,17 @@ function readGroups(context: Context, team: Members, after: string) {
 type Groups = Awaited<ReturnType<typeof readGroups>>;
 
 /** Judges one person of each group, for all of it. */
-async function judgeGroups(context: Context, judge: TeamJudge, groups: Groups) {
+async function judgeGroups(context: Context, groups: Groups) {
   const read = (punched: Groups[number]['punched']) => {
     const wanted = groups.filter((group) => group.punched === punched);
-    return overseenMembers(context)
+    return overseenStaff(context)
       .where(isAmong(context.db, 'id', wanted))
       .execute();
   };
   // One who has punched since the sorting must not take their group along.
   const standings = [
-    ...(await judge.beforePunches(await read('none'))),
-    ...(await judge.standings(await read('unclear'))),
+    ...(await standingsWith(context, await read('none'), () => [])),
+    ...(await readStandings(context, await read('unclear'))),
   ];
   const byId = keyBy(standings, ({row}) => row.id);
   return groups.map(({id, punched, size}) => ({
@@ -67,15 +67,11 @@ async function judgeGroups(context: Context, judge: TeamJudge, groups: Groups) {
 }
 
 /** Counts a large team a part at a time. Other calls are answered in between. */
-export async function countTeam(
-  context: Context,
-  judge: TeamJudge,
-  team: Members,
-) {
+export async function countTeam(context: Context, team: Members) {
   const counts = noCounts();
   for (let after = ''; ; await setImmediate()) {
     const groups = await readGroups(context, team, after);
-    for (const {state, size} of await judgeGroups(context, judge, groups)) {
+    for (const {state, size} of await judgeGroups(context, groups)) {
       if (state) counts[state] += size;
     }
     if (sumBy(groups, ({size}) => size) < PEOPLE_PER_PART) return counts;

@@ -9,23 +9,17 @@ import {sql} from 'kysely';
 import type {Context} from '../../platform/context';
 import {contains} from '../../platform/database/search';
 import {encodeCursor} from '../../platform/paging';
-import {inBatches, nameKeyOf} from '../days/workforce';
+import {inBatches, nameKeyOf, overseenStaff} from '../days/workforce';
 import {countTeam, noCounts} from './team-counts';
 import {punchedAt} from './team-state-sql';
-import {
-  type Members,
-  type Standing,
-  type TeamJudge,
-  overseenMembers,
-  teamJudge,
-} from './team-states';
+import {type Members, type Standing, readStandings} from './team-states';
 
 const PEOPLE_PER_BATCH = 250;
 
 type Query = RouteRequest<'listTeamToday'>['query'];
 
 function teamOf(context: Context, {managerId, q = ''}: Query) {
-  let team = overseenMembers(context)
+  let team = overseenStaff(context)
     .where('id', '!=', context.me.id)
     .where('status', '!=', 'inactive');
   if (managerId) team = team.where('managerId', '=', managerId);
@@ -67,7 +61,6 @@ const inState = (standings: Standing[], state?: TeamState) =>
 /** Goes through people by name until the page is full. */
 async function fillPage(
   context: Context,
-  judge: TeamJudge,
   team: Members,
   {state, limit, cursor}: Query,
 ) {
@@ -75,7 +68,7 @@ async function fillPage(
   const batch = state ? PEOPLE_PER_BATCH : limit + 1;
   const candidates = candidatesFor(context, team, state);
   for await (const rows of inBatches(candidates, batch, cursor)) {
-    matches.push(...inState(await judge.standings(rows), state));
+    matches.push(...inState(await readStandings(context, rows), state));
     if (matches.length > limit) break;
   }
   return pageOf(matches, limit);
@@ -85,8 +78,7 @@ async function fillPage(
 export async function listTeamToday(context: Context, query: Query) {
   const {state, limit, cursor} = query;
   const team = teamOf(context, query);
-  const judge = await teamJudge(context);
-  if (cursor) return fillPage(context, judge, team, query);
+  if (cursor) return fillPage(context, team, query);
 
   const first = await team
     .orderBy('sortKey')
@@ -94,15 +86,12 @@ export async function listTeamToday(context: Context, query: Query) {
     .limit(PEOPLE_PER_BATCH)
     .execute();
   if (first.length < PEOPLE_PER_BATCH) {
-    const standings = await judge.standings(first);
+    const standings = await readStandings(context, first);
     const counts = noCounts();
     for (const found of standings) counts[found.state]++;
     return {...pageOf(inState(standings, state), limit), counts};
   }
-  const counts = await countTeam(context, judge, team);
-  const nobody = state && counts[state] === 0;
-  const page = nobody
-    ? pageOf([], limit)
-    : fillPage(context, judge, team, query);
-  return {...(await page), counts};
+  const counts = await countTeam(context, team);
+  if (state && counts[state] === 0) return {...pageOf([], limit), counts};
+  return {...(await fillPage(context, team, query)), counts};
 }

@@ -62,7 +62,7 @@ async function managerEmails(db: Db, records: ShownRow[]) {
   return new Map(managers.map(({id, email}) => [id, email]));
 }
 
-/** I7: the people that the list shows for a filter, in its order. */
+/** The people that the list shows for a filter, in its order (I7). */
 async function employeeSheet(
   context: Context,
   {format, ...filters}: Query<'exportEmployees'>,

@@ -69,7 +69,7 @@ function refuseUnasked(
   }
 }
 
-/** I1: checked before the lock is taken, and under it again if a record changed. */
+/** Checked before the lock is taken, and under it again if a record changed (I1). */
 async function commit(
   call: Call,
   sheet: Sheet,
@@ -107,7 +107,7 @@ export async function importEmployees(
     : (await check(call, sheet, seen)).report;
 }
 
-/** I1: the rows with errors as they were written, to correct and import again. */
+/** The rows with errors as they were written, to correct and import again (I1). */
 export async function downloadErrors(
   call: Call,
   file: Upload,

@@ -57,12 +57,12 @@ function weightiestFirst(revised: Revision[]) {
       ];
 }
 
-/** I6 and E7: a new address gets a new invite too. */
+/** A new address gets a new invite too (I6, E7). */
 const needsInvite = ({before, edit, turn}: Revision) =>
   turn === 'rehire' ||
   (edit.status === 'invited' && edit.email !== before.email);
 
-/** I1: exact counts, with the first rows of each kind. */
+/** Exact counts, with the first rows of each kind (I1). */
 export async function reportOn(
   plan: Plan,
   layout: ImportLayout,

@@ -1,8 +1,5 @@
-import {LRUCache} from 'lru-cache';
 import type {Schema} from './schema';
 import type {Dialect, Store} from './store';
-
-const statements = new LRUCache<string, string>({max: 200});
 
 function insertSql(
   dialect: Dialect,
@@ -38,7 +35,7 @@ async function followGrowth(store: Store, count: number) {
 
 /**
  * Inserts rows, each with the `shared` values added. A column that only some have is
- * null in the others. The text is cached, since a query builder takes longer than the insert.
+ * null in the others. A query builder would take longer than the insert itself.
  */
 export async function insertRows(
   store: Store,
@@ -50,12 +47,7 @@ export async function insertRows(
   for (const row of rows) for (const column in row) named.add(column);
   const own = [...named].filter((column) => !(column in shared));
   const columns = [...Object.keys(shared), ...own];
-  const key = `${store.dialect} ${table} ${rows.length} ${columns.join()}`;
-  let sql = statements.get(key);
-  if (!sql) {
-    sql = insertSql(store.dialect, table, columns, rows.length);
-    statements.set(key, sql);
-  }
+  const sql = insertSql(store.dialect, table, columns, rows.length);
   const sharedValues = Object.values(shared);
   const values: unknown[] = [];
   for (const row of rows as Record<string, unknown>[]) {

@@ -1,5 +1,5 @@
 import type {Compilable} from 'kysely';
-import {Db, Tx} from './scope';
+import {type Db, Tx} from './scope';
 import type {Dialect, Store} from './store';
 
 const SLOT = '\0';
@@ -37,29 +37,16 @@ function compileOnce<Params, Row>(
 /**
  * A query for a hot path: built once, then only bound and run. So `build` may
  * pass `params` on as values, but must not branch on them or compute with them.
+ * For an update or a delete, it declares its `db` as a `Tx`.
  */
-export function prepare<Params extends object, Row>(
-  build: (db: Db, params: Params) => Compilable<Row>,
-) {
-  const run = compileOnce((store, params: Params) =>
-    build(new Db(store, `${SLOT}$org`), params),
-  );
-  return (db: Db, params: Params) => run(db.store, params, db.orgId);
-}
-
-/** As `prepare`, for an update or a delete. */
-export function prepareWrite<Params extends object, Row>(
-  build: (db: Tx, params: Params) => Compilable<Row>,
+export function prepare<Params extends object, Row, Access extends Db = Db>(
+  build: (db: Access, params: Params) => Compilable<Row>,
 ) {
   const run = compileOnce((store, params: Params) => {
-    const idle = {
-      store,
-      lock: () => undefined,
-      broadcasts: [],
-    };
-    return build(new Tx(idle, `${SLOT}$org`), params);
+    const idle = {store, lock: () => undefined, broadcasts: []};
+    return build(new Tx(idle, `${SLOT}$org`) as Db as Access, params);
   });
-  return (db: Tx, params: Params) => run(db.store, params, db.orgId);
+  return (db: Access, params: Params) => run(db.store, params, db.orgId);
 }
 
 /** As `prepare`, for the few queries that come before the organisation is known. */

@@ -10,7 +10,7 @@ const FORWARDING = [
   'x-real-ip',
 ];
 
-/** A8: one subscriber has a whole IPv6 /64, so it counts as one address. */
+/** One subscriber has a whole IPv6 /64, so it counts as one address (A8). */
 export function networkOf(address: string) {
   if (!address.includes(':') || address.includes('.')) return address;
   const [head = [], tail = []] = address
@@ -23,7 +23,7 @@ export function networkOf(address: string) {
 const isLocal = ({headers, hostname}: FastifyRequest) =>
   isLoopback(hostname) && FORWARDING.every((name) => !(name in headers));
 
-/** A9: plain HTTP is only for calls that start on this machine. */
+/** Plain HTTP is only for calls that start on this machine (A9). */
 export function refuseUnsafeTransport(
   request: FastifyRequest,
   {publicUrl}: Settings,

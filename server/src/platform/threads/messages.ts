@@ -7,49 +7,34 @@ import type {Failure} from '../http/errors';
 import {organisationAt} from '../organisations';
 
 /** A call that has passed the checks of access and input, on its way to a thread. */
-export interface PackedCall extends Omit<Call, 'services' | 'db' | 'org'> {
-  route: RouteName;
-  request: object;
-  services: Omit<Services, 'database' | 'listeners'>;
-  orgId: string;
-  orgVersion: number;
-  clockOrigin: number;
-}
-
 export function packCall(
   route: RouteName,
-  call: Call,
+  {services, db, org, ...caller}: Call,
   request: object,
-): PackedCall {
-  const {now, address, language, me, signInId, access, org} = call;
-  const {origin, trial, mailEnabled, signup} = call.services;
-  const services = {origin, trial, mailEnabled, signup};
+) {
+  const {origin, trial, mailEnabled, signup} = services;
   return {
     route,
     request,
-    now,
-    address,
-    language,
-    me,
-    signInId,
-    access,
-    services,
-    orgId: org.id,
+    caller,
+    settings: {origin, trial, mailEnabled, signup},
+    orgId: db.orgId,
     orgVersion: org.version,
     clockOrigin: clockOrigin(),
   };
 }
+
+type PackedCall = ReturnType<typeof packCall>;
 
 export async function unpackCall(
   packed: PackedCall,
   {database, listeners}: Pick<Services, 'database' | 'listeners'>,
 ): Promise<Call> {
   followClock(packed.clockOrigin);
-  const {now, address, language, me, signInId, access} = packed;
   const db = new Db(database.reader, packed.orgId);
   const org = await organisationAt(db, packed.orgVersion);
-  const services = {database, listeners, ...packed.services};
-  return {services, now, address, language, db, org, me, signInId, access};
+  const services = {database, listeners, ...packed.settings};
+  return {services, db, org, ...packed.caller};
 }
 
 export type Outcome = {json: string; created: boolean} | {failure: Failure};

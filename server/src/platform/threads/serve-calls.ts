@@ -33,7 +33,7 @@ export function serveCalls(
         const created = result instanceof Created;
         return {json: JSON.stringify(created ? result.reply : result), created};
       } catch (error) {
-        return {failure: failureOf(error as Error, packed.language)};
+        return {failure: failureOf(error as Error, packed.caller.language)};
       }
     },
     checkpoint: async () => log?.checkpoint(),

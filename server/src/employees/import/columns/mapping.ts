@@ -102,7 +102,7 @@ function recognise(columns: Column[]) {
 export const useOf = (mapping: Mapping, column: Column): ColumnUse =>
   [...mapping].find(([, used]) => used.includes(column))?.[0] ?? 'ignore';
 
-/** I2: what each column holds, by its header unless the admin has chosen. */
+/** What each column holds, by its header unless the admin has chosen (I2). */
 export function mapColumns(
   columns: Column[],
   choices: Record<string, ColumnUse>,

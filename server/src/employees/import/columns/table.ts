@@ -99,7 +99,7 @@ function isDecoration({cells}: Line) {
   return first === undefined || TOTAL.test(first.trim());
 }
 
-/** I2: the list of people in a file, without its title, totals or repeated headers. */
+/** The list of people in a file, without its title, totals or repeated headers (I2). */
 export function findTable(grids: Grid[], sheet?: string): Table {
   const grid = chooseGrid(grids, sheet);
   const {row: headerRow = 0, cells: titles = []} = findHeader(grid) ?? {};

@@ -21,7 +21,7 @@ function turnOf({values, before}: Draft, today: string): Draft['turn'] {
   return (active ?? !lastDay) ? undefined : 'leave';
 }
 
-/** I5: a new row with no join date joins today, or on a last day that has passed. */
+/** A new row with no join date joins today, or on a last day that has passed (I5). */
 export const joinDateOf = ({values, before, turn}: Draft, today: string) =>
   values.joinDate ??
   (turn === 'rehire' ? today : before?.joinDate) ??
@@ -36,7 +36,7 @@ function objectToTurn(draft: Draft, today: string): Objection | undefined {
   return checkDates({joinDate, lastDay: values.lastDay}, 'lastDay');
 }
 
-/** P13: what a row leaves out of a schedule stays as it applies now. */
+/** What a row leaves out of a schedule stays as it applies now (P13). */
 function scheduleIn({values, before}: Draft, shared: Schedule) {
   if (!values.workDays && !values.shiftStart && !values.shiftEnd)
     return undefined;

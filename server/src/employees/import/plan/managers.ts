@@ -65,7 +65,7 @@ class Directory {
   }
 }
 
-/** I5: finds whom each manager cell names, anywhere in the file or on record. */
+/** Finds whom each manager cell names, anywhere in the file or on record (I5). */
 export async function findManagers(
   drafts: Draft[],
   records: Map<string, RecordRow>,

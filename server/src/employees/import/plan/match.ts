@@ -5,7 +5,7 @@ import {pacedEach} from '../pace';
 import type {SheetRow, Values} from '../sheet';
 import type {Draft, Fail} from './draft';
 
-/** I4: why a code and an email do not point to one person. */
+/** Why a code and an email do not point to one person (I4). */
 function objectToMatch(
   {name, email}: Values,
   byCode: RecordRow | undefined,
@@ -60,7 +60,7 @@ function withZerosBack(values: Values, record: RecordRow | undefined): Values {
     : values;
 }
 
-/** I4: finds each row's record, by code and else by email. */
+/** Finds each row's record, by code and else by email (I4). */
 export async function matchRows(
   rows: SheetRow[],
   records: Map<string, RecordRow>,

@@ -45,13 +45,13 @@ function memberOf(draft: Draft, today: string): Member {
   };
 }
 
-/** E9: a file may still show a leaver above the reports that they hand over. */
+/** A file may still show a leaver above the reports that they hand over (E9). */
 function isFormerManager({before}: Draft, manager: Member, theirs?: Draft) {
   if (!before || !theirs || manager.status !== 'inactive') return false;
   return theirs.before?.status === 'inactive';
 }
 
-/** I5: gives a row its manager, who becomes one unless the file says otherwise. */
+/** Gives a row its manager, who becomes one unless the file says otherwise (I5). */
 function assignManager({drafts}: Planning, members: Members, draft: Draft) {
   const member = members.get(draft.id);
   let manager = members.get(draft.managerId ?? '');
@@ -101,7 +101,7 @@ async function failDependants({drafts, fail}: Planning) {
   );
 }
 
-/** E9: the reports of those who stop managing go to the next manager up. */
+/** The reports of those who stop managing go to the next manager up (E9). */
 async function handOver({drafts}: Planning, members: Members) {
   const workforce = {find: (id: string) => members.get(id)};
   const canManage = (member?: Member) => !checkManaging(member, '');
@@ -115,9 +115,9 @@ async function handOver({drafts}: Planning, members: Members) {
 }
 
 /**
- * E4, E5 and E7 on the organisation as the whole file would leave it. A row that
- * fails is taken out, and the rest is checked again without it, so what remains
- * can always be applied alone.
+ * Checks managers, admins and emails on the organisation as the whole file would leave
+ * it. A row that fails is taken out, and the rest is checked again without it, so what
+ * remains can always be applied alone (E4, E5, E7).
  */
 export async function settleOrganisation(planning: Planning) {
   const {drafts, actorId, fail} = planning;

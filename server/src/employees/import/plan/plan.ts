@@ -119,7 +119,7 @@ function checkWeight({added, revised}: Plan) {
     throw new Refusal(413, 'import_too_many_turns', {params: {limit}});
 }
 
-/** I1: checks a sheet against the records, and writes nothing. */
+/** Checks a sheet against the records, and writes nothing (I1). */
 export async function planImport(
   context: Context,
   rows: SheetRow[],
@@ -128,7 +128,7 @@ export async function planImport(
   const {all, drafts, members} = await checkRows(context, rows, records);
   const failed = all.filter((draft) => !passes(draft));
   const plan: Plan = {added: [], revised: [], unchanged: [], failed, members};
-  // E2: not even the codes of rows that are left out, which may come back corrected.
+  // A row that is left out may come back corrected, so its code is not given away (E2).
   const codes = once(() =>
     freeCodes([
       ...[...records.values()].map(({code}) => code),

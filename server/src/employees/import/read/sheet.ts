@@ -31,7 +31,7 @@ interface Source {
   readDate(cell: string): Readings;
 }
 
-/** I3: one order for the whole column, from its own dates or from the admin. */
+/** One order for the whole column, from its own dates or from the admin (I3). */
 function orderOf(source: Source, field: DateField): DateOrder {
   const {table, mapping, layout} = source;
   const dates = table.lines.map(({row, cells}) => {
@@ -77,7 +77,7 @@ async function openSource(request: SheetRequest): Promise<Source> {
   return {table, mapping, layout, readDate: read};
 }
 
-/** I2 and I3: from a file's bytes to rows of checked values. */
+/** From a file's bytes to rows of checked values (I2, I3). */
 export async function readSheet(request: SheetRequest): Promise<Sheet> {
   const {language, dateOrder, keepCells} = request;
   const source = await openSource(request);

@@ -33,7 +33,7 @@ function dateOf(year = '', month = '', day = '', thisYear: number) {
 const TIME =
   /(?:t|\s)\s*\d\d?:\d\d(?::\d\d(?:[.,]\d+)?)?\s*(?:[ap]\.?\s?m\b\.?)?\s*(?:z|utc|gmt)?(?:[+-]\d\d:?\d*)?/;
 
-/** I3: reads a date as written, whatever time or weekday stands beside it. */
+/** Reads a date as written, whatever time or weekday stands beside it (I3). */
 export function readDate(cell: string, thisYear: number): Readings {
   const certain = (date?: string) => ({dmy: date, mdy: date});
   if (cell.length > LONGEST_DATE) return certain();
