@@ -20,8 +20,8 @@ function mailFor({status, inviteExpiresAt}: RecordRow) {
  * Mails a further code, good for an hour, and voids none: anyone can ask for anyone.
  * The reply is the same, after one write, whether or not the email is known (A8).
  */
-export async function forgotPassword(visit: AnonymousCall, email: string) {
-  const {services, now, address} = visit;
+export async function forgotPassword(call: AnonymousCall, email: string) {
+  const {services, now, address} = call;
   const people = await services.database.reader.kysely
     .selectFrom('employees')
     .select(['orgId', 'id'])

@@ -9,11 +9,11 @@ import {startSignIn} from './sign-ins';
 type Credentials = RouteRequest<'login'>['body'];
 
 export async function login(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   {email, password, orgId}: Credentials,
 ) {
-  const accounts = await accountsOf(visit, email, orgId);
-  const fitting = await guessPassword(visit, email, accounts, password);
+  const accounts = await accountsOf(call, email, orgId);
+  const fitting = await guessPassword(call, email, accounts, password);
   if (fitting.length === 0) throw new Refusal(401, 'wrong_sign_in');
 
   const active = fitting.filter(({status}) => status === 'active');
@@ -27,12 +27,12 @@ export async function login(
   const [account] = active;
   if (!account) throw new Refusal(403, 'deactivated');
 
-  return writeAs(visit, account, async (db) => {
+  return writeAs(call, account, async (db) => {
     // The record may have changed while the password was being checked.
     const record = await findRecord(db, account.employeeId);
     if (record?.passwordHash !== account.passwordHash || record.email !== email)
       throw new Refusal(401, 'wrong_sign_in');
     if (record.status !== 'active') throw new Refusal(403, 'deactivated');
-    return startSignIn({db, now: visit.now}, record.id);
+    return startSignIn({db, now: call.now}, record.id);
   });
 }

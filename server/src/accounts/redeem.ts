@@ -31,10 +31,10 @@ const findHolder = (
 
 /** Tells no more than using the code would. */
 export async function describeCode(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   code: string,
 ): Promise<CodeHolder> {
-  const holder = await findHolder(visit, code, ['invite', 'reset']);
+  const holder = await findHolder(call, code, ['invite', 'reset']);
   if (!holder || holder.status !== STATUS_FOR[holder.kind])
     throw new Refusal(422, 'bad_code', {field: 'code'});
   const {kind, name, email, orgId, organisation} = holder;
@@ -43,13 +43,13 @@ export async function describeCode(
 
 /** Trades a code, once, for a new password and a sign-in that ends all others. */
 export async function redeem(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   kind: CodeRow['kind'],
   {code, password, language}: Redemption,
 ) {
-  const {now} = visit;
+  const {now} = call;
   const refusal = new Refusal(422, `bad_${kind}_code`, {field: 'code'});
-  const account = await findHolder(visit, code, [kind]);
+  const account = await findHolder(call, code, [kind]);
   if (!account) throw refusal;
   const passwordHash = await hashNewPassword(password);
 
@@ -67,5 +67,5 @@ export async function redeem(
     db.publish('admins', 'employee_changed', record.id);
     return startSignIn({db, now}, record.id);
   };
-  return writeAs(visit, account, trade, 'lockPerson');
+  return writeAs(call, account, trade, 'lockPerson');
 }

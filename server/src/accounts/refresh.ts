@@ -11,7 +11,7 @@ import {
   REFRESH_MS,
   dropOldTokens,
   endSignIns,
-  storeRefreshToken,
+  storeToken,
   tokenAfter,
   withAccessToken,
 } from './sign-ins';
@@ -41,7 +41,7 @@ async function rotate(
   const prolong = db.update('tokens').set({expiresAt: now + REFRESH_MS});
   if (token.usedAt === null) {
     await prolong.set({usedAt: now}).where('hash', '=', hash).execute();
-    await storeRefreshToken(moment, holder, next);
+    await storeToken(moment, holder, 'refresh', next);
   } else {
     await prolong.where('hash', 'in', [hash, digest(next)]).execute();
   }
@@ -49,12 +49,12 @@ async function rotate(
   return withAccessToken(moment, holder, next);
 }
 
-export async function refresh(visit: AnonymousCall, refreshToken: string) {
-  const {now} = visit;
-  const holder = await findRefreshToken(visit, refreshToken);
+export async function refresh(call: AnonymousCall, refreshToken: string) {
+  const {now} = call;
+  const holder = await findRefreshToken(call, refreshToken);
   if (!holder) throw new Refusal(401, 'not_signed_in');
 
-  const signIn = await writeAs(visit, holder, async (db) => {
+  const signIn = await writeAs(call, holder, async (db) => {
     if ((await findPerson(db, holder.employeeId))?.status === 'inactive') {
       throw new Refusal(403, 'deactivated');
     }
@@ -78,10 +78,10 @@ export async function refresh(visit: AnonymousCall, refreshToken: string) {
   return signIn;
 }
 
-export async function logout(visit: AnonymousCall, refreshToken: string) {
-  const holder = await findRefreshToken(visit, refreshToken);
+export async function logout(call: AnonymousCall, refreshToken: string) {
+  const holder = await findRefreshToken(call, refreshToken);
   if (!holder) return;
-  await writeAs(visit, holder, (db) =>
+  await writeAs(call, holder, (db) =>
     endSignIns(db, holder.employeeId, {only: holder.signInId}),
   );
 }

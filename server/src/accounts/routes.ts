@@ -11,14 +11,14 @@ import {logout, refresh} from './refresh';
 import {createOrganisation} from './sign-up';
 
 export const accountHandlers: Handlers<typeof accountRoutes> = {
-  createOrganisation: (visit, {body}) => createOrganisation(visit, body),
-  login: (visit, {body}) => login(visit, body),
-  describeCode: (visit, {body}) => describeCode(visit, body.code),
-  acceptInvite: (visit, {body}) => redeem(visit, 'invite', body),
-  refresh: (visit, {body}) => refresh(visit, body.refreshToken),
-  logout: (visit, {body}) => logout(visit, body.refreshToken),
-  forgotPassword: (visit, {body}) => forgotPassword(visit, body.email),
-  resetPassword: (visit, {body}) => redeem(visit, 'reset', body),
+  createOrganisation: (call, {body}) => createOrganisation(call, body),
+  login: (call, {body}) => login(call, body),
+  describeCode: (call, {body}) => describeCode(call, body.code),
+  acceptInvite: (call, {body}) => redeem(call, 'invite', body),
+  refresh: (call, {body}) => refresh(call, body.refreshToken),
+  logout: (call, {body}) => logout(call, body.refreshToken),
+  forgotPassword: (call, {body}) => forgotPassword(call, body.email),
+  resetPassword: (call, {body}) => redeem(call, 'reset', body),
   changePassword: (call, {body}) => changePassword(call, body),
   addDevice: (call, {body}) =>
     write(call, (context) => addDevice(context, body.token)),

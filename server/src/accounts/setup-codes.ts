@@ -27,11 +27,11 @@ export async function issueSetupLink(services: Services) {
 }
 
 /** Whether the caller has a set-up code, or needs none. */
-export async function maySetUp(visit: AnonymousCall, code: string | undefined) {
-  if (!asksForSetupCode(visit.services)) return true;
+export async function maySetUp(call: AnonymousCall, code: string | undefined) {
+  if (!asksForSetupCode(call.services)) return true;
   if (!code) return false;
-  const known = await guessCode(visit, () =>
-    visit.services.database.reader.kysely
+  const known = await guessCode(call, () =>
+    call.services.database.reader.kysely
       .selectFrom('setupCodes')
       .select('hash')
       .where('hash', '=', codeHash(code))

@@ -38,7 +38,7 @@ const randomToken = () => randomBytes(32).toString('base64url');
 export const tokenAfter = (refreshToken: string, salt: string) =>
   createHmac('sha256', refreshToken).update(salt).digest('base64url');
 
-function storeToken(
+export function storeToken(
   {db, now}: Moment,
   {employeeId, signInId, replaces}: Holder,
   kind: 'access' | 'refresh',
@@ -59,12 +59,6 @@ function storeToken(
     },
   ]);
 }
-
-export const storeRefreshToken = (
-  moment: Moment,
-  holder: Holder,
-  token: string,
-) => storeToken(moment, holder, 'refresh', token);
 
 export async function withAccessToken(
   moment: Moment,
@@ -132,7 +126,7 @@ export async function startSignIn(moment: Moment, employeeId: string) {
   await retireOldestSignIn(moment, employeeId);
   const holder = {employeeId, signInId: newId()};
   const refreshToken = randomToken();
-  await storeRefreshToken(moment, holder, refreshToken);
+  await storeToken(moment, holder, 'refresh', refreshToken);
   return withAccessToken(moment, holder, refreshToken);
 }
 

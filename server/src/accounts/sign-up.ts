@@ -43,11 +43,11 @@ async function limitPublicSignups({services, address}: AnonymousCall) {
 
 /** The organisation and its founder, and nothing else (A1). Gives nothing if it exists by now. */
 async function foundOrganisation(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   orgId: string,
   {admin, ...settings}: Founding,
 ) {
-  const {services, now, language} = visit;
+  const {services, now, language} = call;
   const founder = {
     id: newId(),
     name: admin.name,
@@ -56,7 +56,7 @@ async function foundOrganisation(
     language,
     passwordHash: await hashNewPassword(admin.password, 'admin.password'),
   };
-  await limitPublicSignups(visit);
+  await limitPublicSignups(call);
 
   return services.database.write(async (transaction) => {
     await transaction.lock('signup');
@@ -70,7 +70,7 @@ async function foundOrganisation(
 
 /** A repeat signs the founder in, but only if all that it asks for is what was made. */
 async function signInAgain(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   db: Db,
   {name, geofence = null, admin, ...hours}: Founding,
 ) {
@@ -84,22 +84,22 @@ async function signInAgain(
   const made = [org.name, org.hours.initial, geofenceOf(org.offices)];
   if (founder?.name !== admin.name || !isEqual(made, [name, hours, geofence]))
     throw differs;
-  return login(visit, {...admin, orgId: org.id}).catch((error: unknown) => {
+  return login(call, {...admin, orgId: org.id}).catch((error: unknown) => {
     throw error instanceof Refusal && error.status === 401 ? differs : error;
   });
 }
 
 export async function createOrganisation(
-  visit: AnonymousCall,
+  call: AnonymousCall,
   {id = newId(), setupCode, ...founding}: Form,
 ): Promise<SignIn> {
-  const {database, signup} = visit.services;
+  const {database, signup} = call.services;
   const db = new Db(database.reader, id);
   if (await isToBeMade(db, signup)) {
-    if (!(await maySetUp(visit, setupCode)))
+    if (!(await maySetUp(call, setupCode)))
       throw new Refusal(403, 'bad_setup_code', {field: 'setupCode'});
-    const signIn = await foundOrganisation(visit, id, founding);
+    const signIn = await foundOrganisation(call, id, founding);
     if (signIn) return signIn;
   }
-  return signInAgain(visit, db, founding);
+  return signInAgain(call, db, founding);
 }

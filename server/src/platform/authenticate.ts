@@ -54,10 +54,10 @@ export type SettleDue = (services: Services, orgId: string) => Promise<void>;
 /** Reads the caller's role and state anew on every call (A6). */
 export const createAuthenticator = (settleDue: SettleDue) =>
   async function authenticate(
-    visit: AnonymousCall,
+    call: AnonymousCall,
     accessToken: string,
   ): Promise<Call> {
-    const {services, now, address} = visit;
+    const {services, now, address} = call;
     const {reader} = services.database;
     const token = {hash: digest(accessToken)};
     let [row] = await selectCaller(reader, token);
@@ -69,7 +69,7 @@ export const createAuthenticator = (settleDue: SettleDue) =>
     if (!row || !isLiveAccess(row, now))
       throw new Refusal(401, 'not_signed_in');
     const {orgId, replaces} = row;
-    if (replaces) await noteFirstUse(visit, orgId, {...token, replaces});
+    if (replaces) await noteFirstUse(call, orgId, {...token, replaces});
 
     const db = new Db(reader, orgId);
     const org = await organisationAt(db, row.version);

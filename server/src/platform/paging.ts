@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import {type ReferenceExpression, type SelectQueryBuilder, sql} from 'kysely';
 import * as z from 'zod';
 import {Refusal} from './refusal';
@@ -51,6 +52,20 @@ export async function readPage<Schema, Table extends keyof Schema, Row>(
     rows: rows.slice(0, limit),
     nextCursor: last ? encodeCursor(keyOf(last)) : null,
   };
+}
+
+/** Every page from a cursor on. Other calls are answered in between. */
+export async function* readPages<Schema, Table extends keyof Schema, Row>(
+  ...[query, {limit, cursor}, order]: Parameters<
+    typeof readPage<Schema, Table, Row>
+  >
+) {
+  do {
+    const {rows, nextCursor} = await readPage(query, {limit, cursor}, order);
+    if (rows.length > 0) yield rows;
+    cursor = nextCursor ?? undefined;
+    await setImmediate();
+  } while (cursor);
 }
 
 /** As `readPage`, for a short list that is at hand, in the order of its key. */

@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import type {Period} from '@hrms/core';
 import {groupBy} from 'es-toolkit';
 import {
@@ -12,7 +11,7 @@ import {overseenBy} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import type {Schema} from '../../platform/database/schema';
 import type {Db} from '../../platform/database/scope';
-import {readPage} from '../../platform/paging';
+import {readPages} from '../../platform/paging';
 import {EMPLOYMENT_COLUMNS} from '../../platform/people';
 import {DAY_COLUMNS, toWorkDay} from './day-row';
 
@@ -33,23 +32,16 @@ export const overseenStaff = (context: Context) =>
 export const nameKeyOf = ({sortKey, id}: NameKey) => [sortKey, id];
 
 /** People by name, a batch at a time. Other calls are answered in between. */
-export async function* inBatches<Row extends NameKey>(
+export const inBatches = <Row extends NameKey>(
   people: SelectQueryBuilder<Schema, 'employees', Row>,
   limit: number,
-  start?: string,
-) {
-  let cursor = start;
-  do {
-    const {rows, nextCursor} = await readPage(
-      people,
-      {limit, cursor},
-      {by: ['sortKey', 'id'], keyOf: (row: Row) => nameKeyOf(row)},
-    );
-    if (rows.length > 0) yield rows;
-    cursor = nextCursor ?? undefined;
-    await setImmediate();
-  } while (cursor);
-}
+  cursor?: string,
+) =>
+  readPages(
+    people,
+    {limit, cursor},
+    {by: ['sortKey', 'id'], keyOf: (row: Row) => nameKeyOf(row)},
+  );
 
 /** The ids go as one value: a parameter for each costs more than reading their rows. */
 export function isAmong({store}: Db, column: string, people: {id: string}[]) {

@@ -1,6 +1,5 @@
-import {setImmediate} from 'node:timers/promises';
 import type {Db} from '../../platform/database/scope';
-import {readPage} from '../../platform/paging';
+import {readPages} from '../../platform/paging';
 import {type RecordRow, selectRecords} from '../records/record';
 
 const PAGE = 1000;
@@ -8,17 +7,15 @@ const PAGE = 1000;
 /** The whole workforce, a page at a time, so that other calls get in between. */
 async function loadRecords(db: Db, signal?: AbortSignal) {
   const records = new Map<string, RecordRow>();
-  let cursor: string | undefined;
-  do {
-    const {rows, nextCursor} = await readPage(
-      selectRecords(db),
-      {limit: PAGE, cursor},
-      {by: ['employees.id'], keyOf: ({id}) => [id]},
-    );
+  const pages = readPages(
+    selectRecords(db),
+    {limit: PAGE},
+    {by: ['employees.id'], keyOf: ({id}) => [id]},
+  );
+  for await (const rows of pages) {
+    signal?.throwIfAborted();
     for (const record of rows) records.set(record.id, record);
-    cursor = nextCursor ?? undefined;
-    await setImmediate(undefined, {signal});
-  } while (cursor);
+  }
   return records;
 }
 

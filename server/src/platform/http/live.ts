@@ -46,12 +46,12 @@ export async function serveLive(
 
   async function admit(
     socket: WebSocket,
-    visit: AnonymousCall,
+    call: AnonymousCall,
     message: RawData,
   ) {
     try {
       const {accessToken} = greeting.parse(JSON.parse(String(message)));
-      hub.join(socket, await authenticate(visit, accessToken));
+      hub.join(socket, await authenticate(call, accessToken));
       strangers.delete(socket);
     } catch (error) {
       const refused = [Refusal, SyntaxError, z.ZodError].some(

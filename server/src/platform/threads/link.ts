@@ -7,7 +7,7 @@ type Offer = Record<string, (input: never) => unknown>;
 /**
  * Offers functions to the thread at the other end, and gives the way to call those
  * that it offers. Open calls wait in reused slots: a Map with this turnover keeps
- * every reply alive until a full collection, which costs a fifth of the main thread.
+ * every reply alive until a full collection. A call through a pool costs four of these.
  */
 export function link<Theirs extends Offer>(
   port: MessagePort | Worker,

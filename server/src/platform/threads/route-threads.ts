@@ -101,11 +101,10 @@ export function startRouteThreads({shared, log}: Embedded, options: Options) {
   const handlers: Partial<Record<RouteName, AnyHandler<Call>>> = {};
   for (const route of options.known) {
     const spec: RouteSpec = routes[route];
-    if (spec.thread === 'writer')
-      handlers[route] = (call, request) => writer.run(route, call, request);
-    else if (isJsonRead(spec))
+    const isWrite = spec.thread === 'writer';
+    if (isWrite || isJsonRead(spec))
       handlers[route] = (call, request) =>
-        leastBusy().run(route, call, request);
+        (isWrite ? writer : leastBusy()).run(route, call, request);
   }
 
   log.stopCheckpoints();

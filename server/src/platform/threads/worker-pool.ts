@@ -1,4 +1,4 @@
-import {Semaphore, noop, once} from 'es-toolkit';
+import {limitAsync, noop, once} from 'es-toolkit';
 import {Refusal, busy} from '../refusal';
 import {threadFile, threadOptions} from './thread-file';
 
@@ -24,7 +24,11 @@ const openPool = once(async () => {
 });
 
 // Jobs wait here and not in the pool, so that their time limit starts with their turn.
-const turns = new Semaphore(AT_ONCE);
+const inTurn = limitAsync(async (source: URL, input: () => unknown) => {
+  const pool = await openPool();
+  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+  return pool.run(await input(), {filename: threadFile(source).href, signal});
+}, AT_ONCE);
 let admitted = 0;
 
 const ranOutOfRoom = ({code, name}: NodeJS.ErrnoException) =>
@@ -37,20 +41,13 @@ export async function runInWorker<Job extends (input: never) => unknown>(
 ): Promise<Awaited<ReturnType<Job>>> {
   if (admitted >= AT_ONCE + MAX_WAITING) throw busy('sheets_busy');
   admitted++;
-  await turns.acquire();
   try {
-    const pool = await openPool();
-    const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-    return await pool.run(await input(), {
-      filename: threadFile(source).href,
-      signal,
-    });
+    return await inTurn(source, input);
   } catch (error) {
     throw ranOutOfRoom(error as Error)
       ? new Refusal(413, 'sheet_too_complex')
       : error;
   } finally {
-    turns.release();
     admitted--;
   }
 }
