@@ -10,9 +10,7 @@ import {type Members, readStandings, standingsWith} from './team-states';
 
 const PEOPLE_PER_PART = 2000;
 
-type Counts = Record<TeamState, number>;
-
-export const noCounts = (): Counts => ({
+export const noCounts = (): Record<TeamState, number> => ({
   in: 0,
   out: 0,
   on_leave: 0,

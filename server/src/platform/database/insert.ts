@@ -1,20 +1,5 @@
 import type {Schema} from './schema';
-import type {Dialect, Store} from './store';
-
-function insertSql(
-  dialect: Dialect,
-  table: string,
-  columns: string[],
-  rowCount: number,
-) {
-  let position = 0;
-  const mark = () => (dialect === 'sqlite' ? '?' : `$${++position}`);
-  const tuples = Array.from(
-    {length: rowCount},
-    () => `(${columns.map(mark).join()})`,
-  );
-  return `insert into "${table}" ("${columns.join('","')}") values ${tuples.join()}`;
-}
+import type {Store} from './store';
 
 const FIRST_ANALYSIS = 400;
 const growth = new WeakMap<Store, {added: number; analyseAt: number}>();
@@ -41,19 +26,20 @@ export async function insertRows(
   store: Store,
   table: keyof Schema,
   rows: object[],
-  shared: object = {},
+  shared: Record<string, unknown> = {},
 ) {
-  const named = new Set<string>();
+  const named = new Set(Object.keys(shared));
   for (const row of rows) for (const column in row) named.add(column);
-  const own = [...named].filter((column) => !(column in shared));
-  const columns = [...Object.keys(shared), ...own];
-  const sql = insertSql(store.dialect, table, columns, rows.length);
-  const sharedValues = Object.values(shared);
+  const columns = [...named];
   const values: unknown[] = [];
-  for (const row of rows as Record<string, unknown>[]) {
-    values.push(...sharedValues);
-    for (const column of own) values.push(row[column] ?? null);
+  function bind(value: unknown) {
+    values.push(value ?? null);
+    return store.dialect === 'sqlite' ? '?' : `$${values.length}`;
   }
+  const tuples = (rows as (typeof shared)[]).map((row) =>
+    columns.map((column) => bind(shared[column] ?? row[column])).join(),
+  );
+  const sql = `insert into "${table}" ("${columns.join('","')}") values (${tuples.join('),(')})`;
   await store.execute({sql}, values);
   if (store.dialect === 'postgres' && table === 'employees')
     await followGrowth(store, rows.length);

@@ -1,4 +1,5 @@
 import {HOUR_MS} from '@hrms/core';
+import {noop} from 'es-toolkit';
 import pg from 'pg';
 import {isLoopback} from '../settings';
 
@@ -76,8 +77,7 @@ export function createPool(
     onConnect: (client) => configure(client, settingsFor(patience)),
   });
   // A lost connection fails its query, and the pool opens a new one.
-  const ignore = () => undefined;
   return pool
-    .on('error', ignore)
-    .on('connect', (client) => client.on('error', ignore));
+    .on('error', noop)
+    .on('connect', (client) => client.on('error', noop));
 }
