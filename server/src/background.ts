@@ -49,16 +49,12 @@ export function startBackgroundWork(
     every(HOUR_MS, () => sweepExpired(database)),
     every(HOUR_MS, () => sweepCodes(database)),
     every(HOUR_MS, () => sweepUploads(database)),
-    ...(mailer
-      ? [
-          every(
-            MAIL_PAUSE_MS,
-            async () => (await mailer.sendDue()) && !isRush(),
-          ),
-          every(CHECK_PAUSE_MS, mailer.showPause),
-        ]
-      : []),
   ];
+  if (mailer) {
+    const send = async () => (await mailer.sendDue()) && !isRush();
+    stops.push(every(MAIL_PAUSE_MS, send));
+    stops.push(every(CHECK_PAUSE_MS, mailer.showPause));
+  }
   return {
     /** What the operator should look into, though the node still serves. */
     warnings: () => [

@@ -53,15 +53,8 @@ async function xlsxOf({header, rows}: Sheet) {
 /** A file that opens properly in a spreadsheet, with nothing run as a formula (I7). */
 export async function sheetDownload(sheet: Sheet): Promise<Download> {
   const name = `${sheet.name}.${sheet.format}`;
-  return sheet.format === 'csv'
-    ? {
-        name,
-        mime: `${SHEET_MIMES.csv}; charset=utf-8`,
-        content: Readable.from(csvOf(sheet), {objectMode: false}),
-      }
-    : {
-        name,
-        mime: SHEET_MIMES.xlsx,
-        content: await xlsxOf(sheet),
-      };
+  if (sheet.format === 'xlsx')
+    return {name, mime: SHEET_MIMES.xlsx, content: await xlsxOf(sheet)};
+  const content = Readable.from(csvOf(sheet), {objectMode: false});
+  return {name, mime: `${SHEET_MIMES.csv}; charset=utf-8`, content};
 }
