@@ -46,7 +46,7 @@ const lanesOn = (dialect: Dialect) => ({
   /** Each holds up to 5 MB until it has arrived or been sent. */
   file: lane([2, 12, 16]),
   /** Each holds a workforce in memory, or a snapshot, until it has been sent. */
-  sheet: lane([1, 2, 4], [4, 16, 64], 60_000),
+  sheet: lane([1, 2, 4], [4, 256, 1024], 60_000),
 });
 
 export function queueOf({
