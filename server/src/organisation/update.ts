@@ -4,7 +4,7 @@ import type {WriteContext} from '../platform/context';
 import {toJson} from '../platform/database/tables/columns';
 import {emit} from '../platform/events';
 import {refuse} from '../platform/objection';
-import {organisationClock, readOrganisation} from '../platform/organisations';
+import {organisationClock} from '../platform/organisations';
 import {Refusal} from '../platform/refusal';
 import {needsNewVersion} from '../platform/versions';
 import {describeOrganisation, latestHours} from './describe';
@@ -24,8 +24,8 @@ export async function updateOrganisation(
 ) {
   const {db, now, language} = context;
   await db.lockOrganisation();
-  const before = await readOrganisation(db);
-  const current = describeOrganisation({...context, org: before});
+  const before = context.org;
+  const current = describeOrganisation(context);
 
   const hours = {...latestHours(before), ...changedHours};
   const listed = offices && withIds(offices, before.offices);

@@ -1,6 +1,6 @@
 import {type Action, type Actor, REACH, may, refusalOf} from '@hrms/core';
 import {type Expression, type SqlBool, sql} from 'kysely';
-import type {Context, WriteContext} from './context';
+import type {Scope, WriteScope} from './context';
 import {findPerson} from './people';
 import {Refusal, found} from './refusal';
 
@@ -12,27 +12,34 @@ interface About {
 
 /** Opens a use case: gives the person whom it is about, or refuses the caller. */
 export async function requireAccess(
-  {db, me}: Context,
+  {db, me}: Scope,
   action: Action,
-  {employeeId: id = me.id, requestedBy}: About,
+  {employeeId: id = found(me).id, requestedBy}: About,
 ) {
-  const person = id === me.id ? me : found(await findPerson(db, id));
+  const person = id === me?.id ? me : found(await findPerson(db, id));
   const subject = {id, managerId: person.managerId, requestedBy};
-  if (may(me, action, subject)) return person;
+  // With no caller it is the server that acts, as on a leaver's last day.
+  if (!me || may(me, action, subject)) return person;
   throw new Refusal(403, refusalOf(me, action, subject));
 }
 
 /**
- * Opens a use case that changes a person's days, requests or record. Until the write
- * ends, the person that it gives, `context.me` and `context.org` are true and hold still.
+ * Opens a use case that changes a person's days, requests or record. The person whom
+ * it gives, and the scope's `me` and `org`, are as they stand under the locks. Set
+ * `everyone` where the rest of the workforce must hold still too.
  */
 export async function lockForChange(
-  context: WriteContext,
+  scope: WriteScope,
   action: Action,
   about: About,
+  everyone = false,
 ) {
-  await context.db.lockPerson(about.employeeId ?? context.me.id);
-  return requireAccess(context, action, about);
+  const {db, me} = scope;
+  // A punch goes without the organisation's lock, which an import holds for long.
+  if (action !== 'day.punch')
+    await db.lockOrganisation(everyone ? undefined : 'shared');
+  await db.lockEmployee(about.employeeId ?? found(me).id);
+  return requireAccess(scope, action, about);
 }
 
 export const overseesEveryone = ({role}: Actor) => REACH[role] === 'everyone';

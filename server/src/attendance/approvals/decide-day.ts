@@ -75,6 +75,8 @@ function noticeOfApproved(first: DayRef, later: DayRef[]) {
 
 /** Approves what it can. A person gets one notice for all their days. */
 async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
+  // Up front, so that a caller who has lost their access fails the call, not one day.
+  await context.db.lockOrganisation('shared');
   const outcomes: Outcomes = [];
   const told: {owner: Person; notice: Notice}[] = [];
   for (const [employeeId, refs] of people) {

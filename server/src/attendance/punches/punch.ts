@@ -14,6 +14,7 @@ import {
 } from '@hrms/core';
 import {sql} from 'kysely';
 import {dueBy} from '../../organisation';
+import {lockForChange} from '../../platform/access';
 import * as clock from '../../platform/clock';
 import type {WriteContext} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';
@@ -113,12 +114,12 @@ export async function recordPunch(
   context: WriteContext,
   body: RouteRequest<'punch'>['body'],
 ) {
-  const {db, org, me, now} = context;
+  const me = await lockForChange(context, 'day.punch', {});
+  const {db, org, now} = context;
   const calendar = calendarOf(org, me);
   const today = workDateAt(calendar, now);
   const requestKey = body.requestId ? keyOf(body.requestId) : null;
 
-  await db.lockEmployee(me.id);
   const days = await readForPunch(context, today, requestKey);
   const situation = {person: me, days, today, now};
   const first = findRepeated(days, requestKey);

@@ -1,11 +1,12 @@
 import type {BulkChange, BulkResult} from '@hrms/core';
 import {omit, uniq} from 'es-toolkit';
 import type {WriteContext} from '../../platform/context';
-import {Refusal, found} from '../../platform/refusal';
+import {Refusal} from '../../platform/refusal';
 import {staleRecord} from '../../platform/versions';
 import {inviteRecord} from '../invites/invite';
 import {deactivate, leavesAsAsked} from '../leaving/deactivate';
-import {type RecordRow, findRecord, toEmployee} from '../records/record';
+import {type RecordRow, toEmployee} from '../records/record';
+import {lockRecord} from '../records/store';
 import {changesAnything, editRecord} from './edit';
 
 const editOf = (change: BulkChange) =>
@@ -63,15 +64,14 @@ export async function changeEmployees(
   await db.lockOrganisation();
   const atStart = await versionsAtStart(context, change.ids);
   for (const id of uniq(change.ids)) {
-    await db.lockEmployee(id);
-    const record = await findRecord(db, id);
+    let record;
     try {
-      const chosen = found(record);
+      record = await lockRecord(context, id);
       const version = change.versions?.[id];
       if (version === undefined || version === atStart.get(id)) {
-        await changeOne(context, chosen, change, result);
-      } else if (!(await isAlreadySo(context, chosen, change))) {
-        throw staleRecord(toEmployee(chosen, context));
+        await changeOne(context, record, change, result);
+      } else if (!(await isAlreadySo(context, record, change))) {
+        throw staleRecord(toEmployee(record, context));
       }
       result.done.push(id);
       db.publish(id, 'employee_changed', id);

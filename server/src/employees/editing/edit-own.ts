@@ -27,7 +27,12 @@ export async function editOwnRecord(
   {version, supersede, ...edit}: RouteRequest<'updateMe'>['body'],
 ) {
   const {db, me} = context;
-  const before = await lockRecord(context, me.id, 'shared');
+  const before = await lockRecord(
+    context,
+    me.id,
+    'shared',
+    'employee.editContact',
+  );
   const current = toEmployee(before, context);
   const changes = changesBetween(before, {...before, ...edit}).length > 0;
   if (!needsNewVersion(current, {version, supersede, changes})) return current;

@@ -9,6 +9,8 @@ import {
 } from '@hrms/core';
 import {pick, sumBy} from 'es-toolkit';
 import {dueBy} from '../../organisation';
+import {requireAccess} from '../../platform/access';
+import {shutOut} from '../../platform/caller';
 import type {Context, Scope, WriteScope} from '../../platform/context';
 import {fromJson, toJson} from '../../platform/database/tables/columns';
 import {type LeavingEffects, emit} from '../../platform/events';
@@ -44,12 +46,14 @@ export async function previewDeactivation(
   leaving: Leaving,
 ): Promise<LeavingPreview> {
   const {db} = context;
+  const person = await requireAccess(context, 'employee.manage', {
+    employeeId: id,
+  });
   const record = found(await findRecord(db, id));
   const timing = await timeCheckedLeaving(context, record, leaving);
   const above = await loadChains(db, record.managerId, leaving.reassignTo);
   const plan = planSuccession(above, record, leaving.reassignTo);
   const successor = plan.successor && above.find(plan.successor.id);
-  const person = toPerson(record);
   const {lastDay} = timing;
   const effects = await emit('leaving.effects?', context, {person, lastDay});
   const total = (kind: keyof LeavingEffects) =>
@@ -74,6 +78,7 @@ export async function endEmployment(
   reassignTo?: SuccessorChoice,
 ) {
   const {db} = scope;
+  await shutOut(db, record.id);
   const leaver = await storeChange(scope, record, 'deactivated', {
     status: 'inactive',
     lastDay,

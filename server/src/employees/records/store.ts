@@ -1,5 +1,6 @@
-import type {HistoryEntry} from '@hrms/core';
+import type {Action, HistoryEntry} from '@hrms/core';
 import {pickBy} from 'es-toolkit';
+import {lockForChange} from '../../platform/access';
 import type {WriteScope} from '../../platform/context';
 import type {Tx} from '../../platform/database/scope';
 import {found} from '../../platform/refusal';
@@ -7,15 +8,15 @@ import {type Author, changesBetween, logHistory} from './history';
 import {type RecordRow, findRecord} from './record';
 import {keysOf} from './row';
 
-/** A record that nothing else changes until this write ends. */
+/** A record that nothing else changes until this write ends, nor any other unless `shared`. */
 export async function lockRecord(
-  {db}: WriteScope,
-  id: string,
+  scope: WriteScope,
+  employeeId: string,
   mode?: 'shared',
+  action: Action = 'employee.manage',
 ) {
-  await db.lockOrganisation(mode);
-  await db.lockEmployee(id);
-  return found(await findRecord(db, id));
+  await lockForChange(scope, action, {employeeId}, !mode);
+  return found(await findRecord(scope.db, employeeId));
 }
 
 /** Makes the lists and the record refresh, and the person's sign-ins be rechecked. */
