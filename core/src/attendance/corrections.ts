@@ -30,7 +30,7 @@ type CorrectionRefusal =
   | 'correction_time_skipped'
   | 'too_many_punches';
 
-/** C2: whether the time lies on the next calendar day, when nobody says. */
+/** Whether the time lies on the next calendar day, when nobody says (C2). */
 function defaultNextDay(
   calendar: WorkCalendar,
   {date, type, time}: MissedPunch,
@@ -63,7 +63,7 @@ export function correctionDateCheck({calendar, today}: CalendarAtInstant) {
   };
 }
 
-/** C1, C2: the instant that a request means, or why it can't be made. */
+/** The instant that a request means, or why it can't be made (C1, C2). */
 export function placeCorrection(
   view: CalendarAtInstant,
   days: WorkDay[],
@@ -124,8 +124,8 @@ export function overlappingDate(days: WorkDay[], date: string) {
 }
 
 /**
- * P14: the incomplete days among these, newest first, with the punch that each
- * lacks. A day that is being worked, or whose punch is asked for, needs no hint.
+ * The incomplete days among these, newest first, with the punch that each
+ * lacks (P14). A day that is being worked, or whose punch is asked for, needs no hint.
  */
 export function daysToCorrect(
   situation: PunchSituation,

@@ -52,7 +52,7 @@ function nearestOffice(offices: Office[], point: Point, accuracyM: number) {
   return best;
 }
 
-/** P7: where a punch was made, and its flags. With no office there are none. */
+/** Where a punch was made, and its flags (P7). With no office there are none. */
 export function locatePunch(offices: Office[], fix: PunchFix) {
   const {lat, lng, accuracyM = null} = fix;
   const fenced = offices.length > 0;

@@ -44,7 +44,7 @@ const believed = (situation: PunchSituation): PunchSituation => ({
 const lastStarted = (days: WorkDay[]) =>
   days.findLast(({tally}) => tally.firstIn !== null);
 
-/** P3: the day whose "in" an "out" would close now. */
+/** The day whose "in" an "out" would close now (P3). */
 export function closableDay(stored: PunchSituation) {
   const {days, now} = believed(stored);
   const day = lastStarted(days);
@@ -53,7 +53,7 @@ export function closableDay(stored: PunchSituation) {
     : undefined;
 }
 
-/** P2: whether an "in" still belongs to a date that has ended. */
+/** Whether an "in" still belongs to a date that has ended (P2). */
 function takesLateIn({tally, verdict, endsAt}: WorkDay, now: number) {
   // An "in" left open at the end was forgotten (P4). One made since then ended
   // the break, and its double must meet it here rather than start a new date.
@@ -95,7 +95,7 @@ function stampOf({days, now}: PunchSituation) {
   return stamp;
 }
 
-/** P1 to P4, P11: the work date and time of a punch, or why it is refused. */
+/** The work date and time of a punch, or why it is refused (P1 to P4, P11). */
 export function placePunch(
   stored: PunchSituation,
   type: PunchType,

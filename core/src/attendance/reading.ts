@@ -7,13 +7,13 @@ import {minuteOf} from './tally';
 
 /** What a client works out from the days that the API gives. */
 
-/** P5: today's closed pairs, and the one that is running. */
+/** Today's closed pairs, and the one that is running (P5). */
 export function minutesSoFar({state, since, workedMin}: Today, now: number) {
   if (state !== 'in' || since === null) return workedMin;
   return workedMin + Math.max(0, minuteOf(now) - minuteOf(Date.parse(since)));
 }
 
-/** P12: "Select all" leaves such a day out. */
+/** "Select all" leaves such a day out (P12). */
 export const needsOwnLook = ({flags, status}: AttendanceDay) =>
   flags.length > 0 || status === 'incomplete';
 

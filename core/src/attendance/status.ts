@@ -24,7 +24,7 @@ export interface CalendarAtInstant {
   now: number;
   /** The work date that is running. */
   today: string;
-  /** E10: the day that they first accepted an invite. */
+  /** The day that they first accepted an invite (E10). */
   trackedFrom: string | null;
 }
 
@@ -75,7 +75,7 @@ function statusFromHours(day: WorkDay, now: number): DayStatus | null {
   return workedMin >= HALF_DAY_MIN ? 'half_day' : 'absent';
 }
 
-/** P9: holiday, then weekend, then leave, then the hours. */
+/** A holiday outranks a weekend, which outranks leave, which outranks the hours worked (P9). */
 function statusOf(
   {calendar, now, today}: CalendarAtInstant,
   {date, day, holiday, leave}: DateFacts,

@@ -29,7 +29,7 @@ export interface Tally {
   flags: DayFlag[];
 }
 
-/** P5: a punch counts at its whole minute. */
+/** A punch counts at its whole minute (P5). */
 export const minuteOf = (instant: number) => Math.floor(instant / MINUTE_MS);
 
 /** The sort is stable, so within a minute a correction follows what it corrects. */
@@ -39,7 +39,7 @@ const inTimeOrder = (punches: KeptPunch[]) =>
     ? [...punches].sort((a, b) => minuteOf(a.at) - minuteOf(b.at))
     : punches;
 
-/** C3: of several of one type in a row, the correction approved last counts. */
+/** Of several of one type in a row, the correction approved last counts (C3). */
 function withoutReplaced(ordered: KeptPunch[], stored: KeptPunch[]) {
   const rank = (punch: KeptPunch) =>
     punch.source === 'correction' ? stored.indexOf(punch) : -1;

@@ -40,13 +40,13 @@ export interface WorkDay {
   closesAt: number;
 }
 
-/** P2: until when an "in" would end a break, even after the date has ended. */
+/** Until when an "in" would end a break, even after the date has ended (P2). */
 export const breakEndsAt = ({firstIn, lastOut}: Tally) =>
   firstIn === null || lastOut === null
     ? -Infinity
     : Math.min(lastOut + LONGEST_BREAK_MS, firstIn + LONGEST_SHIFT_MS);
 
-/** P3, P10 */
+/** A day closes once no punch is expected on it, and only then waits for a decision (P3, P10). */
 function closingOf(tally: Tally, {decision}: DayVerdict, endsAt: number) {
   const {openIn, lastOut, workedMin} = tally;
   if (openIn !== null) return Math.max(endsAt, openIn + LONGEST_SHIFT_MS);
@@ -78,7 +78,7 @@ export const withoutFuturePunches = (days: WorkDay[], now: number) =>
     return {...day, punches, tally, closesAt};
   });
 
-/** P3: once an "in" has started a later date, no punch can join this one. */
+/** Once an "in" has started a later date, no punch can join this one (P3). */
 function closedByLater(day: WorkDay, days: WorkDay[]) {
   let {closesAt} = day;
   for (const {date, tally} of days) {
@@ -92,7 +92,7 @@ function closedByLater(day: WorkDay, days: WorkDay[]) {
 export const dayOn = (days: WorkDay[], date: string) =>
   days.find((day) => day.date === date);
 
-/** P11: only a correction leaves an approval standing. Any punch ends a rejection. */
+/** Only a correction leaves an approval standing (P11). Any punch ends a rejection. */
 const verdictAfter = (punch: KeptPunch, day?: WorkDay) =>
   punch.source === 'correction' && day?.verdict.decision === 'approved'
     ? day.verdict
@@ -117,7 +117,7 @@ export function withPunch(
   ].map((day, _, all) => closedByLater(day, all));
 }
 
-/** P4, C3: from when the day is incomplete, or null if no punch is missing. */
+/** From when the day is incomplete, or null if no punch is missing (P4, C3). */
 export function incompleteFrom({tally, endsAt}: WorkDay) {
   if (tally.strayOut) return 0;
   return tally.openIn === null ? null : endsAt;
@@ -129,6 +129,6 @@ export const isIncomplete = (day: WorkDay, now: number) =>
 export const flagsOfDay = (day: WorkDay, now: number): Tally['flags'] =>
   isIncomplete(day, now) ? [...day.tally.flags, 'incomplete'] : day.tally.flags;
 
-/** P10: a day waits for a decision from the moment it closes. */
+/** A day waits for a decision from the moment it closes (P10). */
 export const approvalOfDay = ({verdict, closesAt}: WorkDay, now: number) =>
   verdict.decision ?? (closesAt <= now ? 'pending' : null);

@@ -52,7 +52,7 @@ export const attendanceDay = z.object({
   id,
   employeeId: id,
   date,
-  /** P13: whose clocks the day ran on. Left out until the zone is first changed. */
+  /** Whose clocks the day ran on (P13). Left out until the zone is first changed. */
   timeZone: z.string().optional(),
   firstIn: instant.nullable(),
   lastOut: instant.nullable(),
@@ -96,7 +96,7 @@ export const correction = z.object({
 });
 export type Correction = z.infer<typeof correction>;
 
-/** C4: a day as it is, and as a correction would leave it. */
+/** A day as it is, and as a correction would leave it (C4). */
 export const correctedDay = z.object({
   before: attendanceDay,
   after: attendanceDay,
@@ -110,7 +110,7 @@ export const today = z.object({
   /** The closed pairs. The app adds the running one, on the server's clock. */
   workedMin: z.int(),
   flags: z.array(dayFlag),
-  /** P4: the open "in" is from a date that has ended, so an "in" works too. */
+  /** The open "in" is from a date that has ended, so an "in" works too (P4). */
   canStartNewDay: z.boolean(),
   /** Why an "in" would be refused. */
   blocked: z.enum(['approved', 'not_joined', 'left']).nullable(),

@@ -11,13 +11,13 @@ const home = z.object({
   organisationName: z.string(),
   me: z.object({id, name: z.string(), role, language}),
   today,
-  /** P14: incomplete days of the last 30 with no correction pending. */
+  /** Incomplete days of the last 30 with no correction pending (P14). */
   incompleteDays: z.array(z.object({date, missing: punchType})),
   balances: z.array(leaveBalance),
   nextHoliday: holiday.nullable(),
   /** The caller's own pending leave and correction requests. */
   pendingRequests: z.int(),
-  /** R1: the caller is the only admin and has no manager. */
+  /** The caller is the only admin and has no manager (R1). */
   noApprover: z.boolean(),
   /** What the caller may decide, each counted up to 100. */
   approvals: z.object({

@@ -58,7 +58,7 @@ export type PlannedLeave = z.infer<typeof plannedLeave>;
 
 const leavePreview = z.object({
   days: z.number(),
-  /** L1: each calendar year that is charged. `remaining` may be below zero. */
+  /** Each calendar year that is charged (L1). `remaining` may be below zero. */
   years: z.array(
     z.object({year: z.int(), days: z.number(), remaining: z.number()}),
   ),

@@ -9,7 +9,7 @@ const LONGEST_PATTERN = 48;
 const partsOf = (code: string) =>
   code.length > LONGEST_PATTERN ? null : NUMBERED.exec(code);
 
-/** E2: a code's pattern is what stands round its last number: `e#` for E007. */
+/** A code's pattern is what stands round its last number: `e#` for E007 (E2). */
 export function patternOf(code: string) {
   const parts = partsOf(code);
   return {

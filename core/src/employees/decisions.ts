@@ -7,7 +7,7 @@ import {
   managersAbove,
 } from './workforce';
 
-/** E4: why someone can't have reports at all. */
+/** Why someone can't have reports at all (E4). */
 export function checkManaging(
   manager: Member | undefined,
   field: string,
@@ -21,7 +21,7 @@ export function checkManaging(
   return undefined;
 }
 
-/** E4: why a person can't report to their `managerId`. */
+/** Why a person can't report to their `managerId` (E4). */
 export function checkManager(
   workforce: Pick<Workforce, 'find'>,
   person: Pick<Member, 'id' | 'name' | 'managerId'>,
@@ -40,7 +40,7 @@ export function checkManager(
   return checkManaging(chain[0], field);
 }
 
-/** E5: why a change would leave the organisation without a lasting admin. */
+/** Why a change would leave the organisation without a lasting admin (E5). */
 export function checkLosingAdmin(
   workforce: Workforce,
   before: Member,
@@ -55,27 +55,27 @@ export function checkLosingAdmin(
   };
 }
 
-/** E7: either act would let one admin take over another's account. */
+/** Changing their email or resetting their access would let one admin take over another's account (E7). */
 const isOtherActiveAdmin = (person: Member, actorId: string) =>
   person.role === 'admin' &&
   person.status === 'active' &&
   person.id !== actorId;
 
-/** E7: whom a change of email is mailed to, besides voiding the open codes. */
+/** Whom a change of email is mailed to, besides voiding the open codes (E7). */
 export function mailOnEmailChange(before: Member, after: Member) {
   if (before.email === after.email || after.status === 'inactive')
     return undefined;
   return after.status === 'active' ? 'old_address' : 'new_invite';
 }
 
-/** E7: why someone can't be sent an invite. */
+/** Why someone can't be sent an invite (E7). */
 export function checkInvite({name, status}: Member): Objection | undefined {
   if (status === 'invited') return undefined;
   const code = status === 'active' ? 'already_active' : 'record_deactivated';
   return {code, params: {name}};
 }
 
-/** E7: why someone's access can't be reset. */
+/** Why someone's access can't be reset (E7). */
 export function checkAccessReset(
   workforce: Workforce,
   person: Member,
@@ -122,8 +122,8 @@ export function checkDates(
 }
 
 /**
- * E4, E5 and E7 for one edit, in the form or by import. The workforce may show
- * the others as they are, or as they will be once a whole file is applied.
+ * Why an edit can't be made, in the form or by import (E4, E5, E7). The workforce may
+ * show the others as they are, or as they will be once a whole file is applied.
  */
 export function checkEdit(
   workforce: Workforce,

@@ -8,7 +8,7 @@ const SHORTEST_SLIPPED = 3;
 // These are plain text, so they must not seem to stand for any letter.
 const WILDCARD = /[%_]/;
 
-/** E12: the folded words of a search, each of which must occur somewhere. */
+/** The folded words of a search, each of which must occur somewhere (E12). */
 export const searchWords = (query: string) =>
   uniq(foldText(query).split(/\s+/).filter(Boolean));
 
@@ -35,7 +35,7 @@ const slipFrom = (typed: string) =>
       distance(typed, meant).steps === 1,
   );
 
-/** E12: a test for the folded names that these words miss by one typing slip. */
+/** A test for the folded names that these words miss by one typing slip (E12). */
 export function nearlyMatches(words: string[]) {
   const typed = words.map((word) => ({word, isSlipOf: slipFrom(word)}));
   return (name: string) => {

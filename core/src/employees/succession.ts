@@ -16,7 +16,7 @@ type Finder = Pick<Workforce, 'find'>;
 /** A successor's id, null for nobody, or undefined for the leaver's own manager. */
 export type SuccessorChoice = string | null | undefined;
 
-/** E9: why someone can't take over a leaver's reports. */
+/** Why someone can't take over a leaver's reports (E9). */
 function checkSuccessor(
   workforce: Finder,
   leaver: Member,
@@ -29,7 +29,7 @@ function checkSuccessor(
 }
 
 /**
- * E9: who takes the reports. A choice that no longer fits gives way to the
+ * Who takes the reports (E9). A choice that no longer fits gives way to the
  * default. One from below the leaver `movesUp`, to the leaver's manager.
  */
 export function planSuccession(
@@ -54,7 +54,7 @@ export interface Leaving {
   reassignTo?: SuccessorChoice;
 }
 
-/** E9: with no last day, or one that has ended, a deactivation holds at once. */
+/** With no last day, or one that has ended, a deactivation holds at once (E9). */
 export function timeLeaving(
   calendar: WorkCalendar,
   {lastDay}: Leaving,
@@ -64,7 +64,7 @@ export function timeLeaving(
   return {lastDay: lastDay ?? today, immediate: !lastDay || lastDay < today};
 }
 
-/** E5 and E9: why someone can't be deactivated in this way. */
+/** Why someone can't be deactivated in this way (E5, E9). */
 export function checkLeaving(
   workforce: Workforce,
   leaver: Member,
@@ -79,13 +79,13 @@ export function checkLeaving(
   );
 }
 
-/** E10: a leaver's periods of employment. One who left before starting adds none. */
+/** A leaver's periods of employment (E10). One who left before starting adds none. */
 export const periodsWorked = ({pastPeriods, joinDate, lastDay}: Employment) =>
   lastDay !== null && lastDay >= joinDate
     ? [...pastPeriods, {from: joinDate, to: lastDay}]
     : pastPeriods;
 
-/** E10: a rehire may start on the last day itself, which undoes a slip. */
+/** A rehire may start on the last day itself, which undoes a slip (E10). */
 export function checkRejoining(
   leaver: Employment,
   joinDate: string,

@@ -13,7 +13,7 @@ export const cleanParagraph = (text: string) =>
     .join('\n')
     .trim();
 
-/** E12: text without case, accents and apostrophes, for search and sorting. */
+/** Text without case, accents and apostrophes, for search and sorting (E12). */
 export const foldText = (text: string) =>
   text
     .replace(/['’‘ʼʻ`´]/g, '')
@@ -25,5 +25,5 @@ export const foldText = (text: string) =>
     .replace(/ς/g, 'σ')
     .normalize('NFC');
 
-/** E1: the form in which two employee codes are compared. */
+/** The form in which two employee codes are compared (E1). */
 export const codeKeyOf = (code: string) => code.toLowerCase();

@@ -31,7 +31,7 @@ export interface Objection {
   params?: MessageParams;
 }
 
-/** E5: an admin who has accepted their invite and has no last day. */
+/** An admin who has accepted their invite and has no last day (E5). */
 export const isLastingAdmin = ({role, status, lastDay}: Member) =>
   role === 'admin' && status === 'active' && lastDay === null;
 

@@ -12,7 +12,7 @@ export interface LeaveDay {
   amount: number;
 }
 
-/** L1, L2: what a request costs: the person's work days in it that are no holiday. */
+/** A request costs the person's work days in it that are no holiday (L1, L2). */
 export const leaveDaysOf = (
   {startDate, endDate, halfDay}: LeaveSpan,
   calendar: WorkCalendar,

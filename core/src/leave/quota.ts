@@ -7,7 +7,7 @@ export interface Quotas {
 export const quotaIn = ({yearlyQuota, pastQuotas}: Quotas, year: number) =>
   pastQuotas.find(({until}) => year <= until)?.quota ?? yearlyQuota;
 
-/** L3: a new quota holds from `year` on, and earlier years keep theirs. */
+/** A new quota holds from `year` on, and earlier years keep theirs (L3). */
 export function withQuota(
   before: Quotas,
   yearlyQuota: number,

@@ -11,31 +11,23 @@ type Issue = z.core.$ZodIssue;
 
 const MAX_ISSUES = 50;
 
-function explainLimit(
-  origin: string,
-  limit: number,
-  keys: [text: MessageKey, list: MessageKey, number: MessageKey],
-): [MessageKey, MessageParams] {
-  const index = origin === 'string' ? 0 : origin === 'array' ? 1 : 2;
-  return [keys[index], {limit}];
-}
+const OUT_OF_RANGE = {
+  string: {too_small: 'text_too_short', too_big: 'text_too_long'},
+  array: {too_small: 'too_few', too_big: 'too_many'},
+  number: {too_small: 'number_too_small', too_big: 'number_too_big'},
+} as const;
+
+const limitsOf = (origin: string) =>
+  OUT_OF_RANGE[origin === 'string' || origin === 'array' ? origin : 'number'];
 
 function explain(issue: Issue): [MessageKey, MessageParams?] {
   // A schema names its own message by giving the key as its error.
   if (isMessageKey(issue.message)) return [issue.message];
   switch (issue.code) {
     case 'too_small':
-      return explainLimit(issue.origin, Number(issue.minimum), [
-        'text_too_short',
-        'too_few',
-        'number_too_small',
-      ]);
+      return [limitsOf(issue.origin).too_small, {limit: Number(issue.minimum)}];
     case 'too_big':
-      return explainLimit(issue.origin, Number(issue.maximum), [
-        'text_too_long',
-        'too_many',
-        'number_too_big',
-      ]);
+      return [limitsOf(issue.origin).too_big, {limit: Number(issue.maximum)}];
     case 'invalid_value':
       return ['one_of', {values: issue.values.join(', ')}];
     case 'invalid_type':

@@ -1,13 +1,13 @@
 import type {attendanceRoutes, correctionRoutes} from '@hrms/core';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
-import {cancelRequest, listPendingRequests, listRequests} from '../requests';
+import {CANCELLED, listPendingRequests, listRequests} from '../requests';
 import {approveDays, decideDay} from './approvals/decide-day';
 import {listPendingDays} from './approvals/pending-days';
 import {getUnresolved} from './approvals/unresolved';
 import {previewCorrection} from './corrections/preview';
 import {CORRECTION, getCorrection} from './corrections/read';
-import {decideCorrection, requestCorrection} from './corrections/request';
+import {closeCorrection, requestCorrection} from './corrections/request';
 import {listDays, listPunches} from './days/history';
 import {recordPunch} from './punches/punch';
 import {listTeamToday} from './team/team';
@@ -34,7 +34,7 @@ export const attendanceHandlers: Handlers<
   requestCorrection: (call, {body}) =>
     write(call, (context) => requestCorrection(context, body)),
   decideCorrection: (call, {params, body}) =>
-    write(call, (context) => decideCorrection(context, params.id, body)),
+    write(call, (context) => closeCorrection(context, params.id, body)),
   cancelCorrection: (call, {params}) =>
-    write(call, (context) => cancelRequest(context, CORRECTION, params.id)),
+    write(call, (context) => closeCorrection(context, params.id, CANCELLED)),
 };

@@ -40,10 +40,10 @@ const countsFor = (role: Role) =>
       badge(decidableDays(db, me, now).orderBy(by('startedAt'))).as(
         'attendance',
       ),
-      badge(decidableRequests(db, CORRECTION, me).orderBy(by('id'))).as(
+      badge(decidableRequests(db, CORRECTION, me).orderBy(by('serial'))).as(
         'corrections',
       ),
-      badge(decidableRequests(db, LEAVE, me).orderBy(by('id'))).as('leave'),
+      badge(decidableRequests(db, LEAVE, me).orderBy(by('serial'))).as('leave'),
       exists(colleagues).as('colleagues'),
       exists(
         colleagues

@@ -25,7 +25,7 @@ function refuseTakenDate(others: Holiday[], date: string) {
   }
 }
 
-/** L2: the leave that covers a changed date is recounted. */
+/** The leave that covers a changed date is recounted (L2). */
 async function afterChange({db}: WriteContext, id: string, dates: string[]) {
   for (const date of dates) await recountDate(db, date);
   await touchOrganisation(db);

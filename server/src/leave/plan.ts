@@ -72,7 +72,7 @@ async function chargedDays(
   return days;
 }
 
-/** L1: each calendar year pays for its own days. */
+/** Each calendar year pays for its own days (L1). */
 async function chargeByYear(
   context: Context,
   owner: Person,

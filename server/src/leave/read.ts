@@ -26,33 +26,29 @@ const select = (db: Db) =>
 
 type Row = InferResult<ReturnType<typeof select>>[number];
 
-export const describeLeave = (context: Context, row: Row): LeaveRequest => ({
-  ...describeRequest(context, row),
-  leaveTypeId: row.leaveTypeId,
-  leaveTypeName: row.leaveTypeName,
-  startDate: row.startDate,
-  endDate: row.endDate,
-  halfDay: row.halfDay === 1,
-  days: row.days,
-  attachmentFileId: row.attachmentFileId,
-  attachmentMime: row.attachmentMime,
-});
-
 /** The attachment of a cancelled request is its owner's alone (F3). */
 const hidesAttachment = ({me}: Context, {status, employeeId}: Row) =>
   status === 'cancelled' && employeeId !== me.id;
-
-const NO_ATTACHMENT = {attachmentFileId: null, attachmentMime: null};
 
 export const LEAVE = {
   name: 'leave',
   table: 'leaveRequests',
   select,
   dateOf: ({startDate}) => startDate,
-  describe: (context, row): LeaveRequest => ({
-    ...describeLeave(context, row),
-    ...(hidesAttachment(context, row) && NO_ATTACHMENT),
-  }),
+  describe(context, row): LeaveRequest {
+    const hidden = hidesAttachment(context, row);
+    return {
+      ...describeRequest(context, row),
+      leaveTypeId: row.leaveTypeId,
+      leaveTypeName: row.leaveTypeName,
+      startDate: row.startDate,
+      endDate: row.endDate,
+      halfDay: row.halfDay === 1,
+      days: row.days,
+      attachmentFileId: hidden ? null : row.attachmentFileId,
+      attachmentMime: hidden ? null : row.attachmentMime,
+    };
+  },
 } satisfies RequestKind<Row>;
 
 export const getLeaveRequest = async (context: Context, id: string) =>

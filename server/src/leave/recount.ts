@@ -1,16 +1,16 @@
 import {setImmediate} from 'node:timers/promises';
 import {
-  type Employment,
   MAX_LEAVE_SPAN_DAYS,
+  type Period,
   addDays,
   leaveDaysOf,
   totalDays,
 } from '@hrms/core';
-import {chunk, differenceBy, groupBy, uniq} from 'es-toolkit';
-import {sql} from 'kysely';
+import {chunk, differenceBy, groupBy, keyBy, uniq} from 'es-toolkit';
+import {type InferResult, sql} from 'kysely';
 import type {Tx} from '../platform/database/scope';
 import {type Org, readOrganisation} from '../platform/organisations';
-import {PERSON_COLUMNS, calendarOf, toPerson} from '../platform/people';
+import {EMPLOYMENT_COLUMNS, calendarOf, toEmployment} from '../platform/people';
 import {holidaysOf} from './holidays';
 import {dayRows, standingRequests} from './queries';
 
@@ -18,12 +18,7 @@ const BATCH = 500;
 const FIRST_DATE = '1900-01-01';
 const LAST_DATE = '2199-12-31';
 
-interface Window {
-  from: string;
-  to: string;
-}
-
-const requestsIn = (db: Tx, {from, to}: Window) =>
+const requestsIn = (db: Tx, {from, to}: Period) =>
   standingRequests(db)
     .select(['id', 'employeeId', 'leaveTypeId', 'status'])
     .select(['startDate', 'endDate', 'halfDay', 'days'])
@@ -31,29 +26,18 @@ const requestsIn = (db: Tx, {from, to}: Window) =>
     .where('endDate', '<', addDays(to, MAX_LEAVE_SPAN_DAYS))
     .where('startDate', '<=', to);
 
-type Request = Awaited<
-  ReturnType<ReturnType<typeof requestsIn>['execute']>
->[number];
-
-async function readOwners(db: Tx, ids: string[]) {
-  const rows = await db
-    .from('employees')
-    .select(PERSON_COLUMNS)
-    .where('id', 'in', ids)
-    .execute();
-  return new Map<string, Employment>(
-    rows.map((row) => [row.id, toPerson(row)]),
-  );
-}
+type Request = InferResult<ReturnType<typeof requestsIn>>[number];
 
 /** For each request, the days in the window that it gains and loses. */
 async function findChanges(
   {db, org}: {db: Tx; org: Org},
   requests: Request[],
-  {from, to}: Window,
+  {from, to}: Period,
 ) {
   const ownerIds = uniq(requests.map(({employeeId}) => employeeId));
-  const owners = await readOwners(db, ownerIds);
+  const people = db.from('employees').select(['id', ...EMPLOYMENT_COLUMNS]);
+  const found = await people.where('id', 'in', ownerIds).execute();
+  const owners = keyBy(found, ({id}) => id);
   const holidays = await holidaysOf({db, org});
   const rows = await db
     .from('leaveDays')
@@ -65,14 +49,15 @@ async function findChanges(
   const stored = groupBy(rows, ({requestId}) => requestId);
 
   return requests.flatMap((request) => {
-    const owner = owners.get(request.employeeId);
+    const owner = owners[request.employeeId];
     if (!owner) return [];
     const span = {
       startDate: request.startDate > from ? request.startDate : from,
       endDate: request.endDate < to ? request.endDate : to,
       halfDay: request.halfDay === 1,
     };
-    const due = leaveDaysOf(span, calendarOf(org, owner), holidays);
+    const calendar = calendarOf(org, toEmployment(owner));
+    const due = leaveDaysOf(span, calendar, holidays);
     const held = stored[request.id] ?? [];
     const gained = differenceBy(due, held, ({date}) => date);
     const lost = differenceBy(held, due, ({date}) => date);
@@ -113,7 +98,7 @@ async function storeChanges(
 async function recount(
   scope: {db: Tx; org: Org},
   requests: Request[],
-  window: Window,
+  window: Period,
 ) {
   for (const batch of chunk(requests, BATCH)) {
     await storeChanges(scope.db, await findChanges(scope, batch, window));
@@ -121,7 +106,7 @@ async function recount(
   }
 }
 
-/** L2: after a date has become a holiday, or has ceased to be one. */
+/** After a date has become a holiday, or has ceased to be one (L2). */
 export async function recountDate(db: Tx, date: string) {
   const window = {from: date, to: date};
   const requests = await requestsIn(db, window)
@@ -132,7 +117,7 @@ export async function recountDate(db: Tx, date: string) {
 }
 
 /**
- * L2: after a change of work days has been stored, for some people or for all.
+ * After a change of work days has been stored, for some people or for all (L2).
  * It holds `from` a date, but on every date for someone not tracked yet (P13).
  */
 export async function recountLeave(

@@ -2,13 +2,12 @@ import type {leaveRoutes} from '@hrms/core';
 import {requireAccess} from '../platform/access';
 import {write} from '../platform/context';
 import type {Handlers} from '../platform/http/handlers';
-import {listPendingRequests, listRequests} from '../requests';
-import {previewLeave, requestLeave} from './apply';
+import {CANCELLED, listPendingRequests, listRequests} from '../requests';
 import {balancesOf} from './balances';
-import {cancelLeave, decideLeave} from './decide';
 import {addHoliday, removeHoliday, updateHoliday} from './edit-holidays';
 import {currentYear, getHoliday, listHolidays} from './holidays';
 import {LEAVE, downloadAttachment, getLeaveRequest} from './read';
+import {closeLeave, previewLeave, requestLeave} from './request';
 import {
   addLeaveType,
   getLeaveType,
@@ -25,9 +24,9 @@ export const leaveHandlers: Handlers<typeof leaveRoutes> = {
   getLeaveRequest: (call, {params}) => getLeaveRequest(call, params.id),
   getLeaveAttachment: (call, {params}) => downloadAttachment(call, params.id),
   decideLeave: (call, {params, body}) =>
-    write(call, (context) => decideLeave(context, params.id, body)),
+    write(call, (context) => closeLeave(context, params.id, body)),
   cancelLeave: (call, {params}) =>
-    write(call, (context) => cancelLeave(context, params.id)),
+    write(call, (context) => closeLeave(context, params.id, CANCELLED)),
   listPendingLeave: (call, {query}) => listPendingRequests(call, LEAVE, query),
   async listLeaveBalances(call, {query}) {
     const person = await requireAccess(call, 'balance.read', query);

@@ -4,7 +4,7 @@ import {createOnce} from '../platform/create-once';
 import {flag, toJson} from '../platform/database/tables/columns';
 import {newId} from '../platform/ids';
 import {touchOrganisation} from '../platform/organisations';
-import {slicePage} from '../platform/paging';
+import {hasRows, slicePage} from '../platform/paging';
 import {Refusal, found} from '../platform/refusal';
 import {holdsAll, needsNewVersion, refuseStale} from '../platform/versions';
 import {type StoredType, leaveTypesOf} from './balances';
@@ -117,7 +117,7 @@ export async function updateLeaveType(
   return describeType(type);
 }
 
-/** L3: a type that has requests is archived, so that they keep their name. */
+/** A type that has requests is archived, so that they keep their name (L3). */
 export async function removeLeaveType(
   context: WriteContext,
   id: string,
@@ -126,13 +126,7 @@ export async function removeLeaveType(
   const {db} = context;
   const type = found((await lockTypes(context)).find((one) => one.id === id));
   refuseStale(describeType(type), version);
-  const used = await db
-    .from('leaveRequests')
-    .select('id')
-    .where('leaveTypeId', '=', id)
-    .limit(1)
-    .executeTakeFirst();
-  if (used) {
+  if (await hasRows(db.from('leaveRequests').where('leaveTypeId', '=', id))) {
     await db
       .update('leaveTypes')
       .set({archived: 1, version: type.version + 1})

@@ -8,7 +8,7 @@ import {
 import {newId} from '../platform/ids';
 import {Refusal} from '../platform/refusal';
 
-/** P7: the spec's single geofence is the first office. Null leaves no office. */
+/** The spec's single geofence is the first office (P7). Null leaves no office. */
 export function withGeofence(
   offices: Office[],
   geofence: Geofence | null | undefined,

@@ -70,7 +70,7 @@ export async function updateOrganisation(
   if (!isEqual(hours.workDays, latestHours(before).workDays)) {
     await emit('workDays.changed', context, {from: today});
   }
-  // E9: a leaver's last day may now end sooner.
+  // A leaver's last day may now end sooner (E9).
   if (!sameHours) await dueBy(db, now);
   db.publish('everyone', 'organisation_changed', org.id);
   return describeOrganisation({...context, org});

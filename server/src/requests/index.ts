@@ -1,20 +1,4 @@
-export {
-  announceRequest,
-  announceToDeciders,
-  cancelRequest,
-  decideRequest,
-  newRequest,
-} from './decide';
+export * from './change';
 export {type RequestKind, describeRequest, requestNames} from './kind';
-export {
-  decidableBy,
-  decidableRequests,
-  decidesForEveryone,
-  pendingRequests,
-} from './pending';
-export {
-  findRequest,
-  listPendingRequests,
-  listRequests,
-  readRequest,
-} from './read';
+export * from './pending';
+export {listPendingRequests, listRequests, readRequest} from './read';

@@ -18,6 +18,7 @@ export type NamedRow = RequestRow & {
 export interface RequestKind<Row extends NamedRow = NamedRow, Reply = unknown> {
   /** How the kinds of its notices begin. */
   name: 'correction' | 'leave';
+  /** It has the columns of `RequestRow`, and only those are used here. */
   table: RequestTable;
   /** Its own columns, and those of `requestNames`. */
   select(db: Db): {execute(): Promise<Row[]>};
@@ -25,10 +26,6 @@ export interface RequestKind<Row extends NamedRow = NamedRow, Reply = unknown> {
   dateOf(row: Row): string;
   describe(context: Context, row: Row): Reply;
 }
-
-// Every table of requests has the columns of `RequestRow`, and only those are used here.
-export const tableOf = ({table}: {table: RequestTable}) =>
-  table as 'corrections';
 
 /** For `.select()` on a table of requests: the people that a request names. */
 export function requestNames(table: RequestTable) {

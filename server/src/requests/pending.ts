@@ -2,7 +2,7 @@ import type {Actor} from '@hrms/core';
 import {type SqlBool, sql} from 'kysely';
 import {overseenBy, overseesEveryone} from '../platform/access';
 import type {Db} from '../platform/database/scope';
-import {type RequestTable, tableOf} from './kind';
+import type {RequestTable} from './kind';
 
 /**
  * For `.where()` on a table with an `employeeId`: the rows that the actor may
@@ -32,8 +32,4 @@ export const decidableRequests = (
   kind: {table: RequestTable},
   actor: Actor,
   managerId?: string,
-) =>
-  db
-    .from(tableOf(kind))
-    .where(PENDING)
-    .where(decidableBy(db, actor, managerId));
+) => pendingRequests(db, kind).where(decidableBy(db, actor, managerId));

@@ -4,7 +4,7 @@ import {requireAccess} from '../platform/access';
 import type {Context} from '../platform/context';
 import type {Schema} from '../platform/database/schema';
 import type {Db} from '../platform/database/scope';
-import {type PageQuery, countRows, readPage} from '../platform/paging';
+import {countRows, readPage} from '../platform/paging';
 import {found} from '../platform/refusal';
 import type {NamedRow, RequestKind} from './kind';
 import {
@@ -14,10 +14,8 @@ import {
   decidesForEveryone,
 } from './pending';
 
-type Rows<Row> = SelectQueryBuilder<Schema, 'corrections', Row>;
-
 const rowsOf = <Row extends NamedRow>(db: Db, kind: RequestKind<Row>) =>
-  kind.select(db) as Rows<Row>;
+  kind.select(db) as SelectQueryBuilder<Schema, 'corrections', Row>;
 
 /** With no check of access: for a job that makes its own. */
 export async function findRequest<Row extends NamedRow>(
@@ -39,20 +37,12 @@ export async function readRequest<Row extends NamedRow>(
   return {row, owner: await requireAccess(context, 'request.read', row)};
 }
 
-/** Oldest or newest first, since serials rise with time. */
-async function pageOf<Row extends NamedRow, Reply>(
-  context: Context,
-  kind: RequestKind<Row, Reply>,
-  query: Rows<Row>,
-  {direction, ...page}: PageQuery & {direction: 'asc' | 'desc'},
-) {
-  const {rows, nextCursor} = await readPage(query, page, {
-    by: ['serial'],
-    keyOf: ({serial}) => [serial],
-    direction,
-  });
-  return {items: rows.map((row) => kind.describe(context, row)), nextCursor};
-}
+/** Serials rise with time, so `asc` puts the oldest first. */
+const byAge = <Row extends NamedRow>(direction: 'asc' | 'desc') => ({
+  by: ['serial' as const],
+  keyOf: ({serial}: Row) => [serial],
+  direction,
+});
 
 export async function listRequests<Row extends NamedRow, Reply>(
   context: Context,
@@ -62,7 +52,8 @@ export async function listRequests<Row extends NamedRow, Reply>(
   const {id} = await requireAccess(context, 'request.read', {employeeId});
   let own = rowsOf(context.db, kind).where('employeeId', '=', id);
   if (status) own = own.where('status', '=', status);
-  return pageOf(context, kind, own, {...page, direction: 'desc'});
+  const {rows, nextCursor} = await readPage(own, page, byAge<Row>('desc'));
+  return {items: rows.map((row) => kind.describe(context, row)), nextCursor};
 }
 
 export async function listPendingRequests<Row extends NamedRow, Reply>(
@@ -76,8 +67,8 @@ export async function listPendingRequests<Row extends NamedRow, Reply>(
   const listed = decidesForEveryone(me, managerId)
     ? rowsOf(db, kind).where(PENDING).where(decidableBy(db, me))
     : rowsOf(db, kind).where('id', 'in', pending.select('id'));
-  return {
-    ...(await pageOf(context, kind, listed, {...page, direction: 'asc'})),
-    ...(!page.cursor && {total: await countRows(pending)}),
-  };
+  const {rows, nextCursor} = await readPage(listed, page, byAge<Row>('asc'));
+  const items = rows.map((row) => kind.describe(context, row));
+  if (page.cursor) return {items, nextCursor};
+  return {items, nextCursor, total: await countRows(pending)};
 }

@@ -47,7 +47,7 @@ function personColumns(language: Language) {
   ];
 }
 
-/** P15 */
+/** One line for each person, with what payroll needs of their month (P15). */
 export function monthColumns(
   language: Language,
   leaveTypes: {id: string; name: string}[],

@@ -26,8 +26,9 @@ async function countWaiting() {
   return rows.length;
 }
 
-const untilOneWaits = () =>
-  expect.poll(countWaiting, {timeout: 20_000}).toBe(1);
+async function untilOneWaits() {
+  await expect.poll(countWaiting, {timeout: 20_000}).toBe(1);
+}
 
 /** Sends a call that was admitted before a change, and that gets its locks after it. */
 async function overtaken({employee}, send, change) {

@@ -27,7 +27,7 @@ test('a working day of 09:00 to 17:30 is 510 minutes, present and pending', asyn
   });
   expect(await w.manager.ok.get('/approvals/attendance')).toMatchObject({
     total: 1,
-    items: [{...day, employee: {name: 'Eli Roth'}}],
+    items: [{...day, actions: ['decide'], employee: {name: 'Eli Roth'}}],
   });
   expect((await w.home(w.manager)).approvals.attendance).toBe(1);
   expect((await w.home(w.admin)).approvals.attendance).toBe(1);

@@ -1,5 +1,5 @@
 import {type Decision, type WorkDay, approvalOfDay} from '@hrms/core';
-import {chunk, groupBy, sortBy, uniqBy} from 'es-toolkit';
+import {chunk, groupBy, sortBy, uniq, uniqBy} from 'es-toolkit';
 import {type Notice, notify} from '../../notifications';
 import {lockForChange} from '../../platform/access';
 import {type Call, type WriteContext, write} from '../../platform/context';
@@ -8,9 +8,10 @@ import {Refusal, found} from '../../platform/refusal';
 import {announceToDeciders} from '../../requests';
 import {type DayRef, findDayRefs} from '../days/day-id';
 import {readDays, saveDays} from '../days/day-store';
-import {dateDescriber} from '../days/history';
+import {dateDescriber} from '../days/describe';
 
 const PEOPLE_PER_WRITE = 50;
+const UNKNOWN = new Refusal(404, 'not_found');
 
 /** Decides a closed day of a locked person, or refuses before it writes anything (P10, R2). */
 async function decide(
@@ -57,41 +58,30 @@ export async function decideDay(
   return (await dateDescriber(context, owner, ref.date))([day]);
 }
 
-/** Each day's refusal, or null where it was approved. */
-type Outcomes = [id: string, refusal: Refusal | null][];
-
-function keepRefusal(error: unknown) {
-  if (error instanceof Refusal) return error;
-  throw error;
-}
-
-function noticeOfApproved(first: DayRef, later: DayRef[]) {
-  const lastDate = later.at(-1)?.date;
-  return {
-    ...noticeOf(first, 'approved'),
-    ...(lastDate && {lastDate, days: 1 + later.length}),
-  };
-}
-
-/** Approves what it can. A person gets one notice for all their days. */
+/** Approves what it can, and gives the refusals by id. A person gets one notice for all their days. */
 async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
   // Up front, so that a caller who has lost their access fails the call, not one day.
   await context.db.lockOrganisation('shared');
-  const outcomes: Outcomes = [];
+  const refusals: [string, Refusal][] = [];
   const told: {owner: Person; notice: Notice}[] = [];
   for (const [employeeId, refs] of people) {
     const locking = lockForChange(context, 'day.decide', {employeeId});
     const approved: DayRef[] = [];
     for (const ref of refs) {
-      const refusal = await locking
-        .then((owner) => decide(context, owner, ref.date, {status: 'approved'}))
-        .then(() => null, keepRefusal);
-      outcomes.push([ref.id, refusal]);
-      if (!refusal) approved.push(ref);
+      try {
+        await decide(context, await locking, ref.date, {status: 'approved'});
+        approved.push(ref);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        refusals.push([ref.id, error]);
+      }
     }
     const [first, ...later] = approved;
-    if (first)
-      told.push({owner: await locking, notice: noticeOfApproved(first, later)});
+    if (!first) continue;
+    const lastDate = later.at(-1)?.date;
+    const span = lastDate && {lastDate, days: approved.length};
+    const notice = {...noticeOf(first, 'approved'), ...span};
+    told.push({owner: await locking, notice});
   }
   await notify(
     context,
@@ -100,32 +90,29 @@ async function approveFor(context: WriteContext, people: [string, DayRef[]][]) {
   for (const {owner, notice} of uniqBy(told, (each) => each.owner.managerId)) {
     announceToDeciders(context, owner, notice.refId);
   }
-  return outcomes;
+  return refusals;
 }
 
 /** Approves in several short writes, so that nobody's punch waits for a long one (P12). */
 export async function approveDays(call: Call, givenIds: string[]) {
-  const ids = [...new Set(givenIds)];
+  const ids = uniq(givenIds);
   // Locks are taken in one order, so two bulk approvals can't deadlock.
   const refs = sortBy(await findDayRefs(call.db, ids), ['employeeId', 'date']);
   const people = Object.entries(groupBy(refs, (ref) => ref.employeeId));
-  const outcomes: Outcomes = [];
+  const refusals = new Map(ids.map((id) => [id, UNKNOWN]));
+  for (const {id} of refs) refusals.delete(id);
   for (const part of chunk(people, PEOPLE_PER_WRITE)) {
-    outcomes.push(...(await write(call, (tx) => approveFor(tx, part))));
+    const refused = await write(call, (context) => approveFor(context, part));
+    for (const [id, refusal] of refused) refusals.set(id, refusal);
   }
-  const refusals = new Map(outcomes);
-  const unknown = new Refusal(404, 'not_found');
-  return {
-    approved: ids.filter((id) => refusals.get(id) === null),
-    skipped: ids
-      .filter((id) => refusals.get(id) !== null)
-      .map((id) => {
-        const refusal = refusals.get(id) ?? unknown;
-        return {
-          id,
-          message: refusal.explain(call.language),
-          ...refusal.details.extra,
-        };
-      }),
-  };
+  const skipped = ids.flatMap((id) => {
+    const refusal = refusals.get(id);
+    if (!refusal) return [];
+    return {
+      id,
+      message: refusal.explain(call.language),
+      ...refusal.details.extra,
+    };
+  });
+  return {approved: ids.filter((id) => !refusals.has(id)), skipped};
 }

@@ -1,14 +1,13 @@
 import {setImmediate} from 'node:timers/promises';
-import type {PendingDay, RouteRequest} from '@hrms/core';
+import type {RouteRequest} from '@hrms/core';
 import {sql} from 'kysely';
 import type {Context} from '../../platform/context';
 import {countRows, decodeCursor, encodeCursor} from '../../platform/paging';
-import {type Person, findPerson} from '../../platform/people';
+import {findPerson} from '../../platform/people';
 import {Refusal, found} from '../../platform/refusal';
 import {decidesForEveryone} from '../../requests';
 import {readDays} from '../days/day-store';
-import {personRefOf} from '../days/describe';
-import {dateDescriber} from '../days/history';
+import {dateDescriber, personRefOf} from '../days/describe';
 import {decidableDays} from './pending';
 
 const ROWS_PER_COUNT = 20_000;
@@ -54,8 +53,9 @@ async function countInParts(query: DayQuery) {
   }
 }
 
-async function describePending(context: Context, owner: Person, date: string) {
-  const dates = {employeeId: owner.id, from: date, to: date};
+async function describePending(context: Context, {employeeId, date}: DayKey) {
+  const owner = found(await findPerson(context.db, employeeId));
+  const dates = {employeeId, from: date, to: date};
   const days = await readDays(context.db, dates);
   const describe = await dateDescriber(context, owner, date);
   return {...describe(days), employee: personRefOf(owner)};
@@ -74,12 +74,9 @@ export async function listPendingDays(
   const last = rows.length > limit ? rows[limit - 1] : undefined;
   const nextCursor = last ? cursorOf(last) : null;
 
-  const items: PendingDay[] = await Promise.all(
-    rows
-      .slice(0, limit)
-      .map(async ({employeeId, date}) =>
-        describePending(context, found(await findPerson(db, employeeId)), date),
-      ),
+  const shown = rows.slice(0, limit);
+  const items = await Promise.all(
+    shown.map((day) => describePending(context, day)),
   );
   if (cursor) return {items, nextCursor};
   const everyone = decidesForEveryone(me, managerId);

@@ -1,6 +1,6 @@
 import {
+  type KeptPunch,
   MAX_PUNCHES_A_DAY,
-  type PunchType,
   type RouteRequest,
   type WorkDay,
   addDays,
@@ -17,7 +17,7 @@ import {newId} from '../../platform/ids';
 import {type Person, calendarOf} from '../../platform/people';
 import {Refusal} from '../../platform/refusal';
 import {readDays} from '../days/day-store';
-import {dateDescriber} from '../days/history';
+import {dateDescriber} from '../days/describe';
 
 // Further than the hours of two dates can reach, even over a change of zone.
 const NEIGHBOURING_DAYS = 3;
@@ -26,12 +26,7 @@ const MAX_REQUESTS_A_DATE = 50;
 type MissedPunch = RouteRequest<'previewCorrection'>['body'];
 
 /** The punch that a request adds takes the request's id. */
-interface Addition {
-  id: string;
-  date: string;
-  type: PunchType;
-  at: number;
-}
+type Addition = Pick<KeptPunch, 'id' | 'type' | 'at'> & {date: string};
 
 export const readNeighbours = ({db}: Scope, {id}: Person, date: string) =>
   readDays(db, {
@@ -92,9 +87,10 @@ async function refuseRepeat({db}: Scope, {id}: Person, missed: MissedPunch) {
 export async function tryCorrection(
   scope: Scope,
   owner: Person,
-  missed: MissedPunch & {id?: string},
+  missed: MissedPunch,
+  id = newId(),
 ) {
-  const {id = newId(), date, type} = missed;
+  const {date, type} = missed;
   const before = await readNeighbours(scope, owner, date);
   const view = calendarAt(calendarOf(scope.org, owner), scope.now);
   const place = placeCorrection(view, before, missed);
@@ -111,7 +107,7 @@ export async function tryCorrection(
   const addition = {id, date, type, at: place.at};
   const after = withCorrection(scope, owner, before, addition);
   refuseOverlap(after, date, 422);
-  return {...addition, nextDay: place.nextDay, before, after};
+  return {...place, before, after};
 }
 
 /** Shows the day before and after, so that a mistake is seen before it is sent (C4). */

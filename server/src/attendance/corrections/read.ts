@@ -9,7 +9,7 @@ import {
   readRequest,
   requestNames,
 } from '../../requests';
-import {dateDescriber} from '../days/history';
+import {dateDescriber} from '../days/describe';
 import {readNeighbours, withCorrection} from './preview';
 
 const select = (db: Db) =>

@@ -1,16 +1,8 @@
-import {type Decision, type RouteRequest, trackedAt} from '@hrms/core';
+import {type RouteRequest, trackedAt} from '@hrms/core';
 import {storeUnlogged} from '../../employees';
-import {lockForChange} from '../../platform/access';
 import type {WriteContext} from '../../platform/context';
-import {createOnce} from '../../platform/create-once';
 import {flag} from '../../platform/database/tables/columns';
-import type {Person} from '../../platform/people';
-import {
-  announceRequest,
-  decideRequest,
-  findRequest,
-  newRequest,
-} from '../../requests';
+import {type Closing, closeRequest, sendRequest} from '../../requests';
 import {saveDays} from '../days/day-store';
 import {announcePunch} from '../punches/punch';
 import {
@@ -21,46 +13,27 @@ import {
 } from './preview';
 import {CORRECTION} from './read';
 
-type NewCorrection = RouteRequest<'requestCorrection'>['body'];
-
-async function insertCorrection(
+/** Asks for a missed punch, which waits for a decision (C1, C5). */
+export const requestCorrection = (
   context: WriteContext,
-  owner: Person,
-  body: NewCorrection & {id: string},
-) {
-  const {id, date, type, time, reason} = body;
-  const {at, nextDay} = await tryCorrection(context, owner, body);
-  const asked = {id, date, type, time, reason, at, nextDay: flag(nextDay)};
-  await context.db.insert('corrections', [
-    {...asked, ...newRequest(context, owner)},
-  ]);
-  return announceRequest(context, CORRECTION, owner, id);
-}
-
-/** Asks for a missed punch, for oneself or as an admin for anyone (C1, C2, C5). */
-export async function requestCorrection(
-  context: WriteContext,
-  body: NewCorrection,
-) {
-  const owner = await lockForChange(context, 'request.make', body);
-  return createOnce(context, {
-    sent: {...body, employeeId: owner.id},
-    async find(id) {
-      const row = await findRequest(context.db, CORRECTION, id);
-      return row && CORRECTION.describe(context, row);
-    },
-    create: (id) => insertCorrection(context, owner, {...body, id}),
+  body: RouteRequest<'requestCorrection'>['body'],
+) =>
+  sendRequest(context, CORRECTION, body, async (owner, request) => {
+    const {date, type, time, reason} = body;
+    const {at, nextDay} = await tryCorrection(context, owner, body, request.id);
+    await context.db.insert('corrections', [
+      {...request, date, type, time, reason, at, nextDay: flag(nextDay)},
+    ]);
   });
-}
 
 /** An approval adds the punch, and the day is worked out again (C3, P11). */
-export async function decideCorrection(
+export async function closeCorrection(
   context: WriteContext,
   id: string,
-  decision: Decision,
+  closing: Closing,
 ) {
-  const {owner, row} = await decideRequest(context, CORRECTION, id, decision);
-  if (decision.status === 'approved') {
+  const {owner, row} = await closeRequest(context, CORRECTION, id, closing);
+  if (row.status === 'approved') {
     const before = await readNeighbours(context, owner, row.date);
     const after = withCorrection(context, owner, before, row);
     // Punches made since the request can have taken its hours.

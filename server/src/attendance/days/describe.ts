@@ -1,6 +1,6 @@
 import {
   type AttendanceDay,
-  type DateFacts,
+  type Period,
   type KeptPunch,
   type Punch,
   type WorkDay,
@@ -15,6 +15,7 @@ import {
 import type {Context} from '../../platform/context';
 import {type Person, calendarOf} from '../../platform/people';
 import {dayId, stemOf} from './day-id';
+import {factFinder, readLeave} from './facts';
 
 export const describePunch = (
   orgId: string,
@@ -58,16 +59,24 @@ function actionsOf(decide: boolean, correct: boolean) {
   return correct ? CORRECT : NONE;
 }
 
-/** Gives the function that turns any of a person's dates into its reply. */
-export function dayDescriber({org, me, now}: Context, person: Person) {
+/** Gives the function that makes the reply for one of these dates, from any version of the days. */
+export async function dayDescriber(
+  context: Context,
+  person: Person,
+  dates: Period,
+) {
+  const {db, org, me, now} = context;
+  const factsOn = await factFinder(context);
+  const leave = await readLeave(db, {employeeId: person.id, ...dates});
   const view = calendarAt(calendarOf(org, person), now);
   const stem = stemOf(person.id);
   const moved = hasChangedZone(org.hours);
   const decides = may(me, 'day.decide', person);
   const corrects = may(me, 'request.make', person);
   const refusalOfDate = correctionDateCheck(view);
-  return (facts: DateFacts): AttendanceDay => {
-    const {date, day} = facts;
+  return (days: WorkDay[], date = dates.from): AttendanceDay => {
+    const facts = factsOn(date, days, leave);
+    const {day} = facts;
     const judged = judgeDate(view, facts);
     const punches =
       day?.tally.ordered.map((punch) =>
@@ -98,5 +107,8 @@ export function dayDescriber({org, me, now}: Context, person: Person) {
     };
   };
 }
+
+export const dateDescriber = (context: Context, person: Person, date: string) =>
+  dayDescriber(context, person, {from: date, to: date});
 
 export const personRefOf = ({id, name, code}: Person) => ({id, name, code});

@@ -4,7 +4,7 @@ import type {Scope} from '../../platform/context';
 import {prepare} from '../../platform/database/prepare';
 import type {DatesOfPerson} from './day-store';
 
-const selectLeave = prepare((db, {employeeId, from, to}: DatesOfPerson) =>
+export const readLeave = prepare((db, {employeeId, from, to}: DatesOfPerson) =>
   approvedLeave(db)
     .where('employeeId', '=', employeeId)
     .where('date', '>=', from)
@@ -25,11 +25,4 @@ export async function factFinder(scope: Scope) {
       leave: leave.find(onDate),
     };
   };
-}
-
-/** As `factFinder`, with one person's leave already read. */
-export async function factFinderFor(scope: Scope, dates: DatesOfPerson) {
-  const factsOn = await factFinder(scope);
-  const leave = await selectLeave(scope.db, dates);
-  return (date: string, days: WorkDay[]) => factsOn(date, days, leave);
 }

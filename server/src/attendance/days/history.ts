@@ -1,6 +1,5 @@
 import {
   type RouteRequest,
-  type WorkDay,
   datesBetween,
   monthRange,
   totalsOf,
@@ -8,11 +7,9 @@ import {
 import {requireAccess} from '../../platform/access';
 import type {Context} from '../../platform/context';
 import {decodeCursor, encodeCursor} from '../../platform/paging';
-import type {Person} from '../../platform/people';
 import {DAY_COLUMNS, toWorkDay} from './day-row';
 import {readDays} from './day-store';
 import {dayDescriber, describePunch, personRefOf} from './describe';
-import {factFinderFor} from './facts';
 
 export async function listDays(
   context: Context,
@@ -20,26 +17,10 @@ export async function listDays(
 ) {
   const person = await requireAccess(context, 'day.read', {employeeId});
   const {from, to} = monthRange(month);
-  const dates = {employeeId: person.id, from, to};
-  const days = await readDays(context.db, dates);
-  const factsOn = await factFinderFor(context, dates);
-  const describe = dayDescriber(context, person);
-  const items = datesBetween(from, to).map((date) =>
-    describe(factsOn(date, days)),
-  );
+  const days = await readDays(context.db, {employeeId: person.id, from, to});
+  const describe = await dayDescriber(context, person, {from, to});
+  const items = datesBetween(from, to).map((date) => describe(days, date));
   return {items, employee: personRefOf(person), totals: totalsOf(items)};
-}
-
-/** Gives the function that describes one date, as any version of the days has it. */
-export async function dateDescriber(
-  context: Context,
-  person: Person,
-  date: string,
-) {
-  const dates = {employeeId: person.id, from: date, to: date};
-  const factsOn = await factFinderFor(context, dates);
-  const describe = dayDescriber(context, person);
-  return (days: WorkDay[]) => describe(factsOn(date, days));
 }
 
 /** Newest first. The cursor is a date, and the last punch given from it. */

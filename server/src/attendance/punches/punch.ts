@@ -137,7 +137,7 @@ export async function recordPunch(
   const after = withPunch(calendar, days, place.date, punch);
   await saveDays(db, me.id, days, after);
   announcePunch(context, me);
-  // E9: a deactivation may have been waiting for this punch.
+  // A deactivation may have been waiting for this punch (E9).
   if (me.lastDay !== null && me.lastDay < today) await dueBy(db, now);
   return replyWith(context, {...situation, days: after}, punch.id);
 }

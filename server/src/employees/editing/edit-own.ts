@@ -21,7 +21,7 @@ async function refuseEndlessEdits({db, me, now}: WriteContext) {
     throw new Refusal(429, 'too_many_own_edits', {params: OWN_EDITS});
 }
 
-/** E13: what an employee may change on their own record. */
+/** What an employee may change on their own record (E13). */
 export async function editOwnRecord(
   context: WriteContext,
   {version, supersede, ...edit}: RouteRequest<'updateMe'>['body'],

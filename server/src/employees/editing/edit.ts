@@ -8,23 +8,16 @@ import {endEmployment} from '../leaving/deactivate';
 import {rehire} from '../leaving/reactivate';
 import {loadChains, loadWorkforce} from '../records/hierarchy';
 import {changesBetween} from '../records/history';
-import {type RecordRow, scheduleOf} from '../records/record';
+import {type RecordRow, TEXT_FIELDS, scheduleOf} from '../records/record';
 import {storeChange} from '../records/store';
 import {claim} from '../records/unique';
 import type {Edit} from './create';
 import {followEdits} from './follow-edits';
 
-const PLAIN_FIELDS = [
-  'name',
-  'email',
-  'role',
+// A last day is set only by a deactivation.
+const EDITED = [
+  ...TEXT_FIELDS.filter((name) => name !== 'lastDay'),
   'managerId',
-  'joinDate',
-  'department',
-  'jobTitle',
-  'phone',
-  'address',
-  'language',
 ] as const;
 
 function schedulesAfter(
@@ -48,7 +41,7 @@ export function withFields(
 ): RecordRow {
   return {
     ...before,
-    ...(omitBy(pick(edit, PLAIN_FIELDS), isUndefined) as Partial<RecordRow>),
+    ...(omitBy(pick(edit, EDITED), isUndefined) as Partial<RecordRow>),
     // A record always has a code, so an empty one keeps it too.
     code: edit.code ?? before.code,
     schedules: schedulesAfter(scope, before, edit.schedule),
@@ -115,7 +108,7 @@ export async function applyEdit(
   }
 }
 
-/** Checks an edit of a locked record against E1, E4, E5 and E7, and applies it. */
+/** Applies an edit to a locked record, unless it clashes with the others' (E1, E4, E5, E7). */
 export async function editRecord(
   context: WriteContext,
   before: RecordRow,

@@ -44,7 +44,7 @@ async function followEmailChanges(scope: WriteScope, edits: Stored[]) {
   );
 }
 
-/** P13 and L2: the leave still to come is counted anew, and a last day may end sooner. */
+/** The leave still to come is counted anew, and a last day may end sooner (P13, L2). */
 async function followScheduleChanges(scope: WriteScope, records: RecordRow[]) {
   const byStart = groupBy(records, (record) =>
     addDays(todayOf(scope, record), 1),

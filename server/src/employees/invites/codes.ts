@@ -18,7 +18,7 @@ export const randomCode = () => Array.from({length: 4}, randomGroup).join('-');
 
 export const codeHash = (code: string) => digest(plainCode(code));
 
-/** A4: a mail server's refusal can quote the mail. */
+/** A mail server's refusal can quote the mail (A4). */
 export const withoutCodes = (text: string) =>
   text.replace(new RegExp(`[${ALPHABET}]{4}(-[${ALPHABET}]{4}){3}`, 'gi'), '…');
 
@@ -48,7 +48,7 @@ export async function voidCodes(db: Tx, employeeIds: string[]) {
       .where('employeeId', 'in', ids)
       .where('kind', 'in', ['invite', 'reset'])
       .execute();
-    // E7: nothing keeps a person from hearing that their access was reset.
+    // Nothing keeps a person from hearing that their access was reset (E7).
     await db
       .update('mails')
       .set({kind: 'access_notice'})

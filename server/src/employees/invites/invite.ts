@@ -102,7 +102,7 @@ export async function revokeInvite(context: WriteContext, id: string) {
   announce(context.db, record);
 }
 
-/** E7: makes an active person invited again. */
+/** Makes an active person invited again (E7). */
 export async function resetAccess(context: WriteContext, id: string) {
   const {db, me} = context;
   const record = await lockRecord(context, id);

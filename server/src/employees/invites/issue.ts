@@ -30,7 +30,7 @@ export const mailInvites = (scope: WriteScope, people: Invitee[]) =>
     })),
   );
 
-/** E7: voids the invite before, mails a new one, and gives its code to hand over. */
+/** Voids the invite before, mails a new one, and gives its code to hand over (E7). */
 export async function issueInvite(
   scope: WriteScope,
   {id, email}: Invitee,

@@ -39,7 +39,7 @@ async function timeCheckedLeaving(
   );
 }
 
-/** E9: what the confirmation lists. It is refused where the real thing would be. */
+/** What the confirmation lists (E9). It is refused where the real thing would be. */
 export async function previewDeactivation(
   context: Context,
   id: string,
@@ -70,7 +70,7 @@ export async function previewDeactivation(
   };
 }
 
-/** E9: carries out a deactivation that has passed the checks. */
+/** Carries out a deactivation that has passed the checks (E9). */
 export async function endEmployment(
   scope: WriteScope,
   record: RecordRow,

@@ -32,7 +32,7 @@ export async function moveReports(
     db.publish(to.managerId ?? 'admins', 'approvals_changed', from.id);
 }
 
-/** E9: gives a leaver's reports, deactivated ones too, to the successor. */
+/** Gives a leaver's reports, deactivated ones too, to the successor (E9). */
 export async function handOver(
   scope: WriteScope,
   leaver: RecordRow,

@@ -15,7 +15,7 @@ import {loadChains} from '../records/hierarchy';
 import type {RecordRow} from '../records/record';
 import {storeChange} from '../records/store';
 
-/** E10: the same record, with a new join date (by default today) and no password. */
+/** A rehire keeps their record, with a new join date (by default today) and no password (E10). */
 export async function rehire(
   scope: WriteScope,
   record: RecordRow,

@@ -3,7 +3,7 @@ import type {WriteScope} from '../../platform/context';
 import type {Db} from '../../platform/database/scope';
 import {toJson} from '../../platform/database/tables/columns';
 import {newId} from '../../platform/ids';
-import {type RecordRow, scheduleOf} from './record';
+import {type RecordRow, TEXT_FIELDS, scheduleOf} from './record';
 
 export interface Happening {
   employeeId: string;
@@ -13,20 +13,6 @@ export interface Happening {
 
 /** Who makes a change: a person, or with null the server. */
 export type Author = Pick<WriteScope, 'db' | 'now'> & {me: {id: string} | null};
-
-const LOGGED = [
-  'name',
-  'email',
-  'code',
-  'role',
-  'joinDate',
-  'lastDay',
-  'department',
-  'jobTitle',
-  'phone',
-  'address',
-  'language',
-] as const;
 
 type Value = string | null;
 type Logged = Partial<RecordRow>;
@@ -40,7 +26,7 @@ export function changesBetween(before: Logged, after: Logged) {
   const changes: HistoryEntry['changes'] = [];
   const note = (field: string, from: Value = null, to: Value = null) =>
     changes.push({field, from, to});
-  for (const field of LOGGED) {
+  for (const field of TEXT_FIELDS) {
     if ((before[field] ?? null) !== (after[field] ?? null))
       note(field, before[field], after[field]);
   }
@@ -65,7 +51,7 @@ export const timesOf = (
     .where('action', '=', action)
     .orderBy('id', 'desc');
 
-/** E11: adds to the log, which nothing edits. */
+/** Adds to the log, which nothing edits (E11). */
 export const logHistory = ({db, me, now}: Author, happenings: Happening[]) =>
   db.insert(
     'history',

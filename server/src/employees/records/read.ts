@@ -71,7 +71,7 @@ const selectGroups = prepare((db) =>
 
 type Groups = Awaited<ReturnType<typeof selectGroups>>;
 
-/** E3: the values in use, the most common first. */
+/** The values in use, the most common first (E3). */
 function valuesInUse(groups: Groups, column: 'department' | 'jobTitle') {
   const sizes = new Map<string, number>();
   for (const {[column]: value, size} of groups) {

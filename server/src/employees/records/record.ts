@@ -15,15 +15,12 @@ interface Moment {
   now: number;
 }
 
-const SHOWN = [
-  'id',
+/** The fields that are shown, and logged, just as they are stored. */
+export const TEXT_FIELDS = [
   'name',
-  'sortKey',
   'email',
   'code',
   'role',
-  'status',
-  'managerId',
   'joinDate',
   'lastDay',
   'department',
@@ -31,6 +28,14 @@ const SHOWN = [
   'phone',
   'address',
   'language',
+] as const;
+
+const SHOWN = [
+  ...TEXT_FIELDS,
+  'id',
+  'sortKey',
+  'status',
+  'managerId',
   'schedules',
   'passwordHash',
   'inviteState',

@@ -11,7 +11,7 @@ export const isReferredTo = async (scope: Scope, employeeId: string) =>
     scope.db.from('employees').where('managerId', '=', employeeId),
   )) || (await emit('person.hasRecords?', scope, {employeeId})).includes(true);
 
-/** E11: only a record that was never signed into, and that nothing refers to. */
+/** Only a record that was never signed into, and that nothing refers to, can go (E11). */
 export async function deleteEmployee(
   context: WriteContext,
   id: string,

@@ -23,23 +23,10 @@ type Searchable = Pick<
 >;
 
 /** The stored forms that search, sorting and uniqueness work on. */
-export function keysOf({
-  name,
-  email,
-  code,
-  phone,
-  department,
-  jobTitle,
-}: Searchable) {
-  const searched = [
-    name,
-    email,
-    code,
-    phone,
-    phone?.replace(/\D/g, ''),
-    department,
-    jobTitle,
-  ];
+export function keysOf(row: Searchable) {
+  const {name, email, code, phone, department, jobTitle} = row;
+  const digits = phone?.replace(/\D/g, '');
+  const searched = [name, email, code, phone, digits, department, jobTitle];
   return {
     codeKey: codeKeyOf(code),
     ...patternOf(code),

@@ -42,7 +42,7 @@ const nextVersion = (db: Tx, {id}: RecordRow) =>
 export const raiseVersion = (db: Tx, record: RecordRow) =>
   nextVersion(db, record).execute();
 
-/** E6 and E11: every change to a record raises its version, and is logged. */
+/** Every change to a record raises its version, and is logged (E6, E11). */
 export async function storeChange(
   scope: Author,
   before: RecordRow,

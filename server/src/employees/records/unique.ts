@@ -15,7 +15,7 @@ const holderOf = (column: 'email' | 'codeKey') =>
   );
 const selectHolder = {email: holderOf('email'), code: holderOf('codeKey')};
 
-/** E1: holds an email or code for a record, or refuses and names its holder. */
+/** Holds an email or code for a record, or refuses and names its holder (E1). */
 export async function claim(
   db: Tx,
   employeeId: string,
@@ -51,7 +51,7 @@ const selectHighest = prepare((db, {pattern}: {pattern: string}) =>
     .limit(1),
 );
 
-/** E2: the first code after the highest of the usual pattern that `isMine`. */
+/** The first code after the highest of the usual pattern that `isMine` (E2). */
 export async function nextFreeCode(
   db: Db,
   isMine: (key: string) => Promise<boolean> | boolean = () => true,

@@ -71,7 +71,7 @@ function prepareSearch<Row>(
 
 const column = (name: string) => sql.ref(`employees.${name}`);
 
-/** E4: someone, and the managers anywhere below them. */
+/** Someone, and the managers anywhere below them (E4). */
 const selfAndBelow = ({orgId}: Db, id: string) => sql`(
   with recursive below (id) as (
     select id from employees where "orgId" = ${orgId} and id = ${id}

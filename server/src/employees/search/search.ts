@@ -140,7 +140,7 @@ async function findNear(db: Db, search: Search): Promise<Found> {
   };
 }
 
-/** E12: a page of matches, or of near matches where there is no match at all. */
+/** A page of matches, or of near matches where there is no match at all (E12). */
 export async function findEmployees(
   context: Context,
   query: EmployeeFilters & PageQuery,

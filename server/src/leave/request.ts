@@ -1,28 +1,26 @@
 import type {LeaveRequest, PlannedLeave, RouteRequest} from '@hrms/core';
+import {sql} from 'kysely';
 import {attachFile} from '../files';
-import {lockForChange, requireAccess} from '../platform/access';
+import {requireAccess} from '../platform/access';
 import {isUsedUp} from '../platform/allowance';
 import type {Context, WriteContext} from '../platform/context';
-import {createOnce} from '../platform/create-once';
 import {flag} from '../platform/database/tables/columns';
 import {countRows} from '../platform/paging';
 import type {Person} from '../platform/people';
 import {Refusal} from '../platform/refusal';
 import {
-  announceRequest,
-  findRequest,
-  newRequest,
+  type Closing,
+  type NewRequest,
+  closeRequest,
   pendingRequests,
+  sendRequest,
 } from '../requests';
 import {planLeave} from './plan';
 import {dayRows} from './queries';
-import {LEAVE, describeLeave} from './read';
+import {LEAVE} from './read';
 
 const MAX_PENDING = 100;
 const OWN_REQUESTS = {limit: 1000, days: 365};
-
-type NewLeave = PlannedLeave &
-  Pick<LeaveRequest, 'id' | 'reason' | 'attachmentFileId'>;
 
 export async function previewLeave(context: Context, leave: PlannedLeave) {
   const owner = await requireAccess(context, 'request.make', leave);
@@ -57,9 +55,12 @@ async function refuseEndlessRequests({db, me, now}: Context) {
 async function insertLeave(
   context: WriteContext,
   owner: Person,
-  {reason, attachmentFileId, ...leave}: NewLeave,
+  leave: NewRequest &
+    PlannedLeave &
+    Pick<LeaveRequest, 'reason' | 'attachmentFileId'>,
 ) {
   const {db, me} = context;
+  const {attachmentFileId} = leave;
   const {type, charged, days, years} = await planLeave(context, owner, leave);
   if (years.some(({remaining}) => remaining < 0)) {
     throw new Refusal(422, 'not_enough_balance');
@@ -75,32 +76,36 @@ async function insertLeave(
     });
   }
 
-  const request = {
-    ...leave,
-    ...newRequest(context, owner),
-    halfDay: flag(leave.halfDay),
-    days,
-    reason,
-    attachmentFileId,
-  };
-  await db.insert('leaveRequests', [request]);
-  await db.insert('leaveDays', dayRows(request, charged));
-  db.publish(owner.id, 'leave_changed', request.id);
-  return announceRequest(context, LEAVE, owner, request.id);
+  await db.insert('leaveRequests', [
+    {...leave, days, halfDay: flag(leave.halfDay)},
+  ]);
+  await db.insert('leaveDays', dayRows(leave, charged));
+  db.publish(owner.id, 'leave_changed', leave.id);
 }
 
-export async function requestLeave(
+export function requestLeave(
   context: WriteContext,
-  {attachmentFileId = null, ...body}: RouteRequest<'requestLeave'>['body'],
+  body: RouteRequest<'requestLeave'>['body'],
 ) {
-  const owner = await lockForChange(context, 'request.make', body);
-  const sent = {...body, employeeId: owner.id, attachmentFileId};
-  return createOnce(context, {
-    sent,
-    async find(id) {
-      const row = await findRequest(context.db, LEAVE, id);
-      return row && describeLeave(context, row);
-    },
-    create: (id) => insertLeave(context, owner, {...sent, id}),
-  });
+  const sent = {...body, attachmentFileId: body.attachmentFileId ?? null};
+  return sendRequest(context, LEAVE, sent, (owner, request) =>
+    insertLeave(context, owner, {...sent, ...request}),
+  );
+}
+
+/** An approval keeps a request's days, and anything else gives them back to the balance. */
+export async function closeLeave(
+  context: WriteContext,
+  id: string,
+  closing: Closing,
+) {
+  const {db} = context;
+  const {owner, row} = await closeRequest(context, LEAVE, id, closing);
+  const its = sql<boolean>`"employeeId" = ${owner.id} and "requestId" = ${id}`;
+  if (row.status === 'approved')
+    await db.update('leaveDays').set({approved: 1}).where(its).execute();
+  else await db.delete('leaveDays').where(its).execute();
+  // A decision reaches the owner as a notice.
+  if (row.status === 'cancelled') db.publish(owner.id, 'leave_changed', id);
+  return LEAVE.describe(context, row);
 }
