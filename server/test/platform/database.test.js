@@ -45,6 +45,7 @@ test('no read sees a write before its commit', async () => {
 });
 
 test('a snapshot shows every table as it was at one moment', async () => {
+  await server.database.write((transaction) => add(transaction, 'before'));
   const keys = [];
   await server.database.snapshot(async (read) => {
     for await (const row of read('migrations', 10))
@@ -52,7 +53,7 @@ test('a snapshot shows every table as it was at one moment', async () => {
     await server.database.write((transaction) => add(transaction, 'late'));
     for await (const {key} of read('attempts', 10)) keys.push(key);
   });
-  expect(keys).toContain('early');
+  expect(keys).toContain('before');
   expect(keys).not.toContain('late');
 });
 
