@@ -98,8 +98,7 @@ export const accountRoutes = {
     path: '/auth/refresh',
     summary: 'Trade a refresh token for new tokens',
     access: 'public',
-    // A punch can need a refresh first, so this never waits for a password's hash.
-    queue: 'write',
+    queue: 'refresh',
     body: byRefreshToken,
     reply: signIn,
   },
@@ -108,7 +107,7 @@ export const accountRoutes = {
     path: '/auth/logout',
     summary: 'End a sign-in, with its push token',
     access: 'public',
-    queue: 'write',
+    queue: 'refresh',
     body: byRefreshToken,
   },
   forgotPassword: {
@@ -116,6 +115,7 @@ export const accountRoutes = {
     path: '/auth/password/forgot',
     summary: 'Mail a reset code or the invite again, if the email has either',
     access: 'public',
+    queue: 'write',
     body: z.object({email}),
   },
   resetPassword: {

@@ -8,7 +8,14 @@ export type Access = 'public' | 'signed_in' | 'manager' | 'admin';
 
 /** A node has a queue for each kind of work, so that no kind waits behind another. */
 export type Queue =
-  'punch' | 'read' | 'write' | 'bulk' | 'account' | 'file' | 'sheet';
+  | 'punch'
+  | 'read'
+  | 'write'
+  | 'refresh'
+  | 'bulk'
+  | 'account'
+  | 'file'
+  | 'sheet';
 
 export interface RouteSpec {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -19,11 +19,15 @@ export async function writeAs<Value>(
   if (await isDue(new Db(services.database.reader, orgId), now))
     await settleDue(services, orgId);
 
-  return services.database.write(async (transaction) => {
-    const db = new Tx(transaction, orgId);
-    await db[lock](employeeId);
-    return job(db);
-  });
+  return services.database.write(
+    async (transaction) => {
+      const db = new Tx(transaction, orgId);
+      await db[lock](employeeId);
+      return job(db);
+    },
+    // It would hold one of the few turns that every organisation's sign-ins share.
+    {impatient: lock === 'lockPerson'},
+  );
 }
 
 // Bounds the hashing that one sign-in can ask for.

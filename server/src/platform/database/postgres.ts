@@ -1,4 +1,5 @@
 import pg from 'pg';
+import {busy} from '../refusal';
 import {openFanOut} from './postgres-fan-out';
 import {
   PATIENCE,
@@ -18,10 +19,11 @@ import {
 } from './store';
 
 const READERS = 10;
-// More than the shares let other writes hold, so that a punch always finds one.
+// More than the shares let one organisation hold while its writes wait for an import.
 const WRITERS = 16;
 const SNAPSHOTS = 6;
 const DEADLOCK = '40P01';
+const LOCK_TIMED_OUT = '55P03';
 const DEADLOCK_RETRIES = 3;
 const LOCKS = {
   exclusive: {
@@ -101,7 +103,7 @@ export function openPostgres(connectionString: string): Database {
 
   async function transact<Value>(
     job: (transaction: Transaction) => Promise<Value>,
-    {size}: WriteOptions = {},
+    {size, impatient}: WriteOptions = {},
   ) {
     const client = await connect(writers);
     const patience = size === 'huge' ? PATIENCE.huge : PATIENCE.usual;
@@ -116,6 +118,7 @@ export function openPostgres(connectionString: string): Database {
       await execute({sql: 'begin isolation level read committed'}, []);
       if (size === 'huge')
         await configure(client, settingsFor(patience), 'commit');
+      if (impatient) await execute({sql: "set local lock_timeout = '2s'"}, []);
       value = await job(transaction);
       await execute({sql: 'commit'}, []);
     } catch (error) {
@@ -134,9 +137,10 @@ export function openPostgres(connectionString: string): Database {
         try {
           return await transact(job, options);
         } catch (error) {
-          const deadlock =
-            error instanceof pg.DatabaseError && error.code === DEADLOCK;
-          if (!deadlock || tries > DEADLOCK_RETRIES) throw error;
+          const code = error instanceof pg.DatabaseError && error.code;
+          if (code === LOCK_TIMED_OUT)
+            throw busy('waited_too_long', {limit: 2});
+          if (code !== DEADLOCK || tries > DEADLOCK_RETRIES) throw error;
         }
       }
     },

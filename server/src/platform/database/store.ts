@@ -128,6 +128,8 @@ export type ReadTable = (
 export interface WriteOptions {
   /** Such a write shares its commit with no other. A huge one also gets a larger cache. */
   size?: 'large' | 'huge' | undefined;
+  /** Is refused as busy, where it would wait long for one organisation's lock. */
+  impatient?: boolean;
 }
 
 /** What each thread of this process opens the embedded database with. */

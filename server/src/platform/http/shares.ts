@@ -29,7 +29,7 @@ const lane = (
 /**
  * Each kind of work has its own queue, so punches never wait in another's. SQLite
  * commits many writes at once. On PostgreSQL each holds a connection, even while it
- * waits for a lock, so the other kinds together must leave some for punches.
+ * waits for a lock, so one organisation's kinds together must leave some for the rest.
  */
 const lanesOn = (dialect: Dialect) => ({
   /** Finding out whose token a call carries. Only on PostgreSQL does that take a connection. */
@@ -37,9 +37,11 @@ const lanesOn = (dialect: Dialect) => ({
     dialect === 'sqlite' ? [8, 1024, 2048] : [8, 64, 128],
     [256, 10_000, 20_000],
   ),
-  punch: lane(dialect === 'sqlite' ? [1, 256, 512] : [1, 32, 64]),
+  punch: lane(dialect === 'sqlite' ? [1, 256, 512] : [1, 8, 64]),
   read: lane([8, 32, 64]),
   write: lane(dialect === 'sqlite' ? [32, 32, 64] : [4, 4, 7]),
+  /** A punch can need a refresh first, so this waits behind no hash and no lock of an import. */
+  refresh: lane(dialect === 'sqlite' ? [32, 32, 64] : [4, 4, 7]),
   bulk: lane([1, 2, 3]),
   /** Passwords and codes. More than these could not be hashed within the wait. */
   account: lane([2, 4, 4], [128, 1000, 2000]),
