@@ -30,17 +30,22 @@ export function failureOfSend(error: unknown): SmtpFailure {
   const {
     code,
     command = '',
+    response = '',
     responseCode,
   } = error as {
     code?: string;
     command?: string;
+    response?: string;
     responseCode?: number;
   };
   const reply = responseCode ?? code;
   if (code === 'EAUTH' || responseCode === SIGN_IN_FIRST)
     return {refused: 'sender', reply};
   const forGood = responseCode !== undefined && responseCode >= 500;
-  return {refused: forGood ? REFUSED_AT[command] : undefined, reply};
+  const refused = forGood ? REFUSED_AT[command] : undefined;
+  // Status 5.7 is a policy (RFC 3463), such as no relaying: the operator can mend that.
+  const byPolicy = refused === 'recipient' && /^\d{3}[ -]5\.7\./.test(response);
+  return {refused: byPolicy ? 'text' : refused, reply};
 }
 
 type Sender = Pick<Settings, 'publicUrl' | 'mailFrom'>;

@@ -107,6 +107,15 @@ test('E8 a recipient who is refused for good is given up, and one who is deferre
   ]);
 });
 
+test('E8 mail that a relay refuses by policy goes out once that is mended', async () => {
+  const {mailbox, admin, inviteOf} = await setUp();
+  mailbox.refusal = '554 5.7.1 Relay access denied';
+  const bo = await addEmployee(admin);
+  await expect.poll(() => inviteOf(bo)).toMatchObject({state: 'failed'});
+  mailbox.refusal = null;
+  await expect.poll(() => inviteOf(bo)).toMatchObject({state: 'sent'});
+});
+
 test('E8 a refused text is tried for as long as a daily quota lasts, and no longer', async () => {
   const {mailbox, server, admin, rows, later} = await setUp();
   mailbox.textRefusal = '550 5.4.5 Daily sending limit exceeded';

@@ -38,6 +38,8 @@ const isThis = ({employeeId, id}: MailRow) => ({employeeId, id});
 
 /** Takes a mail for this node alone, and puts it into words. */
 async function claim(db: Tx, due: MailRow, origin: string) {
+  // Before the mail's row, as an edit takes them.
+  await db.lockPerson(due.employeeId);
   const mail = await db
     .update('mails')
     .set({dueAt: now() + LEASE_MS})
