@@ -63,7 +63,6 @@ const leavePreview = z.object({
     z.object({year: z.int(), days: z.number(), remaining: z.number()}),
   ),
 });
-export type LeavePreview = z.infer<typeof leavePreview>;
 
 export const leaveRoutes = {
   listLeaveRequests: {

@@ -42,6 +42,8 @@ export const payslipRoutes = {
     access: 'admin',
     body: payslipFields.extend({
       replace: z.boolean().default(false),
+      /** With `version`: the payslip that was seen, since another can have taken its place. */
+      replacesId: id.optional(),
       ...guarded,
     }),
     reply: payslip,

@@ -5,7 +5,7 @@ import {lockForChange} from '../platform/access';
 import type {WriteContext} from '../platform/context';
 import {newId} from '../platform/ids';
 import {Refusal} from '../platform/refusal';
-import {refuseStale} from '../platform/versions';
+import {refuseStale, staleRecord} from '../platform/versions';
 import {describePayslip} from './read';
 
 /** One payslip a month. A replacement keeps the id, and the old file goes. */
@@ -15,6 +15,7 @@ export async function addPayslip(
     employeeId,
     fileId,
     replace,
+    replacesId,
     version,
     ...month
   }: RouteRequest<'addPayslip'>['body'],
@@ -41,6 +42,7 @@ export async function addPayslip(
         params: {name},
         extra: {current},
       });
+    if (replacesId && replacesId !== old.id) throw staleRecord(current);
     refuseStale(current, version);
     await db.delete('payslips').where('id', '=', old.id).execute();
     await detachFile(db, old.fileId);

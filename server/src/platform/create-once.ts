@@ -16,7 +16,10 @@ interface Creation<Fields, Stored> {
  */
 export async function createOnce<
   Fields extends {id?: string | undefined},
-  Stored extends Record<keyof Fields, unknown> & {requestedBy?: string},
+  Stored extends Record<keyof Fields, unknown> & {
+    requestedBy?: string;
+    status?: string;
+  },
 >({db, me}: WriteContext, {sent, find, create}: Creation<Fields, Stored>) {
   if (!sent.id) return create(newId());
   await db.lockValue(`id:${sent.id}`);
@@ -25,7 +28,9 @@ export async function createOnce<
   // A request is shown only to its sender. Leave types and holidays are everyone's.
   if (current.requestedBy && current.requestedBy !== me.id)
     throw new Refusal(409, 'id_taken', {field: 'id'});
-  if (!holdsAll(current, sent))
+  const closed =
+    current.status === 'rejected' || current.status === 'cancelled';
+  if (closed || !holdsAll(current, sent))
     throw new Refusal(409, 'already_saved', {extra: {current}});
   return current;
 }

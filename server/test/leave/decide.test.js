@@ -163,3 +163,12 @@ test('E9 pending leave moves to the manager who takes over', async () => {
     status: 200,
   });
 });
+
+test('E6 a closed request that is posted again is not passed off as a new one', async () => {
+  const {id} = await team.pending('2027-03-01', '2027-03-02');
+  await team.decide({id}, {status: 'rejected', comment: 'Stocktake'});
+  expect(await team.apply('2027-03-01', '2027-03-02', {id})).toMatchObject({
+    status: 409,
+    body: {code: 'already_saved', current: {status: 'rejected'}},
+  });
+});

@@ -314,6 +314,17 @@ test('a payslip that was replaced meanwhile is neither deleted nor replaced unse
   );
 });
 
+test('a payslip that took the place of a deleted one is not replaced unseen', async () => {
+  const {body: seen} = await addPayslip(pdf('First'));
+  await team.admin.ok.delete(`/payslips/${seen.id}`);
+  const {body: current} = await addPayslip(pdf('Corrected'));
+  const replacing = {replace: true, replacesId: seen.id, version: seen.version};
+  expect(await addPayslip(pdf('Third'), replacing)).toMatchObject({
+    status: 409,
+    body: {current},
+  });
+});
+
 test('a payslip that is sent again is stored and announced once', async () => {
   const fileId = await uploadBy(team.admin);
   const first = await addPayslip(pdf(), {fileId});

@@ -69,7 +69,7 @@ test.skipIf(inject('postgresUrl'))(
 
 async function schemaAfter(fill, work = async () => undefined) {
   const {env, remove} = await emptyStorage();
-  fill(env);
+  await fill(env);
   const database = await openDatabase(readSettings(env), {asItIs: true});
   onTestFinished(() => database.close().finally(remove));
   await database.write(work);

@@ -1,4 +1,4 @@
-import {fields, yearOf, type Payslip} from '@hrms/core';
+import {fields, periodOf, yearOf, type Payslip} from '@hrms/core';
 import {useConfirm} from 'components/sheets/ConfirmSheet';
 import type {Attempt} from 'lib/forms/saving';
 import {useFormat} from 'lib/useFormat';
@@ -31,11 +31,11 @@ export function useGivePayslip() {
   const upload = useUpload();
   const add = useAddPayslip();
   // A payslip keeps its id when it is replaced, so its file shows which try was saved.
-  const fileIds = useRef(new WeakMap<PickedFile, string>()).current;
+  const fileIds = useRef(new Map<PickedFile['content'], string>()).current;
 
   async function send({body: {employee, month, file}}: Sent) {
     const fileId = await upload(file);
-    fileIds.set(file, fileId);
+    fileIds.set(file.content, fileId);
     const body = {employeeId: employee.id, ...monthOf(month), fileId};
     return add({body}).catch(async (error: unknown) => {
       const {code, body: refusal} = asApiError(error);
@@ -51,13 +51,18 @@ export function useGivePayslip() {
           danger: true,
         }));
       if (!replace) throw error;
-      const {version} = refusal.current as Payslip;
-      return add({body: {...body, replace, version}});
+      const {id: replacesId, version} = refusal.current as Payslip;
+      return add({body: {...body, replace, replacesId, version}});
     });
   }
 
-  const findSaved = ({body: {employee, file}}: Sent) =>
-    findPayslip(employee.id, ({fileId}) => fileId === fileIds.get(file));
+  const findSaved = ({body: {employee, month, file}}: Sent) =>
+    findPayslip(
+      employee.id,
+      (payslip) =>
+        payslip.fileId === fileIds.get(file.content) &&
+        periodOf(payslip) === month,
+    );
 
   return {kind: 'once', send, findSaved} as const;
 }
