@@ -142,7 +142,7 @@ test('an edit that deactivates shows a last day that was scheduled meanwhile', a
   await page.getByRole('switch', {name: 'Active'}).click();
   await admin.ok.post(`${path}/deactivate`, {lastDay: theirs});
   await button(page, 'Save and deactivate').click();
-  await see(page, /^Last day set to/);
+  await see(page, 'Last day: you both changed it.');
   expect(await admin.ok.get(path)).toMatchObject({
     active: true,
     lastDay: theirs,

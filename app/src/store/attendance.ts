@@ -31,5 +31,9 @@ export async function readApproval({employeeId, date}: AttendanceDay) {
     query: {month: date.slice(0, 7), employeeId},
   });
   const day = items.find((each) => each.date === date);
-  return {status: day?.approval, decidedBy: day?.approvedBy};
+  return {
+    status: day?.approval,
+    decidedBy: day?.approvedBy,
+    comment: day?.comment,
+  };
 }

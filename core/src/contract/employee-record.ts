@@ -9,6 +9,7 @@ import {
   language,
   line,
   paragraph,
+  personRef,
   role,
   schedule,
 } from './fields';
@@ -61,6 +62,8 @@ export const employee = z.object({
   joinDate: date,
   /** Set on a leaver, and on someone whose deactivation is scheduled. */
   lastDay: date.nullable(),
+  /** Who was chosen to take over on a scheduled last day; null is nobody. Only for an admin who reads this one record. */
+  successor: personRef.nullable().optional(),
   department: z.string().nullable(),
   jobTitle: z.string().nullable(),
   phone: z.string().nullable(),

@@ -53,11 +53,13 @@ const acceptedMeanwhile = {
   stored: {status: 'active'},
 };
 
-const choosing = (action) => async (page) => {
-  await tap('Select people')(page);
-  await tick(page, 'Eli Roth');
-  await tap(action)(page);
-};
+const choosing =
+  (action, name = 'Eli Roth') =>
+  async (page) => {
+    await tap('Select people')(page);
+    await tick(page, name);
+    await tap(action)(page);
+  };
 
 const onLastDay = (first) => async (page) => {
   await first(page);
@@ -111,6 +113,7 @@ export const employeeRows = [
       change: doing('deactivate', {lastDay: '2027-03-12'}),
       told: CONFLICT,
       stored: {status: 'active', lastDay: '2027-03-12'},
+      merged: {status: 'inactive', lastDay: '2027-03-01'},
     },
   },
   {
@@ -142,6 +145,7 @@ export const employeeRows = [
       change: doing('deactivate', {lastDay: '2027-03-12'}),
       told: CONFLICT,
       stored: {status: 'active', lastDay: '2027-03-12'},
+      merged: {status: 'inactive', lastDay: '2027-03-01'},
     },
   },
   {
@@ -220,6 +224,26 @@ export const employeeRows = [
       return recordOf(world);
     },
     stored: {status: 'active'},
+    meanwhile: acceptedMeanwhile,
+  },
+  {
+    ...invited,
+    name: 'Resend an invite',
+    route: 'inviteEmployee',
+    press: 'Resend',
+    told: 'A new invite is on its way to',
+    stored: {done: {invited: 2}},
+    meanwhile: acceptedMeanwhile,
+  },
+  {
+    ...invited,
+    name: 'Invite in bulk',
+    route: 'changeEmployees',
+    at: 'employees',
+    open: choosing('Invite', 'Bo Berg'),
+    press: 'Invite',
+    told: 'it is not known whether they were invited',
+    stored: {done: {invited: 2}},
     meanwhile: acceptedMeanwhile,
   },
   {

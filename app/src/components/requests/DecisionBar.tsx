@@ -1,7 +1,7 @@
 import {decision, type Decision} from '@hrms/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {savedIf, sendChecked} from 'lib/forms/outcome';
+import {holding, savedIf, sendChecked} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useAction} from 'lib/useAction';
 import {useMe} from 'store/session/hooks';
@@ -16,7 +16,9 @@ interface Props {
   name: string;
   decide: (body: Decision) => Promise<unknown>;
   /** How the item stands on the server. */
-  read: () => Promise<{status?: string | null; decidedBy?: string | null}>;
+  read: () => Promise<
+    Partial<Record<keyof Decision | 'decidedBy', string | null>>
+  >;
   onDecided?: () => void;
 }
 
@@ -29,11 +31,8 @@ export function DecisionBar({name, decide, read, onDecided}: Props) {
   // The item counts as pending until it has been read again.
   const [done, setDone] = useState(false);
 
-  const findOwn = (status: Decision['status']) =>
-    savedIf(
-      read(),
-      (item) => item.status === status && item.decidedBy === me.id,
-    );
+  const findOwn = (body: Decision) =>
+    savedIf(read(), holding({...body, decidedBy: me.id}));
 
   function finish(status: Decision['status']) {
     setRejecting(false);
@@ -45,7 +44,7 @@ export function DecisionBar({name, decide, read, onDecided}: Props) {
   const approval = useAction(async () => {
     await sendChecked(
       () => decide({status: 'approved'}),
-      () => findOwn('approved'),
+      () => findOwn({status: 'approved'}),
     );
     finish('approved');
   });
@@ -70,7 +69,7 @@ export function DecisionBar({name, decide, read, onDecided}: Props) {
         <RejectSheet
           name={name}
           decide={decide}
-          findSaved={() => findOwn('rejected')}
+          findSaved={findOwn}
           onSaved={() => finish('rejected')}
           onClose={() => setRejecting(false)}
         />
@@ -80,7 +79,7 @@ export function DecisionBar({name, decide, read, onDecided}: Props) {
 }
 
 interface RejectProps extends Pick<Props, 'name' | 'decide'> {
-  findSaved: () => Promise<unknown>;
+  findSaved: (body: Decision) => Promise<unknown>;
   onSaved: () => void;
   onClose: () => void;
 }
@@ -91,7 +90,11 @@ function RejectSheet({name, decide, findSaved, onSaved, onClose}: RejectProps) {
     schema: decision,
     defaults: {comment: ''},
     toInput: ({comment}) => ({status: 'rejected', comment: comment || null}),
-    saving: {kind: 'once', send: ({body}) => decide(body), findSaved},
+    saving: {
+      kind: 'once',
+      send: ({body}) => decide(body),
+      findSaved: ({body}) => findSaved(body),
+    },
     onSaved,
   });
   return (

@@ -39,11 +39,7 @@ export function OptionSheet<Value>(props: Props<Value>) {
   }
 
   return (
-    <Sheet
-      flush
-      title={props.title}
-      leaveFor={waiting}
-      onClose={onClose}>
+    <Sheet flush title={props.title} leaveFor={waiting} onClose={onClose}>
       {options.map(({value, label, hint, icon}, index) => {
         const chosen = 'value' in props && value === props.value;
         return (

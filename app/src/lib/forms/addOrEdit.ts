@@ -36,6 +36,6 @@ export function addOrEdit<
     send: ({id, body}) => add({body: {...body, id}}),
     findSaved: ({id}) => read(id),
     amend: ({id, version}, {body}) =>
-      update({params: {id}, body: {...body, version}}),
+      update({params: {id}, body: {...body, version, supersede: true}}),
   };
 }

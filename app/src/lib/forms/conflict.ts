@@ -6,11 +6,12 @@ export type Differences<Values> = (
   other: Values,
 ) => (keyof Values)[];
 
+export type Sides<Values> = Record<'base' | 'mine' | 'theirs', Values>;
+
 /** An edit that someone else's save overtook (E6). */
-export interface Conflict<Values> {
-  base: Values;
-  mine: Values;
-  theirs: Values;
+export interface Conflict<Values> extends Sides<Values> {
+  /** See `Edit.decides`. */
+  decided: (keyof Values)[];
   /** Changed only by them. */
   taken: (keyof Values)[];
   /** Changed by both, to different values. */
@@ -19,7 +20,8 @@ export interface Conflict<Values> {
 
 /** `unanswered` are this form's own saves that may have arrived: what they set is nobody else's change. */
 export function conflictOf<Values extends object>(
-  sides: Pick<Conflict<Values>, 'base' | 'mine' | 'theirs'>,
+  sides: Sides<Values>,
+  decided: (keyof Values)[],
   unanswered: Values[],
   differences: Differences<Values>,
 ): Conflict<Values> {
@@ -28,7 +30,7 @@ export function conflictOf<Values extends object>(
     difference(differences(sides.base, sent), differences(sent, theirs)),
   );
   const base = {...sides.base, ...pick(theirs, own)};
-  const edited = differences(base, mine);
+  const edited = [...differences(base, mine), ...decided];
   const changed = intersection(
     differences(base, theirs),
     differences(mine, theirs),
@@ -37,6 +39,7 @@ export function conflictOf<Values extends object>(
     base,
     mine,
     theirs,
+    decided,
     taken: difference(changed, edited),
     contested: intersection(changed, edited),
   };

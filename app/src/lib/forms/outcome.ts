@@ -6,6 +6,14 @@ type Outcome = 'notSaved' | 'unknown' | 'savedEarlier';
 export const outcomeError = (code: Outcome) =>
   new ApiError(0, {code, message: i18n.t(`common.outcome.${code}`)});
 
+/** A refusal of what was typed after an earlier try had been saved. It tells of both. */
+export const notAmended = ({status, body}: ApiError) =>
+  new ApiError(status, {
+    ...body,
+    savedEarlier: true,
+    message: `${i18n.t('common.outcome.notAmended')} ${body.message}`,
+  });
+
 const isSilence = (error: unknown) =>
   error instanceof ApiError && error.offline;
 
@@ -50,6 +58,13 @@ export const savedIf = <Stored>(
   reading: Promise<Stored>,
   isSaved: (record: Stored) => unknown,
 ) => reading.then((record) => (isSaved(record) ? record : undefined));
+
+/** Whether a record holds each value that a body gives: for `savedIf`. */
+export const holding = (body: object) => (record: object) =>
+  Object.entries(body).every(
+    ([field, value]) =>
+      value === undefined || value === Reflect.get(record, field),
+  );
 
 /** Deletes a record. If it is gone, it does not matter which press removed it. */
 export const removeChecked = (

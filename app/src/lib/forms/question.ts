@@ -1,12 +1,12 @@
 import {isEqual} from 'es-toolkit';
 import type {Conflict} from './conflict';
-import type {Described} from './saving';
+import type {Edit} from './saving';
 
 type Side = 'mine' | 'theirs';
 
 interface Form<Values> {
   values: Values;
-  describe: (values: Values) => Record<keyof Values, Described>;
+  describe: Edit<Values, unknown, unknown>['describe'];
   set: (field: keyof Values, value: Values[keyof Values]) => void;
   close: () => void;
 }
@@ -17,7 +17,7 @@ export function questionOf<Values>(
   {values, describe, set, close}: Form<Values>,
 ) {
   const base = describe(conflict.base);
-  const mine = describe(conflict.mine);
+  const mine = describe(conflict.mine, true);
   const theirs = describe(conflict.theirs);
   const chosen = (field: keyof Values): Side =>
     isEqual(values[field], conflict.theirs[field]) ? 'theirs' : 'mine';
@@ -29,11 +29,15 @@ export function questionOf<Values>(
     }),
     contested: conflict.contested.map((field) => {
       const [label, text] = mine[field];
+      const fields = conflict.decided.includes(field)
+        ? conflict.decided
+        : [field];
       return {
         label,
         texts: {mine: text, theirs: theirs[field][1]},
         chosen: chosen(field),
-        choose: (side: Side) => set(field, conflict[side][field]),
+        choose: (side: Side) =>
+          fields.forEach((each) => set(each, conflict[side][each])),
       };
     }),
   };

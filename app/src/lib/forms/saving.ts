@@ -1,4 +1,5 @@
 import type {EditGuard} from '@hrms/core';
+import type {Sides} from './conflict';
 
 /** One press of a form's button. */
 export interface Attempt<Values, Body> {
@@ -18,7 +19,7 @@ interface Repeatable<Values, Body, Result> {
 export interface Once<Values, Body, Result> {
   kind: 'once';
   send: (attempt: Attempt<Values, Body>) => Promise<Result>;
-  /** What an attempt that got no answer has saved. Undefined or a 404 means nothing. */
+  /** What an attempt that got no answer has saved. Undefined or a 404 means nothing. Without `amend`, it must tell attempts apart. */
   findSaved: (attempt: Attempt<Values, Body>) => Promise<Result | undefined>;
   /** Brings what `earlier` saved in line with what was typed since. Without it, the form says that they differ. */
   amend?: (
@@ -50,10 +51,12 @@ export interface Edit<Values, Body, Stored> {
   valuesOf: (record: Stored) => Values;
   read: () => Promise<Stored>;
   send: (change: Change<Values, Body, Stored>) => Promise<Stored>;
-  /** Whether a record shows the edit as made, where its fields alone don't tell. */
-  holds?: (record: Stored, body: Body) => boolean;
-  /** Each field's name and value in words, for the question of whose change stays. */
-  describe: (values: Values) => Record<keyof Values, Described>;
+  /** Whether a record shows the edit as made, where its fields alone don't tell. `missing` are the edited ones that it does not show. */
+  holds?: (record: Stored, body: Body, missing: (keyof Values)[]) => boolean;
+  /** Fields that the save decides even where they look untouched, as "Now" does a last day. They are chosen as one. */
+  decides?: (sides: Sides<Values>) => (keyof Values)[];
+  /** Each field's name and value in words, for the question of whose change stays. `own` values are what was typed. */
+  describe: (values: Values, own?: boolean) => Record<keyof Values, Described>;
 }
 
 export type Described = [label: string, text: string | null];

@@ -1,4 +1,4 @@
-import {isEqual, pick} from 'es-toolkit';
+import {intersection, isEqual, pick} from 'es-toolkit';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {conflictOf, type Conflict} from './conflict';
 import {isStale, mayHaveArrived, readTruth, sendChecked} from './outcome';
@@ -9,13 +9,15 @@ interface Form<Values> {
   meaningOf: (values: Values) => unknown;
   /** Sets the values that count as saved, and those that the fields hold. */
   show: (saved: Values, typed?: Values) => void;
+  /** The fields that were changed while these values were being saved. */
+  typedSince: (sent: Values) => Partial<Values>;
   untouched: boolean;
 }
 
 /** Saves an edit on the version that it was made on, and merges it with a newer one (E6). */
 export function useEdit<Values extends object, Body, Stored extends Versioned>(
   edit: Edit<Values, Body, Stored> | undefined,
-  {meaningOf, show, untouched}: Form<Values>,
+  {meaningOf, show, typedSince, untouched}: Form<Values>,
 ) {
   type Saving = Edit<Values, Body, Stored>;
   const [base, setBase] = useState(edit?.record);
@@ -36,7 +38,13 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
   }
 
   const behind = edit && base && edit.record.version > base.version;
-  const follow = useEffectEvent(() => edit && moveTo(edit, edit.record));
+  const follow = useEffectEvent(() => {
+    if (!edit || !base || unanswered.current.length > 0) return;
+    const mine = edit.valuesOf(base);
+    const theirs = edit.valuesOf(edit.record);
+    if (!edit.decides?.({base: mine, mine, theirs}).length)
+      moveTo(edit, edit.record);
+  });
   useEffect(() => {
     if (behind && untouched && !conflict) follow();
   }, [behind, untouched, conflict]);
@@ -44,12 +52,15 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
   /** Puts the edit on the newer record. False if the person has to look at it first. */
   function merge(saving: Saving, from: Stored, to: Stored, mine: Values) {
     const theirs = saving.valuesOf(to);
+    const sides = {base: saving.valuesOf(from), mine, theirs};
     const found = conflictOf(
-      {base: saving.valuesOf(from), mine, theirs},
+      sides,
+      saving.decides?.(sides) ?? [],
       unanswered.current,
       differences,
     );
-    moveTo(saving, to, {...mine, ...pick(theirs, found.taken)});
+    const taken = pick(theirs, found.taken);
+    moveTo(saving, to, {...mine, ...taken, ...typedSince(mine)});
     const clear = found.taken.length + found.contested.length === 0;
     if (!clear) setConflict(found);
     return clear;
@@ -71,11 +82,11 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
       ...(unanswered.current.length > 0 && {supersede: true}),
     };
     const repeated = unanswered.current.every((sent) => isEqual(sent, mine));
-    const holds = (record: Stored) =>
-      saving.holds?.(record, body) ??
-      !differences(saving.valuesOf(record), mine).some((field) =>
-        changed.includes(field),
-      );
+    function holds(record: Stored) {
+      const stored = saving.valuesOf(record);
+      const missing = intersection(differences(stored, mine), changed);
+      return saving.holds?.(record, body, missing) ?? missing.length === 0;
+    }
 
     /** The record, if an attempt with no answer may have changed it. */
     async function readIfNewer() {
@@ -91,7 +102,7 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
       });
 
     function finish(saved: Stored) {
-      moveTo(saving, saved);
+      moveTo(saving, saved, {...saving.valuesOf(saved), ...typedSince(mine)});
       return saved;
     }
 
@@ -116,5 +127,7 @@ export function useEdit<Values extends object, Body, Stored extends Versioned>(
     }
   }
 
-  return {base, conflict, save, closeConflict: () => setConflict(undefined)};
+  const closeConflict = () => setConflict(undefined);
+  const waiting = unanswered.current.length > 0;
+  return {base, conflict, waiting, save, closeConflict};
 }

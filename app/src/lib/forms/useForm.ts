@@ -1,5 +1,5 @@
 import {describeIssues} from '@hrms/core';
-import {mapValues} from 'es-toolkit';
+import {isEqual, mapValues, pickBy} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {
   get,
@@ -62,7 +62,7 @@ export function useForm<
   type Body = z.output<Schema>;
   const editing = saving.kind === 'edit' ? saving : undefined;
   /** It is not known whether the last attempt was saved. */
-  const [unsure, setUnsure] = useState(false);
+  const [unknown, setUnknown] = useState(false);
   const [refusal, setRefusal] = useState<ApiError>();
   const [faults, setFaults] = useState<Messages>({});
   const tell = useSnackbar();
@@ -88,17 +88,21 @@ export function useForm<
   const {isDirty, isSubmitted} = form.formState;
   const once = useOnce<Values, Body, Result>();
   const edit = useEdit<Values, Body, Result & Versioned>(editing, {
-    untouched: !isDirty && !busy && !unsure,
+    untouched: !isDirty && !busy && !unknown,
     meaningOf(some) {
       const input = toInput(some);
       // A field that the schema leaves out still counts.
       return Object.assign({}, input, schema.safeParse(input).data);
     },
+    typedSince: (sent) =>
+      pickBy(form.getValues(), (value, name) => !isEqual(value, sent[name])),
     show(saved, typed) {
       form.reset(saved);
       if (typed) form.reset(typed, {keepDefaultValues: true});
     },
   });
+  // An attempt with no answer may yet arrive, whatever the fields hold.
+  const unsure = unknown || once.waiting || edit.waiting;
   const dirty = isDirty || unsure || edit.conflict !== undefined;
   const release = useLeaveGuard(guard && dirty, unsure);
 
@@ -130,7 +134,7 @@ export function useForm<
     if (Object.keys(found).length > 0) return;
     try {
       const saved = await save(current);
-      setUnsure(false);
+      setUnknown(false);
       if (!saved) return;
       release();
       shieldLastTap();
@@ -138,7 +142,7 @@ export function useForm<
       await options.onSaved?.(saved.result, current);
     } catch (thrown) {
       const error = asApiError(thrown);
-      setUnsure(error.code === 'unknown');
+      setUnknown(error.code === 'unknown');
       setRefusal(error);
       show(error.fields);
     }
@@ -179,6 +183,7 @@ export function useForm<
 
   /** What to say beside the button. A fault with no field on screen is never hidden. */
   function summary() {
+    if (refusal?.body.savedEarlier) return refusal.message;
     const paths = Object.keys(faults);
     const shown = [...inputs.current.keys()];
     const homeless = paths.find((path) => !shown.some(covers(path)));

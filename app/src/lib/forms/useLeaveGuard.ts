@@ -20,6 +20,9 @@ export function useLeaveGuard(unsaved: boolean, unsure = false) {
 
   useEffect(() => {
     armed.current = unsaved;
+  });
+
+  useEffect(() => {
     if (!unsaved) return;
     const stopAsking = navigation.addListener('beforeRemove', (event) => {
       if (!armed.current) return;

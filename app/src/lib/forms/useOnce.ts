@@ -1,7 +1,14 @@
 import {isEqual, uniqWith} from 'es-toolkit';
 import {useRef, useState} from 'react';
+import {asApiError} from 'services/api/errors';
 import {newId} from 'services/device/id';
-import {mayHaveArrived, outcomeError, readTruth, sendChecked} from './outcome';
+import {
+  mayHaveArrived,
+  notAmended,
+  outcomeError,
+  readTruth,
+  sendChecked,
+} from './outcome';
 import type {Attempt, Once} from './saving';
 
 /** Saves at most once, however often the button is pressed and whatever is typed in between. */
@@ -41,7 +48,7 @@ export function useOnce<Values, Body, Result>() {
       throw outcomeError('savedEarlier');
     }
     return saving.amend(saved, attempt, by).catch((error: unknown) => {
-      if (!mayHaveArrived(error)) throw error;
+      if (!mayHaveArrived(error)) throw notAmended(asApiError(error));
       unanswered.current.push(attempt);
       throw outcomeError('unknown');
     });
@@ -54,12 +61,15 @@ export function useOnce<Values, Body, Result>() {
         () => send(saving, attempt),
         () => findArrived(saving),
       ));
-    const result = same(by, attempt)
-      ? saved
-      : await amend(saving, saved, attempt, by);
+    // A record that is found by its id alone may come from any of the attempts.
+    const suspects = saving.amend ? unanswered.current : [by];
+    const result =
+      by === attempt || suspects.every((sent) => same(sent, attempt))
+        ? saved
+        : await amend(saving, saved, attempt, by);
     startAnew();
     return result;
   }
 
-  return {id, save};
+  return {id, waiting: unanswered.current.length > 0, save};
 }

@@ -47,6 +47,8 @@ export const common = {
       'The server did not answer, and so far this is not saved. Try again.',
     unknown:
       'The server cannot be reached, so it is not known whether this was saved. Check the connection; it is safe to try again.',
+    notAmended:
+      'An earlier try was saved after all, with what you had entered then. What you changed since is not saved.',
     savedEarlier:
       'An earlier try was saved after all, with what you had entered then. Check it before you send this as well.',
   },

@@ -231,10 +231,13 @@ export const employees = {
     correct: 'Add the punch-out',
     done: '{{name}} was deactivated.',
     scheduled: 'Last day: {{date}}',
+    replaces: 'This replaces the last day set for {{name}}, {{date}}.',
     scheduledHint: 'They are deactivated when that day ends.',
     change: 'Change',
     callOff: 'Call off',
     calledOff: '{{name}} stays.',
+    calledOffMeanwhile:
+      'Someone has called off this last day. If they are still leaving, close this and start again.',
     leftHint:
       'Their last day was {{date}}. They cannot sign in, and their records are kept.',
   },
@@ -281,6 +284,8 @@ export const employees = {
     overwrite_other: 'Change these {{count}} too',
     changedMeanwhile: 'This record has changed since you chose it.',
     self: 'You are among them, and would lose your own access.',
+    inviteUnknown:
+      'No answer came, so it is not known whether they were invited. Inviting them again sends new invites, which replace any earlier ones.',
     deactivateHint:
       'They are signed out and cannot sign in. Leave after the last day is cancelled, and leave across it is cut short. Their days, leave and payslips are kept.',
     submit: {

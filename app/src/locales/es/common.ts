@@ -53,6 +53,8 @@ export const common: typeof english = {
       'El servidor no ha respondido y, por ahora, esto no está guardado. Inténtalo de nuevo.',
     unknown:
       'No se puede conectar con el servidor, así que no se sabe si se ha guardado. Comprueba la conexión; puedes reintentarlo sin riesgo.',
+    notAmended:
+      'Al final se guardó un intento anterior, con lo que habías escrito entonces. Lo que has cambiado después no está guardado.',
     savedEarlier:
       'Al final se guardó un intento anterior, con lo que habías escrito entonces. Revísalo antes de enviar también este.',
   },

@@ -236,10 +236,13 @@ export const employees: typeof english = {
     correct: 'Añadir la salida',
     done: 'Se ha dado de baja a {{name}}.',
     scheduled: 'Último día: {{date}}',
+    replaces: 'Esto sustituye el último día fijado para {{name}}, {{date}}.',
     scheduledHint: 'Causará baja al terminar ese día.',
     change: 'Cambiar',
     callOff: 'Anular la baja',
     calledOff: '{{name}} se queda.',
+    calledOffMeanwhile:
+      'Alguien ha anulado este último día. Si la baja sigue en pie, cierra esto y empieza de nuevo.',
     leftHint:
       'Su último día fue el {{date}}. No puede iniciar sesión y sus datos se conservan.',
   },
@@ -286,6 +289,8 @@ export const employees: typeof english = {
     overwrite_one: 'Cambiar también a esta persona',
     overwrite_other: 'Cambiar también a estas {{count}}',
     changedMeanwhile: 'Esta ficha ha cambiado desde que la elegiste.',
+    inviteUnknown:
+      'No ha llegado respuesta, así que no se sabe si se les ha invitado. Si los invitas de nuevo, las nuevas invitaciones sustituyen a las anteriores.',
     deactivateHint:
       'Se cierran sus sesiones y no podrán entrar. Los permisos posteriores al último día se cancelan, y los que lo abarcan se acortan. Sus jornadas, permisos y nóminas se conservan.',
     submit: {

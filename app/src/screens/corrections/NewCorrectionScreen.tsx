@@ -14,6 +14,7 @@ import {PersonField, type Person} from 'components/fields/PersonField';
 import {SubmitButton} from 'components/fields/SubmitButton';
 import {TextField} from 'components/fields/TextField';
 import {Screen} from 'layouts/Screen';
+import {holding, savedIf} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import type {ScreenProps} from 'navigation/routes';
@@ -55,7 +56,11 @@ export default function NewCorrectionScreen({
     saving: {
       kind: 'once',
       send: ({id, body}) => send({body: {...body, id}}),
-      findSaved: ({id}): Promise<Correction> => readCorrection(id),
+      findSaved: ({id, body}) =>
+        savedIf<Correction>(
+          readCorrection(id),
+          holding({...body, employeeId: body.employeeId ?? me.id}),
+        ),
     },
     done: t('corrections.form.sent'),
     onSaved({id, employeeId}) {

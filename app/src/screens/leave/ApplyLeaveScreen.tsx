@@ -1,5 +1,7 @@
 import {routes, yearOf, type LeaveBalance, type Period} from '@hrms/core';
 import {mdiBeach} from '@mdi/js';
+import {isEqual} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from 'components/Card';
 import {SwitchField} from 'components/fields/Choice';
@@ -10,6 +12,7 @@ import {TextField} from 'components/fields/TextField';
 import {BalanceTiles} from 'components/requests/BalanceTiles';
 import {EmptyState} from 'components/States';
 import {Screen} from 'layouts/Screen';
+import {holding, savedIf} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
 import {useAppNavigation, type ScreenProps} from 'navigation/routes';
@@ -39,6 +42,9 @@ function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
   const navigation = useAppNavigation();
   const upload = useUpload();
   const requestLeave = useRequestLeave();
+  const [filesById] = useState(
+    () => new Map<string | null, PickedFile | null>(),
+  );
   // With one type on offer there is nothing to choose.
   const only = offered.length === 1 ? offered[0]?.leaveTypeId : undefined;
   const plan = ({leaveTypeId, dates, halfDay}: typeof BLANK) => ({
@@ -58,11 +64,18 @@ function useLeaveForm(employeeId: string | undefined, offered: LeaveBalance[]) {
     }),
     saving: {
       kind: 'once',
-      send: async ({id, body, values: {file}}) =>
-        requestLeave({
-          body: {...body, id, attachmentFileId: file && (await upload(file))},
-        }),
-      findSaved: ({id}) => readLeaveRequest(id),
+      async send({id, body, values: {file}}) {
+        const attachmentFileId = file && (await upload(file));
+        filesById.set(attachmentFileId, file);
+        return requestLeave({body: {...body, id, attachmentFileId}});
+      },
+      findSaved: ({id, body, values: {file}}) =>
+        savedIf(
+          readLeaveRequest(id),
+          (saved) =>
+            holding(body)(saved) &&
+            isEqual(filesById.get(saved.attachmentFileId), file),
+        ),
     },
     done: t('leave.sent'),
     onSaved: () => navigation.popTo('Leave', {employeeId}),

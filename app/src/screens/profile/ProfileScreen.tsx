@@ -32,7 +32,7 @@ export default function ProfileScreen() {
   const close = () => setSheet(undefined);
   const chooseLanguage = useAction((language: Language) =>
     sendChecked(
-      () => updateMe({language, version: me.version}),
+      () => updateMe({language, version: me.version, supersede: true}),
       () => savedIf(readMe(), (saved) => saved.language === language),
     ),
   );

@@ -1,4 +1,10 @@
-import {isoInstant, managersAbove, recordActions} from '@hrms/core';
+import {
+  checkManaging,
+  isoInstant,
+  managersAbove,
+  may,
+  recordActions,
+} from '@hrms/core';
 import {pick, sortBy} from 'es-toolkit';
 import {requireAccess} from '../../platform/access';
 import type {Context} from '../../platform/context';
@@ -7,11 +13,22 @@ import {fromJson} from '../../platform/database/tables/columns';
 import {type PageQuery, countRows, readPage} from '../../platform/paging';
 import {found} from '../../platform/refusal';
 import {currentReports, loadChains} from './hierarchy';
-import {findRecord, showEmployee} from './record';
+import {type RecordRow, findRecord, showEmployee} from './record';
 import {isReferredTo} from './remove';
 import {nextFreeCode} from './unique';
 
 const MAX_SUGGESTIONS = 500;
+
+/** Undefined where the reports go to the leaver's own manager, as they do if the chosen one cannot take them (E9). */
+async function successorOf({db, me}: Context, record: RecordRow) {
+  if (!record.handover || !may(me, 'employee.manage', record)) return undefined;
+  const {reassignTo} = fromJson(record.handover);
+  if (typeof reassignTo !== 'string') return reassignTo;
+  const chosen = await findRecord(db, reassignTo);
+  return chosen && !checkManaging(chosen, 'reassignTo')
+    ? pick(chosen, ['id', 'name', 'code'])
+    : undefined;
+}
 
 export async function getEmployee(context: Context, id: string) {
   const {db} = context;
@@ -22,6 +39,7 @@ export async function getEmployee(context: Context, id: string) {
     record.acceptedAt === null && !(await isReferredTo(context, id));
   return {
     ...showEmployee(context, record),
+    successor: await successorOf(context, record),
     managers: managersAbove(above, record).map((manager) =>
       pick(manager, ['id', 'name', 'code']),
     ),

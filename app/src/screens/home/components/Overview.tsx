@@ -23,8 +23,6 @@ const requestLists = [
   {value: 'Corrections', icon: mdiClockEditOutline},
 ] as const;
 
-const approvalTabs = ['attendance', 'leave', 'corrections'] as const;
-
 /** What is waiting, and what is coming. */
 export function Overview({home}: {home: Home}) {
   const {t} = useTranslation();
@@ -33,7 +31,6 @@ export function Overview({home}: {home: Home}) {
   const [choosing, setChoosing] = useState(false);
   const {nextHoliday, pendingRequests} = home;
   const toDecide = sum(Object.values(home.approvals));
-  const tab = approvalTabs.find((name) => home.approvals[name] > 0);
   return (
     <>
       <Card flush>
@@ -43,7 +40,7 @@ export function Overview({home}: {home: Home}) {
             leading={<IconAvatar icon={mdiCheckDecagramOutline} />}
             title={t('home.toDecide')}
             trailing={<CountBadge count={toDecide} />}
-            onPress={() => navigation.navigate('Approvals', {tab})}
+            onPress={() => navigation.navigate('Approvals')}
           />
         )}
         <ListRow

@@ -48,7 +48,8 @@ function useSaving({
       send: async ({id, body}) => put(await readOrganisation(), {...body, id}),
       findSaved: ({id}) =>
         savedIf(readOrganisation(), (current) => officeIn(current, id)),
-      amend: (current, {id, body}) => put(current, {...body, id}),
+      amend: (current, {id, body}) =>
+        put(current, {...body, id}, {supersede: true}),
     };
   }
 

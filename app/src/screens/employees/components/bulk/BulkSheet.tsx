@@ -16,8 +16,9 @@ import {FormSheet} from 'components/sheets/FormSheet';
 import {Sheet} from 'components/sheets/Sheet';
 import {useSnackbar} from 'components/Snackbar';
 import {Text} from 'components/Text';
-import {sendRepeatable} from 'lib/forms/outcome';
+import {mayHaveArrived, sendRepeatable} from 'lib/forms/outcome';
 import {useForm} from 'lib/forms/useForm';
+import {ApiError} from 'services/api/errors';
 import {LONG_TIMEOUT_MS} from 'services/api/http';
 import {useChangeEmployees, useSuggestions} from 'store/employees';
 import {useMe} from 'store/session/hooks';
@@ -25,6 +26,7 @@ import {
   LastDayField,
   LEAVING_NOW,
   leavingInput,
+  ReplacedLastDays,
   SuccessorField,
 } from '../leaving/LeavingFields';
 import {OwnScheduleField} from '../OwnScheduleField';
@@ -94,8 +96,16 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
     }),
     saving: {
       kind: 'repeatable',
-      send: ({body}) =>
-        sendRepeatable(() => change({body}, {timeoutMs: LONG_TIMEOUT_MS})),
+      send({body}) {
+        const send = () => change({body}, {timeoutMs: LONG_TIMEOUT_MS});
+        if (action !== 'invite') return sendRepeatable(send);
+        // A repeat would mail everyone again, so that is the admin's choice.
+        return send().catch((error: unknown) => {
+          if (!mayHaveArrived(error)) throw error;
+          const message = t('employees.bulk.inviteUnknown');
+          throw new ApiError(0, {code: 'unknown', message});
+        });
+      },
     },
     onSaved(latest) {
       const reply = result ? together(result, latest) : latest;
@@ -181,6 +191,7 @@ export function BulkSheet({action, people, onClose, onDone}: Props) {
           {people.some(({id}) => id === me.id) && (
             <Notice tone="warning" message={t('employees.bulk.self')} />
           )}
+          <ReplacedLastDays people={people} />
           <Text>{t('employees.bulk.deactivateHint')}</Text>
           <LastDayField {...form.field('lastDay')} onSubmit={undefined} />
           <SuccessorField

@@ -3,6 +3,7 @@ import {SwitchField} from 'components/fields/Choice';
 import {useFormat} from 'lib/useFormat';
 import {useLeavingPreview} from 'store/employees';
 import {Consequences} from '../leaving/Consequences';
+import {ReplacedLastDays} from '../leaving/LeavingFields';
 import {rejoinDate} from './draft';
 import type {Editing} from './useEmployeeForm';
 
@@ -33,6 +34,7 @@ export function ActiveField({editing: {id, base, form}}: {editing: Editing}) {
         )}
         onChange={onChange}
       />
+      {deactivating && <ReplacedLastDays people={[base]} />}
       {deactivating && <Consequences employeeId={id} preview={preview} />}
     </>
   );

@@ -7,6 +7,7 @@ import {
 } from '@hrms/core';
 import {mapValues, pickBy} from 'es-toolkit';
 import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useEmployeeText} from 'components/people/useEmployeeText';
 import type {Described, Saving} from 'lib/forms/saving';
 import {useForm} from 'lib/forms/useForm';
@@ -35,6 +36,7 @@ const isInvitedAnew = (before: Employee | undefined, after: Employee) =>
   before?.status !== after.status || before.email !== after.email;
 
 function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
+  const {t} = useTranslation();
   const save = useSaveEmployee();
   const wording = useEmployeeText();
   const put = (id: string, body: Body, guard?: EditGuard) =>
@@ -47,7 +49,8 @@ function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
       kind: 'once',
       send: ({id, body}) => put(id, body),
       findSaved: ({id}) => readEmployee(id),
-      amend: ({id, version}, {body}) => put(id, body, {version}),
+      amend: ({id, version}, {body}) =>
+        put(id, body, {version, supersede: true}),
     };
   }
   return {
@@ -61,10 +64,17 @@ function useSaving(record?: Employee): Saving<Draft, Body, Employee> {
         pickBy(body, (_value, field) => changed.includes(field as DraftField)),
         guard,
       ),
-    describe: (draft) =>
+    // The last day is not sent: switching Active off makes it today.
+    holds: (_record, _body, missing) =>
+      missing.every((field) => field === 'lastDay'),
+    decides: ({base, mine, theirs}) =>
+      base.active && !mine.active && theirs.active ? ['active', 'lastDay'] : [],
+    describe: (draft, own) =>
       mapValues(draft, (_value, field): Described => [
         wording.label(field),
-        wording.valueIfSet(field, textOf(draft, field)),
+        field === 'lastDay' && own && !draft.active
+          ? t('employees.leaving.now')
+          : wording.valueIfSet(field, textOf(draft, field)),
       ]),
   };
 }

@@ -1,10 +1,13 @@
 import {routes, type Employee} from '@hrms/core';
+import {isEqual} from 'es-toolkit';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Divider} from 'components/Divider';
 import {FormSheet} from 'components/sheets/FormSheet';
 import {useSnackbar} from 'components/Snackbar';
 import {useForm} from 'lib/forms/useForm';
 import {useFormat} from 'lib/useFormat';
+import {ApiError} from 'services/api/errors';
 import {
   readEmployee,
   useDeactivate,
@@ -14,14 +17,17 @@ import {
 import {Consequences} from './Consequences';
 import {
   LastDayField,
-  LEAVING_NOW,
   leavingInput,
   SuccessorField,
+  type Leaving,
 } from './LeavingFields';
 
 const schema = routes.deactivateEmployee.body;
 
-const valuesOf = ({lastDay}: Employee) => ({...LEAVING_NOW, lastDay});
+const valuesOf = ({lastDay, successor}: Employee): Leaving => ({
+  lastDay,
+  successor: successor === null ? 'nobody' : (successor ?? 'ownManager'),
+});
 
 interface Props {
   person: EmployeeDetail;
@@ -35,6 +41,16 @@ export function DeactivateSheet({person, onClose}: Props) {
   const format = useFormat();
   const deactivate = useDeactivate();
   const {id, name} = person;
+  const [scheduled] = useState(person.lastDay !== null);
+
+  /** No last day means "Now" here, so one that was called off cannot be offered as a choice. */
+  async function read(): Promise<Employee> {
+    const record = await readEmployee(id);
+    if (!scheduled || record.lastDay) return record;
+    const message = t('employees.leaving.calledOffMeanwhile');
+    throw new ApiError(409, {code: 'called_off', message});
+  }
+
   const form = useForm({
     schema,
     defaults: valuesOf(person),
@@ -43,18 +59,25 @@ export function DeactivateSheet({person, onClose}: Props) {
       kind: 'edit',
       record: person as Employee,
       valuesOf,
-      read: (): Promise<Employee> => readEmployee(id),
+      read,
       send: ({body, base}) =>
         deactivate({params: {id}, body: {...body, version: base.version}}),
-      holds: (record, {lastDay}) =>
-        lastDay ? record.lastDay === lastDay : !record.active,
-      describe: ({lastDay}) => ({
+      holds: (record, {lastDay, reassignTo}) =>
+        record.active
+          ? isEqual(leavingInput(valuesOf(record)), {lastDay, reassignTo})
+          : !lastDay || record.lastDay === lastDay,
+      decides: () => ['lastDay'],
+      describe: ({lastDay, successor}) => ({
         lastDay: [
           t('employees.field.lastDay'),
-          lastDay && format.date(lastDay),
+          lastDay ? format.date(lastDay) : t('employees.leaving.now'),
         ],
-        // The record does not show it, so it is never in conflict.
-        successor: [t('employees.leaving.successor'), null],
+        successor: [
+          t('employees.leaving.successor'),
+          typeof successor === 'string'
+            ? t(`employees.leaving.${successor}`)
+            : successor.name,
+        ],
       }),
     },
     onSaved({active}) {

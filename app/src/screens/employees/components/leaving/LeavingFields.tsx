@@ -1,10 +1,11 @@
-import type {EmployeeFilters} from '@hrms/core';
+import type {Employee, EmployeeFilters} from '@hrms/core';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {RadioGroup} from 'components/fields/Choice';
 import {DateField} from 'components/fields/DateField';
 import type {FieldProps} from 'components/fields/Field';
 import {PersonSheet, type Person} from 'components/fields/PersonField';
+import {Notice} from 'components/Notice';
 import {useFormat} from 'lib/useFormat';
 
 type Successor = 'ownManager' | 'nobody' | Person;
@@ -52,6 +53,20 @@ export function LastDayField(field: Omit<FieldProps<string | null>, 'label'>) {
       {onDay && <DateField {...field} label={t('employees.field.lastDay')} />}
     </>
   );
+}
+
+/** Names each scheduled last day that a save would replace. */
+export function ReplacedLastDays({people}: {people: Employee[]}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const message = people
+    .flatMap(({active, name, lastDay}) =>
+      active && lastDay
+        ? t('employees.leaving.replaces', {name, date: format.date(lastDay)})
+        : [],
+    )
+    .join('\n');
+  return message ? <Notice tone="warning" message={message} /> : null;
 }
 
 interface SuccessorProps extends Omit<FieldProps<Successor>, 'label'> {
