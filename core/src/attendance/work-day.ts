@@ -68,8 +68,10 @@ export function buildWorkDay(
 }
 
 /** The days as they would be without the punches of a clock that was far ahead (P23). */
-export const withoutFuturePunches = (days: WorkDay[], now: number) =>
-  days.flatMap((day): WorkDay | [] => {
+export function withoutFuturePunches(days: WorkDay[], now: number) {
+  if (!days.some((day) => day.punches.some(({at}) => isAhead(at, now))))
+    return days;
+  return days.flatMap((day): WorkDay | [] => {
     const punches = day.punches.filter(({at}) => !isAhead(at, now));
     if (punches.length === day.punches.length) return day;
     if (punches.length === 0) return [];
@@ -77,6 +79,7 @@ export const withoutFuturePunches = (days: WorkDay[], now: number) =>
     const closesAt = closingOf(tally, day.verdict, day.endsAt);
     return {...day, punches, tally, closesAt};
   });
+}
 
 /** Once an "in" has started a later date, no punch can join this one (P3). */
 function closedByLater(day: WorkDay, days: WorkDay[]) {

@@ -1,3 +1,4 @@
+import {memoize} from 'es-toolkit';
 import type {Schedule} from '../contract/fields';
 import {addDays, utcDate, weekdayOf} from './dates';
 import {instantAt} from './zones';
@@ -82,11 +83,18 @@ export const isOvernight = ({shiftStart, shiftEnd}: Schedule) =>
 export const isWorkDay = (calendar: WorkCalendar, date: string) =>
   hoursOn(calendar, date).workDays.includes(weekdayOf(date));
 
+/** Kept, since every call asks for the same few, and a zone is slow to search. */
+const nextDayAt = memoize((timeZone: string) =>
+  memoize((time: string) =>
+    memoize((date: string) => instantAt(addDays(date, 1), time, timeZone)),
+  ),
+);
+
 /** A work date ends at local midnight, or when its overnight shift does. */
 export function endOfWorkDate(calendar: WorkCalendar, date: string): number {
   const hours = hoursOn(calendar, date);
   const time = isOvernight(hours) ? hours.shiftEnd : '00:00';
-  return instantAt(addDays(date, 1), time, hours.timeZone);
+  return nextDayAt(hours.timeZone)(time)(date);
 }
 
 /** The work date that is running at an instant. */
