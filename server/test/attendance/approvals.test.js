@@ -220,9 +220,11 @@ test('R2 of racing decisions on a day, one is taken', async () => {
     200,
     ...Array(9).fill(409),
   ]);
-  expect(await w.day(MONDAY)).toEqual(
-    replies.find(({status}) => status === 200).body,
-  );
+  // As its owner reads it, whoever won.
+  expect(await w.day(MONDAY)).toEqual({
+    ...replies.find(({status}) => status === 200).body,
+    actions: ['correct'],
+  });
   expect(await inboxOf(w.employee)).toHaveLength(1);
 });
 
