@@ -1,7 +1,6 @@
-import {EventEmitter, once} from 'node:events';
 import {describe, expect, test, vi} from 'vitest';
-import {Tx} from '../../src/platform/database/scope.ts';
 import {PASSWORD} from '../support/company.js';
+import {holdLock} from '../support/locks.js';
 import {useServer} from '../support/server.js';
 import {openWorkplace, outcome} from './workplace.js';
 
@@ -32,19 +31,12 @@ describe('P6 a deadline', () => {
     const w = await openWorkplace(server);
     w.at('2027-03-01 08:59');
     await w.home();
-    const gate = new EventEmitter();
-    const {orgId, id} = w.employee.employee;
-    void server.database.write(async (transaction) => {
-      await new Tx(transaction, orgId).lockEmployee(id);
-      gate.emit('shut');
-      await once(gate, 'open');
-    });
-    await once(gate, 'shut');
+    const release = await holdLock(server, w.employee);
     const deadline = Date.now() + 1000;
     const notAfter = new Date(deadline).toISOString();
     const reply = w.employee.post('/punches', {type: 'in', notAfter});
     await vi.waitUntil(() => Date.now() > deadline + 100, {timeout: 30_000});
-    gate.emit('open');
+    release();
     expect(outcome(await reply)).toEqual([422, 'too_late']);
     expect(await punchesOf(w)).toEqual([]);
   });

@@ -1,7 +1,7 @@
-import {EventEmitter, once} from 'node:events';
+import {once} from 'node:events';
 import {expect, test} from 'vitest';
-import {Tx} from '../../src/platform/database/scope.ts';
 import {hire} from '../support/company.js';
+import {holdLock} from '../support/locks.js';
 import {useServer} from '../support/server.js';
 import {allPages, openWorkplace, outcome} from './workplace.js';
 
@@ -83,20 +83,13 @@ test('P1 a punch keeps its time of arrival while it waits for its turn', async (
   const w = await openWorkplace(server);
   w.at('2027-03-01 23:50');
   await w.home();
-  const gate = new EventEmitter();
-  const {orgId, id} = w.employee.employee;
-  void server.database.write(async (transaction) => {
-    await new Tx(transaction, orgId).lockEmployee(id);
-    gate.emit('shut');
-    await once(gate, 'open');
-  });
-  await once(gate, 'shut');
+  const release = await holdLock(server, w.employee);
   const reply = w.employee.post('/punches', {type: 'in'});
   const [incoming] = await once(server.http, 'request');
   // A call has arrived when its last byte has.
   await expect.poll(() => incoming.complete).toBe(true);
   w.at('2027-03-02 00:10');
-  gate.emit('open');
+  release();
   const {body} = await reply;
   expect(body.date).toBe('2027-03-01');
   expect(body.at).toMatch(/^2027-03-01T22:5/);

@@ -6,13 +6,23 @@ import {emit} from '../../platform/events';
 import {refuse} from '../../platform/objection';
 import {Refusal} from '../../platform/refusal';
 import {loadWorkforce} from '../records/hierarchy';
-import {logHistory, timesOf} from '../records/history';
+import {type Happening, logHistory, timesOf} from '../records/history';
 import type {RecordRow} from '../records/record';
 import {announce, lockRecord, storeChange} from '../records/store';
 import {voidCodes} from './codes';
 import {type Invitee, inviteColumns, issueInvite, mailInvites} from './issue';
 
 const INVITES = {limit: 100, days: 1};
+
+const logForEach = (
+  scope: WriteScope,
+  ids: string[],
+  action: Happening['action'],
+) =>
+  logHistory(
+    scope,
+    ids.map((employeeId) => ({employeeId, action})),
+  );
 
 export async function refuseFlooding(
   {db, now}: WriteScope,
@@ -60,10 +70,7 @@ export async function mailNewInvites(scope: WriteScope, people: Invitee[]) {
     .where('id', 'in', ids)
     .execute();
   await mailInvites(scope, people);
-  await logHistory(
-    scope,
-    ids.map((employeeId) => ({employeeId, action: 'invited'})),
-  );
+  await logForEach(scope, ids, 'invited');
 }
 
 /** Whoever saw a code can use it. So it ends with their role, and a new one is mailed (E7). */
@@ -85,10 +92,7 @@ export async function replaceInvitesShownTo(
   for (const people of chunk(invitees, 200)) {
     const ids = people.map(({id}) => id);
     await voidInvite(scope, ids);
-    await logHistory(
-      scope,
-      ids.map((employeeId) => ({employeeId, action: 'invite_revoked'})),
-    );
+    await logForEach(scope, ids, 'invite_revoked');
     await mailNewInvites(scope, people);
   }
 }
@@ -136,10 +140,7 @@ export async function inviteWaiting(context: WriteContext) {
   const ids = waiting.map(({id}) => id);
   await voidCodes(db, ids);
   await mailInvites(context, waiting);
-  await logHistory(
-    context,
-    ids.map((employeeId) => ({employeeId, action: 'invited'})),
-  );
+  await logForEach(context, ids, 'invited');
   db.publish('admins', 'employee_changed', org.id);
   return {invited: waiting.length};
 }
